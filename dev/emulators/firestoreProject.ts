@@ -1,0 +1,48 @@
+import { randomUUID } from 'node:crypto';
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { repositoryRoot } from '../support/paths';
+import { LOOPBACK_HOST } from '../support/ports';
+import { DEMO_PROJECT_ID } from './project';
+
+export function readFirestoreRules(): string {
+  const rulesDirectory = path.join(repositoryRoot, 'rules');
+  const fragments = readdirSync(rulesDirectory)
+    .filter((fileName) => fileName.endsWith('.rules'))
+    .sort()
+    .map((fileName) => readFileSync(path.join(rulesDirectory, fileName), 'utf8'));
+  return [
+    "rules_version = '2';",
+    'service cloud.firestore {',
+    'match /databases/{database}/documents {',
+    ...fragments,
+    '}',
+    '}',
+  ].join('\n');
+}
+
+export function createUniqueProjectId(): string {
+  return `${DEMO_PROJECT_ID}-${randomUUID().slice(0, 8)}`;
+}
+
+async function callEmulatorApi(port: number, resource: string, init: RequestInit): Promise<void> {
+  const response = await fetch(`http://${LOOPBACK_HOST}:${port}/emulator/v1/projects/${resource}`, init);
+  const body = await response.text();
+  if (!response.ok) {
+    throw new Error(`${init.method} ${resource} returned status ${response.status}: ${body}`);
+  }
+}
+
+export function loadFirestoreRules(firestorePort: number, projectId: string): Promise<void> {
+  return callEmulatorApi(firestorePort, `${projectId}:securityRules`, {
+    method: 'PUT',
+    body: JSON.stringify({ rules: { files: [{ content: readFirestoreRules() }] } }),
+  });
+}
+
+export function deleteFirestoreData(firestorePort: number, projectId: string): Promise<void> {
+  return callEmulatorApi(firestorePort, `${projectId}/databases/(default)/documents`, {
+    method: 'DELETE',
+  });
+}

@@ -1,0 +1,1 @@
+export { ensureTestEmulators as setup } from './testEmulators';

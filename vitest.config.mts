@@ -1,0 +1,29 @@
+import { configDefaults, defineConfig } from 'vitest/config';
+
+const exclude = [...configDefaults.exclude, '**/dist/**', '.dev-data/**'];
+
+const serverTestOptions = {
+  exclude,
+  globalSetup: 'dev/emulators/globalSetup.ts',
+  testTimeout: 60_000,
+  hookTimeout: 120_000,
+  expect: { poll: { timeout: 20_000, interval: 15 } },
+};
+
+export default defineConfig({
+  test: {
+    maxWorkers: 2,
+    projects: [
+      {
+        test: {
+          name: 'unit',
+          include: ['**/*.test.ts'],
+          exclude: [...exclude, '**/*.emulator.test.ts', '**/*.deploy.test.ts'],
+          testTimeout: 30_000,
+        },
+      },
+      { test: { name: 'emulator', include: ['**/*.emulator.test.ts'], ...serverTestOptions } },
+      { test: { name: 'deploy', include: ['**/*.deploy.test.ts'], ...serverTestOptions } },
+    ],
+  },
+});
