@@ -1,0 +1,34 @@
+import { createHash } from 'node:crypto';
+import { AppError } from '@waxwing/core/errors';
+import type { ServerServices } from '../services/serverServices';
+
+export interface RateLimit {
+  name: string;
+  maxCount: number;
+  windowMs: number;
+}
+
+/**
+ * Counts `count` uses by `subject` in a sliding window, or throws `rate-limited` and counts none.
+ * The transaction makes the limit hold under parallel requests.
+ */
+export async function consumeRateLimit(
+  { firestore, clock }: ServerServices,
+  { name, maxCount, windowMs }: RateLimit,
+  subject: string,
+  count = 1,
+): Promise<void> {
+  const reference = firestore.doc(`rateLimits/${name}-${createHash('sha256').update(subject).digest('hex')}`);
+  await firestore.runTransaction(async (transaction) => {
+    const now = clock.now();
+    const storedTimes = ((await transaction.get(reference)).get('usedAt') ?? []) as number[];
+    const usedAt = storedTimes.filter((time) => time > now - windowMs);
+    if (usedAt.length + count > maxCount) {
+      throw new AppError('rate-limited', `Rate limit ${name} exceeds maxCount ${maxCount}`, { limit: name });
+    }
+    transaction.set(reference, {
+      usedAt: [...usedAt, ...Array<number>(count).fill(now)],
+      expiresAt: now + windowMs,
+    });
+  });
+}

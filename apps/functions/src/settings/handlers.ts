@@ -1,0 +1,4 @@
+import type { settingsOperations } from '@waxwing/core/settings/operations';
+import type { OperationHandlers } from '../feature';
+
+export const settingsHandlers: OperationHandlers<typeof settingsOperations> = {};

@@ -1,0 +1,4 @@
+import type { tasksOperations } from '@waxwing/core/tasks/operations';
+import type { OperationHandlers } from '../feature';
+
+export const tasksHandlers: OperationHandlers<typeof tasksOperations> = {};

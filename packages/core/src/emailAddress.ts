@@ -1,0 +1,14 @@
+import { z } from 'zod';
+
+/** Addresses ignore case and surrounding spaces. */
+export const emailAddressSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254, 'Enter a valid email address')
+  .regex(z.regexes.html5Email, 'Enter a valid email address')
+  .regex(/@.+\./, 'Enter a valid email address');
+
+export function getAddressDomain(address: string): string {
+  return address.slice(address.lastIndexOf('@') + 1).toLowerCase();
+}

@@ -1,0 +1,39 @@
+import type { DocumentMetadata, FieldTimes } from './document';
+
+export interface FieldEdit<Fields> {
+  fields: Partial<Fields>;
+  fieldTimes: FieldTimes;
+}
+
+export interface MergeResult<Fields> {
+  winningFields: Partial<Fields>;
+  metadata: Pick<DocumentMetadata, 'fieldTimes' | 'updatedAt'>;
+}
+
+export function createFieldTimes(fields: object, editedAt: number): FieldTimes {
+  return Object.fromEntries(Object.keys(fields).map((name) => [name, editedAt]));
+}
+
+/**
+ * Last writer wins, per field. An edit loses a tie, so replaying it changes nothing.
+ * Returns null when no field wins.
+ */
+export function mergeFields<Fields>(
+  current: Pick<DocumentMetadata, 'fieldTimes' | 'updatedAt'>,
+  edit: FieldEdit<Fields>,
+): MergeResult<Fields> | null {
+  const winningTimes = Object.entries(edit.fieldTimes).filter(
+    ([name, editedAt]) => editedAt > (current.fieldTimes[name] ?? 0),
+  );
+  if (winningTimes.length === 0) return null;
+
+  const winningNames = new Set(winningTimes.map(([name]) => name));
+  const winningEntries = Object.entries(edit.fields).filter(([name]) => winningNames.has(name));
+  return {
+    winningFields: Object.fromEntries(winningEntries) as Partial<Fields>,
+    metadata: {
+      fieldTimes: { ...current.fieldTimes, ...Object.fromEntries(winningTimes) },
+      updatedAt: Math.max(current.updatedAt, ...winningTimes.map(([, editedAt]) => editedAt)),
+    },
+  };
+}
