@@ -1,0 +1,174 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { Icon, type IconComponent } from '../base/Icon';
+import { Divider, Row, Stack } from '../base/layout';
+import { Text } from '../base/Text';
+import { Touchable, type TouchableProps } from '../base/Touchable';
+import { createStyles, IsOnSurfaceContext } from '../theme/ThemeProvider';
+import { radii, spacing, type ColorName } from '../theme/tokens';
+import { useIsLargeText } from '../theme/typography';
+import { OptionalTouchable, TextSlot } from './ListRow';
+
+const CARD_PADDING = 16;
+
+interface CardProps {
+  /** Pads free-form content instead of dividing rows. */
+  isPadded?: boolean;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+export function Card({ isPadded, style, children }: CardProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.card, isPadded && styles.padded, style]}>
+      <IsOnSurfaceContext value>
+        {Children.toArray(children).map((child, index) => (
+          <Fragment key={isValidElement(child) ? child.key : index}>
+            {index > 0 && !isPadded && <Divider />}
+            {child}
+          </Fragment>
+        ))}
+      </IsOnSurfaceContext>
+    </View>
+  );
+}
+
+export interface CardRowProps extends Omit<TouchableProps, 'feedback' | 'children'> {
+  label: string;
+  description?: ReactNode;
+  value?: string;
+  icon?: IconComponent;
+  leading?: ReactNode;
+  /** Content that is not a control, such as a tag. It moves below the label at large text sizes. */
+  trailing?: ReactNode;
+  /** A state mark that stays at the end at every text size. */
+  indicator?: ReactNode;
+  /** A control at the end, rendered outside the row's own touch target. */
+  action?: ReactNode;
+  hasChevron?: boolean;
+  isDestructive?: boolean;
+}
+
+export function CardRow({
+  label,
+  description,
+  value,
+  icon,
+  leading,
+  trailing,
+  indicator,
+  action,
+  hasChevron,
+  isDestructive,
+  style,
+  ...touchableProps
+}: CardRowProps): ReactElement {
+  const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const color = isDestructive ? 'danger' : 'textPrimary';
+  const details = (
+    <>
+      <TextSlot
+        color="textTertiary"
+        align={isLargeText ? undefined : 'right'}
+        style={!isLargeText && styles.value}
+      >
+        {value}
+      </TextSlot>
+      {trailing}
+    </>
+  );
+  return (
+    <Row>
+      <OptionalTouchable
+        {...touchableProps}
+        style={[styles.row, Boolean(action) && styles.beforeAction, style]}
+      >
+        {!isLargeText && (icon ? <Icon icon={icon} color={color} /> : leading)}
+        <Stack flex={1} gap="xxs">
+          <Text weight={description ? 'medium' : 'regular'} color={color}>
+            {label}
+          </Text>
+          <TextSlot variant="secondary" color="textTertiary">
+            {description}
+          </TextSlot>
+          {isLargeText && details}
+        </Stack>
+        {!isLargeText && details}
+        {indicator}
+        {hasChevron && <Icon icon={ChevronRight} size={18} color="textTertiary" isInline />}
+      </OptionalTouchable>
+      {action && <Row style={styles.action}>{action}</Row>}
+    </Row>
+  );
+}
+
+interface SectionTitleProps {
+  title: string;
+  color?: ColorName;
+  action?: { label: string; onPress: () => void };
+  /** Adds the gutter and the space above, for a title between full-width list rows. */
+  isInList?: boolean;
+}
+
+export function SectionTitle({
+  title,
+  color = 'textSecondary',
+  action,
+  isInList,
+}: SectionTitleProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Row gap="sm" justify="space-between" wrap style={isInList && styles.listTitle}>
+      <Text role="heading" variant="footnote" weight="semibold" color={color}>
+        {title}
+      </Text>
+      {action && (
+        <Touchable onPress={action.onPress} style={styles.titleAction}>
+          <Text variant="footnote" weight="semibold">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </Row>
+  );
+}
+
+interface SectionProps extends Partial<Omit<SectionTitleProps, 'isInList'>> {
+  footer?: string;
+  children: ReactNode;
+}
+
+/** A title, its content (usually a `Card`) and an explanation below. */
+export function Section({ title, footer, children, ...titleProps }: SectionProps): ReactElement {
+  return (
+    <Stack gap="sm">
+      {title ? <SectionTitle title={title} {...titleProps} /> : null}
+      {children}
+      <TextSlot variant="footnote" color="textTertiary">
+        {footer}
+      </TextSlot>
+    </Stack>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  card: { borderRadius: radii.card, backgroundColor: colors.surface, overflow: 'hidden' },
+  padded: { padding: CARD_PADDING, gap: spacing.sm },
+  row: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 48,
+    paddingHorizontal: CARD_PADDING,
+    paddingVertical: 10,
+  },
+  beforeAction: { paddingEnd: spacing.xxs },
+  action: { paddingEnd: spacing.xs },
+  value: { maxWidth: '55%' },
+  listTitle: { minHeight: 44, paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
+  titleAction: { justifyContent: 'center', alignItems: 'flex-end' },
+}));

@@ -1,0 +1,124 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+import { Switch, View } from 'react-native';
+import { Icon } from '../base/Icon';
+import { Touchable } from '../base/Touchable';
+import { CardRow, type CardRowProps } from '../content/Card';
+import { createStyles, useTheme } from '../theme/ThemeProvider';
+import { radii } from '../theme/tokens';
+
+type ChoiceRowProps = Pick<
+  CardRowProps,
+  'label' | 'description' | 'icon' | 'leading' | 'isDisabled' | 'style' | 'testID'
+>;
+
+interface ToggleProps {
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+/** The mark alone, for a row that is itself the checkbox or radio. */
+export function CheckMark({
+  isChecked,
+  shape = 'circle',
+}: {
+  isChecked: boolean;
+  shape?: 'circle' | 'square';
+}): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.mark, shape === 'square' && styles.square, isChecked && styles.checked]}>
+      {isChecked && <Icon icon={Check} size={14} color="textInverse" strokeWidth={3} />}
+    </View>
+  );
+}
+
+export function Checkbox({
+  label,
+  value,
+  onChange,
+  isDisabled,
+}: ToggleProps & { label: string; isDisabled?: boolean }): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={label}
+      aria-checked={value}
+      isDisabled={isDisabled}
+      onPress={() => onChange(!value)}
+      style={styles.target}
+    >
+      <CheckMark isChecked={value} shape="square" />
+    </Touchable>
+  );
+}
+
+export function CheckboxRow({ value, onChange, ...rowProps }: ChoiceRowProps & ToggleProps): ReactElement {
+  return (
+    <CardRow
+      {...rowProps}
+      role="checkbox"
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      indicator={<CheckMark isChecked={value} shape="square" />}
+    />
+  );
+}
+
+export function RadioRow({
+  isSelected,
+  onPress,
+  ...rowProps
+}: ChoiceRowProps & { isSelected: boolean; onPress: () => void }): ReactElement {
+  return (
+    <CardRow
+      {...rowProps}
+      role="radio"
+      aria-checked={isSelected}
+      onPress={onPress}
+      indicator={<CheckMark isChecked={isSelected} />}
+    />
+  );
+}
+
+/** The whole row is the switch; the platform control only shows its state. */
+export function SwitchRow({ value, onChange, ...rowProps }: ChoiceRowProps & ToggleProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <CardRow
+      {...rowProps}
+      role="switch"
+      aria-label={rowProps.label}
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      indicator={
+        <View aria-hidden style={styles.switch}>
+          <Switch
+            value={value}
+            thumbColor={colors.background}
+            trackColor={{ false: colors.textTertiary, true: colors.success }}
+            ios_backgroundColor={colors.textTertiary}
+          />
+        </View>
+      }
+    />
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  target: { alignItems: 'center', justifyContent: 'center' },
+  mark: {
+    width: 22,
+    height: 22,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1.75,
+    borderRadius: radii.pill,
+    borderColor: colors.textTertiary,
+  },
+  square: { borderRadius: 6 },
+  checked: { borderColor: colors.textPrimary, backgroundColor: colors.textPrimary },
+  switch: { pointerEvents: 'none' },
+}));
