@@ -1,0 +1,48 @@
+import type { DnsResolver } from '@waxwing/functions/services/serverServices';
+
+/** Answers as `dns.promises.resolve` returns them, by hostname and record type. */
+export type DnsRecords = Record<string, Record<string, unknown[]>>;
+
+export interface DnsZone extends DnsResolver {
+  records: DnsRecords;
+  /** Replaces the records of one type. An empty list removes them. */
+  setRecords(hostname: string, recordType: string, answers: unknown[]): void;
+  setTxtRecords(hostname: string, ...values: string[]): void;
+  /** While true, every lookup rejects with ETIMEOUT. */
+  isTimingOut: boolean;
+}
+
+export function createDnsError(code: string, hostname: string): Error {
+  return Object.assign(new Error(`${code} ${hostname}`), { code });
+}
+
+function normalizeHostname(hostname: string): string {
+  return hostname.toLowerCase().replace(/\.$/, '');
+}
+
+export function createDnsZone(records: DnsRecords = {}): DnsZone {
+  const zone: DnsZone = {
+    records,
+    isTimingOut: false,
+    setRecords(hostname, recordType, answers) {
+      const name = normalizeHostname(hostname);
+      records[name] = { ...records[name], [recordType]: answers };
+    },
+    setTxtRecords(hostname, ...values) {
+      // A TXT record is a list of strings of at most 255 bytes.
+      zone.setRecords(
+        hostname,
+        'TXT',
+        values.map((value) => value.match(/.{1,255}/g) ?? []),
+      );
+    },
+    async resolve(hostname, recordType) {
+      if (zone.isTimingOut) throw createDnsError('ETIMEOUT', hostname);
+      const recordsByType = records[normalizeHostname(hostname)];
+      const answers = recordsByType?.[recordType];
+      if (!answers?.length) throw createDnsError(recordsByType ? 'ENODATA' : 'ENOTFOUND', hostname);
+      return answers;
+    },
+  };
+  return zone;
+}
