@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { memo, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useEffect, useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -134,17 +134,18 @@ function SheetBackground(): ReactElement {
   return <View style={[StyleSheet.absoluteFill, useStyles().background]} />;
 }
 
+/** Rendered before the sheet, so that it runs before a field in the sheet takes the focus. */
+function KeyboardDismissal(): null {
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+  }, []);
+  return null;
+}
+
 export function Sheet(props: SheetProps): ReactElement | null {
   const { visible } = props;
   const [isMounted, setIsMounted] = useState(false);
-
-  // The content mounts one commit after the keyboard is dismissed, so that its own field can take the focus.
-  useEffect(() => {
-    if (visible) {
-      Keyboard.dismiss();
-      setIsMounted(true);
-    }
-  }, [visible]);
+  if (visible && !isMounted) setIsMounted(true);
 
   useEffect(() => {
     if (visible || !isMounted) return undefined;
@@ -152,7 +153,13 @@ export function Sheet(props: SheetProps): ReactElement | null {
     return () => clearTimeout(timer);
   }, [visible, isMounted]);
 
-  return isMounted ? <MountedSheet {...props} /> : null;
+  if (!isMounted) return null;
+  return (
+    <>
+      <KeyboardDismissal />
+      <MountedSheet {...props} />
+    </>
+  );
 }
 
 const useStyles = createStyles(({ colors }) => ({
