@@ -111,7 +111,11 @@ export function ListRow({
             </Stack>
             {isTrailingUnderMeta && trailing}
           </Row>
-          {children}
+          {children ? (
+            <Stack gap="xs" style={styles.extra}>
+              {children}
+            </Stack>
+          ) : null}
           {isLargeText && (
             <Row gap="sm" wrap>
               {metaText}
@@ -140,5 +144,6 @@ const styles = StyleSheet.create({
   beforeAction: { paddingEnd: spacing.xxs },
   leadingAction: { paddingStart: spacing.sm },
   action: { paddingEnd: 6 },
+  extra: { paddingTop: spacing.xs },
   meta: { flexShrink: 0 },
 });

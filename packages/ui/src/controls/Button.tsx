@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { createContext, use, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconComponent } from '../base/Icon';
 import { Text } from '../base/Text';
@@ -6,9 +6,12 @@ import { Touchable, type TouchableProps } from '../base/Touchable';
 import { Spinner } from '../feedback/progress';
 import { useNeutralFill, useTheme } from '../theme/ThemeProvider';
 import { sizes, spacing, type ColorName } from '../theme/tokens';
-import { useIsLargeText } from '../theme/typography';
+import { MAX_HEADER_SCALE, useIsLargeText } from '../theme/typography';
 
 export type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'plain';
+
+/** A button in a header is small, ends at the gutter and grows no more than the title. */
+export const IsInHeaderContext = createContext(false);
 
 const pillMetrics = {
   large: { minHeight: sizes.button, paddingHorizontal: spacing.xl },
@@ -32,7 +35,7 @@ interface ButtonProps extends Omit<TouchableProps, 'children' | 'feedback'> {
 export function Button({
   label,
   variant = 'primary',
-  size = 'large',
+  size: requestedSize,
   icon,
   iconPosition = 'start',
   isLoading,
@@ -44,6 +47,8 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
+  const isInHeader = use(IsInHeaderContext);
+  const size = requestedSize ?? (isInHeader ? 'small' : 'large');
   const fills = {
     primary: colors.textPrimary,
     secondary: useNeutralFill(),
@@ -63,6 +68,7 @@ export function Button({
         styles.target,
         isFlexible && !isLargeText && styles.flexible,
         isLoading && styles.loading,
+        isInHeader && variant !== 'plain' && styles.inHeader,
         style,
       ]}
     >
@@ -83,6 +89,7 @@ export function Button({
         <Text
           variant={size === 'large' ? 'body' : 'secondary'}
           weight="semibold"
+          maxScale={isInHeader ? MAX_HEADER_SCALE : undefined}
           color={color}
           align="center"
         >
@@ -96,13 +103,14 @@ export function Button({
 const styles = StyleSheet.create({
   target: { justifyContent: 'center', maxWidth: '100%' },
   flexible: { flex: 1 },
+  inHeader: { marginStart: spacing.xs, marginEnd: spacing.sm },
   loading: { opacity: 0.8 },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
     borderRadius: 32,
   },
   plain: { paddingHorizontal: spacing.md },

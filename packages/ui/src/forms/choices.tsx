@@ -1,11 +1,14 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import { Switch, View } from 'react-native';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { Icon } from '../base/Icon';
 import { Touchable } from '../base/Touchable';
 import { CardRow, type CardRowProps } from '../content/Card';
-import { createStyles, useTheme } from '../theme/ThemeProvider';
+import { createStyles } from '../theme/ThemeProvider';
 import { radii } from '../theme/tokens';
+
+const THUMB_TRAVEL = 18;
 
 type ChoiceRowProps = Pick<
   CardRowProps,
@@ -82,10 +85,20 @@ export function RadioRow({
   );
 }
 
-/** The whole row is the switch; the platform control only shows its state. */
-export function SwitchRow({ value, onChange, ...rowProps }: ChoiceRowProps & ToggleProps): ReactElement {
+function SwitchMark({ isOn }: { isOn: boolean }): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const thumbStyle = useAnimatedStyle(
+    () => ({ transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: 150 }) }] }),
+    [isOn],
+  );
+  return (
+    <View style={[styles.track, isOn && styles.checked]}>
+      <Animated.View style={[styles.thumb, isOn && styles.thumbOn, thumbStyle]} />
+    </View>
+  );
+}
+
+export function SwitchRow({ value, onChange, ...rowProps }: ChoiceRowProps & ToggleProps): ReactElement {
   return (
     <CardRow
       {...rowProps}
@@ -93,16 +106,7 @@ export function SwitchRow({ value, onChange, ...rowProps }: ChoiceRowProps & Tog
       aria-label={rowProps.label}
       aria-checked={value}
       onPress={() => onChange(!value)}
-      indicator={
-        <View aria-hidden style={styles.switch}>
-          <Switch
-            value={value}
-            thumbColor={colors.background}
-            trackColor={{ false: colors.textTertiary, true: colors.success }}
-            ios_backgroundColor={colors.textTertiary}
-          />
-        </View>
-      }
+      indicator={<SwitchMark isOn={value} />}
     />
   );
 }
@@ -120,5 +124,13 @@ const useStyles = createStyles(({ colors }) => ({
   },
   square: { borderRadius: 6 },
   checked: { borderColor: colors.textPrimary, backgroundColor: colors.textPrimary },
-  switch: { pointerEvents: 'none' },
+  track: {
+    width: 46,
+    padding: 2,
+    borderWidth: 2,
+    borderRadius: radii.pill,
+    borderColor: colors.textTertiary,
+  },
+  thumb: { width: 20, height: 20, borderRadius: radii.pill, backgroundColor: colors.textTertiary },
+  thumbOn: { backgroundColor: colors.textInverse },
 }));

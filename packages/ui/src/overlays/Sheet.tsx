@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Stack } from '../base/layout';
 import { AccessibilityActionsContext } from '../base/Touchable';
 import { TextSlot } from '../content/ListRow';
+import { IsInHeaderContext } from '../controls/Button';
 import { createStyles, IsOnSurfaceContext } from '../theme/ThemeProvider';
 import { radii, spacing } from '../theme/tokens';
 import { Overlay } from './Overlay';
@@ -29,23 +30,32 @@ export interface SheetProps {
   children?: ReactNode;
 }
 
+/** A sheet declared inside a card, row or header does not appear inside it. */
+function ContainerContextReset({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <IsOnSurfaceContext value={false}>
+      <IsInHeaderContext value={false}>
+        <AccessibilityActionsContext value={NO_ACCESSIBILITY_ACTIONS}>{children}</AccessibilityActionsContext>
+      </IsInHeaderContext>
+    </IsOnSurfaceContext>
+  );
+}
+
 function SheetBody({ title, message, isFullHeight, isPadded = true, children }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const content = (
-    <IsOnSurfaceContext value={false}>
-      <AccessibilityActionsContext value={NO_ACCESSIBILITY_ACTIONS}>
-        {title || message ? (
-          <Stack gap={6} style={styles.heading}>
-            <TextSlot role="heading" variant="heading">
-              {title}
-            </TextSlot>
-            <TextSlot color="textSecondary">{message}</TextSlot>
-          </Stack>
-        ) : null}
-        <View style={[isPadded && styles.padded, isFullHeight && styles.fill]}>{children}</View>
-      </AccessibilityActionsContext>
-    </IsOnSurfaceContext>
+    <ContainerContextReset>
+      {title || message ? (
+        <Stack gap={6} style={styles.heading}>
+          <TextSlot role="heading" variant="heading">
+            {title}
+          </TextSlot>
+          <TextSlot color="textSecondary">{message}</TextSlot>
+        </Stack>
+      ) : null}
+      <View style={[isPadded && styles.padded, isFullHeight && styles.fill]}>{children}</View>
+    </ContainerContextReset>
   );
   if (isFullHeight) return <View style={[styles.fill, { paddingBottom: insets.bottom }]}>{content}</View>;
   return (
@@ -94,15 +104,15 @@ function MountedSheet(props: SheetProps): ReactElement {
         onAccessibilityEscape={onClose}
         style={[styles.fill, !visible && styles.inert]}
       >
-        <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]}>
-          <Pressable role="button" aria-label="Dismiss" onPress={onClose} style={styles.fill} />
-        </Animated.View>
-        <KeyboardAvoidingView
-          behavior="padding"
-          style={[styles.fill, styles.passThrough, { paddingTop: insets.top + spacing.xl }]}
-        >
-          <View style={[styles.fill, styles.passThrough]}>
+        <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]} />
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          <View style={styles.fill}>
+            <Pressable role="button" aria-label="Dismiss" onPress={onClose} style={StyleSheet.absoluteFill} />
             <BottomSheet
+              topInset={insets.top + spacing.xl}
+              // An unclipped container cannot be scrolled by a field that takes the focus while sliding in.
+              detached
+              enableOverDrag={false}
               ref={sheetRef}
               accessible={false}
               accessibilityRole={null}
@@ -165,7 +175,6 @@ export function Sheet(props: SheetProps): ReactElement | null {
 const useStyles = createStyles(({ colors }) => ({
   fill: { flex: 1 },
   inert: { pointerEvents: 'none' },
-  passThrough: { pointerEvents: 'box-none' },
   scrim: { backgroundColor: colors.scrim },
   background: {
     borderTopLeftRadius: radii.sheet,

@@ -6,13 +6,12 @@ import { Icon } from '../base/Icon';
 import { Row, Stack } from '../base/layout';
 import { Text } from '../base/Text';
 import { OptionalTouchable, TextSlot } from '../content/ListRow';
+import { IsInHeaderContext } from '../controls/Button';
 import { IconButton } from '../controls/IconButton';
 import { createStyles } from '../theme/ThemeProvider';
 import { sizes, spacing } from '../theme/tokens';
-import { useIsLargeText } from '../theme/typography';
+import { MAX_HEADER_SCALE, useIsLargeText } from '../theme/typography';
 
-// Titles share their row with the actions, so they grow less than body text.
-const MAX_HEADER_SCALE = 1.4;
 const MAX_TAB_TITLE_SCALE = 1.25;
 
 interface HeaderProps {
@@ -79,7 +78,9 @@ export function Header({
           </Stack>
         </OptionalTouchable>
       )}
-      <Row>{actions}</Row>
+      <Row>
+        <IsInHeaderContext value>{actions}</IsInHeaderContext>
+      </Row>
     </Row>
   );
 }
@@ -108,7 +109,9 @@ export function TabHeader({ title, onTitlePress, titleLabel, actions }: TabHeade
         </Text>
         {onTitlePress && <Icon icon={ChevronDown} size={20} color="textSecondary" />}
       </OptionalTouchable>
-      <Row gap="xxs">{actions}</Row>
+      <Row gap="xxs">
+        <IsInHeaderContext value>{actions}</IsInHeaderContext>
+      </Row>
     </Row>
   );
 }

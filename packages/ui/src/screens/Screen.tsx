@@ -1,14 +1,16 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { use, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View, type ScrollViewProps } from 'react-native';
 import {
-  KeyboardAvoidingView,
+  useReanimatedKeyboardAnimation,
   KeyboardAwareScrollView,
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Row, Stack } from '../base/layout';
 import { createStyles } from '../theme/ThemeProvider';
-import { spacing } from '../theme/tokens';
-import { useScreenInsets } from './insets';
+import { sizes, spacing } from '../theme/tokens';
+import { HasTabBarContext, useScreenInsets } from './insets';
 
 interface ScreenProps {
   header?: ReactNode;
@@ -19,17 +21,21 @@ interface ScreenProps {
   children?: ReactNode;
 }
 
+/** Derived from the keyboard height alone: a measured position is wrong while the screen slides in. */
+function KeyboardSpacer(): ReactElement {
+  const { height: keyboardTranslateY } = useReanimatedKeyboardAnimation();
+  const spaceBelow = useSafeAreaInsets().bottom + (use(HasTabBarContext) ? sizes.tabBar : 0);
+  const heightStyle = useAnimatedStyle(
+    () => ({ height: Math.max(-keyboardTranslateY.value - spaceBelow, 0) }),
+    [keyboardTranslateY, spaceBelow],
+  );
+  return <Animated.View style={heightStyle} />;
+}
+
 /** Safe areas and background, without padding or scrolling: the base of list screens. */
 export function Screen({ header, footer, avoidsKeyboard, testID, children }: ScreenProps): ReactElement {
   const styles = useStyles();
   const { top, bottom, left, right } = useScreenInsets();
-  const content = (
-    <>
-      {header}
-      <View style={styles.fill}>{children}</View>
-      {footer}
-    </>
-  );
   return (
     <View
       testID={testID}
@@ -38,13 +44,10 @@ export function Screen({ header, footer, avoidsKeyboard, testID, children }: Scr
         { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right },
       ]}
     >
-      {avoidsKeyboard ? (
-        <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fill}>
-          {content}
-        </KeyboardAvoidingView>
-      ) : (
-        content
-      )}
+      {header}
+      <View style={styles.fill}>{children}</View>
+      {footer}
+      {avoidsKeyboard && <KeyboardSpacer />}
     </View>
   );
 }

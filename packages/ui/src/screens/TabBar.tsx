@@ -53,7 +53,7 @@ export function TabBar<Key extends string>({ tabs, activeKey, onSelect }: TabBar
             </Text>
             {badgeCount > 0 && (
               <View style={styles.badge}>
-                <CountBadge count={badgeCount} maxScale={1.1} />
+                <CountBadge count={badgeCount} maxScale={1} />
               </View>
             )}
           </Touchable>
@@ -81,7 +81,7 @@ const useStyles = createStyles(({ colors }) => ({
   badge: {
     position: 'absolute',
     top: spacing.xxs,
-    start: '52%',
+    start: '55%',
     padding: 1.5,
     borderRadius: radii.pill,
     backgroundColor: colors.background,

@@ -8,6 +8,8 @@ export const fontFamilies = {
 export type FontWeight = keyof typeof fontFamilies;
 
 const MAX_FONT_SCALE = 2;
+/** A header's title shares its row with the actions, so both grow less than body text. */
+export const MAX_HEADER_SCALE = 1.4;
 const LARGE_TEXT_FONT_SCALE = 1.5;
 
 interface TextMetrics {
