@@ -1,0 +1,37 @@
+import { AppError } from '@waxwing/core/errors';
+import { MINUTE_MS, SECOND_MS } from '@waxwing/core/limits';
+import type { StoreApi } from 'zustand/vanilla';
+
+/** Lets touches and frames run between two slices of long work. */
+export function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}
+
+export function getBackoffMs(failureCount: number, maxBackoffMs = 5 * MINUTE_MS): number {
+  return Math.min(SECOND_MS * 2 ** (failureCount - 1), maxBackoffMs);
+}
+
+export function waitForState<State>(
+  store: StoreApi<State>,
+  predicate: (state: State) => boolean,
+): Promise<void> {
+  return new Promise((resolve) => {
+    if (predicate(store.getState())) return resolve();
+    const unsubscribe = store.subscribe((state) => {
+      if (!predicate(state)) return;
+      unsubscribe();
+      resolve();
+    });
+  });
+}
+
+/** Rejects with `offline` after `timeoutMs`. The request itself continues, so it must be idempotent. */
+export function applyTimeout<Result>(request: Promise<Result>, timeoutMs: number): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(
+      () => reject(new AppError('offline', `No response in timeoutMs ${timeoutMs}`)),
+      timeoutMs,
+    );
+    request.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}

@@ -1,0 +1,7 @@
+import type { SessionContext } from '../sessionContext';
+
+export type NotesFeature = Record<string, never>;
+
+export function createNotesFeature(_context: SessionContext): NotesFeature {
+  return {};
+}

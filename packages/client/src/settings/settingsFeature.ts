@@ -1,0 +1,7 @@
+import type { SessionContext } from '../sessionContext';
+
+export type SettingsFeature = Record<string, never>;
+
+export function createSettingsFeature(_context: SessionContext): SettingsFeature {
+  return {};
+}

@@ -1,0 +1,140 @@
+import { AppError } from '@waxwing/core/errors';
+import { KB } from '@waxwing/core/limits';
+import pLimit from 'p-limit';
+import { yieldToEventLoop } from '../async';
+import type { EncryptedStorage } from './encryptedStorage';
+
+/** In JSON characters. Small, because an edit rewrites its whole segment. */
+const SEGMENT_LENGTH = 48 * KB;
+
+type StoredSegment<Value> = [id: string, length: number, value: Value][];
+
+interface Segment<Value> {
+  entries: Map<string, { length: number; value: Value }>;
+  length: number;
+  isDirty: boolean;
+}
+
+/** A map in memory that persists in segments. Call `load` once before anything else. */
+export interface SegmentStore<Value> {
+  /** Reads the newest segment first, and reports the ids of each. */
+  load(onSegmentLoaded?: (ids: string[]) => void): Promise<void>;
+  get(id: string): Value | undefined;
+  getIds(): string[];
+  set(id: string, value: Value): void;
+  delete(id: string): void;
+  /** Resolves when every earlier `set` and `delete` is durable. */
+  flush(): Promise<void>;
+}
+
+function createSegment<Value>(): Segment<Value> {
+  return { entries: new Map(), length: 0, isDirty: true };
+}
+
+function hasRoom(segment: Segment<unknown>, length: number, maxLength: number): boolean {
+  return segment.entries.size === 0 || segment.length + length <= maxLength;
+}
+
+function serializeSegment<Value>({ entries }: Segment<Value>): StoredSegment<Value> {
+  return [...entries].map(([id, { length, value }]) => [id, length, value]);
+}
+
+export function createSegmentStore<Value>(storage: EncryptedStorage, name: string): SegmentStore<Value> {
+  const segments: Segment<Value>[] = [];
+  const segmentsById = new Map<string, Segment<Value>>();
+  const runExclusively = pLimit(1);
+  const countKey = `${name}/segmentCount`;
+  let storedSegmentCount = 0;
+
+  function insertEntry(segment: Segment<Value>, id: string, length: number, value: Value): void {
+    segment.entries.set(id, { length, value });
+    segment.length += length;
+    segmentsById.set(id, segment);
+  }
+
+  async function loadSegment(segment: Segment<Value>, segmentIndex: number): Promise<void> {
+    const stored = await storage.read<StoredSegment<Value>>(`${name}/${segmentIndex}`);
+    if (stored === null)
+      throw new AppError('decryption-failed', `segmentIndex ${segmentIndex} of ${name} is missing`);
+    // A crash while an entry moved leaves an outdated copy in the older segment.
+    const currentEntries = stored.filter(([id]) => !segmentsById.has(id));
+    for (const [id, length, value] of currentEntries) insertEntry(segment, id, length, value);
+    segment.isDirty = currentEntries.length < stored.length;
+  }
+
+  async function load(onSegmentLoaded?: (ids: string[]) => void): Promise<void> {
+    segmentsById.clear();
+    segments.length = 0;
+    storedSegmentCount = (await storage.read<number>(countKey)) ?? 0;
+    segments.push(...Array.from({ length: storedSegmentCount }, createSegment<Value>));
+    for (const [segmentIndex, segment] of [...segments.entries()].reverse()) {
+      await loadSegment(segment, segmentIndex);
+      onSegmentLoaded?.([...segment.entries.keys()]);
+      if (segmentIndex > 0) await yieldToEventLoop();
+    }
+  }
+
+  function deleteEntry(id: string): void {
+    const segment = segmentsById.get(id);
+    if (segment === undefined) return;
+    segment.length -= segment.entries.get(id)?.length ?? 0;
+    segment.entries.delete(id);
+    segment.isDirty = true;
+    segmentsById.delete(id);
+  }
+
+  function chooseSegment(previousSegment: Segment<Value> | undefined, length: number): Segment<Value> {
+    // An entry's own segment has extra room, so that a typical edit rewrites only that segment.
+    if (previousSegment && hasRoom(previousSegment, length, 2 * SEGMENT_LENGTH)) return previousSegment;
+    const lastSegment = segments.at(-1);
+    if (lastSegment && hasRoom(lastSegment, length, SEGMENT_LENGTH)) return lastSegment;
+    const newSegment = createSegment<Value>();
+    segments.push(newSegment);
+    return newSegment;
+  }
+
+  function set(id: string, value: Value): void {
+    const length = id.length + JSON.stringify(value).length;
+    const previousSegment = segmentsById.get(id);
+    deleteEntry(id);
+    const segment = chooseSegment(previousSegment, length);
+    insertEntry(segment, id, length, value);
+    segment.isDirty = true;
+  }
+
+  // An entry only moves to a later segment. Writing later segments first, and the count before any
+  // segment that it already covered, means that a crash can duplicate an entry but never lose it.
+  async function writeDirtySegments(): Promise<void> {
+    while (segments.length > 1 && segments.at(-1)?.entries.size === 0) segments.pop();
+    const segmentCount = segments.length;
+    const previousCount = storedSegmentCount;
+    const writes = [...segments.entries()]
+      .filter(([, segment]) => segment.isDirty)
+      .map(([segmentIndex, segment]) => ({ segmentIndex, segment, stored: serializeSegment(segment) }))
+      .reverse();
+    const writeSegments = async (batch: typeof writes): Promise<void> => {
+      for (const { segmentIndex, stored } of batch) await storage.write(`${name}/${segmentIndex}`, stored);
+    };
+
+    for (const { segment } of writes) segment.isDirty = false;
+    try {
+      await writeSegments(writes.filter(({ segmentIndex }) => segmentIndex >= previousCount));
+      if (segmentCount !== previousCount) await storage.write(countKey, segmentCount);
+      storedSegmentCount = segmentCount;
+      await writeSegments(writes.filter(({ segmentIndex }) => segmentIndex < previousCount));
+    } catch (error) {
+      for (const { segment } of writes) segment.isDirty = true;
+      throw error;
+    }
+    for (let index = segmentCount; index < previousCount; index++) await storage.remove(`${name}/${index}`);
+  }
+
+  return {
+    load,
+    get: (id) => segmentsById.get(id)?.entries.get(id)?.value,
+    getIds: () => [...segmentsById.keys()],
+    set,
+    delete: deleteEntry,
+    flush: () => runExclusively(writeDirtySegments),
+  };
+}

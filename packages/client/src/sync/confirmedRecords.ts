@@ -1,0 +1,108 @@
+import { splitIntoBatches } from '@waxwing/core/arrays';
+import { hasErrorCode } from '@waxwing/core/errors';
+import type { Logger } from '@waxwing/core/logger';
+import type { SyncedRecord } from '@waxwing/core/sync/document';
+import { yieldToEventLoop } from '../async';
+import type { EncryptedStorage } from '../storage/encryptedStorage';
+import { createSegmentStore } from '../storage/segmentStore';
+import { decodeDocument, type CollectionDefinition, type StoredDocument } from './collectionDefinition';
+
+const DECODE_BATCH_SIZE = 25;
+
+export interface RecordVersion<Item> {
+  id: string;
+  revision: number;
+  /** Null when the document was deleted, or access to it ended, at this revision. */
+  record: Item | null;
+  /** Computed by this device from its own write. The server's copy of the same revision replaces it. */
+  isProvisional?: true;
+}
+
+/** The persisted records that the server has. Revisions make the order of arrival irrelevant. */
+export interface ConfirmedRecords<Item> {
+  load(): Promise<void>;
+  get(id: string): Item | undefined;
+  /** Resolves when the versions are durable. */
+  applyVersions(versions: readonly RecordVersion<Item>[]): Promise<void>;
+  applyDocuments(documents: readonly StoredDocument[]): Promise<void>;
+  clear(): Promise<void>;
+}
+
+interface ConfirmedRecordsOptions<Item extends SyncedRecord> {
+  definition: CollectionDefinition<Item>;
+  storage: EncryptedStorage;
+  logger: Logger;
+  onChange(ids: string[]): void;
+}
+
+export function createConfirmedRecords<Item extends SyncedRecord>(
+  options: ConfirmedRecordsOptions<Item>,
+): ConfirmedRecords<Item> {
+  const { definition, storage, logger, onChange } = options;
+  const segments = createSegmentStore<Omit<RecordVersion<Item>, 'id'>>(storage, `records/${definition.name}`);
+  // Keeps a response that was already under way from restoring a removed record.
+  const removedRevisions = new Map<string, number>();
+
+  function isNewer({ id, revision, isProvisional }: Omit<RecordVersion<Item>, 'record'>): boolean {
+    const held = segments.get(id);
+    if (held === undefined) return revision > (removedRevisions.get(id) ?? 0);
+    return (
+      revision > held.revision ||
+      (revision === held.revision && held.isProvisional === true && !isProvisional)
+    );
+  }
+
+  function applyVersion({ id, ...version }: RecordVersion<Item>): boolean {
+    if (version.record !== null) {
+      if (!isNewer({ id, ...version })) return false;
+      segments.set(id, version);
+      return true;
+    }
+    if (definition.isAppendOnly || version.revision < (segments.get(id)?.revision ?? 0)) return false;
+    removedRevisions.set(id, Math.max(version.revision, removedRevisions.get(id) ?? 0));
+    segments.delete(id);
+    return true;
+  }
+
+  function applyInMemory(versions: readonly RecordVersion<Item>[]): void {
+    onChange(versions.filter(applyVersion).map(({ id }) => id));
+  }
+
+  async function decodeVersion(document: StoredDocument): Promise<RecordVersion<Item>[]> {
+    const { id, revision } = document;
+    if (document.deletedAt) return [{ id, revision, record: null }];
+    try {
+      return [{ id, revision, record: await decodeDocument(definition, document) }];
+    } catch (error) {
+      if (hasErrorCode(error, 'offline', 'unauthenticated', 'cancelled', 'device-storage-failed'))
+        throw error;
+      logger.logError(`Skipping unreadable ${definition.name}/${id}`, error);
+      return [];
+    }
+  }
+
+  async function applyDocuments(documents: readonly StoredDocument[]): Promise<void> {
+    const newerDocuments = documents.filter(({ id, revision }) => isNewer({ id, revision }));
+    for (const [batchIndex, batch] of splitIntoBatches(newerDocuments, DECODE_BATCH_SIZE).entries()) {
+      if (batchIndex > 0) await yieldToEventLoop();
+      applyInMemory((await Promise.all(batch.map(decodeVersion))).flat());
+    }
+    await segments.flush();
+  }
+
+  return {
+    load: () => segments.load(onChange),
+    get: (id) => segments.get(id)?.record ?? undefined,
+    applyVersions(versions) {
+      applyInMemory(versions);
+      return segments.flush();
+    },
+    applyDocuments,
+    clear() {
+      const ids = segments.getIds();
+      for (const id of ids) segments.delete(id);
+      onChange(ids);
+      return segments.flush();
+    },
+  };
+}

@@ -1,0 +1,138 @@
+import {
+  AppError,
+  getErrorCode,
+  hasErrorCode,
+  type ErrorCode,
+  type ErrorDetails,
+} from '@waxwing/core/errors';
+import type { Logger } from '@waxwing/core/logger';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { getBackoffMs, waitForState } from '../async';
+import type { Connection } from './connection';
+import type { Mutation } from './mutation';
+import type { MutationQueue } from './mutationQueue';
+
+export interface MutationFailure {
+  code: ErrorCode;
+  details: ErrorDetails;
+  failureCount: number;
+  retryAt: number;
+}
+
+export interface ReplayerState {
+  /** By mutation id. Not persisted: a restart tries every mutation again. */
+  failures: Readonly<Record<string, MutationFailure>>;
+  isReplaying: boolean;
+}
+
+export interface Replayer {
+  store: StoreApi<ReplayerState>;
+  /** Ends the backoff of one mutation, or of all, such as when what they waited for has happened. */
+  retry(mutationId?: string): void;
+  /** Resolves when no mutation can be replayed right now. */
+  waitUntilIdle(): Promise<void>;
+  start(): void;
+}
+
+interface ReplayerOptions {
+  queue: MutationQueue;
+  connection: Connection;
+  logger: Logger;
+  executeMutation(mutation: Mutation): Promise<void>;
+}
+
+/** Replays one mutation at a time, in order. A refused one blocks only those that share a dependency key. */
+export function createReplayer({ queue, connection, logger, executeMutation }: ReplayerOptions): Replayer {
+  const store = createStore<ReplayerState>(() => ({ failures: {}, isReplaying: false }));
+  let wakeTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function getDueTime(mutation: Mutation): number {
+    return Math.max(mutation.notBefore, store.getState().failures[mutation.id]?.retryAt ?? 0);
+  }
+
+  /** Returns the first mutation that is due, or else the unblocked one that is due soonest. */
+  function findNextMutation(): Mutation | undefined {
+    const blockedKeys = new Set<string>();
+    let soonest: Mutation | undefined;
+    for (const mutation of queue.store.getState().mutations) {
+      if (!mutation.dependencyKeys.some((key) => blockedKeys.has(key))) {
+        if (getDueTime(mutation) <= connection.getServerTime()) return mutation;
+        if (!soonest || getDueTime(mutation) < getDueTime(soonest)) soonest = mutation;
+      }
+      for (const key of mutation.dependencyKeys) blockedKeys.add(key);
+    }
+    return soonest;
+  }
+
+  function recordFailure(mutationId: string, error: unknown): void {
+    if (hasErrorCode(error, 'offline', 'unauthenticated')) return connection.reportUnreachable();
+    const code = getErrorCode(error);
+    if (code === 'internal') logger.logError(`Replaying mutationId ${mutationId} failed`, error);
+    const { failures } = store.getState();
+    const failureCount = (failures[mutationId]?.failureCount ?? 0) + 1;
+    const retryAt = connection.getServerTime() + getBackoffMs(failureCount);
+    const details = error instanceof AppError ? error.details : {};
+    store.setState({ failures: { ...failures, [mutationId]: { code, details, failureCount, retryAt } } });
+  }
+
+  async function replayMutation(mutationId: string): Promise<void> {
+    try {
+      const mutation = await queue.claim(mutationId);
+      if (mutation) await executeMutation(mutation);
+      await queue.release(mutationId, mutation ? 'replayed' : 'failed');
+    } catch (error) {
+      await queue.release(mutationId, 'failed');
+      recordFailure(mutationId, error);
+    }
+  }
+
+  async function replayDueMutations(): Promise<void> {
+    clearTimeout(wakeTimer);
+    if (store.getState().isReplaying) return;
+    store.setState({ isReplaying: true });
+    for (let next = findNextMutation(); next && connection.isOnline(); next = findNextMutation()) {
+      const delayMs = getDueTime(next) - connection.getServerTime();
+      if (delayMs > 0) {
+        wakeTimer = setTimeout(wake, delayMs);
+        break;
+      }
+      await replayMutation(next.id);
+    }
+    store.setState({ isReplaying: false });
+  }
+
+  function wake(): void {
+    void replayDueMutations();
+  }
+
+  function dropFailuresOfRemovedMutations(mutations: readonly Mutation[]): void {
+    const failures = Object.entries(store.getState().failures);
+    const remaining = failures.filter(([mutationId]) => mutations.some(({ id }) => id === mutationId));
+    if (remaining.length < failures.length) store.setState({ failures: Object.fromEntries(remaining) });
+  }
+
+  function retry(mutationId?: string): void {
+    const failures = Object.entries(store.getState().failures).map(
+      ([id, failure]): [string, MutationFailure] => [
+        id,
+        mutationId === undefined || id === mutationId ? { ...failure, retryAt: 0 } : failure,
+      ],
+    );
+    if (failures.length > 0) store.setState({ failures: Object.fromEntries(failures) });
+    wake();
+  }
+
+  return {
+    store,
+    retry,
+    waitUntilIdle: () => waitForState(store, ({ isReplaying }) => !isReplaying),
+    start() {
+      queue.store.subscribe(({ mutations }) => {
+        dropFailuresOfRemovedMutations(mutations);
+        wake();
+      });
+      connection.store.subscribe(() => retry());
+      wake();
+    },
+  };
+}
