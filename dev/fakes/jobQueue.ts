@@ -30,15 +30,14 @@ interface JobQueueOptions {
   logger: Logger;
   dispatchJob(request: JobRequest): Promise<void>;
   initialJobs?: PendingJob[];
-  onChange?: (pendingJobs: PendingJob[]) => void;
 }
 
 /** Stands in for Cloud Tasks. A new queue is paused. */
 export function createJobQueue(options: JobQueueOptions): JobQueue {
-  const { clock, logger, onChange } = options;
+  const { clock, logger } = options;
   const pendingJobs = new Set(options.initialJobs);
   const attempts = new Map<PendingJob, Promise<void>>();
-  let pollTimer: NodeJS.Timeout | undefined;
+  let pollTimer: ReturnType<typeof setInterval> | undefined;
 
   function getPendingJobs(): PendingJob[] {
     return [...pendingJobs].sort((left, right) => left.runAt - right.runAt);
@@ -55,7 +54,6 @@ export function createJobQueue(options: JobQueueOptions): JobQueue {
       job.runAt = clock.now() + backoffMs;
       if (job.attemptCount >= MAX_ATTEMPT_COUNT) pendingJobs.delete(job);
     }
-    onChange?.(getPendingJobs());
   }
 
   function startDueJobs(): void {
@@ -77,7 +75,6 @@ export function createJobQueue(options: JobQueueOptions): JobQueue {
       // Cloud Tasks carries JSON, so a payload that JSON changes must change here too.
       const serializedRequest = JSON.parse(JSON.stringify(request)) as JobRequest;
       pendingJobs.add({ ...serializedRequest, runAt, attemptCount: 0 });
-      onChange?.(getPendingJobs());
     },
     async runDueJobs() {
       for (startDueJobs(); attempts.size > 0; startDueJobs()) await Promise.all(attempts.values());

@@ -23,7 +23,15 @@ export function findLoginCode({ parsed }: CapturedMail): string | undefined {
   return /\bcode\b/i.test(content) ? /\b\d{6}\b/.exec(content)?.[0] : undefined;
 }
 
-export async function startSmtpSink(port?: number): Promise<SmtpSink> {
+/** Oldest first. */
+export function findLoginCodes(sink: SmtpSink, address: string): string[] {
+  return sink.getMessagesTo(address).flatMap((mail) => findLoginCode(mail) ?? []);
+}
+
+export async function startSmtpSink({
+  port,
+  onMessage,
+}: { port?: number; onMessage?: (mail: CapturedMail) => void } = {}): Promise<SmtpSink> {
   const messages: CapturedMail[] = [];
   const refusedRecipients = new Set<string>();
   let remainingFailureCount = 0;
@@ -41,7 +49,9 @@ export async function startSmtpSink(port?: number): Promise<SmtpSink> {
         throw new SmtpReplyError(451, '4.3.0 Temporary failure');
       }
       const parsed = await PostalMime.parse(transaction.raw);
-      messages.push({ ...transaction, parsed, receivedAt: Date.now() });
+      const mail = { ...transaction, parsed, receivedAt: Date.now() };
+      messages.push(mail);
+      onMessage?.(mail);
     },
   });
 

@@ -23,8 +23,8 @@ import { createPushRecorder, type PushRecorder } from '../fakes/pushRecorder';
 import { createRecordingLogger, type RecordingLogger } from '../fakes/recordingLogger';
 import { devServerConfig } from '../fakes/serverConfig';
 import { startInboundServer } from '../smtp/inboundServer';
-import { createOutsideSender } from '../smtp/outsideSender';
-import { startSmtpSink } from '../smtp/smtpSink';
+import { createOutsideSender, type DeliverMail } from '../smtp/outsideSender';
+import { findLoginCodes, startSmtpSink, type SmtpSink } from '../smtp/smtpSink';
 import { LOOPBACK_HOST } from '../support/ports';
 import type { Backend } from './backend';
 import { startChatTrigger, startFunctionsHost } from './functionsHost';
@@ -36,7 +36,11 @@ const authApp = initializeEmulatorAdminApp(DEMO_PROJECT_ID);
 export interface TestBackend extends Backend {
   /** What the functions receive. A test may replace a member. */
   services: ServerServices;
+  /** Admin access, which bypasses the rules. */
+  firestore: Firestore;
   functionsUrl: string;
+  smtpSink: SmtpSink;
+  deliverMail: DeliverMail;
   inboundSmtpPort: number;
   blobStore: FakeBlobStore;
   dns: DnsZone;
@@ -65,13 +69,20 @@ async function advanceTime(clock: AdjustableClock, jobs: JobQueue, durationMs: n
   }
 }
 
+interface TestBackendOptions {
+  /** Replaces the default services. */
+  services?: Partial<ServerServices>;
+  /** Uses this Firestore project, and leaves its data in place on `stop`. */
+  persistentProjectId?: string;
+}
+
 /** The production functions on the Auth and Firestore emulators, in a Firestore project of their own. */
-export async function startTestBackend(overrides: Partial<ServerServices> = {}): Promise<TestBackend> {
+export async function startTestBackend(options: TestBackendOptions = {}): Promise<TestBackend> {
   const ports = getTestEmulatorPorts();
-  const projectId = createUniqueProjectId();
+  const projectId = options.persistentProjectId ?? createUniqueProjectId();
   await loadFirestoreRules(ports.firestore, projectId);
   const firestoreApp = initializeEmulatorAdminApp(projectId, projectId);
-  const firestore: Firestore = getFirestore(firestoreApp);
+  const firestore = getFirestore(firestoreApp);
 
   const host = await startFunctionsHost(() => services);
   const { runJob, purgeExpiredData } = host.functions;
@@ -98,7 +109,7 @@ export async function startTestBackend(overrides: Partial<ServerServices> = {}):
     jobScheduler: jobs,
     clock,
     logger,
-    ...overrides,
+    ...options.services,
   };
   const stopChatTrigger = startChatTrigger(host.functions, services);
   const devices: Backend['devices'] = new Set();
@@ -119,6 +130,7 @@ export async function startTestBackend(overrides: Partial<ServerServices> = {}):
     logger,
     clock,
     devices,
+    getLoginCodes: async (loginEmail) => findLoginCodes(smtpSink, loginEmail),
     advanceTime: (durationMs) => advanceTime(clock, jobs, durationMs),
     purgeExpiredData: async () => purgeExpiredData.run({ scheduleTime: new Date(clock.now()).toISOString() }),
     async stop() {
@@ -127,7 +139,7 @@ export async function startTestBackend(overrides: Partial<ServerServices> = {}):
       await jobs.pause();
       await Promise.all([host.stop(), smtpSink.stop(), inboundServer.stop()]);
       await deleteApp(firestoreApp);
-      await deleteFirestoreData(ports.firestore, projectId);
+      if (!options.persistentProjectId) await deleteFirestoreData(ports.firestore, projectId);
     },
   };
 }

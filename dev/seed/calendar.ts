@@ -1,0 +1,3 @@
+import type { Company } from './company';
+
+export async function seedCalendar(_company: Company): Promise<void> {}

@@ -1,0 +1,3 @@
+import type { Company } from './company';
+
+export async function seedNotes(_company: Company): Promise<void> {}

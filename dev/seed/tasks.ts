@@ -1,0 +1,3 @@
+import type { Company } from './company';
+
+export async function seedTasks(_company: Company): Promise<void> {}

@@ -1,0 +1,46 @@
+import { createHash } from 'node:crypto';
+import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { runCommand } from '@waxwing/dev/support/childProcess';
+import { expoCliPath, getExpoEnvironment } from '@waxwing/dev/support/expo';
+import { repositoryRoot } from '@waxwing/dev/support/paths';
+
+const SOURCE_DIRECTORIES = ['apps/mobile', 'packages', 'dev'];
+const UNBUNDLED_PATH_PATTERN =
+  /\/(node_modules|dist|ios|android|test|\.expo)$|\.test\.tsx?$|^dev\/(samples|seed|server|smtp|testing)$/;
+
+function listSourceFiles(directory: string): string[] {
+  return readdirSync(path.join(repositoryRoot, directory), { withFileTypes: true }).flatMap((entry) => {
+    const entryPath = `${directory}/${entry.name}`;
+    if (UNBUNDLED_PATH_PATTERN.test(entryPath)) return [];
+    return entry.isDirectory() ? listSourceFiles(entryPath) : [entryPath];
+  });
+}
+
+function hashSources(): string {
+  const hash = createHash('sha256');
+  for (const filePath of ['package-lock.json', ...SOURCE_DIRECTORIES.flatMap(listSourceFiles)]) {
+    hash.update(filePath).update(readFileSync(path.join(repositoryRoot, filePath)));
+  }
+  return hash.digest('hex');
+}
+
+/** Exports the browser preview, unless its sources are unchanged. Resolves to the directory. */
+export async function exportPreview(): Promise<string> {
+  const outputDirectory = path.join(repositoryRoot, 'dev/dist');
+  const hashPath = path.join(outputDirectory, 'sources.sha256');
+  const sourceHash = hashSources();
+  if (existsSync(hashPath) && readFileSync(hashPath, 'utf8') === sourceHash) return outputDirectory;
+
+  await runCommand(
+    process.execPath,
+    [expoCliPath, 'export', '--platform=web', '--no-minify', '--max-workers=2'],
+    {
+      cwd: path.join(repositoryRoot, 'dev'),
+      env: getExpoEnvironment(),
+    },
+  );
+  writeFileSync(hashPath, sourceHash);
+  return outputDirectory;
+}
