@@ -1,0 +1,155 @@
+import { KB } from '@waxwing/core/limits';
+import { nodeCrypto as crypto } from '@waxwing/functions/services/nodeCrypto';
+import { describe, expect, it } from 'vitest';
+import { createEncryptedStorage } from './encryptedStorage';
+import { createSegmentStore } from './segmentStore';
+
+function createDisk() {
+  const disk = { values: new Map(), writtenKeys: [], remainingWriteCount: Infinity };
+  const keyValueStore = {
+    getItem: async (key) => disk.values.get(key) ?? null,
+    async setItem(key, value) {
+      if (disk.remainingWriteCount-- <= 0) throw new Error('The disk is full');
+      disk.writtenKeys.push(key);
+      disk.values.set(key, value);
+    },
+    removeItem: async (key) => void disk.values.delete(key),
+    getAllKeys: async () => [...disk.values.keys()],
+    multiRemove: async (keys) => keys.forEach((key) => disk.values.delete(key)),
+  };
+  const openStorage = (prefix = 'member/') =>
+    createEncryptedStorage({ crypto, keyValueStore }, prefix, new Uint8Array(32));
+  async function openSegments() {
+    const segments = createSegmentStore(openStorage(), 'notes');
+    await segments.load();
+    return segments;
+  }
+  return Object.assign(disk, { openStorage, openSegments });
+}
+
+async function fillSegments(disk, entryCount) {
+  const segments = await disk.openSegments();
+  for (let index = 0; index < entryCount; index++) segments.set(`id-${index}`, 'x'.repeat(KB));
+  await segments.flush();
+  return segments;
+}
+
+describe('encrypted storage', () => {
+  it('stores no plaintext', async () => {
+    const disk = createDisk();
+
+    await disk.openStorage().write('note', 'private text');
+
+    expect(Buffer.from(disk.values.get('member/note').slice(2), 'base64').includes('private text')).toBe(
+      false,
+    );
+  });
+
+  it('reads a large value back whole', async () => {
+    const storage = createDisk().openStorage();
+    const text = '语'.repeat(500 * KB);
+
+    await storage.write('note', text);
+
+    expect(await storage.read('note')).toBe(text);
+  });
+
+  it('stores no value over 256 KB', async () => {
+    const disk = createDisk();
+
+    await disk.openStorage().write('note', '语'.repeat(500 * KB));
+
+    expect(Math.max(...[...disk.values.values()].map(({ length }) => length))).toBe(256 * KB);
+  });
+
+  it('removes the parts of a replaced value', async () => {
+    const disk = createDisk();
+    await disk.openStorage().write('note', 'x'.repeat(500 * KB));
+
+    await disk.openStorage().write('note', 'short');
+
+    expect([...disk.values.keys()]).toEqual(['member/note']);
+  });
+
+  it('keeps the old value when a split write fails half-way', async () => {
+    const disk = createDisk();
+    await disk.openStorage().write('note', 'old');
+    disk.remainingWriteCount = 1;
+
+    await expect(disk.openStorage().write('note', 'x'.repeat(500 * KB))).rejects.toMatchObject({
+      code: 'device-storage-failed',
+    });
+
+    expect(await disk.openStorage().read('note')).toBe('old');
+  });
+
+  it('rejects a value that was moved to another key', async () => {
+    const disk = createDisk();
+    await disk.openStorage().write('note', 'text');
+    disk.values.set('member/other', disk.values.get('member/note'));
+
+    await expect(disk.openStorage().read('other')).rejects.toMatchObject({ code: 'decryption-failed' });
+  });
+
+  it('erases only its own prefix', async () => {
+    const disk = createDisk();
+    await disk.openStorage('maya/').write('note', 1);
+    await disk.openStorage('dana/').write('note', 2);
+
+    await disk.openStorage('maya/').erase();
+
+    expect([...disk.values.keys()]).toEqual(['dana/note']);
+  });
+});
+
+describe('segment store', () => {
+  it('loads every entry after a restart', async () => {
+    const disk = createDisk();
+    await fillSegments(disk, 200);
+
+    expect((await disk.openSegments()).getIds()).toHaveLength(200);
+  });
+
+  it('rewrites one segment for an edit', async () => {
+    const disk = createDisk();
+    const segments = await fillSegments(disk, 200);
+    disk.writtenKeys = [];
+
+    segments.set('id-3', 'y'.repeat(2 * KB));
+    await segments.flush();
+
+    expect(disk.writtenKeys).toEqual(['member/notes/0']);
+  });
+
+  it.each([0, 1, 2])('keeps an entry that changes segment when write %i fails', async (writeIndex) => {
+    const disk = createDisk();
+    const segments = await fillSegments(disk, 200);
+    disk.remainingWriteCount = writeIndex;
+
+    segments.set('id-3', 'y'.repeat(90 * KB));
+    await expect(segments.flush()).rejects.toMatchObject({ code: 'device-storage-failed' });
+
+    expect((await disk.openSegments()).getIds()).toHaveLength(200);
+  });
+
+  it('writes the entries of a failed flush with the next one', async () => {
+    const disk = createDisk();
+    const segments = await disk.openSegments();
+    disk.remainingWriteCount = 0;
+    segments.set('id', 'text');
+    await expect(segments.flush()).rejects.toMatchObject({ code: 'device-storage-failed' });
+    disk.remainingWriteCount = Infinity;
+
+    await segments.flush();
+
+    expect((await disk.openSegments()).get('id')).toBe('text');
+  });
+
+  it('reports a missing segment as an error', async () => {
+    const disk = createDisk();
+    await fillSegments(disk, 200);
+    disk.values.delete('member/notes/1');
+
+    await expect(disk.openSegments()).rejects.toMatchObject({ code: 'decryption-failed' });
+  });
+});
