@@ -1,7 +1,10 @@
+import { createPushRegistration, type PushRegistration } from '../push/pushRegistration';
 import type { SessionContext } from '../sessionContext';
 
-export type ChatFeature = Record<string, never>;
+export interface ChatFeature {
+  push: PushRegistration;
+}
 
-export function createChatFeature(_context: SessionContext): ChatFeature {
-  return {};
+export function createChatFeature(context: SessionContext): ChatFeature {
+  return { push: createPushRegistration(context) };
 }
