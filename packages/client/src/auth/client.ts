@@ -1,21 +1,54 @@
+import type { WorkspaceForm } from '@waxwing/core/auth/forms';
 import type { ErrorCode } from '@waxwing/core/errors';
 import type { StoreApi } from 'zustand/vanilla';
 import type { Session } from '../session';
 
+export interface SignedOutState {
+  status: 'signedOut';
+  /** After `sessionExpired` the local data and queued changes wait for the same member to sign in. */
+  reason: 'revoked' | 'sessionExpired' | null;
+  /** Set with `sessionExpired`. */
+  loginEmail: string | null;
+}
+
+/** The login code is proven, and the device has yet to be verified. */
+export interface PendingState {
+  status: 'needsKeySetup' | 'needsPassphrase';
+  loginEmail: string;
+  workspaceName: string;
+}
+
 export type ClientState =
   | { status: 'starting' }
   | { status: 'failed'; errorCode: ErrorCode }
-  | { status: 'signedOut' }
-  | { status: 'needsKeySetup' }
-  | { status: 'needsPassphrase' }
+  | SignedOutState
+  | PendingState
   | { status: 'signedIn'; session: Session };
 
-/** The account on this device, from first start to sign-out. */
+/** The account on this device, from first start to sign-out. A failed step leaves the state as it was. */
 export interface Client {
   store: StoreApi<ClientState>;
   /** Restores the stored account without waiting for the network. Call it again after `failed`. */
   start(): Promise<void>;
   stop(): Promise<void>;
-  /** Erases the member's keys and data from this device. */
+
+  /** The domain under which default subdomains are created. */
+  getServiceDomain(): Promise<string>;
+  /** Checks the form and mails a code for `createWorkspace`. It claims nothing. */
+  requestWorkspaceCode(form: WorkspaceForm): Promise<void>;
+  /** Leads to `needsKeySetup`. */
+  createWorkspace(form: WorkspaceForm, code: string): Promise<void>;
+
+  /** Resolves whether or not the address has an account. */
+  requestLoginCode(loginEmail: string): Promise<void>;
+  /** Leads to `needsKeySetup` on a member's first device, otherwise to `needsPassphrase`. */
+  verifyLoginCode(loginEmail: string, code: string): Promise<void>;
+
+  /** From `needsKeySetup` to `signedIn`, or to `needsPassphrase` when the member has keys by now. */
+  setUpKeys(passphrase: string): Promise<void>;
+  /** From `needsPassphrase` to `signedIn`. Rejects with `passphrase-incorrect`. */
+  restoreKeys(passphrase: string): Promise<void>;
+
+  /** Erases the member's keys and data from this device. It works offline, and in every state. */
   signOut(): Promise<void>;
 }
