@@ -1,0 +1,4 @@
+/** The count on the tab. */
+export function useChatBadgeCount(): number {
+  return 0;
+}

@@ -1,0 +1,4 @@
+/** The count on the tab. */
+export function useMailBadgeCount(): number {
+  return 0;
+}

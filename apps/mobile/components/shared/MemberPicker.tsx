@@ -1,0 +1,111 @@
+import { FlashList } from '@shopify/flash-list';
+import type { Member } from '@waxwing/core/workspace/schema';
+import { Avatar, Button, CheckMark, EmptyState, ListRow, SearchField, Sheet, Stack } from '@waxwing/ui';
+import Users from 'lucide-react-native/icons/users';
+import { useState, type ReactElement } from 'react';
+import { useMembers } from '../../hooks/useDirectory';
+import { useSession } from '../../hooks/useSession';
+
+interface MemberPickerProps {
+  visible: boolean;
+  title: string;
+  /** Without it, a tap picks one member at once. */
+  allowsMultiple?: boolean;
+  initialMemberIds?: readonly string[];
+  excludedMemberIds?: readonly string[];
+  includesCurrentMember?: boolean;
+  confirmLabel?: string;
+  /** Called after `onClose`. */
+  onConfirm: (memberIds: string[]) => void;
+  onClose: () => void;
+}
+
+function matchesQuery({ displayName, email }: Member, query: string): boolean {
+  return `${displayName} ${email}`.toLowerCase().includes(query.trim().toLowerCase());
+}
+
+function MemberList({
+  allowsMultiple,
+  initialMemberIds = [],
+  excludedMemberIds = [],
+  includesCurrentMember,
+  confirmLabel = 'Done',
+  onConfirm,
+  onClose,
+}: MemberPickerProps): ReactElement {
+  const { memberId: currentMemberId } = useSession().identity;
+  const [query, setQuery] = useState('');
+  const [selectedIds, setSelectedIds] = useState(() => [...initialMemberIds]);
+  const candidates = useMembers().filter(
+    ({ id }) => !excludedMemberIds.includes(id) && (includesCurrentMember || id !== currentMemberId),
+  );
+  const matches = candidates.filter((member) => matchesQuery(member, query));
+
+  function confirmSelection(memberIds: string[]): void {
+    onClose();
+    onConfirm(memberIds);
+  }
+
+  function toggleMember(id: string): void {
+    setSelectedIds((ids) => (ids.includes(id) ? ids.filter((otherId) => otherId !== id) : [...ids, id]));
+  }
+
+  function renderMember({ item: member }: { item: Member }): ReactElement {
+    const isSelected = selectedIds.includes(member.id);
+    // Nothing can be encrypted to a member who has no keys yet.
+    const hasJoined = member.keyId !== null;
+    return (
+      <ListRow
+        role={allowsMultiple ? 'checkbox' : 'radio'}
+        aria-checked={isSelected}
+        title={member.id === currentMemberId ? `${member.displayName} (you)` : member.displayName}
+        subtitle={hasJoined ? member.email : 'Has not joined yet'}
+        leading={<Avatar name={member.displayName} />}
+        trailing={(allowsMultiple || isSelected) && <CheckMark isChecked={isSelected} />}
+        isDisabled={!hasJoined && !isSelected}
+        onPress={() => (allowsMultiple ? toggleMember(member.id) : confirmSelection([member.id]))}
+      />
+    );
+  }
+
+  if (candidates.length === 0) {
+    return (
+      <EmptyState
+        icon={Users}
+        title="Nobody to choose"
+        message="An admin can invite more people to the workspace."
+      />
+    );
+  }
+  return (
+    <Stack flex={1} gap="sm">
+      <Stack paddingX="gutter">
+        <SearchField placeholder="Search people" value={query} onChangeText={setQuery} />
+      </Stack>
+      {matches.length === 0 ? (
+        <EmptyState icon={Users} title="No matches" message="Try another name or address." />
+      ) : (
+        <FlashList
+          data={matches}
+          keyExtractor={({ id }) => id}
+          renderItem={renderMember}
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={{ disabled: true }}
+        />
+      )}
+      {allowsMultiple && (
+        <Stack paddingX="gutter" paddingY="sm">
+          <Button label={confirmLabel} onPress={() => confirmSelection(selectedIds)} />
+        </Stack>
+      )}
+    </Stack>
+  );
+}
+
+export function MemberPicker(props: MemberPickerProps): ReactElement {
+  return (
+    <Sheet visible={props.visible} title={props.title} onClose={props.onClose} isFullHeight isPadded={false}>
+      <MemberList {...props} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,6 @@
+import { useStore } from 'zustand';
+import { useSession } from './useSession';
+
+export function useIsOffline(): boolean {
+  return useStore(useSession().connection.store, ({ status }) => status === 'offline');
+}

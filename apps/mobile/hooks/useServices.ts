@@ -1,0 +1,9 @@
+import type { AppServices } from '../services';
+import { createContext } from 'react';
+import { useRequiredContext } from './useRequiredContext';
+
+export const ServicesContext = createContext<AppServices | null>(null);
+
+export function useServices(): AppServices {
+  return useRequiredContext(ServicesContext, 'ServicesContext');
+}

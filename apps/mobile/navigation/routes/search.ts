@@ -1,0 +1,9 @@
+import type { FeatureRoutes } from '../types';
+
+export type SearchParamList = {
+  Search: undefined;
+};
+
+export const searchRoutes: FeatureRoutes<keyof SearchParamList> = {
+  screens: {},
+};

@@ -1,0 +1,9 @@
+import type { FeatureRoutes } from '../types';
+
+export type SettingsParamList = {
+  Settings: undefined;
+};
+
+export const settingsRoutes: FeatureRoutes<keyof SettingsParamList> = {
+  screens: {},
+};
