@@ -1,1 +1,5 @@
-export const blobsErrorMessages = {};
+export const blobsErrorMessages = {
+  'file-too-large': 'Files can be up to 2 GB.',
+  'file-unreadable': 'This file could not be read from your device. Choose it again.',
+  'upload-pending': 'Waiting for an upload to finish.',
+};

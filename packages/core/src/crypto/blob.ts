@@ -54,6 +54,9 @@ export async function decryptChunk(
   ciphertext: Uint8Array,
 ): Promise<Uint8Array> {
   try {
+    if (ciphertext.length !== getChunkCiphertextSize(blob.sizeBytes, chunkIndex)) {
+      throw new RangeError(`A length of ${ciphertext.length} does not fit sizeBytes ${blob.sizeBytes}`);
+    }
     return await crypto.decryptAesGcm(
       decodeBase64(blob.key),
       ciphertext,
@@ -63,4 +66,12 @@ export async function decryptChunk(
     const message = `chunkIndex ${chunkIndex} of blobId ${blob.blobId} is not authentic`;
     throw new AppError('decryption-failed', message, {}, { cause });
   }
+}
+
+export function getChunkCiphertextSize(sizeBytes: number, chunkIndex: number): number {
+  return getChunkRange(sizeBytes, chunkIndex).byteCount + CHUNK_OVERHEAD_BYTES;
+}
+
+export function getChunkIndexes(sizeBytes: number): number[] {
+  return Array.from({ length: getChunkCount(sizeBytes) }, (_, chunkIndex) => chunkIndex);
 }
