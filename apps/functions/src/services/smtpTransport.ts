@@ -1,31 +1,54 @@
+import { MINUTE_MS, SECOND_MS } from '@waxwing/core/limits';
 import { createTransport } from 'nodemailer';
 import type { MailTransport } from './serverServices';
 
-interface RecipientError {
+const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
+
+type DeliveryResult = Awaited<ReturnType<MailTransport['sendMessage']>>;
+
+interface SmtpError {
+  command?: string;
   recipient?: string;
   responseCode?: number;
+  rejectedErrors?: SmtpError[];
 }
 
-function toRefusals(errors: RecipientError[] = []): { address: string; isPermanent: boolean }[] {
-  return errors.map(({ recipient = '', responseCode = 0 }) => ({
-    address: recipient,
-    isPermanent: responseCode >= 500,
-  }));
+function isPermanentReply({ responseCode = 0 }: SmtpError): boolean {
+  return responseCode >= 500;
 }
 
-/** `relayUrl` is nodemailer's connection URL, such as `smtps://user:password@relay.example:465`. */
+function toRefusals(errors: SmtpError[] = []): DeliveryResult['refused'] {
+  return errors.map((error) => ({ address: error.recipient ?? '', isPermanent: isPermanentReply(error) }));
+}
+
+/** Returns null when the failure is not the relay's answer to this message, such as a refused login. */
+function getRefusalsOfFailure(error: SmtpError, recipients: string[]): DeliveryResult['refused'] | null {
+  if (error.rejectedErrors) return toRefusals(error.rejectedErrors);
+  const isMessageRefused = isPermanentReply(error) && ['MAIL FROM', 'DATA'].includes(error.command ?? '');
+  return isMessageRefused ? recipients.map((address) => ({ address, isPermanent: true })) : null;
+}
+
+/**
+ * `relayUrl` is nodemailer's connection URL, such as `smtps://user:password@relay.example:465`.
+ * With `smtp://`, STARTTLS is required unless the URL names a relay on this host.
+ */
 export function createSmtpTransport(relayUrl: string): MailTransport {
-  const transport = createTransport(relayUrl);
+  const transport = createTransport({
+    url: relayUrl,
+    requireTLS: !LOOPBACK_HOSTS.includes(new URL(relayUrl).hostname),
+    connectionTimeout: 15 * SECOND_MS,
+    greetingTimeout: 15 * SECOND_MS,
+    socketTimeout: 2 * MINUTE_MS,
+  });
   return {
     async sendMessage({ from, to, raw }) {
       try {
         const result = await transport.sendMail({ envelope: { from, to }, raw: Buffer.from(raw) });
         return { accepted: result.accepted.map(String), refused: toRefusals(result.rejectedErrors) };
       } catch (error) {
-        // nodemailer rejects when the relay refuses every recipient, which is still an answer for each.
-        const { rejectedErrors } = error as { rejectedErrors?: RecipientError[] };
-        if (rejectedErrors === undefined) throw error;
-        return { accepted: [], refused: toRefusals(rejectedErrors) };
+        const refused = getRefusalsOfFailure(error as SmtpError, to);
+        if (refused === null) throw error;
+        return { accepted: [], refused };
       }
     },
   };

@@ -1,3 +1,3 @@
 import type { ServerFeature } from '../feature';
 
-export const settingsFeature: ServerFeature = { collections: [] };
+export const settingsFeature: ServerFeature = { collections: ['settings'] };

@@ -1,1 +1,10 @@
-export const adminErrorMessages = {};
+export const adminErrorMessages = {
+  'address-taken': 'That address is taken. Choose another.',
+  'already-invited': 'Someone in this workspace already signs in with that address.',
+  'invitation-not-delivered': 'The member was added, but the invitation could not be sent. Resend it.',
+  'invitation-accepted': 'This person has already joined.',
+  'last-admin': 'A workspace needs an admin. Make someone else an admin first.',
+  'domain-not-allowed': 'That domain cannot be used. Enter one that your organisation owns.',
+  'domain-in-use': 'Another workspace uses this domain. Remove its ownership record from your DNS first.',
+  'domain-has-addresses': 'Members already have addresses at this domain.',
+};

@@ -1,1 +1,69 @@
-export const authOperations = {};
+import { z } from 'zod';
+import { emailAddressSchema } from '../emailAddress';
+import { idSchema } from '../ids';
+import type { OperationContracts } from '../operationContract';
+import { loginCodeSchema, signInFormSchema, workspaceFormSchema } from './forms';
+import { keySaltSchema, passphraseLockSchema, verifierSchema } from './keyLock';
+
+const emptySchema = z.object({});
+
+/** The system supplies these labels, so an odd one is cleaned instead of blocking the sign-in. */
+const deviceLabelSchema = z.string().transform((label) => label.replace(/\p{Cc}/gu, ' ').slice(0, 60));
+
+const newDeviceSchema = z.object({ id: z.uuid(), name: deviceLabelSchema, platform: deviceLabelSchema });
+
+const signInResultSchema = z.object({
+  customToken: z.string(),
+  memberId: idSchema,
+  workspaceId: idSchema,
+  workspaceName: z.string(),
+  /** Null before the member's Key Setup. */
+  keySalt: keySaltSchema.nullable(),
+});
+
+export type NewDevice = z.infer<typeof newDeviceSchema>;
+export type SignInResult = z.infer<typeof signInResultSchema>;
+
+export const authOperations = {
+  getServiceDomain: { access: 'public', input: emptySchema, output: z.object({ serviceDomain: z.string() }) },
+  requestWorkspaceCode: { access: 'public', input: workspaceFormSchema, output: emptySchema },
+  createWorkspace: {
+    access: 'public',
+    input: workspaceFormSchema.extend({ code: loginCodeSchema, device: newDeviceSchema }),
+    output: signInResultSchema,
+  },
+  requestLoginCode: { access: 'public', input: signInFormSchema, output: emptySchema },
+  verifyLoginCode: {
+    access: 'public',
+    input: z.object({ loginEmail: emailAddressSchema, code: loginCodeSchema, device: newDeviceSchema }),
+    output: signInResultSchema,
+  },
+  /** For a device that lost its Firebase session, and so cannot read its own document. */
+  checkDeviceRevoked: {
+    access: 'public',
+    input: z.object({ deviceId: idSchema }),
+    output: z.object({ isRevoked: z.boolean() }),
+  },
+  getKeySalt: { access: 'pending', input: emptySchema, output: z.object({ keySalt: keySaltSchema }) },
+  setUpKeys: {
+    access: 'pending',
+    input: z.object({
+      publicKey: z
+        .base64()
+        .length(44)
+        .regex(/[^=]=$/),
+      lock: passphraseLockSchema,
+    }),
+    output: emptySchema,
+  },
+  verifyDevice: {
+    access: 'pending',
+    input: z.object({
+      verifier: verifierSchema,
+      /** The entry of this same device from before it lost its session. It is revoked. */
+      previousDeviceId: idSchema.nullable(),
+    }),
+    output: z.object({ encryptedPrivateKey: z.string() }),
+  },
+  signOutDevice: { access: 'pending', input: emptySchema, output: emptySchema },
+} satisfies OperationContracts;

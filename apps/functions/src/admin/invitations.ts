@@ -1,0 +1,85 @@
+import type { InvitationForm } from '@waxwing/core/admin/schema';
+import { AppError, hasErrorCode } from '@waxwing/core/errors';
+import { DAY_MS } from '@waxwing/core/limits';
+import { workspaceSchema } from '@waxwing/core/workspace/schema';
+import {
+  assertLoginAddressNotHosted,
+  getLoginAddressReference,
+  loadAccount,
+  writeNewMember,
+} from '../auth/accounts';
+import { sendSystemMail } from '../auth/systemMail';
+import { consumeRateLimit } from '../dispatch/rateLimit';
+import { assertAddressesAvailable, getMemberAddresses, writeAddressRoute } from '../domains/addresses';
+import type { CallerContext } from '../auth/callerContext';
+import { loadMember, loadWorkspace } from '../workspace/members';
+import { writeAuditEntry } from './auditLog';
+
+const invitationLimit = { name: 'invitationsPerDay', maxCount: 200, windowMs: DAY_MS };
+
+async function sendInvitation({ services, caller }: CallerContext, memberId: string): Promise<void> {
+  const { firestore } = services;
+  const [member, workspace, { loginEmail }] = await Promise.all([
+    loadMember(firestore, caller.workspaceId, memberId),
+    loadWorkspace(firestore, caller.workspaceId),
+    loadAccount(firestore, memberId),
+  ]);
+  // Only the owner of the address learns that it has an account already.
+  const isAddressClaimed = (await getLoginAddressReference(firestore, loginEmail).get()).exists;
+  const instructions = isAddressClaimed
+    ? [`${loginEmail} already signs in to another workspace. Ask for an invitation to a different address.`]
+    : [
+        `Install Waxwing and sign in with ${loginEmail}, or open this link on your phone:`,
+        `waxwing://sign-in?loginEmail=${encodeURIComponent(loginEmail)}`,
+      ];
+  try {
+    await sendSystemMail(services, loginEmail, {
+      subject: `Join ${workspace.name} on Waxwing`,
+      paragraphs: [
+        `${caller.member.displayName} (${caller.member.email}) invited you to ${workspace.name}. Your new address is ${member.email}.`,
+        ...instructions,
+      ],
+    });
+  } catch (error) {
+    if (!hasErrorCode(error, 'mail-not-delivered')) throw error;
+    throw new AppError('invitation-not-delivered', error.message, { memberId });
+  }
+}
+
+export async function inviteMember(
+  context: CallerContext,
+  { memberId, localPart, loginEmail, ...profile }: InvitationForm & { memberId: string },
+): Promise<void> {
+  const { services, caller } = context;
+  const { firestore } = services;
+  const { workspaceId } = caller;
+  const member = { memberId, workspaceId };
+  await assertLoginAddressNotHosted(services, loginEmail);
+  await consumeRateLimit(services, invitationLimit, workspaceId);
+  await firestore.runTransaction(async (transaction) => {
+    const sameLogin = await transaction.get(
+      firestore
+        .collection('accounts')
+        .where('loginEmail', '==', loginEmail)
+        .where('workspaceId', '==', workspaceId),
+    );
+    if (sameLogin.docs.some(({ id }) => id === memberId)) return;
+    if (!sameLogin.empty)
+      throw new AppError('already-invited', `loginEmail is in workspaceId ${workspaceId}`);
+
+    const snapshot = await transaction.get(firestore.doc(`workspaces/${workspaceId}`));
+    const workspace = workspaceSchema.parse({ ...snapshot.data(), id: workspaceId });
+    const addresses = getMemberAddresses(workspace, localPart);
+    await assertAddressesAvailable(firestore, transaction, addresses);
+
+    const email = `${localPart}@${workspace.mailDomain}`;
+    writeNewMember(services, transaction, { ...member, ...profile, loginEmail, email, status: 'invited' });
+    for (const address of addresses) writeAddressRoute(firestore, transaction, address, member);
+    writeAuditEntry(services, transaction, workspaceId, {
+      kind: 'member-invited',
+      actorId: caller.memberId,
+      subject: memberId,
+    });
+  });
+  await sendInvitation(context, memberId);
+}

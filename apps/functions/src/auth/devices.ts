@@ -1,0 +1,71 @@
+import type { NewDevice } from '@waxwing/core/auth/operations';
+import { AppError } from '@waxwing/core/errors';
+import type { Device } from '@waxwing/core/workspace/schema';
+import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
+import type { MemberReference } from '../feature';
+import type { ServerServices } from '../services/serverServices';
+
+export type DeviceRecord = Device & { id: string };
+
+export function getDeviceReference(firestore: Firestore, deviceId: string): DocumentReference {
+  return firestore.collection('devices').doc(deviceId);
+}
+
+/** Fails the transaction when the id exists, so that a login code never yields a verified device's token. */
+export function writePendingDevice(
+  { firestore, clock }: ServerServices,
+  transaction: Transaction,
+  { memberId, workspaceId }: MemberReference,
+  { id, name, platform }: NewDevice,
+): void {
+  const now = clock.now();
+  const device: Device = {
+    memberId,
+    workspaceId,
+    status: 'pending',
+    name,
+    platform,
+    pushToken: null,
+    createdAt: now,
+    lastSeenAt: now,
+  };
+  transaction.create(getDeviceReference(firestore, id), device);
+}
+
+/** Returns the member's pending and verified devices. */
+export async function loadActiveDevices(
+  firestore: Firestore,
+  memberId: string,
+  transaction?: Transaction,
+): Promise<DeviceRecord[]> {
+  const query = firestore
+    .collection('devices')
+    .where('memberId', '==', memberId)
+    .where('status', 'in', ['pending', 'verified']);
+  const result = await (transaction ? transaction.get(query) : query.get());
+  return result.docs.map((snapshot) => ({ ...(snapshot.data() as Device), id: snapshot.id }));
+}
+
+/** Read inside the transaction, so that a revocation since the request was authorized is not undone. */
+export async function loadActiveDevice(
+  firestore: Firestore,
+  transaction: Transaction,
+  deviceId: string,
+): Promise<DeviceRecord> {
+  const device = (await transaction.get(getDeviceReference(firestore, deviceId))).data() as
+    Device | undefined;
+  if (!device || device.status === 'revoked')
+    throw new AppError('no-access', `deviceId ${deviceId} is revoked`);
+  return { ...device, id: deviceId };
+}
+
+/** The document stays, without personal data, because it is what tells the device to erase itself. */
+export function writeRevocations(
+  firestore: Firestore,
+  transaction: Transaction,
+  devices: { id: string }[],
+): void {
+  for (const { id } of devices) {
+    transaction.update(getDeviceReference(firestore, id), { status: 'revoked', pushToken: null, name: '' });
+  }
+}
