@@ -1,0 +1,68 @@
+import { z } from 'zod';
+import { removeDuplicates } from '../arrays';
+import { idSchema } from '../ids';
+import { limits } from '../limits';
+
+export const GROUP_TITLE_LENGTH = 60;
+
+export const groupTitleSchema = z
+  .string()
+  .trim()
+  .min(1, 'Enter a group name')
+  .max(GROUP_TITLE_LENGTH, `A group name can have up to ${GROUP_TITLE_LENGTH} characters`);
+
+const memberIdsSchema = z.array(idSchema).max(limits.groupMemberCount);
+
+export const groupFormSchema = z.object({
+  title: groupTitleSchema,
+  memberIds: z
+    .array(idSchema)
+    .min(1, 'Choose at least one person')
+    .max(limits.groupMemberCount - 1, `A group can have up to ${limits.groupMemberCount} members`),
+});
+
+export const groupChangeSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('created'), title: groupTitleSchema, memberIds: memberIdsSchema }),
+  z.object({ kind: z.literal('renamed'), title: groupTitleSchema }),
+  z.object({ kind: z.literal('added'), memberIds: memberIdsSchema }),
+  z.object({ kind: z.literal('removed'), memberIds: memberIdsSchema }),
+  /** The author reviewed members that the server lists and that no group event vouched for. */
+  z.object({ kind: z.literal('confirmed'), memberIds: memberIdsSchema }),
+]);
+
+const groupStateSchema = z.object({ title: z.string(), memberIds: memberIdsSchema });
+
+/** What a group event holds inside its ciphertext. */
+export const groupEventContentSchema = z.object({
+  /** The conversation's `eventCount` after the change, which orders events without trusting the server. */
+  sequence: z.number(),
+  change: groupChangeSchema,
+  group: groupStateSchema,
+});
+
+export type GroupForm = z.infer<typeof groupFormSchema>;
+export type GroupChange = z.infer<typeof groupChangeSchema>;
+export type GroupState = z.infer<typeof groupStateSchema>;
+export type GroupEventContent = z.infer<typeof groupEventContentSchema>;
+
+export const EMPTY_GROUP: GroupState = { title: '', memberIds: [] };
+
+export function applyGroupChange({ title, memberIds }: GroupState, change: GroupChange): GroupState {
+  switch (change.kind) {
+    case 'created':
+      return { title: change.title, memberIds: removeDuplicates(change.memberIds) };
+    case 'renamed':
+      return { title: change.title, memberIds };
+    case 'added':
+      return { title, memberIds: removeDuplicates([...memberIds, ...change.memberIds]) };
+    case 'removed':
+      return { title, memberIds: memberIds.filter((memberId) => !change.memberIds.includes(memberId)) };
+    case 'confirmed':
+      return { title, memberIds };
+  }
+}
+
+/** Whether the change's author vouches for every member of the resulting group. */
+export function isVouchingChange({ kind }: GroupChange): boolean {
+  return kind === 'created' || kind === 'added' || kind === 'confirmed';
+}
