@@ -7,7 +7,7 @@ export interface MemoryStore extends KeyValueStore {
 }
 
 // The largest value that Android's AsyncStorage can read back, and the keychain's limit.
-export const KEY_VALUE_STORE_MAX_LENGTH = 2_000_000;
+const KEY_VALUE_STORE_MAX_LENGTH = 2_000_000;
 export const SECURE_STORE_MAX_LENGTH = 2_048;
 
 export function createMemoryStore(

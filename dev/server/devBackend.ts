@@ -1,0 +1,153 @@
+import { rm, symlink } from 'node:fs/promises';
+import path from 'node:path';
+
+import { systemClock } from '@waxwing/core/clock';
+import type { JobRequest } from '@waxwing/functions/services/serverServices';
+
+import { bundleFunctions } from '../build/bundleFunctions';
+import { loadFirestoreRules } from '../emulators/firestoreProject';
+import { DEMO_PROJECT_ID } from '../emulators/project';
+import { startEmulators } from '../emulators/startEmulators';
+import { createDiskBlobStore } from '../fakes/blobStore';
+import { createDnsZone } from '../fakes/dnsZone';
+import { getFunctionsUrl, type BackendAddress } from '../fakes/emulatorFirebase';
+import { createJobQueue } from '../fakes/jobQueue';
+import { publishOperatorRecords } from '../fakes/mailDnsRecords';
+import { createPushRecorder } from '../fakes/pushRecorder';
+import { seedCompany } from '../seed';
+import { startInboundServer } from '../smtp/inboundServer';
+import { createOutsideSender } from '../smtp/outsideSender';
+import { findLoginCode, startSmtpSink, type CapturedMail } from '../smtp/smtpSink';
+import type { BackgroundProcess } from '../support/childProcess';
+import { startHttpServer } from '../support/httpServer';
+import { repositoryRoot } from '../support/paths';
+import { LOOPBACK_HOST } from '../support/ports';
+import { startTestBackend } from '../testing/testBackend';
+import { createConsoleApp } from './consoleApp';
+import type { DevOptions, DevPorts } from './options';
+import {
+  BLOB_DIRECTORY,
+  EXPORT_DIRECTORY,
+  loadState,
+  resetState,
+  saveState,
+  type SavedState,
+} from './savedState';
+
+const FUNCTIONS_DIRECTORY = 'functions';
+
+/** Registers a step of the shutdown. Steps run in reverse order. */
+export type AddCleanup = (cleanup: () => Promise<void>) => void;
+
+export function getBackendAddress(ports: DevPorts, host = LOOPBACK_HOST): BackendAddress {
+  return {
+    projectId: DEMO_PROJECT_ID,
+    host,
+    ports: { auth: ports.auth, firestore: ports.firestore, functions: ports.functions },
+    functionsPath: `/${DEMO_PROJECT_ID}/us-central1`,
+  };
+}
+
+/** The emulator prefixes what a function logs with ">", and lists every invocation as well. */
+function printFunctionLogs(text: string): void {
+  for (const line of text.split('\n')) {
+    if (/^\S*>/.test(line) && !line.includes('Callable request verification')) console.log(line);
+  }
+}
+
+function printLoginCode(mail: CapturedMail): void {
+  const loginCode = findLoginCode(mail);
+  if (loginCode) console.log(`Login code for ${mail.recipients.join(', ')}: ${loginCode}`);
+}
+
+async function startDevEmulators({ dataDirectory, ports, isLan }: DevOptions): Promise<BackgroundProcess> {
+  const functionsDirectory = path.join(dataDirectory, FUNCTIONS_DIRECTORY);
+  await rm(functionsDirectory, { recursive: true, force: true });
+  await bundleFunctions('dev/server/functionsEntry.ts', functionsDirectory);
+  await symlink(path.join(repositoryRoot, 'node_modules'), path.join(functionsDirectory, 'node_modules'));
+  return startEmulators({
+    workingDirectory: dataDirectory,
+    ports,
+    host: isLan ? '0.0.0.0' : LOOPBACK_HOST,
+    functionsDirectory: FUNCTIONS_DIRECTORY,
+    exportDirectory: EXPORT_DIRECTORY,
+    environment: {
+      WAXWING_BLOB_DIRECTORY: path.join(dataDirectory, BLOB_DIRECTORY),
+      WAXWING_CONSOLE_URL: `http://${LOOPBACK_HOST}:${ports.console}`,
+      WAXWING_SMTP_SINK_URL: `smtp://${LOOPBACK_HOST}:${ports.sinkSmtp}`,
+    },
+    onOutput: printFunctionLogs,
+  });
+}
+
+/** Hosts the functions in this process, where seeds set the clock and no request starts a worker. */
+async function createInitialState({ dataDirectory, ports, shouldSeed }: DevOptions): Promise<SavedState> {
+  if (shouldSeed) console.log('Creating the sample company...');
+  process.env.FIRESTORE_EMULATOR_HOST = `${LOOPBACK_HOST}:${ports.firestore}`;
+  process.env.FIREBASE_AUTH_EMULATOR_HOST = `${LOOPBACK_HOST}:${ports.auth}`;
+  const backend = await startTestBackend({
+    persistentProjectId: DEMO_PROJECT_ID,
+    services: { blobStore: createDiskBlobStore(path.join(dataDirectory, BLOB_DIRECTORY)) },
+  });
+  await publishOperatorRecords(backend.dns, backend.services);
+  const devices = shouldSeed ? (await seedCompany(backend)).devices : [];
+  await backend.stop();
+  return {
+    dnsRecords: backend.dns.records,
+    pendingJobs: backend.jobs.getPendingJobs(),
+    testLogins: devices.map(({ account }) => account),
+  };
+}
+
+async function postJob(functionsUrl: string, request: JobRequest): Promise<void> {
+  const response = await fetch(`${functionsUrl}/runJob`, {
+    method: 'POST',
+    headers: { 'Content-Type': 'application/json' },
+    body: JSON.stringify({ data: request }),
+  });
+  if (!response.ok) throw new Error(`runJob returned status ${response.status}`);
+}
+
+/** Starts everything but the app. */
+export async function startDevBackend(
+  options: DevOptions,
+  addCleanup: AddCleanup,
+): Promise<{ emulators: BackgroundProcess; testLogins: SavedState['testLogins'] }> {
+  const { dataDirectory, ports } = options;
+  const savedState = options.shouldReset ? null : loadState(dataDirectory);
+  if (!savedState) resetState(dataDirectory);
+
+  console.log('Starting the Firebase emulators...');
+  const emulators = await startDevEmulators(options);
+  addCleanup(emulators.stop);
+  await loadFirestoreRules(ports.firestore, DEMO_PROJECT_ID);
+  const state = savedState ?? (await createInitialState(options));
+
+  const functionsUrl = getFunctionsUrl(getBackendAddress(ports));
+  const dns = createDnsZone(state.dnsRecords);
+  const jobs = createJobQueue({
+    clock: systemClock,
+    logger: { logError: console.error },
+    dispatchJob: (request) => postJob(functionsUrl, request),
+    initialJobs: state.pendingJobs,
+  });
+  const smtpSink = await startSmtpSink({ port: ports.sinkSmtp, onMessage: printLoginCode });
+  const inboundServer = await startInboundServer(functionsUrl, ports.inboundSmtp);
+  const consoleApp = createConsoleApp({
+    smtpSink,
+    dns,
+    deliverMail: createOutsideSender(inboundServer.port, dns),
+    sharedServices: { dnsResolver: dns, jobScheduler: jobs, pushGateway: createPushRecorder() },
+    defaultRecipient: state.testLogins[0]?.email ?? '',
+  });
+  const consoleServer = await startHttpServer(consoleApp, ports.console);
+  jobs.resume();
+
+  // Saved with the emulators' export, so that jobs and documents are from the same moment.
+  addCleanup(async () => {
+    await jobs.pause();
+    await Promise.all([inboundServer.stop(), smtpSink.stop(), consoleServer.stop()]);
+    saveState(dataDirectory, { ...state, dnsRecords: dns.records, pendingJobs: jobs.getPendingJobs() });
+  });
+  return { emulators, testLogins: state.testLogins };
+}

@@ -1,0 +1,51 @@
+import { startBackgroundProcess, type BackgroundProcess } from '../support/childProcess';
+import { getBackendAddress } from '../server/devBackend';
+import { DEFAULT_PORTS, type DevPorts } from '../server/options';
+import { repositoryRoot } from '../support/paths';
+import { findFreePorts, LOOPBACK_HOST } from '../support/ports';
+import type { Backend } from './backend';
+
+export interface DevStack extends Backend, BackgroundProcess {
+  consoleUrl: string;
+}
+
+export function findFreeDevPorts(): Promise<DevPorts> {
+  return findFreePorts(Object.keys(DEFAULT_PORTS) as (keyof DevPorts)[]);
+}
+
+/** Runs the real `npm run dev`, and resolves when Expo serves. `stop` is a Ctrl-C. */
+export async function startDevStack(dataDirectory: string, ports: DevPorts): Promise<DevStack> {
+  const portArguments = Object.entries(ports).map(([name, port]) => `--port=${name}=${port}`);
+  const stackProcess = await startBackgroundProcess(
+    'npm',
+    ['run', 'dev', '--', `--data-directory=${dataDirectory}`, ...portArguments],
+    {
+      cwd: repositoryRoot,
+      // Without the test emulators' addresses, as in a developer's terminal.
+      env: {
+        ...process.env,
+        FIRESTORE_EMULATOR_HOST: undefined,
+        FIREBASE_AUTH_EMULATOR_HOST: undefined,
+        NODE_ENV: undefined,
+      },
+      readyPattern: /Waiting on http/,
+    },
+  );
+  const consoleUrl = `http://${LOOPBACK_HOST}:${ports.console}`;
+  const devices: Backend['devices'] = new Set();
+
+  return {
+    ...stackProcess,
+    address: getBackendAddress(ports),
+    consoleUrl,
+    devices,
+    async getLoginCodes(loginEmail) {
+      const response = await fetch(`${consoleUrl}/login-codes/${encodeURIComponent(loginEmail)}`);
+      return (await response.json()) as string[];
+    },
+    async stop() {
+      await Promise.all([...devices].map((device) => device.stop()));
+      await stackProcess.stop();
+    },
+  };
+}
