@@ -1,0 +1,90 @@
+import { getCoveredDays } from '@waxwing/core/calendar/days';
+import { deriveEventId, getMemberResponse, isAttending } from '@waxwing/core/calendar/event';
+import { createInvitedEvent } from '@waxwing/core/calendar/imip';
+import type { Occurrence } from '@waxwing/core/calendar/occurrences';
+import { calendarOperations } from '@waxwing/core/calendar/operations';
+import type { CalendarEvent, EventFields, ReminderMinutes } from '@waxwing/core/calendar/schema';
+import { AppError } from '@waxwing/core/errors';
+import type { SessionContext } from '../sessionContext';
+import type { Collection } from '../sync/collection';
+import { createGroupIndex, type GroupIndex } from '../sync/groupIndex';
+import type { Change } from '../sync/mutation';
+import type { ActionOptions } from '../sync/syncEngine';
+import type { EventIndex } from './eventIndex';
+
+export const UNANSWERED_KEY = 'unanswered';
+
+export interface Invitations {
+  /** Has one group, `UNANSWERED_KEY`. */
+  unansweredIndex: GroupIndex<CalendarEvent>;
+  respond(eventId: string, response: 'accepted' | 'declined'): Promise<void>;
+  /** Adds a mailed event that the server did not add. With `invitedAddress` it can then be answered. */
+  addMailedEvent(event: EventFields, invitedAddress: string | null): Promise<string>;
+  setInviteeReminder(eventId: string, reminderMin: ReminderMinutes): Promise<void>;
+  /** Takes an invitation off the calendar. A member who organizes it sees it as declined. */
+  removeInvitation(eventId: string): Promise<void>;
+  /** The timed events that the member attends during `occurrence`. */
+  findConflicts(occurrence: Occurrence<EventFields>): Occurrence[];
+}
+
+export function createInvitations(
+  { services, identity, sync, api }: SessionContext,
+  events: Collection<CalendarEvent>,
+  index: EventIndex,
+): Invitations {
+  const { memberId } = identity;
+  const enqueueResponse = sync.defineAction('calendar.respond', calendarOperations.respondToEvent.input, (input) =>
+    api.call('respondToEvent', input),
+  );
+  const enqueueReminder = sync.defineAction('calendar.setReminder', calendarOperations.setInviteeReminder.input, (input) =>
+    api.call('setInviteeReminder', input),
+  );
+  const enqueueLeave = sync.defineAction('calendar.leave', calendarOperations.leaveEvent.input, (input) => api.call('leaveEvent', input));
+
+  function requireInvitation(eventId: string): { event: CalendarEvent; email: string } {
+    const event = events.get(eventId);
+    const invitee = event?.invitees[memberId];
+    if (!event || !invitee) throw new AppError('not-found', `eventId ${eventId} does not invite this member`);
+    return { event, email: invitee.email };
+  }
+
+  const showChange = (change: Change): ActionOptions => ({ description: change.description, changes: [change] });
+
+  return {
+    unansweredIndex: createGroupIndex(events, {
+      getKeys: (event) => (!event.isCancelled && getMemberResponse(event, memberId) === 'pending' ? [UNANSWERED_KEY] : []),
+      compare: (first, second) => first.startAt - second.startAt,
+    }),
+    async respond(eventId, response) {
+      const { event, email } = requireInvitation(eventId);
+      const change = events.buildUpdate(eventId, { responses: { ...event.responses, [email]: response } });
+      await enqueueResponse({ eventId, response, requestId: services.crypto.createId() }, showChange(change));
+    },
+    async addMailedEvent(event, invitedAddress) {
+      const fields = invitedAddress === null ? event : createInvitedEvent(event, { memberId, email: invitedAddress });
+      return events.create(fields, { id: await deriveEventId(services.crypto, memberId, event.uid) });
+    },
+    async setInviteeReminder(eventId, reminderMin) {
+      const { event, email } = requireInvitation(eventId);
+      const change = events.buildUpdate(eventId, { invitees: { ...event.invitees, [memberId]: { email, reminderMin } } });
+      await enqueueReminder({ eventId, reminderMin }, showChange(change));
+    },
+    async removeInvitation(eventId) {
+      if (requireInvitation(eventId).event.ownerId === memberId) await events.remove(eventId);
+      else await enqueueLeave({ eventId }, showChange(events.buildDelete(eventId)));
+    },
+    findConflicts(occurrence) {
+      if (occurrence.allDay) return [];
+      return index
+        .getOccurrences(getCoveredDays(occurrence, 'UTC'), 'UTC')
+        .filter(
+          ({ event, allDay, startAt, endAt }) =>
+            event.uid !== occurrence.event.uid &&
+            !allDay &&
+            isAttending(event, memberId) &&
+            startAt < occurrence.endAt &&
+            endAt > occurrence.startAt,
+        );
+    },
+  };
+}
