@@ -7,6 +7,12 @@ function renderToast(): ToastApi {
   return renderHook(useToast, { wrapper: UiProvider }).result.current;
 }
 
+function advanceTime(durationMs: number): void {
+  act(() => {
+    jest.advanceTimersByTime(durationMs);
+  });
+}
+
 beforeEach(() => {
   jest.useFakeTimers();
 });
@@ -38,7 +44,7 @@ describe('useToast', () => {
     const toast = renderToast();
     act(() => toast.show({ message: 'Copied', durationMs: 1000 }));
 
-    act(() => jest.advanceTimersByTime(1000));
+    advanceTime(1000);
 
     expect(screen.queryByText('Copied')).not.toBeOnTheScreen();
   });
@@ -46,10 +52,10 @@ describe('useToast', () => {
   it('restarts the timeout for a replacing toast', () => {
     const toast = renderToast();
     act(() => toast.show({ message: 'First', durationMs: 1000 }));
-    act(() => jest.advanceTimersByTime(900));
+    advanceTime(900);
 
     act(() => toast.show({ message: 'Second', durationMs: 1000 }));
-    act(() => jest.advanceTimersByTime(900));
+    advanceTime(900);
 
     expect(screen.getByText('Second')).toBeOnTheScreen();
   });
