@@ -33,7 +33,7 @@ export function createEventEditing({ services, identity, sync, api }: SessionCon
     z.object({ changes: mutationSchema.shape.changes }),
     async ({ changes }) => {
       await sync.writeChanges(changes);
-      for (const { id } of changes) await api.call('publishEvent', { eventId: id });
+      for (const { id } of changes) await api.callOperation('publishEvent', { eventId: id });
     },
   );
 

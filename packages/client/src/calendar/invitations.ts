@@ -34,12 +34,12 @@ export function createInvitations(
 ): Invitations {
   const { memberId } = identity;
   const enqueueResponse = sync.defineAction('calendar.respond', calendarOperations.respondToEvent.input, (input) =>
-    api.call('respondToEvent', input),
+    api.callOperation('respondToEvent', input),
   );
   const enqueueReminder = sync.defineAction('calendar.setReminder', calendarOperations.setInviteeReminder.input, (input) =>
-    api.call('setInviteeReminder', input),
+    api.callOperation('setInviteeReminder', input),
   );
-  const enqueueLeave = sync.defineAction('calendar.leave', calendarOperations.leaveEvent.input, (input) => api.call('leaveEvent', input));
+  const enqueueLeave = sync.defineAction('calendar.leave', calendarOperations.leaveEvent.input, (input) => api.callOperation('leaveEvent', input));
 
   function requireInvitation(eventId: string): { event: CalendarEvent; email: string } {
     const event = events.get(eventId);
