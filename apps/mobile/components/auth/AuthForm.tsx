@@ -1,0 +1,64 @@
+import {
+  Button,
+  FieldError,
+  FormScreen,
+  Header,
+  IconTile,
+  Stack,
+  Text,
+  type IconComponent,
+} from '@waxwing/ui';
+import type { ReactElement, ReactNode } from 'react';
+
+export const EMAIL_INPUT_PROPS = {
+  keyboardType: 'email-address',
+  autoComplete: 'email',
+  autoCapitalize: 'none',
+  autoCorrect: false,
+} as const;
+
+interface AuthFormProps {
+  icon: IconComponent;
+  title: string;
+  message: ReactNode;
+  onBack: () => void;
+  submitLabel?: string;
+  submit: () => void;
+  isSubmitting: boolean;
+  submitError: string | undefined;
+  children: ReactNode;
+}
+
+/** The frame of each step before Home. */
+export function AuthForm({
+  icon,
+  title,
+  message,
+  onBack,
+  submitLabel = 'Continue',
+  submit,
+  isSubmitting,
+  submitError,
+  children,
+}: AuthFormProps): ReactElement {
+  return (
+    <FormScreen
+      header={<Header onBack={onBack} />}
+      footer={
+        <Stack gap="sm">
+          <FieldError message={submitError} />
+          <Button label={submitLabel} isLoading={isSubmitting} onPress={submit} />
+        </Stack>
+      }
+    >
+      <IconTile icon={icon} />
+      <Stack gap="sm">
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+        <Text color="textSecondary">{message}</Text>
+      </Stack>
+      {children}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,43 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { PendingState } from '@waxwing/client/auth/client';
+import { passphraseFormSchema } from '@waxwing/core/auth/forms';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useClient } from '../../hooks/useClient';
+import { FormTextField } from '../shared/FormTextField';
+import { useFormSubmit } from '../shared/useFormSubmit';
+import { AuthForm } from './AuthForm';
+import { useReturnToSignIn } from './useReturnToSignIn';
+
+export function RestoreKeysScreen({ state }: { state: PendingState }): ReactElement {
+  const client = useClient();
+  const returnToSignIn = useReturnToSignIn(state.loginEmail);
+  const form = useForm({ resolver: zodResolver(passphraseFormSchema), defaultValues: { passphrase: '' } });
+  const submission = useFormSubmit(form, ({ passphrase }) => client.restoreKeys(passphrase), {
+    'passphrase-incorrect': 'passphrase',
+    'passphrase-attempts-exceeded': 'passphrase',
+  });
+
+  return (
+    <AuthForm
+      {...submission}
+      icon={KeyRound}
+      title="Enter your recovery passphrase"
+      message={`It unlocks your messages and files in ${state.workspaceName} on this device.`}
+      submitLabel="Unlock"
+      onBack={returnToSignIn}
+    >
+      <FormTextField
+        control={form.control}
+        name="passphrase"
+        label="Passphrase"
+        isSecure
+        autoFocus
+        autoComplete="current-password"
+        returnKeyType="done"
+        onSubmitEditing={submission.submit}
+      />
+    </AuthForm>
+  );
+}

@@ -1,0 +1,58 @@
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { createTestApp } from '@waxwing/dev/testing/screens/testApp';
+
+describe('Home', () => {
+  it('switches tabs', async () => {
+    const app = await createTestApp();
+    await app.renderScreen('Home');
+
+    await userEvent.press(screen.getByRole('tab', { name: 'More' }));
+
+    expect(screen.getByRole('tab', { name: 'More' })).toBeSelected();
+  });
+
+  it('shows the offline bar without a connection', async () => {
+    const app = await createTestApp();
+
+    await app.renderScreen('Home');
+
+    expect(screen.getByText('Offline — changes will sync')).toBeOnTheScreen();
+  });
+
+  it('opens the tab that a link names', async () => {
+    const app = await createTestApp();
+    await app.renderScreen('Home');
+
+    await act(async () => app.device.openLink('waxwing://more'));
+
+    expect(app.getCurrentRoute()?.name).toBe('More');
+  });
+});
+
+describe('More', () => {
+  it('offers Workspace admin to an admin', async () => {
+    const app = await createTestApp({ role: 'admin' });
+
+    await app.renderScreen('Home', { screen: 'More' });
+
+    expect(screen.getByText('Workspace admin')).toBeOnTheScreen();
+  });
+
+  it('hides Workspace admin from a member', async () => {
+    const app = await createTestApp({ role: 'member' });
+
+    await app.renderScreen('Home', { screen: 'More' });
+
+    expect(screen.getByText('Settings')).toBeOnTheScreen();
+    expect(screen.queryByText('Workspace admin')).not.toBeOnTheScreen();
+  });
+
+  it('shows a name that changed on the server', async () => {
+    const app = await createTestApp();
+    await app.renderScreen('Home', { screen: 'More' });
+
+    await app.receiveRecords(app.session.members, [{ ...app.members.maya, displayName: 'Maya Lind' }]);
+
+    expect(screen.getByText('Maya Lind')).toBeOnTheScreen();
+  });
+});

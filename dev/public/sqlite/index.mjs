@@ -1,0 +1,1 @@
+../../../node_modules/@sqlite.org/sqlite-wasm/dist/index.mjs

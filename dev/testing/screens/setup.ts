@@ -1,0 +1,36 @@
+/// <reference types="jest" />
+import 'react-native-gesture-handler/jestSetup';
+
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
+jest.mock('react-native-enriched-html', () => ({
+  EnrichedTextInput: require('./MockRichTextInput').MockRichTextInput,
+}));
+jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
+// Without transitions a screen is shown, or gone, as soon as the navigation state changes.
+jest.mock('react-native-reanimated', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-reanimated'),
+  useReducedMotion: () => true,
+}));
+
+// FlashList's own jestSetup refers to an export that version 2.0 does not have.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const measureScreen = (): object => ({ x: 0, y: 0, width: 390, height: 844 });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: measureScreen,
+    measureFirstChildLayout: measureScreen,
+    measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
+  };
+});
+
+beforeEach(() => {
+  const { Dimensions } = require('react-native') as typeof import('react-native');
+  const phone = { width: 390, height: 844, scale: 3, fontScale: 1 };
+  Dimensions.set({ window: phone, screen: phone });
+});

@@ -1,0 +1,45 @@
+const path = require('node:path');
+
+const ES_MODULE_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  '@shopify/flash-list',
+  '@gorhom',
+  '@noble',
+  'lucide-react-native',
+  'p-limit',
+  'yocto-queue',
+  'standard-navigation',
+  'postal-mime',
+  'ical.js',
+  'sanitize-html',
+  'htmlparser2',
+  'dom',
+  'entities',
+  'nanoid',
+];
+
+function createProject(platform) {
+  const babelOptions = {
+    presets: ['babel-preset-expo'],
+    caller: { name: 'metro', bundler: 'metro', platform },
+  };
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/{apps/mobile,packages/ui}/**/*.test.tsx'],
+    roots: ['<rootDir>/apps/mobile', '<rootDir>/packages/ui'],
+    resolver: 'react-native-worklets/jest/resolver',
+    transform: { '\\.[jt]sx?$': ['babel-jest', babelOptions], '\\.mjs$': ['babel-jest', babelOptions] },
+    transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
+    moduleNameMapper: {
+      '^firebase/(app|auth|firestore)$': path.join(__dirname, 'dev/testing/screens/offlineFirebase.ts'),
+    },
+    setupFilesAfterEnv: ['<rootDir>/dev/testing/screens/setup.ts'],
+  };
+}
+
+module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 30_000 };
