@@ -34,4 +34,6 @@ export const limits = {
   loginCodeAttempts: 5,
   loginCodesPerHour: 5,
   loginCodesPerDay: 20,
+  approvedKeyResetDelayMs: DAY_MS,
+  unapprovedKeyResetDelayMs: 7 * DAY_MS,
 } as const;

@@ -1,18 +1,46 @@
-import type { AuditEvent } from '@waxwing/core/admin/schema';
+import { auditEntrySchema, type AuditEntry, type AuditEvent } from '@waxwing/core/admin/schema';
+import { AppError } from '@waxwing/core/errors';
 import type { CollectionReference, Firestore, Transaction } from 'firebase-admin/firestore';
+import type { CallerContext } from '../auth/callerContext';
 import type { ServerServices } from '../services/serverServices';
 
+const PAGE_SIZE = 50;
+
+export interface ActorContext {
+  services: ServerServices;
+  /** `memberId` is null when nobody in the workspace acted. */
+  caller: { workspaceId: string; memberId: string | null };
+}
+
 /** A subcollection, so that reading it newest first needs no composite index. */
-export function getAuditLog(firestore: Firestore, workspaceId: string): CollectionReference {
+function getAuditLog(firestore: Firestore, workspaceId: string): CollectionReference {
   return firestore.collection(`workspaces/${workspaceId}/auditLog`);
 }
 
 /** Written in the transaction of the change that it records, so neither exists without the other. */
 export function writeAuditEntry(
-  { firestore, clock }: ServerServices,
+  { services, caller }: ActorContext,
   transaction: Transaction,
-  workspaceId: string,
-  event: AuditEvent,
+  kind: AuditEvent['kind'],
+  subject: string,
 ): void {
-  transaction.create(getAuditLog(firestore, workspaceId).doc(), { ...event, createdAt: clock.now() });
+  const entry = { kind, subject, actorId: caller.memberId, createdAt: services.clock.now() };
+  transaction.create(getAuditLog(services.firestore, caller.workspaceId).doc(), entry);
+}
+
+export async function listAuditEntries(
+  { services, caller }: CallerContext,
+  { afterId }: { afterId: string | null },
+): Promise<{ entries: AuditEntry[]; hasMore: boolean }> {
+  const auditLog = getAuditLog(services.firestore, caller.workspaceId);
+  const query = auditLog.orderBy('createdAt', 'desc').limit(PAGE_SIZE + 1);
+  const cursor = afterId === null ? null : await auditLog.doc(afterId).get();
+  if (cursor && !cursor.exists) throw new AppError('not-found', `afterId ${afterId} is not an audit entry`);
+  const { docs } = await (cursor ? query.startAfter(cursor) : query).get();
+  return {
+    entries: docs
+      .slice(0, PAGE_SIZE)
+      .map((entry) => auditEntrySchema.parse({ ...entry.data(), id: entry.id })),
+    hasMore: docs.length > PAGE_SIZE,
+  };
 }

@@ -6,6 +6,7 @@ import {
   assertLoginAddressNotHosted,
   getLoginAddressReference,
   loadAccount,
+  updateAccount,
   writeNewMember,
 } from '../auth/accounts';
 import { sendSystemMail } from '../auth/systemMail';
@@ -75,11 +76,21 @@ export async function inviteMember(
     const email = `${localPart}@${workspace.mailDomain}`;
     writeNewMember(services, transaction, { ...member, ...profile, loginEmail, email, status: 'invited' });
     for (const address of addresses) writeAddressRoute(firestore, transaction, address, member);
-    writeAuditEntry(services, transaction, workspaceId, {
-      kind: 'member-invited',
-      actorId: caller.memberId,
-      subject: memberId,
-    });
+    writeAuditEntry(context, transaction, 'member-invited', memberId);
+  });
+  await sendInvitation(context, memberId);
+}
+
+export async function resendInvitation(context: CallerContext, memberId: string): Promise<void> {
+  const { services, caller } = context;
+  const { firestore, clock } = services;
+  await loadMember(firestore, caller.workspaceId, memberId);
+  await consumeRateLimit(services, invitationLimit, caller.workspaceId);
+  await firestore.runTransaction(async (transaction) => {
+    const { invitedAt } = await loadAccount(firestore, memberId, transaction);
+    if (invitedAt === null) throw new AppError('invitation-accepted', `memberId ${memberId} has joined`);
+    updateAccount(firestore, transaction, memberId, { invitedAt: clock.now() });
+    writeAuditEntry(context, transaction, 'invitation-resent', memberId);
   });
   await sendInvitation(context, memberId);
 }

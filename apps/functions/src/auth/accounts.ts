@@ -1,5 +1,6 @@
 import { createHash, timingSafeEqual } from 'node:crypto';
 import type { KeyLock, KeySalt, PassphraseLock } from '@waxwing/core/auth/keyLock';
+import type { KeyReset } from '@waxwing/core/auth/operations';
 import { getAddressDomain } from '@waxwing/core/emailAddress';
 import { AppError } from '@waxwing/core/errors';
 import type { Member } from '@waxwing/core/workspace/schema';
@@ -12,15 +13,6 @@ import { buildDocument } from '../sync/documents';
 export interface StoredLock {
   verifierHash: string;
   encryptedPrivateKey: string;
-}
-
-export interface KeyReset {
-  /** Only the device that asked can complete the reset. */
-  deviceId: string;
-  deviceName: string;
-  requestedAt: number;
-  /** Null while it waits for an admin's approval. */
-  effectiveAt: number | null;
 }
 
 /** `accounts/{memberId}`: the part of a member that no client reads. */
@@ -82,6 +74,11 @@ export function updateAccount(
   fields: Partial<Account>,
 ): void {
   transaction.update(getAccountReference(firestore, memberId), fields);
+}
+
+export async function loadWorkspaceAccounts(firestore: Firestore, workspaceId: string): Promise<Account[]> {
+  const result = await firestore.collection('accounts').where('workspaceId', '==', workspaceId).get();
+  return result.docs.map(toAccount);
 }
 
 /** Returns the account that has claimed the address, or else the latest invitation to it. */

@@ -100,11 +100,7 @@ export async function createWorkspace(
       getClaimReference(firestore, workspaceId),
       await createDomainClaim(workspaceId, customDomain),
     );
-    writeAuditEntry(services, transaction, workspaceId, {
-      kind: 'domain-added',
-      actorId: memberId,
-      subject: customDomain,
-    });
+    writeAuditEntry({ services, caller: member }, transaction, 'domain-added', customDomain);
   });
   return createSignInResult(services, device.id);
 }

@@ -5,7 +5,7 @@ import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/f
 import type { MemberReference } from '../feature';
 import type { ServerServices } from '../services/serverServices';
 
-export type DeviceRecord = Device & { id: string };
+type DeviceRecord = Device & { id: string };
 
 export function getDeviceReference(firestore: Firestore, deviceId: string): DocumentReference {
   return firestore.collection('devices').doc(deviceId);
@@ -46,6 +46,13 @@ export async function loadActiveDevices(
   return result.docs.map((snapshot) => ({ ...(snapshot.data() as Device), id: snapshot.id }));
 }
 
+/** Most recently seen first. */
+export async function loadVerifiedDevices(firestore: Firestore, memberId: string): Promise<DeviceRecord[]> {
+  return (await loadActiveDevices(firestore, memberId))
+    .filter(({ status }) => status === 'verified')
+    .sort((first, second) => second.lastSeenAt - first.lastSeenAt);
+}
+
 /** Read inside the transaction, so that a revocation since the request was authorized is not undone. */
 export async function loadActiveDevice(
   firestore: Firestore,
@@ -68,4 +75,18 @@ export function writeRevocations(
   for (const { id } of devices) {
     transaction.update(getDeviceReference(firestore, id), { status: 'revoked', pushToken: null, name: '' });
   }
+}
+
+/** Returns false when the device was revoked before. Another member's device counts as missing. */
+export async function revokeDevice(
+  firestore: Firestore,
+  transaction: Transaction,
+  { memberId, deviceId }: { memberId: string; deviceId: string },
+): Promise<boolean> {
+  const device = await transaction.get(getDeviceReference(firestore, deviceId));
+  if (device.get('memberId') !== memberId) {
+    throw new AppError('not-found', `deviceId ${deviceId} does not belong to memberId ${memberId}`);
+  }
+  writeRevocations(firestore, transaction, [device]);
+  return device.get('status') !== 'revoked';
 }

@@ -2,10 +2,22 @@ import type { authOperations } from '@waxwing/core/auth/operations';
 import { AppError } from '@waxwing/core/errors';
 import type { OperationHandlers } from '../feature';
 import { loadAccount } from './accounts';
+import { withEmptyOutput, type CallerContext } from './callerContext';
 import { createWorkspace, requestWorkspaceCode } from './createWorkspace';
 import { getDeviceReference, writeRevocations } from './devices';
-import { setUpKeys, verifyDevice } from './keySetup';
+import { getOwnKeyReset, requestKeyReset, writeResetCancellation } from './keyReset';
+import { completeKeyReset, setUpKeys, verifyDevice } from './keySetup';
 import { requestLoginCode, verifyLoginCode } from './signIn';
+
+async function signOutDevice(context: CallerContext): Promise<void> {
+  const { firestore } = context.services;
+  const { memberId, deviceId } = context.caller;
+  await firestore.runTransaction(async (transaction) => {
+    const { keyReset } = await loadAccount(firestore, memberId, transaction);
+    writeRevocations(firestore, transaction, [{ id: deviceId }]);
+    if (keyReset?.deviceId === deviceId) writeResetCancellation(context, transaction, memberId);
+  });
+}
 
 export const authHandlers: OperationHandlers<typeof authOperations> = {
   getServiceDomain: async ({ services }) => ({ serviceDomain: services.config.serviceDomain }),
@@ -13,15 +25,9 @@ export const authHandlers: OperationHandlers<typeof authOperations> = {
   verifyLoginCode: ({ services }, input) => verifyLoginCode(services, input),
   verifyDevice,
 
-  async requestWorkspaceCode({ services }, form) {
-    await requestWorkspaceCode(services, form);
-    return {};
-  },
-
-  async requestLoginCode({ services }, { loginEmail }) {
-    await requestLoginCode(services, loginEmail);
-    return {};
-  },
+  requestWorkspaceCode: withEmptyOutput(({ services }, form) => requestWorkspaceCode(services, form)),
+  requestLoginCode: withEmptyOutput(({ services }, { loginEmail }) => requestLoginCode(services, loginEmail)),
+  setUpKeys: withEmptyOutput(setUpKeys),
 
   async checkDeviceRevoked({ services }, { deviceId }) {
     const device = await getDeviceReference(services.firestore, deviceId).get();
@@ -34,15 +40,12 @@ export const authHandlers: OperationHandlers<typeof authOperations> = {
     return { keySalt: passphraseLock.keySalt };
   },
 
-  async setUpKeys(context, keys) {
-    await setUpKeys(context, keys);
-    return {};
+  async getKeyReset(context) {
+    const account = await loadAccount(context.services.firestore, context.caller.memberId);
+    return { reset: getOwnKeyReset(context, account) };
   },
 
-  async signOutDevice({ services: { firestore }, caller }) {
-    await firestore.runTransaction(async (transaction) =>
-      writeRevocations(firestore, transaction, [{ id: caller.deviceId }]),
-    );
-    return {};
-  },
+  requestKeyReset: withEmptyOutput(requestKeyReset),
+  completeKeyReset: withEmptyOutput(completeKeyReset),
+  signOutDevice: withEmptyOutput(signOutDevice),
 };

@@ -1,8 +1,7 @@
-import type { PassphraseLock } from '@waxwing/core/auth/keyLock';
+import type { DeviceProof, NewKeys } from '@waxwing/core/auth/operations';
 import { deriveKeyId } from '@waxwing/core/crypto/keyPair';
 import { decodeBase64 } from '@waxwing/core/encoding';
 import { AppError } from '@waxwing/core/errors';
-import { HOUR_MS, limits } from '@waxwing/core/limits';
 import type { Transaction } from 'firebase-admin/firestore';
 import { writeAuditEntry } from '../admin/auditLog';
 import type { Caller } from '../feature';
@@ -14,35 +13,16 @@ import {
   assertLoginAddressUnclaimed,
   getLoginAddressReference,
   loadAccount,
-  matchesHash,
   toStoredLock,
   updateAccount,
-  type Account,
-  type StoredLock,
 } from './accounts';
 import { getDeviceReference, loadActiveDevice, loadActiveDevices, writeRevocations } from './devices';
-import { consumeNamedLimit } from './loginCodes';
-import { announceSecurityEvent } from './securityAlerts';
-
-export interface NewKeys {
-  publicKey: string;
-  lock: PassphraseLock;
-}
-
-/** Counted before the check, so that parallel guesses cannot pass the limit. */
-export function consumePassphraseAttempt({ services, caller }: CallerContext): Promise<void> {
-  const limit = { name: 'passphraseAttempts', maxCount: limits.passphraseAttemptsPerHour, windowMs: HOUR_MS };
-  return consumeNamedLimit(services, limit, caller.memberId, 'passphrase-attempts-exceeded');
-}
-
-/** Call `consumePassphraseAttempt` first. */
-export function checkPassphrase({ memberId, passphraseLock }: Account, verifier: string): StoredLock {
-  if (passphraseLock && matchesHash(verifier, passphraseLock.verifierHash)) return passphraseLock;
-  throw new AppError('passphrase-incorrect', `verifier does not match for memberId ${memberId}`);
-}
+import { getOwnKeyReset, writeResetCancellation } from './keyReset';
+import { runWithProof } from './proofs';
+import { announceCallerAction } from './securityAlerts';
 
 /** Publishes the member's key and verifies the calling device. */
-export async function writeNewKeys(
+async function writeNewKeys(
   { firestore, clock }: ServerServices,
   transaction: Transaction,
   { memberId, workspaceId, deviceId }: Caller,
@@ -65,9 +45,10 @@ export async function writeNewKeys(
   });
 }
 
-export async function setUpKeys({ services, caller }: CallerContext, keys: NewKeys): Promise<void> {
+export async function setUpKeys(context: CallerContext, keys: NewKeys): Promise<void> {
+  const { services, caller } = context;
   const { firestore } = services;
-  const { memberId, workspaceId } = caller;
+  const { memberId } = caller;
   await firestore.runTransaction(async (transaction) => {
     const account = await loadAccount(firestore, memberId, transaction);
     await loadActiveDevice(firestore, transaction, caller.deviceId);
@@ -76,11 +57,7 @@ export async function setUpKeys({ services, caller }: CallerContext, keys: NewKe
     if (account.invitedAt !== null) {
       await assertLoginAddressUnclaimed(firestore, transaction, account.loginEmail);
       transaction.create(getLoginAddressReference(firestore, account.loginEmail), { memberId });
-      writeAuditEntry(services, transaction, workspaceId, {
-        kind: 'member-joined',
-        actorId: memberId,
-        subject: memberId,
-      });
+      writeAuditEntry(context, transaction, 'member-joined', memberId);
     }
     await writeNewKeys(services, transaction, caller, keys);
   });
@@ -88,16 +65,12 @@ export async function setUpKeys({ services, caller }: CallerContext, keys: NewKe
 
 export async function verifyDevice(
   context: CallerContext,
-  { verifier, previousDeviceId }: { verifier: string; previousDeviceId: string | null },
+  { previousDeviceId, ...proof }: DeviceProof,
 ): Promise<{ encryptedPrivateKey: string }> {
-  const { services, caller } = context;
-  const { firestore } = services;
-  const { memberId, deviceId } = caller;
-  await consumePassphraseAttempt(context);
-  const { account, device, lock } = await firestore.runTransaction(async (transaction) => {
-    const account = await loadAccount(firestore, memberId, transaction);
+  const { firestore } = context.services;
+  const { memberId, deviceId } = context.caller;
+  const { account, device, lock } = await runWithProof(context, proof, async (transaction, account, lock) => {
     const device = await loadActiveDevice(firestore, transaction, deviceId);
-    const lock = checkPassphrase(account, verifier);
     if (previousDeviceId !== null && previousDeviceId !== deviceId) {
       const devices = await loadActiveDevices(firestore, memberId, transaction);
       writeRevocations(
@@ -107,14 +80,35 @@ export async function verifyDevice(
       );
     }
     transaction.update(getDeviceReference(firestore, deviceId), { status: 'verified' });
-    // The member remembered the passphrase after all.
-    if (account.keyReset?.deviceId === deviceId)
-      updateAccount(firestore, transaction, memberId, { keyReset: null });
+    // The member found their passphrase or recovery code after all.
+    if (account.keyReset?.deviceId === deviceId) writeResetCancellation(context, transaction, memberId);
     return { account, device, lock };
   });
   if (device.status === 'pending') {
-    const event = { kind: 'device-verified', memberId, deviceId, deviceName: device.name } as const;
-    await announceSecurityEvent(services, account, event);
+    const kind = proof.secret === 'passphrase' ? 'device-verified' : 'recovery-code-used';
+    await announceCallerAction(context, account, kind);
   }
   return { encryptedPrivateKey: lock.encryptedPrivateKey };
+}
+
+export async function completeKeyReset(context: CallerContext, keys: NewKeys): Promise<void> {
+  const { services, caller } = context;
+  const { firestore } = services;
+  const { memberId, deviceId } = caller;
+  const account = await firestore.runTransaction(async (transaction) => {
+    const account = await loadAccount(firestore, memberId, transaction);
+    const devices = await loadActiveDevices(firestore, memberId, transaction);
+    if (!getOwnKeyReset(context, account)?.isReady || !devices.some(({ id }) => id === deviceId)) {
+      throw new AppError('key-reset-not-ready', `deviceId ${deviceId} has no key reset that is due`);
+    }
+    writeRevocations(
+      firestore,
+      transaction,
+      devices.filter(({ id }) => id !== deviceId),
+    );
+    await writeNewKeys(services, transaction, caller, keys);
+    writeAuditEntry(context, transaction, 'keys-reset', memberId);
+    return account;
+  });
+  await announceCallerAction(context, account, 'keys-reset');
 }

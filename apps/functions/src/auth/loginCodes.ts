@@ -20,7 +20,7 @@ const actionsByPurpose = {
 };
 
 /** A code is valid only for the purpose that its mail names. */
-export interface CodeTarget {
+interface CodeTarget {
   purpose: keyof typeof actionsByPurpose;
   loginEmail: string;
 }

@@ -5,7 +5,8 @@ import type { MemberReference } from '../feature';
 import { defineJob } from '../jobs/job';
 import type { ServerServices } from '../services/serverServices';
 import { buildDocument } from '../sync/documents';
-import { loadActiveDevices } from './devices';
+import type { CallerContext } from './callerContext';
+import { getDeviceReference, loadVerifiedDevices } from './devices';
 import { sendSystemMail, type MailText } from './systemMail';
 
 type AlertRecipient = MemberReference & { loginEmail: string };
@@ -63,11 +64,22 @@ export async function announceSecurityEvent(
   event: SecurityEvent,
 ): Promise<void> {
   const { firestore, clock } = services;
-  const audienceDeviceIds = (await loadActiveDevices(firestore, memberId))
-    .filter(({ id, status }) => status === 'verified' && id !== event.deviceId)
+  const audienceDeviceIds = (await loadVerifiedDevices(firestore, memberId))
+    .filter(({ id }) => id !== event.deviceId)
     .map(({ id }) => id);
   const ownership = { workspaceId, ownerId: memberId, readerIds: [memberId] };
   const alert = { ...event, audienceDeviceIds, createdAt: clock.now() };
   await firestore.collection('securityAlerts').add(buildDocument(ownership, alert, alert.createdAt));
   await securityMailJob.schedule(services, { loginEmail, recipientId: memberId, event });
+}
+
+/** Announces what the calling device did to its own account. */
+export async function announceCallerAction(
+  { services, caller }: CallerContext,
+  recipient: AlertRecipient,
+  kind: SecurityEvent['kind'],
+): Promise<void> {
+  const { memberId, deviceId } = caller;
+  const deviceName = (await getDeviceReference(services.firestore, deviceId).get()).get('name') as string;
+  await announceSecurityEvent(services, recipient, { kind, memberId, deviceId, deviceName });
 }

@@ -1,9 +1,12 @@
 import { removeDuplicates } from '@waxwing/core/arrays';
+import { getAddressDomain } from '@waxwing/core/emailAddress';
 import { AppError } from '@waxwing/core/errors';
 import type { MailAddressRoute, Workspace } from '@waxwing/core/workspace/schema';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import type { MemberReference } from '../feature';
-import { getAddressReference } from '../workspace/members';
+import type { ServerServices } from '../services/serverServices';
+import { buildUpdate } from '../sync/documents';
+import { getAddressReference, loadMembers, loadWorkspace } from '../workspace/members';
 
 /** A member receives at the default subdomain and at the current mail domain. */
 export function getMemberAddresses(
@@ -33,4 +36,61 @@ export function writeAddressRoute(
 ): void {
   const route: MailAddressRoute = { address, workspaceId, memberIds: [memberId] };
   transaction.set(getAddressReference(firestore, address), route);
+}
+
+export async function loadMemberRoutes(
+  firestore: Firestore,
+  transaction: Transaction,
+  memberId: string,
+): Promise<MailAddressRoute[]> {
+  const result = await transaction.get(
+    firestore.collection('mailAddresses').where('memberIds', 'array-contains', memberId),
+  );
+  return result.docs.map((snapshot) => snapshot.data() as MailAddressRoute);
+}
+
+/** An address that reaches nobody else is freed. */
+export function writeRouteRemovals(
+  firestore: Firestore,
+  transaction: Transaction,
+  routes: MailAddressRoute[],
+  memberId: string,
+): void {
+  for (const route of routes) {
+    const reference = getAddressReference(firestore, route.address);
+    const memberIds = route.memberIds.filter((id) => id !== memberId);
+    if (memberIds.length > 0) transaction.update(reference, { memberIds });
+    else transaction.delete(reference);
+  }
+}
+
+async function moveMemberAddress(
+  { firestore, clock }: ServerServices,
+  member: MemberReference,
+  email: string,
+): Promise<void> {
+  const memberReference = firestore.doc(`members/${member.memberId}`);
+  await firestore.runTransaction(async (transaction) => {
+    const isRemoved = (await transaction.get(memberReference)).get('status') === 'removed';
+    const snapshot = await transaction.get(getAddressReference(firestore, email));
+    const route = snapshot.data() as MailAddressRoute | undefined;
+    if (isRemoved || (route && !route.memberIds.includes(member.memberId))) return;
+    if (!route) writeAddressRoute(firestore, transaction, email, member);
+    transaction.update(memberReference, buildUpdate({ email }, clock.now()));
+  });
+}
+
+/** Gives each member an address at the workspace's mail domain. Their earlier routes stay. */
+export async function moveAddressesToMailDomain(
+  services: ServerServices,
+  workspaceId: string,
+): Promise<void> {
+  const { mailDomain } = await loadWorkspace(services.firestore, workspaceId);
+  const members = await loadMembers(services.firestore, workspaceId);
+  const moves = members
+    .filter(({ email, status }) => status !== 'removed' && getAddressDomain(email) !== mailDomain)
+    .map(({ id, email }) =>
+      moveMemberAddress(services, { memberId: id, workspaceId }, email.replace(/@.*$/, `@${mailDomain}`)),
+    );
+  await Promise.all(moves);
 }

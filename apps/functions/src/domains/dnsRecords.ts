@@ -3,7 +3,7 @@ import type { ServerServices } from '../services/serverServices';
 import { loadDkimKey, type DkimKey, type DomainClaim } from './mailDomains';
 
 /** The operator publishes an SPF record at this name that lists the relay. */
-export function getSpfInclude({ config }: ServerServices): string {
+function getSpfInclude({ config }: ServerServices): string {
   return `include:_spf.${config.serviceDomain}`;
 }
 

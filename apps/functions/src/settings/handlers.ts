@@ -1,4 +1,52 @@
 import type { settingsOperations } from '@waxwing/core/settings/operations';
+import { deleteOwnAccount } from '../admin/membership';
+import { loadAccount } from '../auth/accounts';
+import { withEmptyOutput } from '../auth/callerContext';
+import { loadVerifiedDevices, revokeDevice } from '../auth/devices';
+import { cancelKeyReset } from '../auth/keyReset';
+import { confirmPassphrase } from '../auth/proofs';
 import type { OperationHandlers } from '../feature';
+import { buildUpdate } from '../sync/documents';
+import {
+  changeLoginAddress,
+  requestLoginAddressCode,
+  requestPassphraseCode,
+  setPassphrase,
+  setRecoveryCode,
+} from './credentials';
 
-export const settingsHandlers: OperationHandlers<typeof settingsOperations> = {};
+export const settingsHandlers: OperationHandlers<typeof settingsOperations> = {
+  requestPassphraseCode: withEmptyOutput(requestPassphraseCode),
+  setPassphrase: withEmptyOutput(setPassphrase),
+  setRecoveryCode: withEmptyOutput(setRecoveryCode),
+  requestLoginAddressCode: withEmptyOutput(requestLoginAddressCode),
+  changeLoginAddress: withEmptyOutput(changeLoginAddress),
+  cancelKeyReset: withEmptyOutput((context) => cancelKeyReset(context, context.caller.memberId)),
+
+  async getAccountSecurity({ services, caller }) {
+    const { loginEmail, recoveryLock, keyReset } = await loadAccount(services.firestore, caller.memberId);
+    return { loginEmail, keyReset, hasRecoveryCode: recoveryLock !== null };
+  },
+
+  async setDisplayName({ services: { firestore, clock }, caller }, { displayName }) {
+    await firestore.doc(`members/${caller.memberId}`).update(buildUpdate({ displayName }, clock.now()));
+    return {};
+  },
+
+  listDevices: async ({ services, caller }) => ({
+    devices: await loadVerifiedDevices(services.firestore, caller.memberId),
+  }),
+
+  async revokeDevice({ services: { firestore }, caller: { memberId } }, { deviceId }) {
+    await firestore.runTransaction((transaction) =>
+      revokeDevice(firestore, transaction, { memberId, deviceId }),
+    );
+    return {};
+  },
+
+  async deleteAccount(context, { verifier }) {
+    await confirmPassphrase(context, verifier);
+    await deleteOwnAccount(context);
+    return {};
+  },
+};

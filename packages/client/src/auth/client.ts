@@ -1,7 +1,9 @@
 import type { WorkspaceForm } from '@waxwing/core/auth/forms';
+import type { OwnKeyReset } from '@waxwing/core/auth/operations';
 import type { ErrorCode } from '@waxwing/core/errors';
 import type { StoreApi } from 'zustand/vanilla';
 import type { Session } from '../session';
+import type { Credentials } from './credentials';
 
 export interface SignedOutState {
   status: 'signedOut';
@@ -48,6 +50,17 @@ export interface Client {
   setUpKeys(passphrase: string): Promise<void>;
   /** From `needsPassphrase` to `signedIn`. Rejects with `passphrase-incorrect`. */
   restoreKeys(passphrase: string): Promise<void>;
+  /** From `needsPassphrase` to `signedIn`. It sets a new passphrase and uses up the recovery code. */
+  recoverKeys(recoveryCode: string, newPassphrase: string): Promise<void>;
+
+  /** From `needsPassphrase`, for a member with no passphrase, recovery code or signed-in device. */
+  requestKeyReset(): Promise<void>;
+  /** Null unless this device asked for a reset that still stands. */
+  getKeyReset(): Promise<OwnKeyReset | null>;
+  /** Leads to `signedIn` with a new key pair, and revokes the member's other devices. */
+  completeKeyReset(newPassphrase: string): Promise<void>;
+
+  credentials: Credentials;
 
   /** Erases the member's keys and data from this device. It works offline, and in every state. */
   signOut(): Promise<void>;

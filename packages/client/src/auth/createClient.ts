@@ -1,14 +1,13 @@
-import { newPassphraseSchema, signInFormSchema } from '@waxwing/core/auth/forms';
-import { createPassphraseLock, derivePassphraseKeys, unlockPrivateKey } from '@waxwing/core/auth/keyLock';
+import { signInFormSchema } from '@waxwing/core/auth/forms';
 import type { NewDevice, SignInResult } from '@waxwing/core/auth/operations';
-import { generateKeyPair } from '@waxwing/core/crypto/keyPair';
-import { encodeBase64 } from '@waxwing/core/encoding';
-import { AppError, hasErrorCode } from '@waxwing/core/errors';
+import { hasErrorCode } from '@waxwing/core/errors';
 import { SECOND_MS } from '@waxwing/core/limits';
 import { createApi } from '../api/api';
 import { applyTimeout } from '../async';
 import type { ClientServices } from '../services';
 import type { Client } from './client';
+import { createCredentials } from './credentials';
+import { createDeviceKeys } from './deviceKeys';
 import { createLocalAccount } from './localAccount';
 
 const SIGN_OUT_TIMEOUT_MS = 5 * SECOND_MS;
@@ -17,6 +16,7 @@ export function createClient(services: ClientServices): Client {
   const { crypto, logger } = services;
   const api = createApi(services);
   const localAccount = createLocalAccount(services, api);
+  const keys = createDeviceKeys(crypto, api, localAccount);
   /** One id per code, so that a request whose response was lost can be repeated with that code. */
   let newDeviceId = crypto.createId();
 
@@ -29,41 +29,6 @@ export function createClient(services: ClientServices): Client {
     const { loginEmail } = signInFormSchema.parse({ loginEmail: typedLoginEmail });
     await localAccount.signInPendingDevice(result, { loginEmail, deviceId });
     newDeviceId = crypto.createId();
-  }
-
-  async function restoreKeys(passphrase: string): Promise<void> {
-    const { identity, previousDeviceId } = localAccount.getAccount();
-    const { keySalt } = await api.callOperation('getKeySalt', {});
-    const lockKeys = await derivePassphraseKeys(crypto, passphrase, keySalt);
-    const result = await api.callOperation('verifyDevice', { verifier: lockKeys.verifier, previousDeviceId });
-    await localAccount.storePrivateKey(await unlockPrivateKey(crypto, lockKeys, { ...identity, ...result }));
-  }
-
-  async function setUpKeys(passphrase: string): Promise<void> {
-    if (!newPassphraseSchema.safeParse(passphrase).success) {
-      throw new AppError('invalid-input', 'passphrase is shorter than passphraseMinLength');
-    }
-    const { memberId } = localAccount.getAccount().identity;
-    const { privateKey, publicKey } = await generateKeyPair(crypto);
-    const lock = await createPassphraseLock(crypto, passphrase, { memberId, privateKey });
-    try {
-      await api.callOperation('setUpKeys', { publicKey: encodeBase64(publicKey), lock });
-    } catch (error) {
-      if (!hasErrorCode(error, 'keys-already-set-up')) throw error;
-      return restoreExistingKeys(passphrase, error);
-    }
-    await localAccount.storePrivateKey(privateKey);
-  }
-
-  /** An earlier Key Setup reached the server, most likely with this same passphrase. */
-  async function restoreExistingKeys(passphrase: string, setupError: AppError): Promise<void> {
-    try {
-      await restoreKeys(passphrase);
-    } catch (error) {
-      if (!hasErrorCode(error, 'passphrase-incorrect')) throw error;
-      await localAccount.update({ step: 'needsPassphrase' });
-      throw setupError;
-    }
   }
 
   async function signOut(): Promise<void> {
@@ -97,8 +62,15 @@ export function createClient(services: ClientServices): Client {
     },
     verifyLoginCode: (loginEmail, code) =>
       signIn(loginEmail, (device) => api.callOperation('verifyLoginCode', { loginEmail, code, device })),
-    setUpKeys,
-    restoreKeys,
+    setUpKeys: keys.setUpKeys,
+    restoreKeys: keys.restoreKeys,
+    recoverKeys: keys.recoverKeys,
+    async requestKeyReset() {
+      await api.callOperation('requestKeyReset', {});
+    },
+    getKeyReset: async () => (await api.callOperation('getKeyReset', {})).reset,
+    completeKeyReset: keys.completeKeyReset,
+    credentials: createCredentials(crypto, api, localAccount, keys),
     signOut,
   };
 }

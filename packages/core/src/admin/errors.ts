@@ -5,6 +5,5 @@ export const adminErrorMessages = {
   'invitation-accepted': 'This person has already joined.',
   'last-admin': 'A workspace needs an admin. Make someone else an admin first.',
   'domain-not-allowed': 'That domain cannot be used. Enter one that your organisation owns.',
-  'domain-in-use': 'Another workspace uses this domain. Remove its ownership record from your DNS first.',
-  'domain-has-addresses': 'Members already have addresses at this domain.',
+  'key-reset-outdated': 'This request was cancelled or replaced by a newer one.',
 };

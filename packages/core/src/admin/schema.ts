@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { displayNameSchema, localPartSchema } from '../auth/forms';
+import { displayNameSchema, localPartSchema, mailDomainSchema } from '../auth/forms';
 import { emailAddressSchema } from '../emailAddress';
 import { memberSchema } from '../workspace/schema';
 
@@ -19,6 +19,7 @@ export const auditEventSchema = z.object({
     'member-promoted',
     'member-demoted',
     'member-removed',
+    'member-data-erased',
     'account-deleted',
     'device-revoked',
     'key-reset-requested',
@@ -27,7 +28,7 @@ export const auditEventSchema = z.object({
     'keys-reset',
     'domain-added',
     'domain-proven',
-    'domain-removed',
+    'domain-selected',
     'domain-lost',
   ]),
   /** Null when nobody in the workspace acted. */
@@ -44,6 +45,31 @@ export const dnsRecordSchema = z.object({
   value: z.string(),
 });
 
+export const auditEntrySchema = auditEventSchema.extend({ id: z.string(), createdAt: z.number() });
+
+const checkedRecordSchema = dnsRecordSchema.extend({
+  /** `unknown` means that DNS did not answer. */
+  status: z.enum(['verified', 'missing', 'mismatch', 'unknown']),
+  foundValues: z.array(z.string()),
+});
+
+export const domainStatusSchema = z.object({
+  domain: z.string(),
+  /** `contested`: another workspace has proven the domain, and its ownership record is still published. */
+  state: z.enum(['default', 'unproven', 'contested', 'proven']),
+  /** Without MX until the domain is proven. */
+  records: z.array(checkedRecordSchema),
+  /** Their mail waits at the mail server until they finish Key Setup. */
+  memberIdsWithoutKeys: z.array(z.string()),
+  /** Their login codes would go to a mailbox that only opens after signing in. */
+  memberIdsWithLoginOnDomain: z.array(z.string()),
+});
+
+export const domainFormSchema = z.object({ domain: mailDomainSchema });
+
+export type AuditEntry = z.infer<typeof auditEntrySchema>;
+export type CheckedRecord = z.infer<typeof checkedRecordSchema>;
+export type DomainStatus = z.infer<typeof domainStatusSchema>;
 export type InvitationForm = z.infer<typeof invitationFormSchema>;
 export type AuditEvent = z.infer<typeof auditEventSchema>;
 export type DnsRecord = z.infer<typeof dnsRecordSchema>;

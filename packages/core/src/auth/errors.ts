@@ -11,4 +11,5 @@ export const authErrorMessages = {
   'passphrase-attempts-exceeded': 'Too many attempts. Try again in an hour.',
   'recovery-code-incorrect': 'That recovery code is not right. Check it and try again.',
   'keys-already-set-up': 'Your keys are already set up. Enter your passphrase to restore them.',
+  'key-reset-not-ready': 'Your keys cannot be reset yet, or the reset was cancelled.',
 };

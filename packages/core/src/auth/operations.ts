@@ -5,7 +5,7 @@ import type { OperationContracts } from '../operationContract';
 import { loginCodeSchema, signInFormSchema, workspaceFormSchema } from './forms';
 import { keySaltSchema, passphraseLockSchema, verifierSchema } from './keyLock';
 
-const emptySchema = z.object({});
+export const emptySchema = z.object({});
 
 /** The system supplies these labels, so an odd one is cleaned instead of blocking the sign-in. */
 const deviceLabelSchema = z.string().transform((label) => label.replace(/\p{Cc}/gu, ' ').slice(0, 60));
@@ -21,6 +21,37 @@ const signInResultSchema = z.object({
   keySalt: keySaltSchema.nullable(),
 });
 
+const newKeysSchema = z.object({
+  publicKey: z
+    .base64()
+    .length(44)
+    .regex(/[^=]=$/),
+  lock: passphraseLockSchema,
+});
+
+const deviceProofSchema = z.object({
+  secret: z.enum(['passphrase', 'recovery-code']),
+  verifier: verifierSchema,
+  /** The entry of this same device from before it lost its session. It is revoked. */
+  previousDeviceId: idSchema.nullable(),
+});
+
+export const keyResetSchema = z.object({
+  /** Only the device that asked can complete the reset. */
+  deviceId: z.string(),
+  deviceName: z.string(),
+  requestedAt: z.number(),
+  /** Null while it waits for an admin's approval. */
+  effectiveAt: z.number().nullable(),
+});
+
+/** `isReady` is by the server's clock. */
+const ownKeyResetSchema = keyResetSchema.extend({ isReady: z.boolean() });
+
+export type NewKeys = z.infer<typeof newKeysSchema>;
+export type DeviceProof = z.infer<typeof deviceProofSchema>;
+export type KeyReset = z.infer<typeof keyResetSchema>;
+export type OwnKeyReset = z.infer<typeof ownKeyResetSchema>;
 export type NewDevice = z.infer<typeof newDeviceSchema>;
 export type SignInResult = z.infer<typeof signInResultSchema>;
 
@@ -45,25 +76,18 @@ export const authOperations = {
     output: z.object({ isRevoked: z.boolean() }),
   },
   getKeySalt: { access: 'pending', input: emptySchema, output: z.object({ keySalt: keySaltSchema }) },
-  setUpKeys: {
-    access: 'pending',
-    input: z.object({
-      publicKey: z
-        .base64()
-        .length(44)
-        .regex(/[^=]=$/),
-      lock: passphraseLockSchema,
-    }),
-    output: emptySchema,
-  },
+  setUpKeys: { access: 'pending', input: newKeysSchema, output: emptySchema },
   verifyDevice: {
     access: 'pending',
-    input: z.object({
-      verifier: verifierSchema,
-      /** The entry of this same device from before it lost its session. It is revoked. */
-      previousDeviceId: idSchema.nullable(),
-    }),
+    input: deviceProofSchema,
     output: z.object({ encryptedPrivateKey: z.string() }),
   },
+  getKeyReset: {
+    access: 'pending',
+    input: emptySchema,
+    output: z.object({ reset: ownKeyResetSchema.nullable() }),
+  },
+  requestKeyReset: { access: 'pending', input: emptySchema, output: emptySchema },
+  completeKeyReset: { access: 'pending', input: newKeysSchema, output: emptySchema },
   signOutDevice: { access: 'pending', input: emptySchema, output: emptySchema },
 } satisfies OperationContracts;

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { recordSchema } from '../sync/document';
+import { deviceSchema } from '../workspace/schema';
 
-export const SIGNATURE_MAX_LENGTH = 2000;
+const SIGNATURE_MAX_LENGTH = 2000;
 
 export const preferencesSchema = z.object({
   /** Plain text. */
@@ -49,5 +50,10 @@ export const securityAlertSchema = recordSchema.extend({
   audienceDeviceIds: z.array(z.string()),
 });
 
+export const deviceSummarySchema = deviceSchema
+  .pick({ name: true, platform: true, createdAt: true, lastSeenAt: true })
+  .extend({ id: z.string() });
+
+export type DeviceSummary = z.infer<typeof deviceSummarySchema>;
 export type SecurityEvent = z.infer<typeof securityEventSchema>;
 export type SecurityAlert = z.infer<typeof securityAlertSchema>;
