@@ -1,3 +1,3 @@
 import type { ServerFeature } from '../feature';
 
-export const contactsFeature: ServerFeature = { collections: [] };
+export const contactsFeature: ServerFeature = { collections: ['contacts'] };

@@ -1,1 +1,35 @@
-export const tasksOperations = {};
+import { z } from 'zod';
+import { idSchema } from '../ids';
+import type { OperationContracts } from '../operationContract';
+import { taskEditSchema, taskFieldsSchema, taskTitleSchema } from './schema';
+
+const memberIdsSchema = z.array(idSchema).max(1000);
+const editTimeSchema = z.number().min(0);
+const emptyOutput = z.object({});
+
+export const createTaskInputSchema = z.object({
+  taskId: idSchema,
+  fields: taskFieldsSchema.extend({ title: taskTitleSchema }),
+  editedAt: editTimeSchema,
+});
+export const updateTaskInputSchema = z.object({
+  taskId: idSchema,
+  fields: taskEditSchema.partial(),
+  editedAt: editTimeSchema,
+});
+export const deleteTaskInputSchema = z.object({ taskId: idSchema });
+/** Differences, so that changes from two devices combine. */
+export const shareTaskListInputSchema = z.object({
+  listId: idSchema,
+  addedIds: memberIdsSchema,
+  removedIds: memberIdsSchema,
+});
+export const deleteTaskListInputSchema = z.object({ listId: idSchema });
+
+export const tasksOperations = {
+  createTask: { access: 'member', input: createTaskInputSchema, output: emptyOutput },
+  updateTask: { access: 'member', input: updateTaskInputSchema, output: emptyOutput },
+  deleteTask: { access: 'member', input: deleteTaskInputSchema, output: emptyOutput },
+  shareTaskList: { access: 'member', input: shareTaskListInputSchema, output: emptyOutput },
+  deleteTaskList: { access: 'member', input: deleteTaskListInputSchema, output: emptyOutput },
+} satisfies OperationContracts;
