@@ -17,8 +17,6 @@ export interface BlobDocument {
   status: 'uploading' | 'complete' | 'deleting';
   receivedChunkIndexes: number[];
   holders: string[];
-  /** A former reader has its key, so a device is to replace it. */
-  isCompromised: boolean;
   /** When the daily purge next checks that a live document holds it. */
   checkAt: number;
 }
@@ -43,11 +41,11 @@ export function requireOwnBlob(snapshot: DocumentSnapshot, { memberId }: MemberR
   return blob;
 }
 
-/** The holders that exist and are not tombstones, with only their `readerIds`. */
+/** The holders that exist and are not tombstones, with only the fields that concern a blob. */
 export async function loadLiveHolders(firestore: Firestore, holders: string[]): Promise<DocumentSnapshot[]> {
   if (holders.length === 0) return [];
   const snapshots = await firestore.getAll(...holders.map((holder) => firestore.doc(holder)), {
-    fieldMask: ['readerIds', 'deletedAt'],
+    fieldMask: ['ownerId', 'readerIds', 'deletedAt', 'needsReencryption'],
   });
   return snapshots.filter((snapshot) => snapshot.exists && !snapshot.get('deletedAt'));
 }

@@ -3,7 +3,7 @@ import { AppError } from '@waxwing/core/errors';
 import type { OperationContext, OperationHandlers } from '../feature';
 import {
   getBlobDocumentReference,
-  loadReadableBlob,
+  loadLiveHolders,
   parseBlobDocument,
   requireOwnBlob,
 } from './blobDocuments';
@@ -25,13 +25,15 @@ async function getReplacementAllowance(
   replacedBlobId: string | null,
 ): Promise<number> {
   if (replacedBlobId === null) return 0;
-  const replaced = await loadReadableBlob(services.firestore, caller, replacedBlobId).catch(
-    (error: unknown) => {
-      if (error instanceof AppError) return null;
-      throw error;
-    },
+  const replaced = parseBlobDocument(
+    await getBlobDocumentReference(services.firestore, replacedBlobId).get(),
   );
-  return replaced?.isCompromised ? replaced.sizeBytes : 0;
+  if (replaced === null) return 0;
+  const holders = await loadLiveHolders(services.firestore, replaced.holders);
+  const isDue = holders.some(
+    (holder) => holder.get('ownerId') === caller.memberId && holder.get('needsReencryption'),
+  );
+  return isDue ? replaced.sizeBytes : 0;
 }
 
 export const blobsHandlers: OperationHandlers<typeof blobsOperations> = {

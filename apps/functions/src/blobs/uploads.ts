@@ -58,7 +58,6 @@ export async function reserveBlob(
       status: 'uploading',
       receivedChunkIndexes: [],
       holders: [],
-      isCompromised: false,
       checkAt: clock.now() + UNHELD_LIFETIME_MS,
     } satisfies BlobDocument);
     return 0;

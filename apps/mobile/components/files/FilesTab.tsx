@@ -1,12 +1,97 @@
-import { EmptyState, Screen } from '@waxwing/ui';
+import { ROOT_LISTINGS } from '@waxwing/client/files/fileTree';
+import { Banner, EmptyState, FilterChips, Stack } from '@waxwing/ui';
+import CircleArrowDown from 'lucide-react-native/icons/circle-arrow-down';
 import Folder from 'lucide-react-native/icons/folder';
-import type { ReactElement } from 'react';
+import Trash from 'lucide-react-native/icons/trash-2';
+import Upload from 'lucide-react-native/icons/upload';
+import Users from 'lucide-react-native/icons/users';
+import { useState, type ReactElement } from 'react';
+import { useGroup } from '../../hooks/useRecords';
+import { useSession } from '../../hooks/useSession';
 import { HomeHeader } from '../shared/HomeHeader';
+import { useSelection } from '../shared/useSelection';
+import { FileListScreen } from './FileListScreen';
+import { QuotaCard } from './QuotaCard';
+import { SortButton, useSortOrder } from './SortButton';
+import { useAddToFolder } from './useAddToFolder';
+import { useFileActions } from './useFileActions';
+
+type View = keyof typeof ROOT_LISTINGS;
+
+const VIEW_OPTIONS: { value: View; label: string }[] = [
+  { value: 'own', label: 'My files' },
+  { value: 'shared', label: 'Shared with me' },
+  { value: 'trash', label: 'Trash' },
+  { value: 'offline', label: 'Available offline' },
+];
+
+const EMPTY_STATES = {
+  own: { icon: Folder, title: 'No files', message: 'What you add is encrypted on this device first.' },
+  shared: {
+    icon: Users,
+    title: 'Nothing shared with you',
+    message: 'Files and folders that others share appear here.',
+  },
+  trash: {
+    icon: Trash,
+    title: 'Trash is empty',
+    message: 'Items stay here for 30 days before they are deleted.',
+  },
+  offline: {
+    icon: CircleArrowDown,
+    title: 'No offline files',
+    message: 'Choose Make available offline in a file’s menu.',
+  },
+};
 
 export function FilesTab(): ReactElement {
+  const { files } = useSession();
+  const [view, setView] = useState<View>('own');
+  const entries = useGroup(files.getListings(useSortOrder()), ROOT_LISTINGS[view]);
+  const selection = useSelection();
+  const actions = useFileActions();
+  const addToFolder = useAddToFolder(null);
+  const isOwnView = view === 'own';
+
+  function changeView(nextView: View): void {
+    selection.clearSelection();
+    setView(nextView);
+  }
+
   return (
-    <Screen header={<HomeHeader title="Files" />}>
-      <EmptyState icon={Folder} title="No files" />
-    </Screen>
+    <FileListScreen
+      listKey={view}
+      entries={entries}
+      selection={selection}
+      actions={actions}
+      header={<HomeHeader title="Files" />}
+      toolbar={<FilterChips options={VIEW_OPTIONS} value={view} onChange={changeView} />}
+      listHeader={
+        <>
+          {isOwnView && <QuotaCard />}
+          {view === 'trash' && (
+            <Stack paddingX="gutter" paddingY="xs">
+              <Banner
+                tone="neutral"
+                icon={Trash}
+                message="Items are deleted after 30 days."
+                actions={[{ label: 'Empty trash', onPress: () => actions.confirmDeletion(entries) }]}
+              />
+            </Stack>
+          )}
+          <SortButton />
+        </>
+      }
+      emptyState={
+        <>
+          {isOwnView && <QuotaCard />}
+          <EmptyState
+            {...EMPTY_STATES[view]}
+            action={isOwnView ? { label: 'Add files', icon: Upload, onPress: addToFolder } : undefined}
+          />
+        </>
+      }
+      onAdd={isOwnView ? addToFolder : undefined}
+    />
   );
 }

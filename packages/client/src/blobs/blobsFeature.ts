@@ -26,8 +26,13 @@ export interface BlobsFeature extends Omit<Downloads, 'readChunk'> {
    */
   uploadFile(file: LocalFile): Promise<Attachment>;
   uploadBytes(bytes: Uint8Array): Promise<BlobReference>;
-  /** Queues a copy under a new id and key. The source must stay readable until the copy has uploaded. */
-  reencrypt(blob: BlobReference): Promise<BlobReference>;
+  /**
+   * Queues a copy under a new id and key. The source must stay readable until the copy has uploaded. Throws
+   * `storage-full`, except for a replacement, for which the server allows the source's size over the quota.
+   */
+  reencrypt(blob: BlobReference, options?: { isReplacement: boolean }): Promise<BlobReference>;
+  /** Resolves when the upload has ended in any way. One that failed earlier starts again first. */
+  waitForUpload(blobId: string): Promise<void>;
   retryUpload(blobId: string): void;
   /** Gives the quota back. It does nothing once a document holds the blob. */
   cancelUpload(blobId: string): Promise<void>;
@@ -148,7 +153,15 @@ export function createBlobsFeature(context: SessionContext): BlobsFeature {
       assertFits(bytes.length);
       return queue.addBytes(bytes);
     },
-    reencrypt: queue.addBlob,
+    async reencrypt(blob, options) {
+      if (!options?.isReplacement) assertFits(blob.sizeBytes);
+      return queue.addBlob(blob);
+    },
+    async waitForUpload(blobId) {
+      await queue.waitUntilLoaded();
+      if (uploads.get(blobId)?.status === 'failed') queue.restart(blobId);
+      await queue.waitForRun(blobId);
+    },
     retryUpload: queue.restart,
     cancelUpload: queue.cancel,
     assertUploaded,

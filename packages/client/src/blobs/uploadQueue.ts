@@ -46,6 +46,7 @@ export interface UploadQueue {
   addBytes(bytes: Uint8Array): Promise<BlobReference>;
   addBlob(source: BlobReference): Promise<BlobReference>;
   restart(blobId: string): void;
+  waitForRun(blobId: string): Promise<void>;
   cancel(blobId: string): Promise<void>;
   /** Forgets an upload that a document now holds, and leaves its chunks on the device. */
   finish(blobId: string): Promise<void>;
@@ -128,18 +129,26 @@ export function createUploadQueue(
     });
   }
 
+  // A mutation that is being replayed may have just seen the upload unfinished, and would then back off.
+  function wakeWaitingMutations(): void {
+    runInBackground('Resuming replay', async () => {
+      await sync.replayer.waitUntilIdle();
+      sync.replayer.retry();
+    });
+  }
+
   async function runUpload(blobId: string, signal: AbortSignal): Promise<void> {
     for (let attemptCount = 1; !signal.aborted; attemptCount++) {
       try {
         await attemptUpload(blobId, signal);
-        return sync.replayer.retry();
+        return wakeWaitingMutations();
       } catch (error) {
         if (signal.aborted) return;
         const errorCode = getErrorCode(error);
         if (errorCode === 'internal') logger.logError(`Uploading blobId ${blobId} failed`, error);
         if (!TRANSIENT_ERROR_CODES.includes(errorCode)) {
           updateUpload(blobId, { status: 'failed', errorCode });
-          return sync.replayer.retry();
+          return wakeWaitingMutations();
         }
         updateUpload(blobId, { status: 'waiting' });
         await waitForNextAttempt(attemptCount, signal);
@@ -237,6 +246,7 @@ export function createUploadQueue(
     addBlob: (source) =>
       addJob(createBlobReference(crypto, source.sizeBytes), { kind: 'blob', blob: source }),
     restart: startUpload,
+    waitForRun: async (blobId) => runs.get(blobId)?.completion,
     cancel,
     finish,
   };

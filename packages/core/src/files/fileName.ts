@@ -24,3 +24,18 @@ export function toSafeFileName(name: string): string {
   while (encodeUtf8(characters.join('') + extension).length > MAX_FILE_SYSTEM_NAME_BYTES) characters.pop();
   return characters.join('') + extension;
 }
+
+/** Names that differ only in case or Unicode normalization count as duplicates. */
+export function getFileNameKey(name: string): string {
+  return name.normalize('NFC').toLowerCase();
+}
+
+/** Returns `name`, or the first of "name (2).ext", "name (3).ext" and so on whose key is not in `usedKeys`. */
+export function getUniqueFileName(name: string, usedKeys: ReadonlySet<string>): string {
+  const { stem, extension } = splitExtension(name);
+  let candidate = name;
+  for (let copyNumber = 2; usedKeys.has(getFileNameKey(candidate)); copyNumber++) {
+    candidate = `${stem} (${copyNumber})${extension}`;
+  }
+  return candidate;
+}

@@ -1,0 +1,100 @@
+import { AppError } from '@waxwing/core/errors';
+import type { FileDocument } from '@waxwing/core/files/schema';
+import type { OperationInput } from '@waxwing/core/operations';
+import type { Transaction } from 'firebase-admin/firestore';
+import { getBlobDocumentReference, parseBlobDocument } from '../blobs/blobDocuments';
+import { releaseBlobHolder } from '../blobs/holders';
+import type { OperationContext } from '../feature';
+import { getMetadata, updateReaders } from '../sync/documents';
+import { restrictDescendants } from './fileAccess';
+import { getAllowedReaderIds, getFileReference, parseOwnFile, readAncestors } from './fileTree';
+
+type Rewrite = OperationInput<'rewriteFile'>;
+
+/** Reading the members in the transaction keeps a share from slipping in behind a member's removal. */
+async function assertActiveMembers(
+  { services, caller }: OperationContext,
+  transaction: Transaction,
+  memberIds: string[],
+): Promise<void> {
+  const references = memberIds.map((id) => services.firestore.collection('members').doc(id));
+  for (const member of await transaction.getAll(...references)) {
+    if (member.get('workspaceId') !== caller.workspaceId || member.get('status') !== 'active') {
+      throw new AppError(
+        'not-found',
+        `memberId ${member.id} is not active in workspaceId ${caller.workspaceId}`,
+      );
+    }
+  }
+}
+
+async function assertReplacementBlob(
+  { services }: OperationContext,
+  transaction: Transaction,
+  file: FileDocument,
+  blobId: string | null,
+): Promise<void> {
+  const blob =
+    blobId && parseBlobDocument(await transaction.get(getBlobDocumentReference(services.firestore, blobId)));
+  if (!blob || !blob.holders.includes(`files/${file.id}`) || blob.sizeBytes !== file.sizeBytes) {
+    throw new AppError('invalid-input', `blobId ${blobId} cannot replace the blob of fileId ${file.id}`);
+  }
+}
+
+/** The transaction reads every folder above the destination, so of two moves that form a cycle one fails. */
+async function readNewReaderIds(
+  context: OperationContext,
+  transaction: Transaction,
+  file: FileDocument,
+  rewrite: Rewrite,
+): Promise<string[]> {
+  const moved = { ownerId: file.ownerId, parentId: rewrite.parentId, sharedWith: rewrite.sharedWith };
+  const ancestors = await readAncestors(context.services.firestore, transaction, moved);
+  if (ancestors.some(({ id }) => id === file.id)) {
+    throw new AppError('folder-cycle', `parentId ${rewrite.parentId} is inside fileId ${file.id}`);
+  }
+  const readerIds = getAllowedReaderIds(moved, ancestors).filter((id) => id in rewrite.wrappedKeys);
+  if (![file.ownerId, ...rewrite.sharedWith].every((id) => readerIds.includes(id))) {
+    throw new AppError(
+      'invalid-input',
+      `wrappedKeys of fileId ${file.id} lacks the owner or a member of sharedWith`,
+    );
+  }
+  if (readerIds.length < Object.keys(rewrite.wrappedKeys).length) {
+    throw new AppError('file-changed', `wrappedKeys of fileId ${file.id} has a member that no share names`);
+  }
+  await assertActiveMembers(context, transaction, readerIds);
+  return readerIds;
+}
+
+export async function rewriteFile(context: OperationContext, rewrite: Rewrite): Promise<void> {
+  const { services, caller } = context;
+  const { fileId, baseRevision, ...fields } = rewrite;
+  const editedAt = services.clock.now();
+
+  const { previous, hasLostReader } = await services.firestore.runTransaction(async (transaction) => {
+    const snapshot = await transaction.get(getFileReference(services.firestore, fileId));
+    const file = parseOwnFile(snapshot, caller.memberId);
+    if (file === null || getMetadata(snapshot).revision !== baseRevision) {
+      throw new AppError('file-changed', `fileId ${fileId} is not at baseRevision ${baseRevision}`);
+    }
+    const readerIds = await readNewReaderIds(context, transaction, file, rewrite);
+    const hasNewBlob = fields.blobId !== file.blobId;
+    if (hasNewBlob) await assertReplacementBlob(context, transaction, file, fields.blobId);
+
+    const isNarrowed = file.readerIds.some((id) => !readerIds.includes(id));
+    const needsReencryption = file.kind === 'file' && !hasNewBlob && (file.needsReencryption || isNarrowed);
+    updateReaders(
+      transaction,
+      snapshot,
+      { ...fields, readerIds, authorId: caller.memberId, needsReencryption },
+      editedAt,
+    );
+    return { previous: file, hasLostReader: isNarrowed };
+  });
+
+  if (hasLostReader) await restrictDescendants(services.firestore, previous, editedAt);
+  if (previous.blobId !== null && previous.blobId !== fields.blobId) {
+    await releaseBlobHolder(services, `files/${fileId}`, [previous.blobId]);
+  }
+}

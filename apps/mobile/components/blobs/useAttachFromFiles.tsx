@@ -1,0 +1,34 @@
+import type { FileEntry } from '@waxwing/client/files/fileTree';
+import type { Attachment } from '@waxwing/core/blobs/schema';
+import { useState, type ReactElement } from 'react';
+import { useRunAction } from '../../hooks/useRunAction';
+import { useSession } from '../../hooks/useSession';
+import { FilePickerSheet } from '../files/FilePickerSheet';
+
+/** Render `picker`. `onAttach` receives a copy that is already uploading under a new key. */
+export function useAttachFromFiles(
+  onAttach: (attachments: Attachment[]) => unknown,
+  { maxBytes }: { maxBytes: number },
+): { openPicker: () => void; picker: ReactElement } {
+  const { files } = useSession();
+  const runAction = useRunAction();
+  const [isOpen, setIsOpen] = useState(false);
+
+  function attachFile({ id }: FileEntry): void {
+    setIsOpen(false);
+    runAction(async () => onAttach([await files.createAttachment(id)]));
+  }
+
+  return {
+    openPicker: () => setIsOpen(true),
+    picker: (
+      <FilePickerSheet
+        visible={isOpen}
+        title="Attach from Files"
+        onClose={() => setIsOpen(false)}
+        onPickFile={attachFile}
+        getDisabledReason={({ sizeBytes }) => (sizeBytes > maxBytes ? 'Too large to attach' : null)}
+      />
+    ),
+  };
+}

@@ -1,0 +1,52 @@
+import type { TemporaryFile, TransferOptions } from '@waxwing/client/blobs/downloads';
+import { getErrorCode, type ErrorCode } from '@waxwing/core/errors';
+import { useEffect, useState } from 'react';
+import { useSession } from '../../hooks/useSession';
+
+export type LoadFile = (options: TransferOptions) => Promise<TemporaryFile>;
+
+type Outcome =
+  | { status: 'loading'; progress: number }
+  | { status: 'ready'; file: TemporaryFile }
+  | { status: 'error'; errorCode: ErrorCode };
+
+export type DecryptedFile = Outcome & { retry: () => void };
+
+const INITIAL_OUTCOME: Outcome = { status: 'loading', progress: 0 };
+
+/** The plaintext exists while the component is mounted. Unmounting, or another `loadFile`, cancels and deletes it. */
+export function useDecryptedFile(loadFile: LoadFile | null): DecryptedFile {
+  const { runInBackground, services } = useSession();
+  const [attemptIndex, setAttemptIndex] = useState(0);
+  const [outcome, setOutcome] = useState<Outcome>(INITIAL_OUTCOME);
+
+  useEffect(() => {
+    if (loadFile === null) return undefined;
+    const controller = new AbortController();
+    const report = (next: Outcome): void => {
+      if (!controller.signal.aborted) setOutcome(next);
+    };
+    const loading = loadFile({
+      signal: controller.signal,
+      onProgress: (progress) => report({ status: 'loading', progress }),
+    }).then(
+      (file) => {
+        report({ status: 'ready', file });
+        return file;
+      },
+      (error: unknown) => {
+        const errorCode = getErrorCode(error);
+        if (errorCode === 'internal') services.logger.logError('Opening a file failed', error);
+        report({ status: 'error', errorCode });
+        return null;
+      },
+    );
+    return () => {
+      controller.abort();
+      setOutcome(INITIAL_OUTCOME);
+      runInBackground('Deleting a temporary file', async () => (await loading)?.remove());
+    };
+  }, [loadFile, attemptIndex, runInBackground, services]);
+
+  return { ...outcome, retry: () => setAttemptIndex((index) => index + 1) };
+}

@@ -1,0 +1,33 @@
+import { ROOT_LISTINGS, type FileEntry } from '@waxwing/client/files/fileTree';
+import { DAY_MS, limits } from '@waxwing/core/limits';
+import type { Formatters } from '../shared/formatters';
+
+interface FileRowFacts {
+  childCount: number;
+  ownerName: string | undefined;
+  now: number;
+}
+
+export function formatItemCount(count: number): string {
+  return count === 1 ? '1 item' : `${count} items`;
+}
+
+function describeRemainingTime(trashedAt: number, now: number): string {
+  const dayCount = Math.round((trashedAt + limits.trashRetentionMs - now) / DAY_MS);
+  if (dayCount < 1) return 'deleted today';
+  return dayCount === 1 ? 'deleted tomorrow' : `deleted in ${dayCount} days`;
+}
+
+export function describeFile(
+  file: Pick<FileEntry, 'kind' | 'sizeBytes' | 'modifiedAt' | 'trashedAt' | 'sharedWith' | 'listingKey'>,
+  { childCount, ownerName, now }: FileRowFacts,
+  { formatSize, formatListTime }: Pick<Formatters, 'formatSize' | 'formatListTime'>,
+): string {
+  const extent = file.kind === 'folder' ? formatItemCount(childCount) : formatSize(file.sizeBytes);
+  if (file.trashedAt !== null) return `${extent}, ${describeRemainingTime(file.trashedAt, now)}`;
+  if (file.listingKey === ROOT_LISTINGS.shared && ownerName) return `${extent}, from ${ownerName}`;
+  const parts = [extent];
+  if (file.kind === 'file') parts.push(formatListTime(file.modifiedAt));
+  if (file.sharedWith.length > 0) parts.push(`shared with ${file.sharedWith.length}`);
+  return parts.join(', ');
+}
