@@ -15,6 +15,7 @@ import { createBrowserMedia } from './browserMedia';
 import { IframeHtmlView } from './IframeHtmlView';
 import { createIndexedDbStore } from './indexedDbStore';
 import { InputDateTimePicker } from './InputDateTimePicker';
+import { needsPhoneFrame, showPhoneFrame, simulateSafeAreaInsets } from './phoneFrame';
 import type { PreviewConfig } from './previewConfig';
 import { webCrypto } from './webCrypto';
 
@@ -52,6 +53,8 @@ function overrideFontScale(initialFontScale: number): (fontScale: number) => voi
 }
 
 export function startPreview(): void {
+  if (needsPhoneFrame()) return showPhoneFrame();
+  simulateSafeAreaInsets();
   const queryFontScale = Number(new URLSearchParams(location.search).get('fontScale')) || 1;
   const config: PreviewConfig = window.waxwingPreviewConfig ?? { backend: readBackendAddress() };
   const keyValueStore = createIndexedDbStore('keyValueStore', config.initialStorage?.keyValueStore);

@@ -1,0 +1,90 @@
+const path = require('node:path');
+
+const APPLICATION_ID = 'app.waxwing.mobile';
+const LIGHT_BACKGROUND = '#ffffff';
+const DARK_BACKGROUND = '#0e0f10';
+const FACE_ID_PERMISSION = 'Waxwing uses Face ID to unlock the app when you turn on the app lock.';
+
+/** The development project in dev/ reuses this configuration, so paths start from the project being built. */
+module.exports = ({ projectRoot }) => {
+  const getPath = (filePath) => `./${path.relative(projectRoot, path.join(__dirname, filePath))}`;
+
+  /** @type {import('expo/config').ExpoConfig} */
+  const config = {
+    name: 'Waxwing',
+    slug: 'waxwing',
+    version: require('./package.json').version,
+    platforms: ['ios', 'android'],
+    scheme: ['waxwing', 'mailto'],
+    orientation: 'portrait',
+    userInterfaceStyle: 'automatic',
+    icon: getPath('assets/icon.png'),
+    ios: {
+      bundleIdentifier: APPLICATION_ID,
+      privacyManifests: {
+        NSPrivacyTracking: false,
+        NSPrivacyTrackingDomains: [],
+        // The developer receives nothing: the app talks only to the server of whoever operates it.
+        NSPrivacyCollectedDataTypes: [],
+        NSPrivacyAccessedAPITypes: Object.entries({
+          UserDefaults: 'CA92.1',
+          FileTimestamp: 'C617.1',
+          DiskSpace: 'E174.1',
+          SystemBootTime: '35F9.1',
+        }).map(([category, reason]) => ({
+          NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+          NSPrivacyAccessedAPITypeReasons: [reason],
+        })),
+      },
+    },
+    android: {
+      package: APPLICATION_ID,
+      allowBackup: false,
+      googleServicesFile: process.env.GOOGLE_SERVICES_JSON || undefined,
+      adaptiveIcon: {
+        foregroundImage: getPath('assets/adaptive-icon.png'),
+        monochromeImage: getPath('assets/adaptive-icon.png'),
+        backgroundColor: DARK_BACKGROUND,
+      },
+      // Without it Android delays a reminder by up to an hour.
+      permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+      // Libraries declare these. The system's pickers need no storage permission.
+      blockedPermissions: [
+        'CAMERA',
+        'RECORD_AUDIO',
+        'READ_EXTERNAL_STORAGE',
+        'WRITE_EXTERNAL_STORAGE',
+        'SYSTEM_ALERT_WINDOW',
+      ].map((name) => `android.permission.${name}`),
+    },
+    plugins: [
+      [
+        'expo-splash-screen',
+        {
+          image: getPath('assets/splash.png'),
+          imageWidth: 96,
+          backgroundColor: LIGHT_BACKGROUND,
+          dark: { image: getPath('assets/splash-dark.png'), backgroundColor: DARK_BACKGROUND },
+        },
+      ],
+      [
+        'expo-image-picker',
+        {
+          photosPermission: 'Waxwing uses the photos that you choose to attach or upload.',
+          cameraPermission: false,
+          microphonePermission: false,
+        },
+      ],
+      ['expo-local-authentication', { faceIDPermission: FACE_ID_PERMISSION }],
+      ['expo-secure-store', { faceIDPermission: FACE_ID_PERMISSION }],
+      ['expo-notifications', { icon: getPath('assets/notification-icon.png'), defaultChannel: 'messages' }],
+      ['expo-sqlite', { enableFTS: true, useSQLCipher: true }],
+      'expo-background-task',
+      'expo-localization',
+      '@react-native-community/datetimepicker',
+      'react-native-quick-crypto',
+      getPath('plugins/withAndroidSettings.js'),
+    ],
+  };
+  return config;
+};

@@ -1,0 +1,14 @@
+const createAppConfig = require('@waxwing/mobile/app.config');
+
+/** A development build has its own ids, so it installs beside the released app. */
+module.exports = (context) => {
+  const config = createAppConfig(context);
+  return {
+    ...config,
+    name: 'Waxwing Dev',
+    platforms: [...config.platforms, 'web'],
+    web: { output: 'single' },
+    ios: { ...config.ios, bundleIdentifier: `${config.ios.bundleIdentifier}.dev` },
+    android: { ...config.android, package: `${config.android.package}.dev` },
+  };
+};
