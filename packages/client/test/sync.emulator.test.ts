@@ -1,0 +1,227 @@
+import { DAY_MS, HOUR_MS } from '@waxwing/core/limits';
+import { startTestBackend } from '@waxwing/dev/testing/testBackend';
+import { addDevice, createTestWorkspace } from '@waxwing/dev/testing/testWorkspace';
+import { waitUntil } from '@waxwing/dev/testing/waitUntil';
+import { afterAll, describe, expect, it } from 'vitest';
+
+const backend = await startTestBackend();
+afterAll(() => backend.stop());
+
+const getContacts = (device) => device.session.contacts.records;
+const getQueue = (device) => device.session.sync.queue.store.getState().mutations;
+const getFailures = (device) => Object.values(device.session.sync.replayer.store.getState().failures);
+const buildContact = (fields = {}) => ({
+  name: 'Lena',
+  emails: [],
+  phones: [],
+  company: '',
+  notes: '',
+  ...fields,
+});
+
+async function startPhone() {
+  const { devices } = await createTestWorkspace(backend);
+  await getContacts(devices[0]).waitUntilSynced();
+  return devices[0];
+}
+
+/** Two devices of one member, both offline, that hold the same contact. */
+async function startOfflineDevices() {
+  const phone = await startPhone();
+  const tablet = await addDevice(phone);
+  const id = await getContacts(phone).create(buildContact());
+  await phone.waitUntilReplayed();
+  await waitUntil(() => getContacts(tablet).get(id));
+  phone.goOffline();
+  tablet.goOffline();
+  return { phone, tablet, id };
+}
+
+async function reconnectInOrder(...devices) {
+  for (const device of devices) {
+    device.goOnline();
+    await device.waitUntilReplayed();
+  }
+}
+
+async function readServerContact(id) {
+  return (await backend.firestore.doc(`contacts/${id}`).get()).data();
+}
+
+describe('offline', () => {
+  it('opens on local data', async () => {
+    const { phone, id } = await startOfflineDevices();
+
+    await phone.restart();
+
+    await getContacts(phone).waitUntilLoaded();
+    expect(getContacts(phone).get(id).name).toBe('Lena');
+  });
+
+  it('replays a change that was queued before a restart', async () => {
+    const phone = await startPhone();
+    phone.goOffline();
+    const id = await getContacts(phone).create(buildContact({ name: 'Amir' }));
+    await phone.restart();
+
+    await reconnectInOrder(phone);
+
+    expect((await readServerContact(id)).name).toBe('Amir');
+  });
+
+  it('queues successive edits of one record as one mutation', async () => {
+    const { phone, id } = await startOfflineDevices();
+
+    for (const notes of ['a', 'ab', 'abc']) await getContacts(phone).update(id, { notes });
+
+    expect(getQueue(phone)).toHaveLength(1);
+  });
+
+  it('goes offline when the server is unreachable although the device has a network', async () => {
+    const phone = await startPhone();
+    phone.goOffline({ isReported: false });
+
+    await phone.session.connection.connect();
+
+    expect(phone.session.connection.store.getState().status).toBe('offline');
+  });
+
+  it('does not show a change that could not be stored', async () => {
+    const phone = await startPhone();
+    phone.keyValueStore.shouldFail = (operation) => operation === 'write';
+
+    await expect(getContacts(phone).create(buildContact())).rejects.toMatchObject({
+      code: 'device-storage-failed',
+    });
+
+    expect(getContacts(phone).getAll()).toEqual([]);
+  });
+
+  it('reports a failed read as an error', async () => {
+    const { phone } = await startOfflineDevices();
+    phone.keyValueStore.shouldFail = (operation, key) =>
+      operation === 'read' && key.includes('records/contacts');
+
+    await phone.restart();
+
+    await waitUntil(() => getContacts(phone).status.getState().errorCode);
+    expect(getContacts(phone).status.getState().isLoaded).toBe(false);
+  });
+});
+
+describe('conflicts', () => {
+  it('keeps the later edit when the earlier one replays last', async () => {
+    const { phone, tablet, id } = await startOfflineDevices();
+    await getContacts(phone).update(id, { company: 'Earlier' });
+    tablet.clock.offsetMs = 1000;
+    await getContacts(tablet).update(id, { company: 'Later' });
+
+    await reconnectInOrder(tablet, phone);
+
+    expect(getContacts(phone).get(id).company).toBe('Later');
+  });
+
+  it('merges edits of different fields', async () => {
+    const { phone, tablet, id } = await startOfflineDevices();
+    await getContacts(phone).update(id, { company: 'Alder' });
+    await getContacts(tablet).update(id, { notes: 'Met in Lyon' });
+
+    await reconnectInOrder(tablet, phone);
+
+    expect(await readServerContact(id)).toMatchObject({ company: 'Alder', notes: 'Met in Lyon' });
+  });
+
+  it('stores no edit time in the future', async () => {
+    const { phone, id } = await startOfflineDevices();
+    phone.clock.offsetMs = 5 * HOUR_MS;
+    await getContacts(phone).update(id, { company: 'Alder' });
+
+    await reconnectInOrder(phone);
+
+    expect((await readServerContact(id)).fieldTimes.company).toBeLessThan(Date.now() + HOUR_MS);
+  });
+});
+
+describe('catching up', () => {
+  it('removes a record that another device deleted', async () => {
+    const { phone, tablet, id } = await startOfflineDevices();
+    await getContacts(phone).remove(id);
+
+    await reconnectInOrder(phone, tablet);
+
+    await getContacts(tablet).waitUntilSynced();
+    expect(getContacts(tablet).get(id)).toBeUndefined();
+  });
+
+  it('pages through more records than the first page holds', async () => {
+    const phone = await startPhone();
+    const changes = Array.from({ length: 120 }, () => getContacts(phone).buildCreate(buildContact()));
+    await phone.session.sync.commit(changes);
+    await phone.waitUntilReplayed();
+
+    const tablet = await addDevice(phone);
+
+    await getContacts(tablet).waitUntilSynced();
+    expect(getContacts(tablet).getAll()).toHaveLength(120);
+  });
+
+  it('resyncs in full when tombstones may have been purged', async () => {
+    const { phone, id } = await startOfflineDevices();
+    await phone.session.storage.write('progress/contacts', {
+      cursor: Date.now() - 91 * DAY_MS,
+      backfillPosition: 'complete',
+    });
+    await backend.firestore.doc(`contacts/${id}`).delete();
+    await phone.restart();
+
+    phone.goOnline();
+
+    await getContacts(phone).waitUntilSynced();
+    expect(getContacts(phone).get(id)).toBeUndefined();
+  });
+
+  it('syncs damaged local records again', async () => {
+    const { phone, id } = await startOfflineDevices();
+    const segmentKey = [...phone.keyValueStore.entries.keys()].find((key) =>
+      key.endsWith('records/contacts/0'),
+    );
+    phone.keyValueStore.entries.set(segmentKey, '1:AAAA');
+    await phone.restart();
+
+    phone.goOnline();
+
+    await getContacts(phone).waitUntilSynced();
+    expect(getContacts(phone).get(id).name).toBe('Lena');
+  });
+});
+
+describe('a refused mutation', () => {
+  async function queueRefusedContact() {
+    const phone = await startPhone();
+    const id = await getContacts(phone).create(buildContact(), { readerIds: ['someone-else'] });
+    await waitUntil(() => getFailures(phone).length > 0);
+    return { phone, id };
+  }
+
+  it('stays queued with its cause', async () => {
+    const { phone } = await queueRefusedContact();
+
+    expect(getFailures(phone)).toMatchObject([{ code: 'no-access' }]);
+  });
+
+  it('does not block an unrelated change', async () => {
+    const { phone } = await queueRefusedContact();
+
+    const id = await getContacts(phone).create(buildContact({ name: 'Amir' }));
+
+    expect((await waitUntil(() => readServerContact(id))).name).toBe('Amir');
+  });
+
+  it('is undone on the device when it is discarded', async () => {
+    const { phone, id } = await queueRefusedContact();
+
+    await waitUntil(() => phone.session.sync.queue.discard(getQueue(phone)[0].id));
+
+    expect(getContacts(phone).get(id)).toBeUndefined();
+  });
+});
