@@ -1,3 +1,23 @@
 import type { ServerFeature } from '../feature';
+import { eraseDocuments, iterateDocuments } from '../sync/documents';
+import { cancelMail } from './outbound/cancelMail';
+import { deliverOutgoingMailJob } from './outbound/deliveryJob';
 
-export const mailFeature: ServerFeature = { collections: [] };
+export const mailFeature: ServerFeature = {
+  collections: ['mailMessages', 'mailBodies', 'mailImageSenders'],
+  jobs: [deliverOutgoingMailJob],
+
+  purgeExpiredData: ({ firestore, clock }) =>
+    eraseDocuments(firestore.collection('mailOutbox').where('expiresAt', '<', clock.now())),
+
+  // Scheduled mail must not leave in the name of someone who has left.
+  async removeMember(services, { memberId }) {
+    const messages = services.firestore.collection('mailMessages').where('ownerId', '==', memberId);
+    for await (const { id } of iterateDocuments(messages.where('status', '==', 'queued'))) {
+      await cancelMail(services, memberId, id);
+    }
+  },
+
+  eraseMemberData: ({ firestore }, { memberId }) =>
+    eraseDocuments(firestore.collection('mailOutbox').where('ownerId', '==', memberId)),
+};

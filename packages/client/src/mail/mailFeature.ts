@@ -1,7 +1,58 @@
-import type { SessionContext } from '../sessionContext';
+import { SECOND_MS } from '@waxwing/core/limits';
+import type { MailMessage } from '@waxwing/core/mail/schema';
+import { applyTimeout, waitForState } from '../async';
+import type { Collection } from '../sync/collection';
+import { startBodyPrefetch } from './bodyPrefetch';
+import { createBodyStore, type BodyStore } from './bodyStore';
+import { createDrafts, type Drafts } from './drafts';
+import { createMailActions, type MailActions } from './mailActions';
+import type { MailContext } from './mailContext';
+import { createMailIndexes, type MailIndexes } from './mailIndexes';
+import { createMessageCollection } from './messageCollection';
+import { createOutbox, type Outbox } from './outbox';
+import { createRecipients, type Recipients } from './recipients';
+import { createSenders, type Senders } from './senders';
 
-export type MailFeature = Record<string, never>;
+const REFRESH_TIMEOUT_MS = 15 * SECOND_MS;
 
-export function createMailFeature(_context: SessionContext): MailFeature {
-  return {};
+export interface MailFeature extends MailIndexes, MailActions {
+  messages: Collection<MailMessage>;
+  bodies: Omit<BodyStore, 'remove'>;
+  drafts: Drafts;
+  outbox: Outbox;
+  recipients: Recipients;
+  senders: Senders;
+  /** Reconnects, and resolves once the device has every change. Offline it resolves at once. */
+  refresh(): Promise<void>;
+}
+
+export function createMailFeature(context: MailContext): MailFeature {
+  const { connection, sync } = context;
+  const messages = createMessageCollection(context);
+  const indexes = createMailIndexes(context, messages);
+  const bodies = createBodyStore(context, messages);
+  const recipients = createRecipients(context);
+  const drafts = createDrafts(context, messages, bodies, recipients);
+  startBodyPrefetch(context, messages, bodies);
+
+  return {
+    ...indexes,
+    ...createMailActions(context, messages, indexes),
+    messages,
+    bodies,
+    drafts,
+    recipients,
+    outbox: createOutbox(context, { messages, bodies, drafts, recipients }),
+    senders: createSenders(context, messages),
+    async refresh() {
+      await connection.connect();
+      if (!connection.isOnline()) return;
+      sync.replayer.retry();
+      messages.retrySync();
+      await applyTimeout(
+        waitForState(messages.status, ({ isCurrent }) => isCurrent),
+        REFRESH_TIMEOUT_MS,
+      );
+    },
+  };
 }

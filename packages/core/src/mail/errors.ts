@@ -1,1 +1,11 @@
-export const mailErrorMessages = {};
+export const mailErrorMessages = {
+  'mail-too-late-to-cancel': 'This message has already been sent.',
+  'mail-attachments-too-large': 'Attachments can be up to 25 MB in total.',
+  'mail-draft-too-long': 'This message is too long. Attach the text as a file instead.',
+  'mail-too-many-recipients': 'A message can have up to 100 recipients.',
+  'mail-no-recipients': 'Add at least one recipient.',
+  'mail-hourly-limit': 'You can write to 500 outside recipients per hour. This message will be sent later.',
+  'mail-recipient-unavailable': 'A recipient is no longer in your workspace.',
+  'mail-schedule-too-far': 'Choose a time within the next 30 days.',
+  'mail-unsubscribe-failed': 'The sender did not accept the request. Try again later.',
+};

@@ -1,0 +1,80 @@
+import type { Firestore } from 'firebase-admin/firestore';
+import { getUsedBytes } from '../../blobs/storageUsage';
+import { applyReceivedCalendar } from '../../calendar/receivedCalendar';
+import type { ServerServices } from '../../services/serverServices';
+import { loadPublicKey, loadWorkspace } from '../../workspace/members';
+import type { InboundEnvelope } from '../inboundProtocol';
+import { authenticateMail, type MailAuthentication } from './authenticateMail';
+import { checkSender } from './checkSender';
+import { InboundRefusal } from './inboundRefusal';
+import { ingestMail, type Mailbox } from './ingestMail';
+import { parseMail, type ParsedMail } from './parseMail';
+import type { RecipientRoute } from './routeRecipient';
+
+const MAX_QUOTA_RATIO = 1.1;
+
+interface CheckedMail {
+  parsed: ParsedMail;
+  authentication: MailAuthentication;
+  recipientAddress: string;
+}
+
+async function assertWithinQuota(firestore: Firestore, workspaceId: string): Promise<void> {
+  const [{ storageQuotaBytes }, usage] = await Promise.all([
+    loadWorkspace(firestore, workspaceId),
+    firestore.collection('storageUsage').doc(workspaceId).get(),
+  ]);
+  if (getUsedBytes(usage) > storageQuotaBytes * MAX_QUOTA_RATIO)
+    throw new InboundRefusal(503, 'The mailbox is full');
+}
+
+async function deliverToMailbox(
+  services: ServerServices,
+  mailbox: Mailbox,
+  { parsed, authentication, recipientAddress }: CheckedMail,
+): Promise<void> {
+  const { authVerdict, isAuthenticated, isRejectedByPolicy } = authentication;
+  const { fromAddr, fromName } = parsed;
+  const phishWarning = await checkSender(services.firestore, mailbox, {
+    fromAddr,
+    fromName,
+    isAuthenticated,
+  });
+  const folder = isRejectedByPolicy ? 'spam' : 'inbox';
+  await ingestMail(services, mailbox, parsed, {
+    fields: { folder, authVerdict, isAuthenticated, phishFlag: phishWarning !== null, phishWarning },
+    isLive: true,
+  });
+  if (parsed.body.calendar === null) return;
+  await applyReceivedCalendar(services, {
+    memberId: mailbox.memberId,
+    workspaceId: mailbox.workspaceId,
+    recipientAddress,
+    fromAddr,
+    calendarText: parsed.body.calendar.text,
+    isAuthenticated: authVerdict === 'pass',
+    isFlagged: authVerdict === 'fail' || phishWarning !== null,
+  });
+}
+
+/** Stores one copy per routed member. A retry stores only the copies that are missing. */
+export async function deliverInboundMail(
+  services: ServerServices,
+  { workspaceId, members }: RecipientRoute,
+  envelope: InboundEnvelope,
+  raw: Buffer,
+): Promise<void> {
+  const { firestore } = services;
+  await assertWithinQuota(firestore, workspaceId);
+  const parsed = await parseMail(raw);
+  const authentication = await authenticateMail(services, raw, envelope, parsed.fromAddr);
+  const mail = { parsed, authentication, recipientAddress: envelope.recipient.trim().toLowerCase() };
+
+  let hasMemberWithoutKeys = false;
+  for (const member of members) {
+    const publicKey = await loadPublicKey(firestore, member);
+    if (publicKey === null) hasMemberWithoutKeys = true;
+    else await deliverToMailbox(services, { memberId: member.id, workspaceId, publicKey }, mail);
+  }
+  if (hasMemberWithoutKeys) throw new InboundRefusal(503, 'The mailbox is not set up yet');
+}

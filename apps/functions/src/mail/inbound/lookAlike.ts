@@ -1,0 +1,130 @@
+import { domainToASCII, domainToUnicode } from 'node:url';
+import { getAddressDomain } from '@waxwing/core/emailAddress';
+import { getNameKey, getSkeleton } from '@waxwing/core/mail/nameKey';
+import type { PhishWarning } from '@waxwing/core/mail/schema';
+
+export interface KnownPerson {
+  name: string;
+  emails: string[];
+  memberId: string | null;
+  contactId: string | null;
+}
+
+export interface Sender {
+  fromAddr: string;
+  fromName: string;
+  isAuthenticated: boolean;
+}
+
+export interface RecipientKnowledge {
+  workspaceDomains: string[];
+  /** The members, then the contacts that have the sender's name or address. */
+  people: KnownPerson[];
+}
+
+const ADDRESS_IN_NAME = /[^\s<>()"',;:@]+@[^\s<>()"',;:@]+\.\p{L}{2,}/u;
+/** Below this length, swapping two letters often gives another real name. */
+const MIN_SWAPPED_NAME_LENGTH = 8;
+
+/** The keys of a display name with and without additions such as `(CEO)`, `- Finance` or an address. */
+export function getSenderNameKeys(fromName: string): string[] {
+  const bareName = fromName.replace(ADDRESS_IN_NAME, '').replace(/[([].*|\s[-–|]\s.*/, '');
+  return [...new Set([getNameKey(fromName), getNameKey(bareName)])].filter(Boolean);
+}
+
+/** What is left of both texts without their common start and end. */
+function getDifference(first: string, second: string): [string[], string[]] {
+  const [firstRest, secondRest] = [Array.from(first), Array.from(second)];
+  while (firstRest.length > 0 && firstRest[0] === secondRest[0]) {
+    firstRest.shift();
+    secondRest.shift();
+  }
+  while (firstRest.length > 0 && firstRest.at(-1) === secondRest.at(-1)) {
+    firstRest.pop();
+    secondRest.pop();
+  }
+  return [firstRest, secondRest];
+}
+
+function hasSwappedLetters(first: string, second: string): boolean {
+  const [firstRest, secondRest] = getDifference(first, second);
+  return firstRest.length === 2 && firstRest.reverse().join('') === secondRest.join('');
+}
+
+function isWithinOneEdit(first: string, second: string): boolean {
+  return getDifference(first, second).every((rest) => rest.length <= 1) || hasSwappedLetters(first, second);
+}
+
+function isAtDomain(address: string, domain: string): boolean {
+  const toAscii = (name: string): string => domainToASCII(name) || name;
+  return `.${toAscii(getAddressDomain(address))}`.endsWith(`.${toAscii(domain)}`);
+}
+
+function resemblesDomain(address: string, domain: string): boolean {
+  const toUnicode = (name: string): string => domainToUnicode(name) || name;
+  const realDomain = toUnicode(domain);
+  const labels = toUnicode(getAddressDomain(address)).split('.');
+  // `mail.aider.example` imitates `alder.example` as well as `aider.example` does.
+  return labels
+    .map((_label, labelIndex) => labels.slice(labelIndex).join('.'))
+    .some((suffix) => isWithinOneEdit(suffix, realDomain) || getSkeleton(suffix) === getSkeleton(realDomain));
+}
+
+function findNamesakes({ fromName }: Sender, people: KnownPerson[]): KnownPerson[] {
+  const senderKeys = getSenderNameKeys(fromName);
+  return people.filter(({ name, emails }) => {
+    const key = getNameKey(name);
+    const isSwappable = key.length >= MIN_SWAPPED_NAME_LENGTH;
+    const isSameName = senderKeys.some(
+      (senderKey) => senderKey === key || (isSwappable && hasSwappedLetters(senderKey, key)),
+    );
+    return isSameName && emails.length > 0;
+  });
+}
+
+function describePerson(kind: PhishWarning['kind'], person: KnownPerson, address?: string): PhishWarning {
+  const { name, emails, memberId, contactId } = person;
+  return { kind, expectedName: name, expectedAddress: address ?? emails[0] ?? '', memberId, contactId };
+}
+
+function describeAddress(kind: PhishWarning['kind'], address: string, people: KnownPerson[]): PhishWarning {
+  const person = people.find(({ emails }) => emails.includes(address));
+  if (person) return describePerson(kind, person, address);
+  return { kind, expectedName: null, expectedAddress: address, memberId: null, contactId: null };
+}
+
+/** Returns why the sender looks like someone they are not, or null. */
+export function findPhishWarning(
+  sender: Sender,
+  { workspaceDomains, people }: RecipientKnowledge,
+): PhishWarning | null {
+  const { fromAddr, fromName, isAuthenticated } = sender;
+  if (workspaceDomains.some((domain) => isAtDomain(fromAddr, domain))) {
+    return isAuthenticated ? null : describeAddress('ownDomain', fromAddr, people);
+  }
+  if (isAuthenticated && people.some(({ emails }) => emails.includes(fromAddr))) return null;
+
+  const namesakes = findNamesakes(sender, people);
+  const isNamesakesDomain = namesakes.some(({ emails }) =>
+    emails.some((email) => isAtDomain(fromAddr, getAddressDomain(email))),
+  );
+  if (namesakes[0] && !isNamesakesDomain) {
+    const contactId = namesakes.find((person) => person.contactId !== null)?.contactId ?? null;
+    return { ...describePerson('name', namesakes[0]), contactId };
+  }
+
+  const imitatedDomain = workspaceDomains.find((domain) => resemblesDomain(fromAddr, domain));
+  if (imitatedDomain !== undefined) {
+    return describeAddress(
+      'domain',
+      `${fromAddr.slice(0, fromAddr.lastIndexOf('@'))}@${imitatedDomain}`,
+      people,
+    );
+  }
+
+  const hiddenAddress = ADDRESS_IN_NAME.exec(fromName.normalize('NFKC'))?.[0].toLowerCase();
+  if (hiddenAddress !== undefined && !isAtDomain(fromAddr, getAddressDomain(hiddenAddress))) {
+    return describeAddress('addressInName', hiddenAddress, people);
+  }
+  return null;
+}

@@ -1,0 +1,85 @@
+import type { FailedRecipient } from '@waxwing/core/mail/schema';
+import type { ServerServices } from '../../services/serverServices';
+import { loadMember } from '../../workspace/members';
+import { hashText, storeMessage } from '../mailbox';
+import { notifyNewMail } from '../notifyNewMail';
+import { composeMime } from './composeMime';
+import type { OutboxEntry } from './outbox';
+import { signMime } from './signMime';
+
+/** Returns false when the member left, or reset their key, after the message was encrypted. */
+async function storeMembersCopy(
+  services: ServerServices,
+  entry: OutboxEntry,
+  memberId: string,
+): Promise<boolean> {
+  const { workspaceId, mail, blobIds } = entry;
+  const { references, ...headers } = entry.headers;
+  const member = await loadMember(services.firestore, workspaceId, memberId);
+  if (member.status !== 'active' || member.keyId !== mail.body.wrappedKeys[memberId]?.readerKeyId)
+    return false;
+
+  const isNew = await storeMessage(
+    services,
+    { memberId, workspaceId },
+    {
+      fingerprint: hashText(headers.providerMessageId),
+      references,
+      mail,
+      blobIds,
+      fields: {
+        ...headers,
+        bcc: [],
+        folder: 'inbox',
+        status: 'received',
+        receivedAt: services.clock.now(),
+        read: false,
+        starred: false,
+        authVerdict: 'pass',
+        isAuthenticated: true,
+        phishFlag: false,
+        phishWarning: null,
+      },
+    },
+  );
+  if (isNew) await notifyNewMail(services, memberId);
+  return true;
+}
+
+/** Stores the ciphertext in each member's mailbox, and returns those who did not get it. */
+export async function deliverToMembers(
+  services: ServerServices,
+  entry: OutboxEntry,
+): Promise<FailedRecipient[]> {
+  const failures: FailedRecipient[] = [];
+  for (const { address, memberId } of entry.memberRecipients) {
+    try {
+      if (!(await storeMembersCopy(services, entry, memberId))) failures.push({ address, isPermanent: true });
+    } catch (error) {
+      services.logger.logError(`Storing a copy for memberId ${memberId} failed`, error);
+      failures.push({ address, isPermanent: false });
+    }
+  }
+  return failures;
+}
+
+/** Hands the signed message to the relay, and returns those whom it did not accept. */
+export async function relayToOutside(
+  services: ServerServices,
+  entry: OutboxEntry,
+): Promise<FailedRecipient[]> {
+  const { outsideRecipients, headers } = entry;
+  if (outsideRecipients.length === 0) return [];
+  try {
+    const raw = await signMime(services, headers.fromAddr, await composeMime(services, entry));
+    const { refused } = await services.mailTransport.sendMessage({
+      from: headers.fromAddr,
+      to: outsideRecipients,
+      raw,
+    });
+    return refused;
+  } catch (error) {
+    services.logger.logError(`Relaying itemId ${entry.mail.itemId} failed`, error);
+    return outsideRecipients.map((address) => ({ address, isPermanent: false }));
+  }
+}

@@ -1,0 +1,173 @@
+import { removeDuplicates } from '@waxwing/core/arrays';
+import { getAddressDomain } from '@waxwing/core/emailAddress';
+import { AppError } from '@waxwing/core/errors';
+import { limits } from '@waxwing/core/limits';
+import type { SendMailInput } from '@waxwing/core/mail/operations';
+import { getMessagePath, mailDocumentSchema, type MailDocument } from '@waxwing/core/mail/schema';
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
+import { getBlobDocumentReference, parseBlobDocument } from '../../blobs/blobDocuments';
+import { addBlobHolders } from '../../blobs/holders';
+import type { OperationContext } from '../../feature';
+import { buildUpdate, parseRecord } from '../../sync/documents';
+import { routeRecipient } from '../inbound/routeRecipient';
+import { getMessageReference } from '../mailbox';
+import { deliverOutgoingMailJob } from './deliveryJob';
+import { getOutboxReference, parseActiveEntry, type OutboxEntry } from './outbox';
+import { countOutsideRecipients } from './outsideLimit';
+
+type Recipients = Pick<OutboxEntry, 'memberRecipients' | 'outsideRecipients'>;
+
+function requireOwnMessage(snapshot: DocumentSnapshot, memberId: string): MailDocument {
+  const message = parseRecord(snapshot, mailDocumentSchema);
+  if (message?.ownerId !== memberId) {
+    throw new AppError('not-found', `memberId ${memberId} has no messageId ${snapshot.id}`);
+  }
+  return message;
+}
+
+function isSendable({ status }: MailDocument): boolean {
+  return status === 'draft' || status === 'failed';
+}
+
+function getAddresses(message: MailDocument, { envelope }: SendMailInput): string[] {
+  if (message.status === 'failed')
+    return removeDuplicates(message.failedRecipients.map(({ address }) => address));
+  const addresses = removeDuplicates([...envelope.to, ...envelope.cc, ...envelope.bcc]);
+  if (addresses.length === 0)
+    throw new AppError('mail-no-recipients', `messageId ${message.id} has no recipient`);
+  if (addresses.length > limits.recipientsPerMessage) {
+    throw new AppError(
+      'mail-too-many-recipients',
+      `messageId ${message.id} has ${addresses.length} recipients`,
+    );
+  }
+  return addresses;
+}
+
+/** An address counts as a member's only when the device encrypted to everyone behind it. */
+async function routeAddresses(
+  { services, caller }: OperationContext,
+  addresses: string[],
+  input: SendMailInput,
+): Promise<Recipients> {
+  const recipients: Recipients = { memberRecipients: [], outsideRecipients: [] };
+  const routes = await Promise.all(addresses.map((address) => routeRecipient(services.firestore, address)));
+  for (const [addressIndex, address] of addresses.entries()) {
+    const route = routes[addressIndex];
+    const isEncryptedTo = (memberId: string): boolean =>
+      memberId in input.body.wrappedKeys && memberId in input.summary.wrappedKeys;
+    if (route?.workspaceId === caller.workspaceId && route.members.every(({ id }) => isEncryptedTo(id))) {
+      recipients.memberRecipients.push(...route.members.map(({ id }) => ({ address, memberId: id })));
+    } else if (input.bodyKey !== null) {
+      recipients.outsideRecipients.push(address);
+    } else {
+      throw new AppError(
+        'mail-recipient-unavailable',
+        `Recipient ${addressIndex} of messageId ${input.messageId} needs bodyKey`,
+      );
+    }
+  }
+  return recipients;
+}
+
+async function assertBlobsFit(
+  { services }: OperationContext,
+  messageId: string,
+  blobIds: string[],
+): Promise<void> {
+  let totalBytes = 0;
+  for (const blobId of blobIds) {
+    const blob = parseBlobDocument(await getBlobDocumentReference(services.firestore, blobId).get());
+    if (!blob?.holders.includes(getMessagePath(messageId))) {
+      throw new AppError('no-access', `messageId ${messageId} does not hold blobId ${blobId}`);
+    }
+    totalBytes += blob.sizeBytes;
+  }
+  if (totalBytes > limits.attachmentBytesPerMessage) {
+    throw new AppError(
+      'mail-attachments-too-large',
+      `The blobs of messageId ${messageId} have ${totalBytes} bytes`,
+    );
+  }
+}
+
+async function buildEntry(
+  context: OperationContext,
+  message: MailDocument,
+  input: SendMailInput,
+): Promise<OutboxEntry> {
+  const { services, caller } = context;
+  const { messageId, sendId, sendAt, summary, body, attachmentBlobIds, bodyBlobId } = input;
+  const { to, cc, subject, references } = input.envelope;
+  if (sendAt > services.clock.now() + limits.scheduledSendMs) {
+    throw new AppError('mail-schedule-too-far', `sendAt ${sendAt} is more than 30 days ahead`);
+  }
+  const bodyBlobIds = bodyBlobId === null ? [] : [bodyBlobId];
+  await assertBlobsFit(context, messageId, attachmentBlobIds);
+  await assertBlobsFit(context, messageId, bodyBlobIds);
+  const recipients = await routeAddresses(context, getAddresses(message, input), input);
+
+  const { email: fromAddr, displayName: fromName } = caller.member;
+  // A retry keeps the Message-ID, so that a recipient's server can recognize a duplicate.
+  const providerMessageId = message.providerMessageId || `${sendId}@${getAddressDomain(fromAddr)}`;
+  return {
+    state: 'active',
+    ownerId: caller.memberId,
+    workspaceId: caller.workspaceId,
+    messageId,
+    dueAt: Math.max(sendAt, services.clock.now()),
+    attemptCount: 0,
+    headers: { fromAddr, fromName, to, cc, subject, providerMessageId, references },
+    mail: { itemId: sendId, authorId: caller.memberId, summary, body },
+    bodyKey: recipients.outsideRecipients.length > 0 ? input.bodyKey : null,
+    blobIds: removeDuplicates([...attachmentBlobIds, ...bodyBlobIds]),
+    ...recipients,
+    failedRecipients: [],
+  };
+}
+
+async function queueMessage(
+  context: OperationContext,
+  outboxId: string,
+  input: SendMailInput,
+): Promise<void> {
+  const { services, caller } = context;
+  const { firestore, clock } = services;
+  const messageReference = getMessageReference(firestore, input.messageId);
+  const outboxReference = getOutboxReference(firestore, outboxId);
+  const message = requireOwnMessage(await messageReference.get(), caller.memberId);
+  // A double tap, or another device, has sent it already.
+  if (!isSendable(message)) return;
+
+  const entry = await buildEntry(context, message, input);
+  await countOutsideRecipients(services, caller.memberId, entry.outsideRecipients.length);
+  // The sender may delete their copy while a retry still needs the attachments.
+  await addBlobHolders(services, entry.blobIds, [outboxReference.path]);
+
+  await firestore.runTransaction(async (transaction) => {
+    const current = requireOwnMessage(await transaction.get(messageReference), caller.memberId);
+    if ((await transaction.get(outboxReference)).exists || current.status !== message.status) return;
+    const { references: _references, ...headers } = entry.headers;
+    const isRetry = current.status === 'failed';
+    const fields = {
+      ...headers,
+      bcc: input.envelope.bcc,
+      status: 'queued',
+      folder: 'sent',
+      outboxId,
+      sendAt: isRetry ? null : entry.dueAt,
+      failedRecipients: [],
+    };
+    transaction.create(outboxReference, entry);
+    transaction.update(messageReference, buildUpdate(fields, clock.now()));
+  });
+}
+
+export async function sendMail(context: OperationContext, input: SendMailInput): Promise<void> {
+  const { services, caller } = context;
+  const reference = getOutboxReference(services.firestore, `${caller.memberId}_${input.sendId}`);
+  if (!(await reference.get()).exists) await queueMessage(context, reference.id, input);
+  // Also for a repeated request, since the first may have failed before it scheduled the job.
+  const entry = parseActiveEntry(await reference.get());
+  if (entry) await deliverOutgoingMailJob.schedule(services, { outboxId: reference.id }, entry.dueAt);
+}

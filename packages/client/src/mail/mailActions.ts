@@ -1,0 +1,133 @@
+import { splitIntoBatches } from '@waxwing/core/arrays';
+import { MAX_DELETED_MESSAGE_COUNT } from '@waxwing/core/mail/operations';
+import type { MailFolder, MailMessage } from '@waxwing/core/mail/schema';
+import { z } from 'zod';
+import type { Collection } from '../sync/collection';
+import type { MailContext } from './mailContext';
+import { getListKey, getShownMessages, type ThreadIndex } from './threadIndex';
+
+export type MoveTarget = Extract<MailFolder, 'inbox' | 'archive' | 'spam' | 'trash'>;
+
+/** Threads as one folder lists them. */
+export interface ThreadSelection {
+  folder: MailFolder;
+  threadIds: readonly string[];
+}
+
+export interface MoveResult {
+  /** Drafts and queued messages stay where they are. */
+  movedCount: number;
+  undo(): Promise<void>;
+}
+
+/** Each works offline, and resolves once the change is durable on this device. */
+export interface MailActions {
+  moveThreads(selection: ThreadSelection, target: MoveTarget): Promise<MoveResult>;
+  /** Marking as unread affects only the newest message of each thread. */
+  setThreadsRead(selection: ThreadSelection, read: boolean): Promise<void>;
+  setThreadsStarred(selection: ThreadSelection, starred: boolean): Promise<void>;
+  /** Deletes the threads' messages in that folder for good. */
+  deleteThreads(selection: ThreadSelection): Promise<void>;
+  deleteMessages(messageIds: readonly string[]): Promise<void>;
+  emptyFolder(folder: 'trash' | 'spam'): Promise<void>;
+}
+
+type Flags = Partial<Pick<MailMessage, 'folder' | 'read' | 'starred'>>;
+
+/** One's own messages return to Sent, and are never spam. */
+function getDestination({ status, folder }: MailMessage, target: MoveTarget): MailFolder {
+  if (status === 'draft' || status === 'queued') return folder;
+  if (status === 'received') return target;
+  if (target === 'spam') return folder;
+  return target === 'inbox' ? 'sent' : target;
+}
+
+export function createMailActions(
+  { api, sync, blobs }: MailContext,
+  messages: Collection<MailMessage>,
+  { lists, messagesByThread }: ThreadIndex,
+): MailActions {
+  const enqueueDeletion = sync.defineAction('deleteMail', z.array(z.string()), (messageIds) =>
+    api.callOperation('deleteMail', { messageIds }),
+  );
+
+  /** One list per thread: the messages in the selection's folder, or all that the opened thread shows. */
+  async function getThreads(
+    { folder, threadIds }: ThreadSelection,
+    scope: 'folder' | 'shown',
+  ): Promise<MailMessage[][]> {
+    await messages.waitUntilLoaded();
+    return threadIds.map((threadId) => {
+      const thread = messagesByThread.getGroup(threadId);
+      return scope === 'shown'
+        ? getShownMessages(thread, folder)
+        : thread.filter((message) => message.folder === folder);
+    });
+  }
+
+  function updateMessages(
+    targets: readonly MailMessage[],
+    getFlags: (message: MailMessage) => Flags,
+  ): Promise<void> {
+    const existing = targets.filter(({ id }) => messages.get(id));
+    return sync.commit(existing.map((message) => messages.buildUpdate(message.id, getFlags(message))));
+  }
+
+  async function deleteMessages(messageIds: readonly string[]): Promise<void> {
+    await messages.waitUntilLoaded();
+    for (const batch of splitIntoBatches(messageIds, MAX_DELETED_MESSAGE_COUNT)) {
+      const deleted = batch.flatMap((id) => messages.get(id) ?? []);
+      if (deleted.length === 0) continue;
+      const changes = deleted.map(({ id }) => messages.buildDelete(id));
+      await enqueueDeletion(
+        deleted.map(({ id }) => id),
+        { description: 'Deleted mail', changes },
+      );
+      for (const { blob } of deleted.flatMap(({ draft }) => draft?.attachments ?? []))
+        await blobs.cancelUpload(blob.blobId);
+    }
+  }
+
+  async function deleteThreads(selection: ThreadSelection): Promise<void> {
+    await deleteMessages((await getThreads(selection, 'folder')).flat().map(({ id }) => id));
+  }
+
+  return {
+    deleteMessages,
+    deleteThreads,
+
+    async moveThreads(selection, target) {
+      // Trash takes the whole conversation. Archiving leaves one's own replies in Sent.
+      const threads = await getThreads(selection, target === 'trash' ? 'shown' : 'folder');
+      const moved = threads.flat().filter((message) => getDestination(message, target) !== message.folder);
+      await updateMessages(moved, (message) => ({ folder: getDestination(message, target) }));
+      return { movedCount: moved.length, undo: () => updateMessages(moved, ({ folder }) => ({ folder })) };
+    },
+
+    async setThreadsRead(selection, read) {
+      const threads = await getThreads(selection, read ? 'shown' : 'folder');
+      const candidates = threads.flatMap((thread) => (read ? thread : thread.slice(-1)));
+      await updateMessages(
+        candidates.filter((message) => message.read !== read),
+        () => ({ read }),
+      );
+    },
+
+    async setThreadsStarred(selection, starred) {
+      const threads = await getThreads(selection, starred ? 'folder' : 'shown');
+      const candidates = threads.flatMap((thread) => (starred ? thread.slice(-1) : thread));
+      await updateMessages(
+        candidates.filter((message) => message.starred !== starred),
+        () => ({ starred }),
+      );
+    },
+
+    async emptyFolder(folder) {
+      await messages.waitUntilLoaded();
+      await deleteThreads({
+        folder,
+        threadIds: lists.getGroup(getListKey(folder, 'all')).map(({ threadId }) => threadId),
+      });
+    },
+  };
+}

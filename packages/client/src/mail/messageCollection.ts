@@ -1,0 +1,90 @@
+import { encryptedItemSchema, type ItemContext } from '@waxwing/core/crypto/item';
+import {
+  getMessagePath,
+  mailDocumentSchema,
+  mailSummarySchema,
+  SUMMARY_KIND,
+  type MailMessage,
+} from '@waxwing/core/mail/schema';
+import { z } from 'zod';
+import type { Collection } from '../sync/collection';
+import type { RecordWrite, StoredDocument } from '../sync/collectionDefinition';
+import type { Change } from '../sync/mutation';
+import type { MailContext } from './mailContext';
+
+const DRAFT_FIELD_NAMES = ['to', 'cc', 'bcc', 'subject', 'receivedAt'] as const;
+const CREATION_FIELD_NAMES = ['status', 'folder', 'threadId', 'authorId'] as const;
+const FLAG_NAMES = ['read', 'starred'] as const;
+
+/** A draft has no `itemId`: it is encrypted under its own id. */
+const itemSchema = encryptedItemSchema.extend({
+  id: z.string(),
+  itemId: z.string().optional(),
+  authorId: z.string(),
+});
+
+export function parseMailItem(
+  kind: string,
+  document: StoredDocument,
+): z.infer<typeof itemSchema> & { context: ItemContext } {
+  const item = itemSchema.parse(document);
+  return { ...item, context: { kind, itemId: item.itemId ?? item.id, authorId: item.authorId } };
+}
+
+export function describeMessage({ subject }: Pick<MailMessage, 'subject'>): string {
+  return subject === '' ? 'Mail without a subject' : `Mail “${subject}”`;
+}
+
+/** An edit of a draft that another device has sent meanwhile becomes a new draft. */
+function resolveChange(change: Change, current: MailMessage | null): Change[] {
+  const isEditOfSentDraft = current !== null && current.status !== 'draft' && 'draft' in change.fieldTimes;
+  return [isEditOfSentDraft ? { ...change, id: `${change.id}-${change.editedAt}` } : change];
+}
+
+export function createMessageCollection({
+  sync,
+  keyring,
+  identity,
+  blobs,
+}: MailContext): Collection<MailMessage> {
+  async function decode(document: StoredDocument): Promise<MailMessage> {
+    const item = parseMailItem(SUMMARY_KIND, document);
+    const { fields, authorKeyId } = await keyring.decrypt(item.context, item, mailSummarySchema);
+    const draft = item.authorId === identity.memberId ? fields.draft : null;
+    return { ...mailDocumentSchema.parse(document), ...fields, draft, authorKeyId };
+  }
+
+  async function encode({
+    record,
+    changedFields,
+    stored,
+  }: RecordWrite<MailMessage>): Promise<Record<string, unknown>> {
+    if (!('draft' in changedFields) || record.draft === null) return changedFields;
+
+    // An attachment that was removed since, or whose draft was deleted, has no upload to wait for.
+    const latestAttachments = messages.get(record.id)?.draft?.attachments ?? [];
+    const attachments = record.draft.attachments.filter(({ blob }) =>
+      latestAttachments.some((latest) => latest.blob.blobId === blob.blobId),
+    );
+    await blobs.holdBlobs(
+      getMessagePath(record.id),
+      attachments.map(({ blob }) => blob),
+    );
+
+    const context = { kind: SUMMARY_KIND, itemId: record.id };
+    const { item } = await keyring.encrypt(context, mailSummarySchema.parse(record), [identity.memberId]);
+    const isCreation = stored === null || stored.deletedAt !== null;
+    const names = [...DRAFT_FIELD_NAMES, ...FLAG_NAMES, ...(isCreation ? CREATION_FIELD_NAMES : [])];
+    return { ...Object.fromEntries(names.map((name) => [name, record[name]])), ...item };
+  }
+
+  const messages: Collection<MailMessage> = sync.addCollection<MailMessage>({
+    name: 'mailMessages',
+    backfillField: 'receivedAt',
+    decode,
+    encode,
+    resolveChange,
+    describe: describeMessage,
+  });
+  return messages;
+}

@@ -1,0 +1,393 @@
+import { limits, MB, MINUTE_MS, SECOND_MS } from '@waxwing/core/limits';
+import { UNDO_SEND_MS } from '@waxwing/core/mail/schema';
+import { publishOperatorRecords } from '@waxwing/dev/fakes/mailDnsRecords';
+import { receiveMail, sendMail, waitForMail, waitForStatus, writeDraft } from '@waxwing/dev/testing/mail';
+import { startTestBackend, type TestBackend } from '@waxwing/dev/testing/testBackend';
+import type { MemberDevice } from '@waxwing/dev/testing/testDevice';
+import { addDevice, createTestWorkspace } from '@waxwing/dev/testing/testWorkspace';
+import { waitUntil } from '@waxwing/dev/testing/waitUntil';
+import type { CapturedMail } from '@waxwing/dev/smtp/smtpSink';
+import { authenticate, type DNSResolver } from 'mailauth';
+import { afterAll, afterEach, beforeAll, describe, expect, it } from 'vitest';
+
+const AMIR = 'amir@northwind.example';
+
+let backend: TestBackend;
+let maya: MemberDevice;
+let dana: MemberDevice;
+let yuki: MemberDevice;
+
+beforeAll(async () => {
+  backend = await startTestBackend();
+  await publishOperatorRecords(backend.dns, backend.services);
+  ({
+    devices: [maya, dana, yuki],
+  } = await createTestWorkspace(backend, { members: ['Maya Okafor', 'Dana Whitfield', 'Yuki Sato'] }));
+});
+afterEach(() => {
+  backend.clock.offsetMs = 0;
+  backend.smtpSink.failTemporarily(0);
+  backend.smtpSink.refusedRecipients.clear();
+});
+afterAll(() => backend.stop());
+
+function getRelayed(subject: string): CapturedMail[] {
+  return backend.smtpSink.messages.filter(({ parsed }) => parsed.subject === subject);
+}
+
+function waitForRelayed(subject: string): Promise<CapturedMail> {
+  return waitUntil(() => getRelayed(subject)[0]);
+}
+
+async function loadOutboxEntry(messageId: string): Promise<Record<string, unknown>> {
+  const message = await backend.firestore.doc(`mailMessages/${messageId}`).get();
+  return (await backend.firestore.doc(`mailOutbox/${String(message.get('outboxId'))}`).get()).data() ?? {};
+}
+
+async function queueWhileRelayIsDown(subject: string): Promise<string> {
+  backend.smtpSink.failTemporarily();
+  const draft = await writeDraft(maya, { to: [AMIR], subject });
+  await maya.session.mail.outbox.send(draft, { sendAt: Date.now() });
+  await maya.waitUntilReplayed();
+  await backend.jobs.runDueJobs();
+  return draft.id;
+}
+
+describe('mail to an outside address', () => {
+  it('arrives with a DKIM signature that passes DMARC', async () => {
+    await sendMail(maya, { to: [AMIR], subject: 'Signed', bodyHtml: '<p>Grüße</p><p>Maya</p>' });
+
+    const { raw, sender } = await waitForRelayed('Signed');
+    const resolver = backend.dns.resolve as DNSResolver;
+    const { dmarc } = await authenticate(Buffer.from(raw), { ip: '127.0.0.1', sender, resolver });
+
+    expect(dmarc && dmarc.alignment?.dkim.result).toBe('waxwing.example');
+  });
+
+  it('has a plain-text part', async () => {
+    await sendMail(maya, { to: [AMIR], subject: 'Plain', bodyHtml: '<p>Hi <b>Amir</b></p><p>Bye</p>' });
+
+    expect((await waitForRelayed('Plain')).parsed.text?.trim()).toBe('Hi Amir\nBye');
+  });
+
+  it('threads a reply by its headers', async () => {
+    const original = await receiveMail(backend, maya, {
+      from: AMIR,
+      subject: 'Quote',
+      messageId: '<b@northwind.example>',
+      references: '<a@northwind.example>',
+    });
+
+    await sendMail(maya, await maya.session.mail.drafts.createReply(original.id, 'reply', '1 May'));
+
+    expect((await waitForRelayed('Re: Quote')).parsed).toMatchObject({
+      inReplyTo: '<b@northwind.example>',
+      references: '<a@northwind.example> <b@northwind.example>',
+    });
+  });
+
+  it('forwards the attachments', async () => {
+    const original = await receiveMail(backend, maya, {
+      from: AMIR,
+      subject: 'Terms',
+      attachments: [{ filename: 'terms.txt', content: 'Net 30' }],
+    });
+    const draft = await maya.session.mail.drafts.createReply(original.id, 'forward', '1 May');
+
+    await sendMail(maya, { ...draft, to: ['lena@harbor.example'] });
+
+    const [attachment] = (await waitForRelayed('Fwd: Terms')).parsed.attachments;
+    expect([attachment?.filename, Buffer.from(attachment?.content as ArrayBuffer).toString()]).toEqual([
+      'terms.txt',
+      'Net 30',
+    ]);
+  });
+
+  it('names a Bcc recipient only in the SMTP envelope', async () => {
+    await sendMail(maya, { to: [AMIR], bcc: ['secret@harbor.example'], subject: 'Blind' });
+
+    const { raw, recipients } = await waitForRelayed('Blind');
+    expect(recipients).toEqual([AMIR, 'secret@harbor.example']);
+    expect(Buffer.from(raw).toString()).not.toContain('secret@');
+  });
+
+  it('keeps a line break in the subject from becoming a header', async () => {
+    await sendMail(maya, { to: [AMIR], subject: 'Hello\r\nX-Injected: 1' });
+
+    const { parsed } = await waitForRelayed('Hello X-Injected: 1');
+    expect(parsed.headers.map(({ key }) => key)).not.toContain('x-injected');
+  });
+
+  it('leaves no key or content on the server once the relay has it', async () => {
+    const { id } = await sendMail(maya, { to: [AMIR], subject: 'Forgotten' });
+
+    expect(Object.keys(await loadOutboxEntry(id)).sort()).toEqual(['expiresAt', 'ownerId', 'state']);
+  });
+});
+
+describe('mail between members', () => {
+  it('opens on the recipient’s device as end-to-end encrypted, with its attachment', async () => {
+    const file = await maya.createLocalFile('plan.txt', Buffer.from('The plan'));
+    const attachments = await maya.session.mail.drafts.uploadAttachments({ attachments: [] }, [file]);
+    await sendMail(maya, { to: [dana.account.email], subject: 'Plan', attachments });
+
+    const message = await waitForMail(dana, 'Plan');
+    const body = await dana.session.mail.bodies.read(message.id);
+    const contents = await Promise.all(
+      body.attachments.map(({ blob }) => dana.session.blobs.downloadBytes(blob)),
+    );
+
+    expect(message).toMatchObject({
+      isEndToEndEncrypted: true,
+      fromAddr: maya.account.email,
+      authVerdict: 'pass',
+    });
+    expect(contents.map((bytes) => Buffer.from(bytes).toString())).toEqual(['The plan']);
+  });
+
+  it('gives the server no key', async () => {
+    const draft = await writeDraft(maya, { to: [dana.account.email], subject: 'Private' });
+    await maya.session.mail.outbox.send(draft, { sendAt: Date.now() + limits.scheduledSendMs / 2 });
+    await maya.waitUntilReplayed();
+
+    expect(await loadOutboxEntry(draft.id)).toMatchObject({ bodyKey: null, outsideRecipients: [] });
+  });
+
+  it('leaves no trace of a Bcc recipient in another recipient’s copy', async () => {
+    await sendMail(maya, { to: [dana.account.email], bcc: [yuki.account.email], subject: 'Quiet' });
+    const { id } = await waitForMail(dana, 'Quiet');
+
+    const documents = await backend.firestore.getAll(
+      backend.firestore.doc(`mailMessages/${id}`),
+      backend.firestore.doc(`mailBodies/${id}`),
+    );
+
+    const stored = JSON.stringify(documents.map((document) => document.data()));
+    expect([stored.includes(yuki.account.email), stored.includes(yuki.account.memberId)]).toEqual([
+      false,
+      false,
+    ]);
+  });
+
+  it('joins a member’s reply to the sent message’s thread', async () => {
+    const sent = await sendMail(maya, { to: [dana.account.email], subject: 'Lunch' });
+    const received = await waitForMail(dana, 'Lunch');
+
+    await sendMail(dana, await dana.session.mail.drafts.createReply(received.id, 'reply', '1 May'));
+
+    expect((await waitForMail(maya, 'Re: Lunch')).threadId).toBe(sent.threadId);
+  });
+
+  it('sends a body that is too large for a document', async () => {
+    const html = `<p>${'Quarterly figures. '.repeat(MB / 19)}</p>`;
+    const original = await receiveMail(backend, maya, { from: AMIR, subject: 'Long', html });
+    const draft = await maya.session.mail.drafts.createReply(original.id, 'forward', '1 May');
+    await sendMail(maya, { ...draft, to: [dana.account.email] });
+
+    const { bodyHtml } = await dana.session.mail.bodies.read((await waitForMail(dana, 'Fwd: Long')).id);
+
+    expect(bodyHtml.length).toBeGreaterThan(html.length);
+  });
+});
+
+describe('undo and scheduled send', () => {
+  it('holds a message for the undo period', async () => {
+    const draft = await writeDraft(maya, { to: [AMIR], subject: 'Held' });
+    await maya.session.mail.outbox.send(draft);
+    await maya.waitUntilReplayed();
+    await backend.jobs.runDueJobs();
+    const countBefore = getRelayed('Held').length;
+
+    await backend.advanceTime(UNDO_SEND_MS);
+
+    expect([countBefore, getRelayed('Held').length]).toEqual([0, 1]);
+  });
+
+  it('gives the whole draft back and sends nothing after a cancel', async () => {
+    const draft = await writeDraft(maya, { to: [AMIR], subject: 'Undone', bodyHtml: '<p>Oops</p>' });
+    await maya.session.mail.outbox.send(draft, { sendAt: Date.now() + MINUTE_MS });
+    await maya.waitUntilReplayed();
+
+    await maya.session.mail.outbox.cancel(draft.id);
+    await backend.advanceTime(2 * MINUTE_MS);
+
+    expect(await maya.session.mail.drafts.open(draft.id)).toEqual(draft);
+    expect(getRelayed('Undone')).toEqual([]);
+  });
+
+  it('refuses to cancel a message that has left', async () => {
+    const { id } = await sendMail(maya, { to: [AMIR], subject: 'Gone' });
+
+    await expect(maya.session.mail.outbox.cancel(id)).rejects.toMatchObject({
+      code: 'mail-too-late-to-cancel',
+    });
+  });
+
+  it('refuses a time more than 30 days ahead', async () => {
+    const draft = await writeDraft(maya, { to: [AMIR] });
+
+    const sending = maya.session.mail.outbox.send(draft, {
+      sendAt: Date.now() + limits.scheduledSendMs + MINUTE_MS,
+    });
+
+    await expect(sending).rejects.toMatchObject({ code: 'mail-schedule-too-far' });
+  });
+});
+
+describe('delivery failures', () => {
+  it('retries after 10 s, 60 s and 5 min, and then fails', async () => {
+    const messageId = await queueWhileRelayIsDown('Down');
+    const delaysSeconds: number[] = [];
+
+    for (
+      let entry = await loadOutboxEntry(messageId);
+      entry.state === 'active';
+      entry = await loadOutboxEntry(messageId)
+    ) {
+      const delayMs = Number(entry.dueAt) - backend.clock.now();
+      delaysSeconds.push(Math.ceil(delayMs / (10 * SECOND_MS)) * 10);
+      await backend.advanceTime(delayMs);
+    }
+
+    expect(delaysSeconds).toEqual([10, 60, 300]);
+    await waitForStatus(maya, messageId, 'failed');
+  });
+
+  it('sends a failed message under its first Message-ID when the user retries', async () => {
+    const messageId = await queueWhileRelayIsDown('Retried');
+    await backend.advanceTime(7 * MINUTE_MS);
+    const { providerMessageId } = await waitForStatus(maya, messageId, 'failed');
+    backend.smtpSink.failTemporarily(0);
+
+    await maya.session.mail.outbox.retry(messageId);
+
+    expect((await waitForRelayed('Retried')).parsed.messageId).toBe(`<${providerMessageId}>`);
+  });
+
+  it('fails at once for a refused recipient, whom it names', async () => {
+    backend.smtpSink.refusedRecipients.add('nobody@northwind.example');
+
+    const message = await sendMail(maya, { to: [AMIR, 'nobody@northwind.example'], subject: 'Partly' });
+
+    expect(message).toMatchObject({
+      status: 'failed',
+      failedRecipients: [{ address: 'nobody@northwind.example', isPermanent: true }],
+    });
+  });
+
+  it('retries only those who did not receive it', async () => {
+    backend.smtpSink.refusedRecipients.add('late@northwind.example');
+    const { id } = await sendMail(maya, { to: [AMIR, 'late@northwind.example'], subject: 'Once each' });
+    backend.smtpSink.refusedRecipients.clear();
+
+    await maya.session.mail.outbox.retry(id);
+    await waitForStatus(maya, id, 'sent');
+
+    expect(getRelayed('Once each').map(({ recipients }) => recipients)).toEqual([
+      [AMIR],
+      ['late@northwind.example'],
+    ]);
+  });
+});
+
+describe('sending once', () => {
+  it('ignores a double tap', async () => {
+    const draft = await writeDraft(maya, { to: [AMIR], subject: 'Tapped' });
+
+    await Promise.all([1, 2].map(() => maya.session.mail.outbox.send(draft, { sendAt: Date.now() })));
+    await waitForStatus(maya, draft.id, 'sent');
+    await maya.waitUntilReplayed();
+
+    expect(getRelayed('Tapped')).toHaveLength(1);
+  });
+
+  it('survives a lost response', async () => {
+    const { fetch } = maya;
+    maya.fetch = async (url, request) => {
+      const response = await fetch(url, request);
+      if (typeof request?.body !== 'string' || !request.body.includes('"sendMail"')) return response;
+      maya.fetch = fetch;
+      throw new TypeError('Network request failed');
+    };
+
+    await sendMail(maya, { to: [AMIR], subject: 'Lost' });
+    await maya.waitUntilReplayed();
+    await backend.jobs.runDueJobs();
+
+    expect(getRelayed('Lost')).toHaveLength(1);
+  });
+
+  it('survives a repeated job', async () => {
+    const draft = await writeDraft(maya, { to: [AMIR], subject: 'Repeated' });
+    await maya.session.mail.outbox.send(draft, { sendAt: Date.now() + MINUTE_MS });
+    await maya.waitUntilReplayed();
+    const outboxId: unknown = (await backend.firestore.doc(`mailMessages/${draft.id}`).get()).get('outboxId');
+    await backend.jobs.scheduleJob({ name: 'deliverOutgoingMail', payload: { outboxId } }, Date.now());
+
+    await backend.advanceTime(15 * MINUTE_MS);
+
+    expect(getRelayed('Repeated')).toHaveLength(1);
+  });
+
+  it('sends a message that was queued offline before a restart', async () => {
+    const draft = await writeDraft(yuki, { to: [AMIR], subject: 'Offline' });
+    yuki.goOffline();
+    await yuki.session.mail.outbox.send(draft, { sendAt: Date.now() });
+    await yuki.restart();
+    await waitForStatus(yuki, draft.id, 'queued');
+
+    yuki.goOnline();
+
+    expect(await waitForStatus(yuki, draft.id, 'sent')).toMatchObject({ folder: 'sent' });
+  });
+});
+
+describe('drafts', () => {
+  let secondDevice: MemberDevice;
+  beforeAll(async () => {
+    secondDevice = await addDevice(dana);
+  });
+
+  it('open whole on another device, attachments included', async () => {
+    const file = await dana.createLocalFile('notes.txt', Buffer.from('Notes'));
+    const attachments = await dana.session.mail.drafts.uploadAttachments({ attachments: [] }, [file]);
+    const draft = await writeDraft(dana, {
+      to: [AMIR],
+      bcc: ['half-typed'],
+      subject: 'Shared',
+      bodyHtml: '<p>Hi</p>',
+      attachments,
+    });
+    await dana.session.mail.drafts.save(draft);
+    await waitForMail(secondDevice, 'Shared');
+
+    const opened = await secondDevice.session.mail.drafts.open(draft.id);
+
+    expect(opened).toEqual(draft);
+    const contents = await Promise.all(
+      opened.attachments.map(({ blob }) => secondDevice.session.blobs.downloadBytes(blob)),
+    );
+    expect(contents.map((bytes) => Buffer.from(bytes).toString())).toEqual(['Notes']);
+  });
+
+  it('keep an offline edit as a new draft when another device sent the original', async () => {
+    const draft = await writeDraft(dana, { to: [AMIR], subject: 'Raced' });
+    await dana.session.mail.drafts.save(draft);
+    await waitForMail(secondDevice, 'Raced');
+    secondDevice.goOffline();
+    await secondDevice.session.mail.drafts.save({ ...draft, subject: 'Raced, edited' });
+    await sendMail(dana, draft);
+
+    secondDevice.goOnline();
+
+    expect(await waitForMail(dana, 'Raced, edited')).toMatchObject({ status: 'draft' });
+  });
+
+  it('refuse attachments over 25 MB in total', async () => {
+    const file = await dana.createLocalFile('big.bin', new Uint8Array(25 * MB + 1));
+
+    const uploading = dana.session.mail.drafts.uploadAttachments({ attachments: [] }, [file]);
+
+    await expect(uploading).rejects.toMatchObject({ code: 'mail-attachments-too-large' });
+  });
+});

@@ -1,0 +1,125 @@
+// Reads and writes the canonical HTML of `sanitizeMailHtml`, which needs no parser.
+import { TRACKER_CLASS } from './sanitizeMailHtml';
+
+const SNIPPET_LENGTH = 140;
+const ESCAPES: Record<string, string> = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;' };
+const UNESCAPES: Record<string, string> = { amp: '&', lt: '<', gt: '>', quot: '"' };
+const BLOCK_TAG = /<\/?(br|p|div|li|tr|td|th|h\d|blockquote|pre|hr)\b[^>]*>/g;
+const WEB_URL = /\bhttps?:\/\/[^\s<>"]*[^\s<>".,;:!?)\]']/g;
+
+/** How Apple Mail, Thunderbird, Gmail, Yahoo, Proton and Outlook mark the message that a reply quotes. */
+export const QUOTE_SELECTORS = [
+  'blockquote[type="cite"]',
+  '.moz-cite-prefix',
+  '.gmail_quote',
+  '.yahoo_quoted',
+  '.protonmail_quote',
+  '#divRplyFwdMsg',
+  '#divRplyFwdMsg ~ *',
+  '#appendonsend ~ *',
+];
+const QUOTE_MARKER =
+  /type="cite"|class="[^"]*(moz-cite-prefix|gmail_quote|yahoo_quoted|protonmail_quote)|id="divRplyFwdMsg"/;
+
+export function escapeHtml(text: string): string {
+  return text.replace(/[&<>"]/g, (character) => ESCAPES[character] ?? character);
+}
+
+function unescapeHtml(html: string): string {
+  return html.replace(/&(amp|lt|gt|quot);/g, (entity, name: string) => UNESCAPES[name] ?? entity);
+}
+
+export function removeStyleSheets(html: string): string {
+  return html.replace(/<style>[^<]*<\/style>/g, '');
+}
+
+/** The visible text, with whitespace collapsed. */
+export function getHtmlText(html: string): string {
+  const text = removeStyleSheets(html)
+    .replace(BLOCK_TAG, ' ')
+    .replace(/<[^>]*>/g, '');
+  // Newsletters pad their preview text with invisible characters.
+  return unescapeHtml(text)
+    .replace(/[\u00ad\u200b\u200c]|\u034f/g, '')
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+function getUnquotedHtml(html: string): string {
+  const markerIndex = html.search(QUOTE_MARKER);
+  return markerIndex < 0 ? html : html.slice(0, Math.max(0, html.lastIndexOf('<', markerIndex)));
+}
+
+/** True when the message has text of its own followed by a quoted one. */
+export function hasFoldableQuote(html: string): boolean {
+  const unquotedHtml = getUnquotedHtml(html);
+  return unquotedHtml.length < html.length && getHtmlText(unquotedHtml) !== '';
+}
+
+export function createSnippet(html: string): string {
+  const text = getHtmlText(getUnquotedHtml(html)) || getHtmlText(html);
+  return Array.from(text.slice(0, 2 * SNIPPET_LENGTH))
+    .slice(0, SNIPPET_LENGTH)
+    .join('');
+}
+
+export function hasRemoteImages(html: string): boolean {
+  return /<img src="http/i.test(html);
+}
+
+export function countTrackers(html: string): number {
+  return html.split(`<img class="${TRACKER_CLASS}"`).length - 1;
+}
+
+/** Replaces the source of each image, or removes the source where `resolveSource` returns null. */
+export function replaceImageSources(html: string, resolveSource: (source: string) => string | null): string {
+  return html.replace(/<img src="([^"]*)"/g, (_tag, source: string) => {
+    const resolvedSource = resolveSource(unescapeHtml(source));
+    return resolvedSource === null ? '<img' : `<img src="${escapeHtml(resolvedSource)}"`;
+  });
+}
+
+/** The content id that an image source refers to, or null for any other source. */
+export function getContentId(source: string): string | null {
+  return /^cid:/i.test(source) ? source.slice('cid:'.length).replaceAll('%40', '@') : null;
+}
+
+export function getContentIds(html: string): Set<string> {
+  const sources = Array.from(html.matchAll(/<img src="(cid:[^"]*)"/gi), ([, source = '']) =>
+    unescapeHtml(source),
+  );
+  return new Set(sources.flatMap((source) => getContentId(source) ?? []));
+}
+
+export function getLinks(html: string): { url: string; text: string }[] {
+  return Array.from(html.matchAll(/<a href="([^"]*)"[^>]*>([^]*?)<\/a>/g), ([, url = '', content = '']) => ({
+    url: unescapeHtml(url),
+    text: getHtmlText(content),
+  }));
+}
+
+function convertLineToHtml(line: string): string {
+  let html = '';
+  let offset = 0;
+  for (const { 0: url, index } of line.matchAll(WEB_URL)) {
+    html += `${escapeHtml(line.slice(offset, index))}<a href="${escapeHtml(url)}">${escapeHtml(url)}</a>`;
+    offset = index + url.length;
+  }
+  return html + escapeHtml(line.slice(offset));
+}
+
+/** Returns canonical HTML in which URLs are links and lines that start with `>` are a quote. */
+export function convertTextToHtml(text: string): string {
+  const blocks: { isQuoted: boolean; lines: string[] }[] = [];
+  for (const line of text.trimEnd().split(/\r?\n/)) {
+    const isQuoted = line.startsWith('>');
+    if (blocks.at(-1)?.isQuoted !== isQuoted) blocks.push({ isQuoted, lines: [] });
+    blocks.at(-1)?.lines.push(convertLineToHtml(isQuoted ? line.replace(/^> ?/, '') : line));
+  }
+  return blocks
+    .map(({ isQuoted, lines }) => {
+      const html = `<div style="white-space:pre-wrap">${lines.join('<br />')}</div>`;
+      return isQuoted ? `<blockquote type="cite">${html}</blockquote>` : html;
+    })
+    .join('');
+}

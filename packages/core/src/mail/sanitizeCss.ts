@@ -1,0 +1,32 @@
+/** Anything that can fetch or run. A backslash can spell any of these as an escape sequence. */
+const UNSAFE_CSS =
+  /url\s*\(|image(-set)?\s*\(|src\s*\(|expression|@import|@namespace|behavior|binding|[\\<]/i;
+const WIDTH_DECLARATION = /^\s*(min-width|width)\s*:\s*(\d+(?:\.\d+)?)(px|pt)\b/i;
+
+/** The narrowest phone's content width. A fixed width above it would overflow. */
+export const MAX_FIXED_WIDTH_PX = 280;
+
+export function getFlexibleWidthCss(width: string): string {
+  return `width:100%;max-width:${width}`;
+}
+
+function fitWidth(declaration: string): string {
+  const [, property, size, unit] = WIDTH_DECLARATION.exec(declaration) ?? [];
+  if (property === undefined || Number(size) <= MAX_FIXED_WIDTH_PX) return declaration;
+  return property.toLowerCase() === 'width' ? getFlexibleWidthCss(`${size}${unit}`) : '';
+}
+
+function removeComments(css: string): string {
+  return css.replace(/\/\*[^]*?(\*\/|$)|<!--|-->/g, ' ');
+}
+
+/**
+ * Sanitizes a style sheet or a style attribute. The delimiters stay, so removing a declaration never
+ * joins its neighbours into a new token.
+ */
+export function sanitizeCss(css: string, { isWidthFitted }: { isWidthFitted: boolean }): string {
+  return removeComments(css).replace(/[^;{}]+/g, (declaration) => {
+    if (UNSAFE_CSS.test(declaration)) return '';
+    return isWidthFitted ? fitWidth(declaration) : declaration;
+  });
+}
