@@ -2,10 +2,11 @@ import { DAY_MS, HOUR_MS } from '@waxwing/core/limits';
 import { startTestBackend } from '@waxwing/dev/testing/testBackend';
 import { addDevice, createTestWorkspace } from '@waxwing/dev/testing/testWorkspace';
 import { waitUntil } from '@waxwing/dev/testing/waitUntil';
-import { afterAll, describe, expect, it } from 'vitest';
+import { afterAll, afterEach, describe, expect, it } from 'vitest';
 
 const backend = await startTestBackend();
 afterAll(() => backend.stop());
+afterEach(() => Promise.all([...backend.devices].map((device) => device.stop())));
 
 const getContacts = (device) => device.session.contacts.records;
 const getQueue = (device) => device.session.sync.queue.store.getState().mutations;
