@@ -8,6 +8,7 @@ const ES_MODULE_PACKAGES = [
   '@react-navigation',
   '@shopify/flash-list',
   '@gorhom',
+  '@exodus/bytes',
   '@noble',
   'lucide-react-native',
   'p-limit',

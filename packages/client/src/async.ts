@@ -1,10 +1,36 @@
+import { splitIntoBatches } from '@waxwing/core/arrays';
 import { AppError } from '@waxwing/core/errors';
 import { MINUTE_MS, SECOND_MS } from '@waxwing/core/limits';
 import type { StoreApi } from 'zustand/vanilla';
 
+const SLICE_SIZE = 100;
+
+export interface ProgressOptions {
+  /** From 0 to 1. */
+  onProgress?(progress: number): void;
+  signal?: AbortSignal;
+}
+
 /** Lets touches and frames run between two slices of long work. */
 export function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
+}
+
+/** Maps in slices, between which the screen stays responsive. Throws `cancelled` once `signal` aborts. */
+export async function mapInSlices<Item, Result>(
+  items: readonly Item[],
+  mapSlice: (slice: Item[]) => Result[] | Promise<Result[]>,
+  { onProgress, signal }: ProgressOptions = {},
+): Promise<Result[]> {
+  const results: Result[] = [];
+  const slices = splitIntoBatches(items, SLICE_SIZE);
+  for (const [sliceIndex, slice] of slices.entries()) {
+    if (signal?.aborted) throw new AppError('cancelled', `Aborted before sliceIndex ${sliceIndex}`);
+    results.push(...(await mapSlice(slice)));
+    onProgress?.((sliceIndex + 1) / slices.length);
+    await yieldToEventLoop();
+  }
+  return results;
 }
 
 export function getBackoffMs(failureCount: number, maxBackoffMs = 5 * MINUTE_MS): number {

@@ -1,4 +1,3 @@
-import { splitIntoBatches } from '@waxwing/core/arrays';
 import { getMemberReminder } from '@waxwing/core/calendar/event';
 import {
   assembleEvent,
@@ -14,44 +13,27 @@ import { serializeEvent, wrapCalendar } from '@waxwing/core/calendar/ics/seriali
 import type { CalendarEvent, EventFields, Person } from '@waxwing/core/calendar/schema';
 import { AppError } from '@waxwing/core/errors';
 import { limits } from '@waxwing/core/limits';
-import { yieldToEventLoop } from '../async';
-
-const SLICE_SIZE = 100;
-
-export interface ProgressOptions {
-  /** From 0 to 1. */
-  onProgress?(progress: number): void;
-  signal?: AbortSignal;
-}
+import { mapInSlices, type ProgressOptions } from '../async';
 
 export interface CalendarContents {
   events: EventFields[];
   skipped: SkippedEvent[];
 }
 
-/** Maps in slices, between which the screen stays responsive. Throws `cancelled` once `signal` aborts. */
-export async function mapInSlices<Item, Result>(
-  items: readonly Item[],
-  mapSlice: (slice: Item[]) => Result[] | Promise<Result[]>,
-  { onProgress, signal }: ProgressOptions = {},
-): Promise<Result[]> {
-  const results: Result[] = [];
-  const slices = splitIntoBatches(items, SLICE_SIZE);
-  for (const [sliceIndex, slice] of slices.entries()) {
-    if (signal?.aborted) throw new AppError('cancelled', `Aborted before sliceIndex ${sliceIndex}`);
-    results.push(...(await mapSlice(slice)));
-    onProgress?.((sliceIndex + 1) / slices.length);
-    await yieldToEventLoop();
-  }
-  return results;
-}
-
-export async function readCalendarContents(bytes: Uint8Array, defaultZone: string, options?: ProgressOptions): Promise<CalendarContents> {
+export async function readCalendarContents(
+  bytes: Uint8Array,
+  defaultZone: string,
+  options?: ProgressOptions,
+): Promise<CalendarContents> {
   const { eventTexts, context } = openCalendarFile(decodeCalendarFile(bytes), defaultZone);
   if (eventTexts.length > limits.importRecordCount) {
     throw new AppError('calendar-file-too-large', `${eventTexts.length} events exceed importRecordCount`);
   }
-  const components = await mapInSlices(eventTexts, (slice) => slice.map((text) => readEventText(text, context)), options);
+  const components = await mapInSlices(
+    eventTexts,
+    (slice) => slice.map((text) => readEventText(text, context)),
+    options,
+  );
   const groups = groupByUid(components.filter((result): result is EventComponent => !isSkippedEvent(result)));
   const events = await mapInSlices(groups, (slice) => slice.map(assembleEvent), { signal: options?.signal });
   return {
@@ -68,7 +50,11 @@ export async function writeCalendarText(
   const eventTexts = await mapInSlices(events, (slice) =>
     slice.map((event) => {
       const organizer = event.organizer ?? (event.attendees.length > 0 ? getOwner(event) : null);
-      return serializeEvent({ ...event, organizer, reminderMin: getMemberReminder(event, memberId) }, 'PUBLISH', now);
+      return serializeEvent(
+        { ...event, organizer, reminderMin: getMemberReminder(event, memberId) },
+        'PUBLISH',
+        now,
+      );
     }),
   );
   return wrapCalendar(events, eventTexts, 'PUBLISH', now);

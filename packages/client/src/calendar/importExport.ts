@@ -4,11 +4,12 @@ import { getDeviceTimeZone } from '@waxwing/core/calendar/timeZones';
 import { encodeUtf8 } from '@waxwing/core/encoding';
 import { AppError } from '@waxwing/core/errors';
 import { limits } from '@waxwing/core/limits';
+import { mapInSlices, type ProgressOptions } from '../async';
 import type { LocalFile } from '../services';
 import type { SessionContext } from '../sessionContext';
 import type { Collection } from '../sync/collection';
 import type { GroupIndex } from '../sync/groupIndex';
-import { mapInSlices, readCalendarContents, writeCalendarText, type CalendarContents, type ProgressOptions } from './calendarFiles';
+import { readCalendarContents, writeCalendarText, type CalendarContents } from './calendarFiles';
 
 const EXPORT_FILE_NAME = 'Calendar.ics';
 
@@ -63,7 +64,10 @@ export function createImportExport(
         async (slice) => {
           const changes = slice.map(async (event) => {
             const organizer = event.organizer?.email === ownAddress ? null : event.organizer;
-            return events.buildCreate({ ...event, organizer }, { id: await deriveEventId(crypto, memberId, event.uid) });
+            return events.buildCreate(
+              { ...event, organizer },
+              { id: await deriveEventId(crypto, memberId, event.uid) },
+            );
           });
           await sync.commit(await Promise.all(changes));
           return [];
