@@ -16,6 +16,7 @@ import { createNodeSqlService } from '../fakes/nodeSql';
 import { createNotificationRecorder, type NotificationRecorder } from '../fakes/notificationRecorder';
 import { createRecordingLogger, type RecordingLogger } from '../fakes/recordingLogger';
 import { createSwitchableNetwork } from '../fakes/switchableNetwork';
+import { createGrpcFramingGuard } from './grpcFramingGuard';
 import { startTcpProxy } from './tcpProxy';
 
 // The SDK logs every dropped connection, and tests drop them on purpose.
@@ -47,7 +48,7 @@ export async function createDeviceEnvironment(
 ): Promise<DeviceEnvironment> {
   const proxies = {
     auth: await startTcpProxy(address.ports.auth),
-    firestore: await startTcpProxy(address.ports.firestore),
+    firestore: await startTcpProxy(address.ports.firestore, createGrpcFramingGuard),
     functions: await startTcpProxy(address.ports.functions),
   };
   const ports = {

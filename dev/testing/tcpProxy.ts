@@ -1,4 +1,5 @@
 import net from 'node:net';
+import { PassThrough, pipeline, type Transform } from 'node:stream';
 
 import { closeServer, listenOnPort, LOOPBACK_HOST } from '../support/ports';
 
@@ -9,20 +10,17 @@ export interface TcpProxy {
   stop(): Promise<void>;
 }
 
-export async function startTcpProxy(targetPort: number): Promise<TcpProxy> {
-  const sockets = new Set<net.Socket>();
+/** An error in a connection's response filter drops that connection. */
+export async function startTcpProxy(
+  targetPort: number,
+  createResponseFilter: () => Transform = () => new PassThrough(),
+): Promise<TcpProxy> {
+  const clientSockets = new Set<net.Socket>();
   let isAccepting = true;
-
-  function forward(source: net.Socket, destination: net.Socket): void {
-    sockets.add(source);
-    source.pipe(destination);
-    source.on('error', () => destination.destroy());
-    source.on('close', () => sockets.delete(source));
-  }
 
   function setConnected(isConnected: boolean): void {
     isAccepting = isConnected;
-    if (!isConnected) sockets.forEach((socket) => socket.destroy());
+    if (!isConnected) clientSockets.forEach((socket) => socket.destroy());
   }
 
   const server = net.createServer({ noDelay: true }, (clientSocket) => {
@@ -30,9 +28,14 @@ export async function startTcpProxy(targetPort: number): Promise<TcpProxy> {
       clientSocket.destroy();
       return;
     }
+    clientSockets.add(clientSocket);
+    clientSocket.on('close', () => clientSockets.delete(clientSocket));
     const targetSocket = net.connect({ host: LOOPBACK_HOST, port: targetPort, noDelay: true });
-    forward(clientSocket, targetSocket);
-    forward(targetSocket, clientSocket);
+    const closeOnError = (error: Error | null): void => {
+      if (error) for (const socket of [clientSocket, targetSocket]) socket.destroy();
+    };
+    pipeline(clientSocket, targetSocket, closeOnError);
+    pipeline(targetSocket, createResponseFilter(), clientSocket, closeOnError);
   });
 
   return {
