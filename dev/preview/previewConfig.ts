@@ -26,6 +26,7 @@ export interface PreviewControls {
   setFontScale(fontScale: number): void;
   navigate(name: string, params?: object): void;
   resetNavigation(): void;
+  getStoredKeys(): Promise<readonly string[]>;
 }
 
 declare global {

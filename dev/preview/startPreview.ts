@@ -69,6 +69,7 @@ export function startPreview(): void {
     navigate: (name, params) =>
       navigationRef.dispatch(CommonActions.navigate(name, params, { pop: name === 'Home' })),
     resetNavigation: () => navigationRef.resetRoot({ routes: [{ name: 'Home' }] }),
+    getStoredKeys: keyValueStore.getAllKeys,
   };
 
   registerApp({

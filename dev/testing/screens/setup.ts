@@ -34,3 +34,14 @@ beforeEach(() => {
   const phone = { width: 390, height: 844, scale: 3, fontScale: 1 };
   Dimensions.set({ window: phone, screen: phone });
 });
+
+// React Navigation causes both: it reads a deprecated export, and ends a transition on a timer of its own.
+const LIBRARY_WARNING =
+  /^InteractionManager has been deprecated|not wrapped in act[^]* (BottomTabView|StackView|Animated\(\w+\))$/;
+for (const level of ['warn', 'error'] as const) {
+  const log = console[level];
+  console[level] = (...parts: unknown[]) => {
+    const text = parts.filter((part) => typeof part === 'string').join(' ');
+    if (!LIBRARY_WARNING.test(text)) log(...parts);
+  };
+}

@@ -5,15 +5,7 @@ import path from 'node:path';
 
 import type { Sqlite3Static } from '@sqlite.org/sqlite-wasm';
 import { nodeCrypto } from '@waxwing/functions/services/nodeCrypto';
-import type {
-  AppServices,
-  DateTimePickerProps,
-  DeviceLocale,
-  HtmlViewProps,
-  PickResult,
-} from '@waxwing/mobile/services';
-import type { ReactElement } from 'react';
-import { Text, TextInput } from 'react-native';
+import type { AppServices, DeviceLocale, PickResult } from '@waxwing/mobile/services';
 
 import { createAdjustableClock } from '../../fakes/adjustableClock';
 import { createDeviceRecorder } from '../../fakes/deviceRecorder';
@@ -23,6 +15,7 @@ import { createRecordingLogger } from '../../fakes/recordingLogger';
 import { createSwitchableNetwork } from '../../fakes/switchableNetwork';
 import { createWasmSqlService } from '../../fakes/wasmSql';
 import type { PreviewDevice } from '../../preview/previewConfig';
+import { SourceHtmlView, TextDateTimePicker } from './testComponents';
 
 const LOCALE: DeviceLocale = {
   languageTag: 'en-GB',
@@ -41,16 +34,6 @@ function loadSqlite(): Promise<Sqlite3Static> {
   const nodeRequire = process.getBuiltinModule('node:module').createRequire(__filename);
   sqlite ??= (nodeRequire('@sqlite.org/sqlite-wasm') as { default: () => Promise<Sqlite3Static> }).default();
   return sqlite;
-}
-
-/** Shows the document's source: `fireEvent(view, 'linkPress', url)` follows a link. */
-function SourceHtmlView({ html, label }: HtmlViewProps): ReactElement {
-  return <Text aria-label={label}>{html}</Text>;
-}
-
-/** `fireEvent.changeText(screen.getByLabelText('Date picker'), '2027-01-05T09:30')` picks a value. */
-function TextDateTimePicker({ onConfirm }: DateTimePickerProps): ReactElement {
-  return <TextInput aria-label="Date picker" onChangeText={(text) => onConfirm(new Date(text))} />;
 }
 
 /** A phone without a network. */
