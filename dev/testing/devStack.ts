@@ -21,12 +21,12 @@ export async function startDevStack(dataDirectory: string, ports: DevPorts): Pro
     ['run', 'dev', '--', `--data-directory=${dataDirectory}`, ...portArguments],
     {
       cwd: repositoryRoot,
-      // Without the test emulators' addresses, as in a developer's terminal.
+      // Without the test runner's settings, as in a developer's terminal.
       env: {
         ...process.env,
         FIRESTORE_EMULATOR_HOST: undefined,
         FIREBASE_AUTH_EMULATOR_HOST: undefined,
-        NODE_ENV: undefined,
+        NODE_ENV: 'development',
       },
       readyPattern: /Waiting on http/,
     },

@@ -7,7 +7,7 @@ export interface PreviewApp {
   page: Page;
   goOffline(): Promise<void>;
   goOnline(): Promise<void>;
-  /** Opens a route directly. Flows that test navigation tap instead. */
+  /** Opens a route of the signed-in app directly. Flows that test navigation tap instead. */
   navigate(routeName: string, params?: object): Promise<void>;
   setFontScale(fontScale: number): Promise<void>;
 }
@@ -32,11 +32,14 @@ export async function openPreview(context: BrowserContext, config: PreviewConfig
     page,
     goOffline: () => context.setOffline(true),
     goOnline: () => context.setOffline(false),
-    navigate: (routeName, params) =>
-      page.evaluate((route) => window.waxwingPreview.navigate(route.routeName, route.params), {
+    async navigate(routeName, params) {
+      // The navigator ignores actions until it has mounted, which the tab bar shows.
+      await page.locator('[role=tablist]').first().waitFor({ state: 'attached' });
+      await page.evaluate((route) => window.waxwingPreview.navigate(route.routeName, route.params), {
         routeName,
         params,
-      }),
+      });
+    },
     setFontScale: (fontScale) =>
       page.evaluate((scale) => window.waxwingPreview.setFontScale(scale), fontScale),
   };
