@@ -53,6 +53,7 @@ module.exports = ({ projectRoot }) => {
         'CAMERA',
         'RECORD_AUDIO',
         'READ_EXTERNAL_STORAGE',
+        'READ_MEDIA_IMAGES',
         'WRITE_EXTERNAL_STORAGE',
         'SYSTEM_ALERT_WINDOW',
       ].map((name) => `android.permission.${name}`),

@@ -85,6 +85,8 @@ export interface AppServices extends ClientServices {
   printHtml(html: string): Promise<void>;
   /** Makes the keyboard and the system's pickers follow the app's theme. */
   setSystemTheme(theme: 'system' | 'light' | 'dark'): void;
+  /** Hides the app's content in the app switcher. On Android it also blocks screenshots. */
+  setScreenProtection(isEnabled: boolean): Promise<void>;
   hideSplashScreen(): void;
   /** Asks the system to run `task` from time to time while the app is in the background. */
   registerBackgroundTask(task: () => Promise<void>): Promise<void>;

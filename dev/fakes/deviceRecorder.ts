@@ -11,6 +11,7 @@ type RecordedServices = Pick<
   | 'copyText'
   | 'printHtml'
   | 'setSystemTheme'
+  | 'setScreenProtection'
   | 'hideSplashScreen'
   | 'registerBackgroundTask'
 >;
@@ -25,6 +26,7 @@ export function createDeviceRecorder(pushToken: string): {
     notifications: createNotificationRecorder(pushToken),
     isPickerDenied: false,
     isLocalAuthenticationAccepted: true,
+    isScreenProtected: false,
     openedUrls: [],
     printedDocuments: [],
     copiedText: null,
@@ -48,6 +50,7 @@ export function createDeviceRecorder(pushToken: string): {
     haptics: { playImpact() {}, playSelection() {} },
     copyText: async (text) => void (device.copiedText = text),
     printHtml: async (html) => void device.printedDocuments.push(html),
+    setScreenProtection: async (isEnabled) => void (device.isScreenProtected = isEnabled),
     setSystemTheme() {},
     hideSplashScreen() {},
     async registerBackgroundTask() {},

@@ -13,6 +13,7 @@ export interface PreviewDevice {
   notifications: NotificationRecorder;
   isPickerDenied: boolean;
   isLocalAuthenticationAccepted: boolean;
+  isScreenProtected: boolean;
   openedUrls: string[];
   printedDocuments: string[];
   copiedText: string | null;

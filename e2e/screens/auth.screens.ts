@@ -1,6 +1,12 @@
-import { createTestWorkspace, startPendingDevice } from '@waxwing/dev/testing/testWorkspace';
+import { createTestWorkspace } from '@waxwing/dev/testing/testWorkspace';
 
-import { createWorkspace, enterPassphrase, fillWorkspaceForm, requestLoginCode } from '../support/authSteps';
+import {
+  createWorkspace,
+  enterPassphrase,
+  fillWorkspaceForm,
+  requestLoginCode,
+  signIn,
+} from '../support/authSteps';
 import { defineScreens } from '../support/defineScreens';
 
 defineScreens('auth', [
@@ -52,11 +58,10 @@ defineScreens('auth', [
   },
   {
     name: 'restore-keys-incorrect',
-    async account({ backend }) {
+    account: 'signedOut',
+    async open({ page }, { backend }) {
       const { devices } = await createTestWorkspace(backend);
-      return startPendingDevice(backend, devices[0].account.loginEmail);
-    },
-    async open({ page }) {
+      await signIn(page, backend, devices[0].account.loginEmail);
       await enterPassphrase(page, 'not my passphrase');
       await page.getByRole('alert').waitFor();
     },

@@ -6,6 +6,7 @@ import { impactAsync, ImpactFeedbackStyle, selectionAsync } from 'expo-haptics';
 import { addEventListener, getLinkingURL, openSettings, openURL } from 'expo-linking';
 import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
 import { printAsync } from 'expo-print';
+import * as ScreenCapture from 'expo-screen-capture';
 import * as SplashScreen from 'expo-splash-screen';
 import { fetch as expoFetch } from 'expo/fetch';
 import { Appearance, Platform } from 'react-native';
@@ -57,6 +58,15 @@ async function printHtml(html: string): Promise<void> {
   }
 }
 
+function setScreenProtection(isEnabled: boolean): Promise<void> {
+  if (Platform.OS === 'ios') {
+    return isEnabled
+      ? ScreenCapture.enableAppSwitcherProtectionAsync(1)
+      : ScreenCapture.disableAppSwitcherProtectionAsync();
+  }
+  return isEnabled ? ScreenCapture.preventScreenCaptureAsync() : ScreenCapture.allowScreenCaptureAsync();
+}
+
 /** Call it once, while the entry module loads. */
 export function createDeviceServices(): Omit<AppServices, keyof FirebaseServices> {
   runDetached('Holding the splash screen', SplashScreen.preventAutoHideAsync());
@@ -94,6 +104,7 @@ export function createDeviceServices(): Omit<AppServices, keyof FirebaseServices
     },
     printHtml,
     setSystemTheme: (theme) => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
+    setScreenProtection,
     hideSplashScreen: SplashScreen.hide,
     registerBackgroundTask: (task) => registerBackgroundTask(task, logger),
     useLocale: useDeviceLocale,

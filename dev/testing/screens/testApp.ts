@@ -17,10 +17,11 @@ import { navigationRef } from '@waxwing/mobile/navigation/navigationRef';
 import type { RootParamList, RouteName } from '@waxwing/mobile/navigation/types';
 import { App } from '@waxwing/mobile/root/App';
 import type { AppServices } from '@waxwing/mobile/services';
-import { createElement } from 'react';
+import { createElement, type ComponentType } from 'react';
 
 import type { PreviewDevice } from '../../preview/previewConfig';
 import { createTestClient } from './testClient';
+import { SingleScreenApp } from './SingleScreenApp';
 import { createTestServices } from './testServices';
 
 const WORKSPACE_ID = 'alder';
@@ -53,6 +54,8 @@ export interface TestApp {
   ): Promise<void>;
   /** Renders the whole app and opens a route. A tab is `renderScreen('Home', { screen: 'Chat' })`. */
   renderScreen<Name extends RouteName>(name: Name, params?: RootParamList[Name]): Promise<void>;
+  /** Renders one component in the session, as the only screen. */
+  renderComponent(component: ComponentType): Promise<void>;
   getCurrentRoute(): { name: string; params?: object } | undefined;
 }
 
@@ -167,6 +170,10 @@ export async function createTestApp({ role = 'admin', ...options }: TestAppOptio
     async renderScreen(name, params) {
       await renderApp(services, client);
       await act(async () => navigationRef.dispatch(CommonActions.navigate(name, params)));
+    },
+    async renderComponent(component) {
+      render(createElement(SingleScreenApp, { services, client, session, component }));
+      await act(async () => {});
     },
     getCurrentRoute: () => navigationRef.getCurrentRoute(),
   };

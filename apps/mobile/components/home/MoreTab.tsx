@@ -1,4 +1,4 @@
-import { Avatar, Card, CardRow, Row, ScrollScreen, Stack, Tag, Text } from '@waxwing/ui';
+import { Avatar, Card, CardRow, Row, ScrollScreen, Stack, Tag, Text, useIsLargeText } from '@waxwing/ui';
 import type { Member } from '@waxwing/core/workspace/schema';
 import Building from 'lucide-react-native/icons/building';
 import Contact from 'lucide-react-native/icons/contact';
@@ -14,18 +14,19 @@ import { HomeHeader } from '../shared/HomeHeader';
 import { useTasksSummary } from '../tasks/useTasksSummary';
 
 function Profile({ member }: { member: Member }): ReactElement {
+  const isLargeText = useIsLargeText();
+  const roleTag = member.role === 'admin' && <Tag label="Admin" />;
   return (
-    <Row gap="md" stacksAtLargeText>
-      <Row gap="lg" flex={1}>
-        <Avatar name={member.displayName} size={60} />
-        <Stack flex={1}>
-          <Text variant="heading">{member.displayName}</Text>
-          <Text variant="secondary" color="textTertiary" selectable>
-            {member.email}
-          </Text>
-        </Stack>
-      </Row>
-      {member.role === 'admin' && <Tag label="Admin" />}
+    <Row gap="lg">
+      {!isLargeText && <Avatar name={member.displayName} size={60} />}
+      <Stack flex={1}>
+        <Text variant="heading">{member.displayName}</Text>
+        <Text variant="secondary" color="textTertiary" selectable>
+          {member.email}
+        </Text>
+        {isLargeText && <Row paddingY="xs">{roleTag}</Row>}
+      </Stack>
+      {!isLargeText && roleTag}
     </Row>
   );
 }
