@@ -1,5 +1,6 @@
 import type { TestBackend } from '../testing/testBackend';
 import { createTestWorkspace } from '../testing/testWorkspace';
+import { seedAdmin } from './admin';
 import { seedCalendar } from './calendar';
 import { seedChat } from './chat';
 import type { Company } from './company';
@@ -18,6 +19,7 @@ const seedsByFeature = {
   notes: seedNotes,
   tasks: seedTasks,
   files: seedFiles,
+  admin: seedAdmin,
 };
 
 /** Creates Alder Works. WAXWING_SEED, a comma-separated list of features, limits its content. */

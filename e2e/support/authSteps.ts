@@ -21,10 +21,17 @@ export async function createWorkspace(page: Page, backend: Backend, name?: strin
   await page.getByLabel('6-digit code').fill(code);
 }
 
-export async function choosePassphrase(page: Page): Promise<void> {
+/** From Key Setup to the offer of a recovery code. */
+export async function submitNewPassphrase(page: Page): Promise<void> {
   await page.getByLabel('Passphrase', { exact: true }).fill(TEST_PASSPHRASE);
   await page.getByLabel('Passphrase again').fill(TEST_PASSPHRASE);
   await page.getByRole('button', { name: 'Continue' }).click();
+}
+
+/** From Key Setup to Home. */
+export async function choosePassphrase(page: Page): Promise<void> {
+  await submitNewPassphrase(page);
+  await page.getByRole('button', { name: 'Not now' }).click();
 }
 
 /** From the first screen to the code screen. */

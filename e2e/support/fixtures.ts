@@ -1,4 +1,4 @@
-import { test as baseTest, expect, type BrowserContext } from '@playwright/test';
+import { test as baseTest, expect, type BrowserContext, type Page } from '@playwright/test';
 import type { Backend } from '@waxwing/dev/testing/backend';
 import { startTestBackend, type TestBackend } from '@waxwing/dev/testing/testBackend';
 import type { TestDevice } from '@waxwing/dev/testing/testDevice';
@@ -9,6 +9,8 @@ interface OpenAppOptions {
   fontScale?: number;
   colorScheme?: 'light' | 'dark';
   timezoneId?: string;
+  /** By default the announcement of the member's other test device is closed, as the member would. */
+  keepsNewDeviceAlert?: boolean;
 }
 
 /**
@@ -17,6 +19,11 @@ interface OpenAppOptions {
  * Without one it starts signed out.
  */
 export type OpenApp = (device?: TestDevice, options?: OpenAppOptions) => Promise<PreviewApp>;
+
+function closeNewDeviceAlerts(page: Page): Promise<void> {
+  const alert = page.getByRole('dialog').filter({ has: page.getByRole('heading', { name: 'A new device signed in' }) });
+  return page.addLocatorHandler(alert, () => alert.getByRole('button', { name: 'Close' }).click(), { noWaitAfter: true });
+}
 
 export const test = baseTest.extend<{ backend: TestBackend; openApp: OpenApp }>({
   // oxlint-disable-next-line no-empty-pattern -- Playwright reads the dependencies from the pattern.
@@ -29,13 +36,15 @@ export const test = baseTest.extend<{ backend: TestBackend; openApp: OpenApp }>(
   openApp: async ({ browser, backend }, provide) => {
     const contexts: BrowserContext[] = [];
     const uncaughtErrors: Error[] = [];
-    await provide(async (device, { fontScale, ...contextOptions } = {}) => {
+    await provide(async (device, { fontScale, keepsNewDeviceAlert, ...contextOptions } = {}) => {
       const context = await browser.newContext(contextOptions);
       contexts.push(context);
       context.on('weberror', (webError) => uncaughtErrors.push(webError.error()));
       const { address }: Backend = device?.backend ?? backend;
       const initialStorage = device && (await copyDeviceStorage(device));
-      return openPreview(context, { backend: address, fontScale, initialStorage });
+      const app = await openPreview(context, { backend: address, fontScale, initialStorage });
+      if (!keepsNewDeviceAlert) await closeNewDeviceAlerts(app.page);
+      return app;
     });
     await Promise.all(contexts.map((context) => context.close()));
     expect(uncaughtErrors, 'uncaught errors in the app').toEqual([]);

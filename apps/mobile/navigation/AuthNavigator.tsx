@@ -4,6 +4,8 @@ import type { PendingState, SignedOutState } from '@waxwing/client/auth/client';
 import type { ReactElement } from 'react';
 import { LoginCodeScreen, WorkspaceCodeScreen } from '../components/auth/codeScreens';
 import { CreateWorkspaceScreen } from '../components/auth/CreateWorkspaceScreen';
+import { ForgotPassphraseScreen, RecoverKeysScreen } from '../components/auth/forgotPassphraseScreens';
+import { KeyResetScreen } from '../components/auth/KeyResetScreen';
 import { KeySetupScreen } from '../components/auth/KeySetupScreen';
 import { RestoreKeysScreen } from '../components/auth/RestoreKeysScreen';
 import { SignInScreen } from '../components/auth/SignInScreen';
@@ -33,7 +35,7 @@ export function AuthNavigator({ state }: { state: SignedOutState | PendingState 
           <AuthStack.Screen name="KeySetup">{() => <KeySetupScreen state={state} />}</AuthStack.Screen>
         )}
         {state.status === 'needsPassphrase' && (
-          <AuthStack.Screen name="RestoreKeys">{() => <RestoreKeysScreen state={state} />}</AuthStack.Screen>
+          <><AuthStack.Screen name="RestoreKeys">{() => <RestoreKeysScreen state={state} />}</AuthStack.Screen><AuthStack.Screen name="ForgotPassphrase" component={ForgotPassphraseScreen} /><AuthStack.Screen name="RecoverKeys" component={RecoverKeysScreen} /><AuthStack.Screen name="KeyReset" component={KeyResetScreen} /></>
         )}
       </AuthStack.Navigator>
     </NavigationContainer>

@@ -9,6 +9,9 @@ export type AuthParamList = {
   WorkspaceCode: { form: WorkspaceForm };
   KeySetup: undefined;
   RestoreKeys: undefined;
+  ForgotPassphrase: undefined;
+  RecoverKeys: undefined;
+  KeyReset: undefined;
 };
 
 export type AuthScreenProps<Name extends keyof AuthParamList> = StackScreenProps<AuthParamList, Name>;

@@ -32,6 +32,7 @@ export {
   type SheetOption,
 } from './overlays/ActionSheet';
 export { useDialogs, type Dialogs } from './overlays/DialogProvider';
+export { Overlay } from './overlays/Overlay';
 export { Sheet } from './overlays/Sheet';
 export { useToast, type ToastApi } from './overlays/Toast';
 export { Header, SelectionHeader, TabHeader } from './screens/Header';

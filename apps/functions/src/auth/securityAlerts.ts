@@ -21,7 +21,7 @@ const textsByKind: Record<SecurityEvent['kind'], { subject: string; advice: stri
   'passphrase-changed': { subject: 'Your Waxwing passphrase was changed', advice: REVOKE_ADVICE },
   'recovery-code-created': { subject: 'Your Waxwing account has a new recovery code', advice: REVOKE_ADVICE },
   'recovery-code-used': { subject: 'Your Waxwing recovery code was used', advice: REVOKE_ADVICE },
-  'login-address-changed': { subject: 'Your Waxwing login address was changed', advice: REVOKE_ADVICE },
+  'login-address-changed': { subject: 'Your Waxwing sign-in email was changed', advice: REVOKE_ADVICE },
   'key-reset-requested': { subject: 'Someone asked to reset your Waxwing keys', advice: CANCEL_ADVICE },
   'key-reset-approved': { subject: 'Your Waxwing keys can be reset in 24 hours', advice: CANCEL_ADVICE },
   'keys-reset': {

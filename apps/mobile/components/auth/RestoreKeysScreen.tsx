@@ -8,6 +8,7 @@ import { useClient } from '../../hooks/useClient';
 import { FormTextField } from '../shared/FormTextField';
 import { useFormSubmit } from '../shared/useFormSubmit';
 import { AuthForm } from './AuthForm';
+import { ForgotPassphraseButton } from './ForgotPassphraseButton';
 import { useReturnToSignIn } from './useReturnToSignIn';
 
 export function RestoreKeysScreen({ state }: { state: PendingState }): ReactElement {
@@ -38,6 +39,7 @@ export function RestoreKeysScreen({ state }: { state: PendingState }): ReactElem
         returnKeyType="done"
         onSubmitEditing={submission.submit}
       />
+<ForgotPassphraseButton />
     </AuthForm>
   );
 }

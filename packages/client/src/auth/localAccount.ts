@@ -38,7 +38,9 @@ export function createLocalAccount(services: ClientServices, api: Api): LocalAcc
   const store = createStore<ClientState>(() => ({ status: 'starting' }));
   const runExclusively = pLimit(1);
   let account: StoredAccount | null = null;
+  /** Kept after it stops, because its features know what to erase. */
   let session: Session | null = null;
+  let isSessionRunning = false;
   let stopWatching: (() => void) | null = null;
 
   const setState = (state: ClientState): void => store.setState(state, true);
@@ -59,14 +61,12 @@ export function createLocalAccount(services: ClientServices, api: Api): LocalAcc
     return startSession(services, api, { identity, keyWrapper, storageKey: decodeBase64(keys.storageKey) });
   }
 
-  /** Returns the session that was running, whose features still know what to erase. */
-  async function stopActivity(): Promise<Session | null> {
-    const stoppedSession = session;
+  async function stopActivity(): Promise<void> {
     stopWatching?.();
     stopWatching = null;
-    session = null;
-    await stoppedSession?.stop();
-    return stoppedSession;
+    if (!isSessionRunning) return;
+    isSessionRunning = false;
+    await session?.stop();
   }
 
   // Only a session knows its features' files and reminders. An emptied one opens with any keys.
@@ -80,13 +80,14 @@ export function createLocalAccount(services: ClientServices, api: Api): LocalAcc
 
   // The keys go first: from then on the data is unreadable, and the next start finishes the rest.
   async function eraseAccount(): Promise<void> {
-    const stoppedSession = await stopActivity();
+    await stopActivity();
     const hasNoData = account !== null && account.keys === null;
     await storage.removeAccount();
     account = null;
     await signOut(auth);
     const { dataOwner } = await storage.read();
-    if (dataOwner && !hasNoData) await (stoppedSession ?? (await openEmptySession(dataOwner))).erase();
+    if (dataOwner && !hasNoData) await (session ?? (await openEmptySession(dataOwner))).erase();
+    session = null;
     await storage.removeDataOwner();
   }
 
@@ -135,6 +136,7 @@ export function createLocalAccount(services: ClientServices, api: Api): LocalAcc
       setState({ status: step, loginEmail, workspaceName });
     } else if (keys) {
       session = await openSession(identity, keys);
+      isSessionRunning = true;
       setState({ status: 'signedIn', session });
     }
     watchAccount(current, true);
@@ -189,7 +191,7 @@ export function createLocalAccount(services: ClientServices, api: Api): LocalAcc
     store,
     getAccount,
     open: () => runExclusively(applyTransition, openAccount),
-    close: () => runExclusively(async () => void (await stopActivity())),
+    close: () => runExclusively(stopActivity),
     signInPendingDevice: (result, login) => runExclusively(signInPendingDevice, result, login),
     update: (fields) => runExclusively(updateAccount, fields),
     storePrivateKey: (privateKey) => runExclusively(storePrivateKey, privateKey),

@@ -7,7 +7,7 @@ export interface SecurityAlerts {
   /** What this device has yet to show, oldest first. */
   store: StoreApi<{ alerts: SecurityAlert[] }>;
   /** Only on this device: an intruder's device must not be able to silence the others. */
-  dismiss(alertIds: string[]): Promise<void>;
+  dismiss(alertId: string): Promise<void>;
 }
 
 export function createSecurityAlerts(
@@ -38,7 +38,7 @@ export function createSecurityAlerts(
 
   return {
     store,
-    dismiss: (alertIds) =>
-      device.update(({ dismissedAlertIds }) => ({ dismissedAlertIds: [...dismissedAlertIds, ...alertIds] })),
+    dismiss: (alertId) =>
+      device.update(({ dismissedAlertIds }) => ({ dismissedAlertIds: [...dismissedAlertIds, alertId] })),
   };
 }

@@ -1,0 +1,82 @@
+import { Banner, Card, CardRow, Section, SwitchRow, Tag } from '@waxwing/ui';
+import AtSign from 'lucide-react-native/icons/at-sign';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import Lock from 'lucide-react-native/icons/lock';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useRunAction } from '../../hooks/useRunAction';
+import { useSession } from '../../hooks/useSession';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { describeKeyReset } from './keyReset.model';
+import { useAccountAction } from './useAccountAction';
+import { useDeviceAuthentication } from './useDeviceAuthentication';
+import { useOperationQuery } from './useOperationQuery';
+
+export function OwnKeyResetBanner(): ReactElement | null {
+  const { api } = useSession();
+  const formatters = useFormatters();
+  const { runAccountAction, isPending } = useAccountAction();
+  const keyReset = useOperationQuery('getAccountSecurity', {}).data?.keyReset;
+  if (!keyReset) return null;
+
+  const cancelReset = (): void =>
+    runAccountAction({ run: () => api.callOperation('cancelKeyReset', {}), successMessage: 'Key reset cancelled' });
+  return (
+    <Banner
+      tone="danger"
+      icon={ShieldAlert}
+      title="Someone asked to reset your keys"
+      message={`${describeKeyReset(keyReset, formatters)} A reset signs this device out and makes your encrypted data unreadable.`}
+      actions={[{ label: 'Cancel the reset', isLoading: isPending, onPress: cancelReset }]}
+    />
+  );
+}
+
+export function SecuritySection(): ReactElement {
+  const { navigate } = useAppNavigation();
+  const { device } = useSession().settings;
+  const isAppLockEnabled = useStore(device.store, (state) => state.isAppLockEnabled);
+  const security = useOperationQuery('getAccountSecurity', {}).data;
+  const authenticate = useDeviceAuthentication();
+  const runAction = useRunAction();
+
+  async function setAppLock(isEnabled: boolean): Promise<void> {
+    if (!(await authenticate(isEnabled ? 'Turn on app lock' : 'Turn off app lock'))) return;
+    await device.update(() => ({ isAppLockEnabled: isEnabled }));
+  }
+
+  return (
+    <Section title="Security">
+      <Card>
+        <CardRow icon={Smartphone} label="Devices" hasChevron onPress={() => navigate('Devices')} />
+        <SwitchRow
+          icon={Lock}
+          label="App lock"
+          description="Unlock with your face, fingerprint or passcode"
+          value={isAppLockEnabled}
+          onChange={(isEnabled) => runAction(() => setAppLock(isEnabled))}
+        />
+        <CardRow icon={KeyRound} label="Change passphrase" hasChevron onPress={() => navigate('ChangePassphrase')} />
+        <CardRow
+          icon={LifeBuoy}
+          label="Recovery code"
+          value={security?.hasRecoveryCode ? 'On' : undefined}
+          trailing={security?.hasRecoveryCode === false && <Tag tone="warning" label="Not set" />}
+          hasChevron
+          onPress={() => navigate('RecoveryCode')}
+        />
+        <CardRow
+          icon={AtSign}
+          label="Sign-in email"
+          description={security?.loginEmail}
+          hasChevron
+          onPress={() => navigate('LoginAddress')}
+        />
+      </Card>
+    </Section>
+  );
+}
