@@ -18,6 +18,17 @@ jest.mock('react-native-reanimated', () => ({
   useReducedMotion: () => true,
 }));
 
+// Where Buffer exists, the library takes Expo's UTF-8-only TextDecoder for Node's. Hermes has no Buffer.
+jest.mock('@exodus/bytes/encoding.js', () => {
+  const nodeBuffer = globalThis.Buffer;
+  Object.assign(globalThis, { Buffer: undefined });
+  try {
+    return jest.requireActual('@exodus/bytes/encoding.js');
+  } finally {
+    Object.assign(globalThis, { Buffer: nodeBuffer });
+  }
+});
+
 // FlashList's own jestSetup refers to an export that version 2.0 does not have.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const measureScreen = (): object => ({ x: 0, y: 0, width: 390, height: 844 });
