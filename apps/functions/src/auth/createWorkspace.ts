@@ -72,6 +72,7 @@ export async function createWorkspace(
     await assertLoginAddressUnclaimed(firestore, transaction, loginEmail);
     const domainReference = getDomainReference(firestore, domain);
     if ((await transaction.get(domainReference)).exists) throw createSubdomainTakenError(subdomain);
+    await writePendingDevice(services, transaction, member, device);
 
     const now = clock.now();
     const workspace = {
@@ -94,7 +95,6 @@ export async function createWorkspace(
       status: 'active',
     });
     writeAddressRoute(firestore, transaction, email, member);
-    writePendingDevice(services, transaction, member, device);
     if (customDomain === '') return;
     transaction.create(
       getClaimReference(firestore, workspaceId),

@@ -11,13 +11,15 @@ export function getDeviceReference(firestore: Firestore, deviceId: string): Docu
   return firestore.collection('devices').doc(deviceId);
 }
 
-/** Fails the transaction when the id exists, so that a login code never yields a verified device's token. */
-export function writePendingDevice(
+/** Refuses an id that exists, so that a login code never yields a verified device's token. */
+export async function writePendingDevice(
   { firestore, clock }: ServerServices,
   transaction: Transaction,
   { memberId, workspaceId }: MemberReference,
   { id, name, platform }: NewDevice,
-): void {
+): Promise<void> {
+  const reference = getDeviceReference(firestore, id);
+  if ((await transaction.get(reference)).exists) throw new AppError('invalid-input', `deviceId ${id} exists`);
   const now = clock.now();
   const device: Device = {
     memberId,
@@ -29,7 +31,7 @@ export function writePendingDevice(
     createdAt: now,
     lastSeenAt: now,
   };
-  transaction.create(getDeviceReference(firestore, id), device);
+  transaction.create(reference, device);
 }
 
 /** Returns the member's pending and verified devices. */

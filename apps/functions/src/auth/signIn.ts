@@ -46,7 +46,7 @@ export async function verifyLoginCode(
   const attempt = { purpose: 'sign-in', loginEmail, code, requestId: device.id } as const;
   await redeemCode(services, attempt, async (transaction) => {
     if (account === null) throw new AppError('code-incorrect', 'loginEmail has no account');
-    writePendingDevice(services, transaction, account, device);
+    await writePendingDevice(services, transaction, account, device);
   });
   return createSignInResult(services, device.id);
 }

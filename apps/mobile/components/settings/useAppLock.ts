@@ -16,7 +16,7 @@ interface AppLock {
 }
 
 export function useAppLock(): AppLock {
-  const { localAuthentication, clock } = useServices();
+  const { localAuthentication, clock, setScreenProtection } = useServices();
   const runAction = useRunAction();
   const { isLoaded, isAppLockEnabled } = useStore(useSession().settings.device.store);
   const [isLocked, setIsLocked] = useState(true);
@@ -33,6 +33,13 @@ export function useAppLock(): AppLock {
       }),
     [localAuthentication, runAction],
   );
+
+  // Android captures the app-switcher preview before a cover can be drawn.
+  useEffect(() => {
+    if (!isLoaded || !isAppLockEnabled) return undefined;
+    runAction(() => setScreenProtection(true));
+    return () => runAction(() => setScreenProtection(false));
+  }, [isLoaded, isAppLockEnabled, setScreenProtection, runAction]);
 
   useEffect(() => {
     let backgroundedAt: number | null = null;

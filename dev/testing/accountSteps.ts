@@ -1,0 +1,35 @@
+import type { ClientState } from '@waxwing/client/auth/client';
+import type { OperationName } from '@waxwing/core/operations';
+
+import type { TestBackend } from './testBackend';
+import type { TestDevice } from './testDevice';
+import { waitUntil } from './waitUntil';
+
+export function getStatus({ client }: TestDevice): ClientState['status'] {
+  return client.store.getState().status;
+}
+
+export async function waitForStatus(device: TestDevice, status: ClientState['status']): Promise<ClientState> {
+  await waitUntil(() => getStatus(device) === status);
+  return device.client.store.getState();
+}
+
+/** Stops the backend's devices and returns its clock to the present. */
+export async function resetBackend(backend: TestBackend): Promise<void> {
+  await Promise.all([...backend.devices].map((device) => device.stop()));
+  backend.clock.offsetMs = 0;
+}
+
+/** The server runs the next call of `name`, and the device never learns the result. */
+export function loseNextResponse(device: TestDevice, name: OperationName): void {
+  device.fetch = async (input, init) => {
+    const response = await fetch(input, init);
+    if (typeof init?.body !== 'string' || !init.body.includes(`"name":"${name}"`)) return response;
+    device.fetch = fetch;
+    throw new TypeError('Network request failed');
+  };
+}
+
+export function getSubjects({ smtpSink }: TestBackend, address: string): (string | undefined)[] {
+  return smtpSink.getMessagesTo(address).map(({ parsed }) => parsed.subject);
+}
