@@ -1,3 +1,30 @@
+import { eventSchema } from '@waxwing/core/calendar/schema';
 import type { ServerFeature } from '../feature';
+import type { ServerServices } from '../services/serverServices';
+import { eraseDocuments, iterateDocuments, parseRecord, updateReaders } from '../sync/documents';
+import { leaveEvent } from './attendance';
+import { getEventReference, loadEvent } from './eventDocuments';
 
-export const calendarFeature: ServerFeature = { collections: [] };
+/** Takes an event off its invited members' calendars, since nobody could change or cancel it any more. */
+function withdrawEvent({ firestore, clock }: ServerServices, eventId: string): Promise<void> {
+  return firestore.runTransaction(async (transaction) => {
+    const { snapshot, event } = await loadEvent(transaction, getEventReference(firestore, eventId));
+    if (event)
+      updateReaders(transaction, snapshot, { readerIds: [event.ownerId], invitees: {} }, clock.now());
+  });
+}
+
+export const calendarFeature: ServerFeature = {
+  collections: ['events'],
+  async removeMember(services, { memberId }) {
+    const query = services.firestore.collection('events').where('readerIds', 'array-contains', memberId);
+    for await (const snapshot of iterateDocuments(query)) {
+      const event = parseRecord(snapshot, eventSchema);
+      if (event === null || event.readerIds.length === 1) continue;
+      if (event.ownerId === memberId) await withdrawEvent(services, event.id);
+      else await leaveEvent(services, memberId, event.id);
+    }
+  },
+  eraseMemberData: ({ firestore }, { memberId }) =>
+    eraseDocuments(firestore.collection('eventDeliveries').where('ownerId', '==', memberId)),
+};

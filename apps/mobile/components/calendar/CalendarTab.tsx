@@ -1,12 +1,142 @@
-import { EmptyState, Screen } from '@waxwing/ui';
-import Calendar from 'lucide-react-native/icons/calendar';
-import type { ReactElement } from 'react';
+import {
+  Banner,
+  Chip,
+  createStyles,
+  FloatingButton,
+  IconButton,
+  Row,
+  Screen,
+  SegmentedControl,
+  sizes,
+  spacing,
+  Spinner,
+  Stack,
+  type Option,
+} from '@waxwing/ui';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Inbox from 'lucide-react-native/icons/inbox';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactElement } from 'react';
+import { useCollectionState } from '../../hooks/useCollectionState';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useServices } from '../../hooks/useServices';
+import { useSession } from '../../hooks/useSession';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { HomeHeader } from '../shared/HomeHeader';
+import { getDefaultStart, getMonthTitle, type CalendarView } from './CalendarTab.model';
+import { formatCount } from './eventText.model';
+import { GoToDateSheet } from './GoToDateSheet';
+import { MonthView } from './MonthView';
+import { TimeGridView } from './TimeGridView';
+import { useToday } from './useCalendarItems';
+import { useCalendarMenu } from './useCalendarMenu';
+import { useUnansweredInvitations } from './useUnansweredInvitations';
+
+const VIEW_OPTIONS: Option<CalendarView>[] = [
+  { value: 'day', label: 'Day' },
+  { value: 'week', label: 'Week' },
+  { value: 'month', label: 'Month' },
+];
+
+function InvitationsChip(): ReactElement | null {
+  const navigation = useAppNavigation();
+  const invitationCount = useUnansweredInvitations().length;
+  if (invitationCount === 0) return null;
+  return (
+    <Chip
+      icon={Inbox}
+      tone="accent"
+      label={String(invitationCount)}
+      aria-label={formatCount(invitationCount, 'invitation')}
+      onPress={() => navigation.navigate('Invitations')}
+    />
+  );
+}
 
 export function CalendarTab(): ReactElement {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const formatters = useFormatters();
+  const { clock } = useServices();
+  const syncState = useCollectionState(useSession().calendar.events);
+  const { showMenu, isBusy } = useCalendarMenu();
+  const today = useToday();
+  const [view, setView] = useState<CalendarView>('day');
+  // Null follows today, so that the calendar shows the new day after midnight.
+  const [chosenDay, setChosenDay] = useState<number | null>(null);
+  const [todayPressCount, setTodayPressCount] = useState(0);
+  const [isPickingDate, setIsPickingDate] = useState(false);
+  const selectedDay = chosenDay ?? today;
+  const title = getMonthTitle(selectedDay, today, formatters);
+  const selection = { selectedDay, today, onSelectDay: setChosenDay };
+
+  function showToday(): void {
+    setChosenDay(null);
+    setTodayPressCount(todayPressCount + 1);
+  }
+
+  function openDay(day: number, nextView: CalendarView): void {
+    setChosenDay(day);
+    setView(nextView);
+  }
+
+  function createEvent(): void {
+    navigation.navigate('EventEditor', {
+      startAt: getDefaultStart(selectedDay, clock.now(), formatters.locale.timeZone),
+    });
+  }
+
+  const header = (
+    <HomeHeader
+      title={title}
+      titleLabel={`${title}, go to date`}
+      onTitlePress={() => setIsPickingDate(true)}
+      actions={<IconButton icon={Ellipsis} label="Calendar options" onPress={showMenu} />}
+    />
+  );
   return (
-    <Screen header={<HomeHeader title="Calendar" />}>
-      <EmptyState icon={Calendar} title="No events" />
+    <Screen header={header}>
+      <Stack paddingX="gutter" gap="sm" style={styles.controls}>
+        <SegmentedControl options={VIEW_OPTIONS} value={view} onChange={setView} />
+        {syncState.status === 'error' && (
+          <Banner
+            tone="danger"
+            icon={CircleAlert}
+            message={syncState.message}
+            actions={[{ label: 'Retry', onPress: syncState.retry }]}
+          />
+        )}
+      </Stack>
+      {view === 'month' ? (
+        <MonthView {...selection} />
+      ) : (
+        <TimeGridView
+          key={view}
+          view={view}
+          {...selection}
+          todayPressCount={todayPressCount}
+          onOpenDay={openDay}
+        />
+      )}
+      <Row gap="sm" style={styles.shortcuts}>
+        {(isBusy || syncState.status === 'loading') && <Spinner label="Loading events" />}
+        {selectedDay !== today && <Chip label="Today" isSelected onPress={showToday} />}
+        <InvitationsChip />
+      </Row>
+      <FloatingButton icon={Plus} label="New event" onPress={createEvent} />
+      <GoToDateSheet visible={isPickingDate} onClose={() => setIsPickingDate(false)} {...selection} />
     </Screen>
   );
 }
+
+const useStyles = createStyles(() => ({
+  controls: { paddingBottom: spacing.xs },
+  shortcuts: {
+    position: 'absolute',
+    end: spacing.gutter + sizes.floatingButton + spacing.md,
+    bottom: spacing.gutter,
+    minHeight: sizes.floatingButton,
+    pointerEvents: 'box-none',
+  },
+}));

@@ -1,1 +1,24 @@
-export const calendarOperations = {};
+import { z } from 'zod';
+import { idSchema } from '../ids';
+import type { OperationContracts } from '../operationContract';
+import { reminderSchema } from './schema';
+
+const eventInput = z.object({ eventId: idSchema });
+const noOutput = z.object({});
+
+export const calendarOperations = {
+  /** Tells the attendees of the caller's event what changed since they were last told, a deletion included. */
+  publishEvent: { access: 'member', input: eventInput, output: noOutput },
+  respondToEvent: {
+    access: 'member',
+    input: eventInput.extend({ response: z.enum(['accepted', 'declined']), requestId: idSchema }),
+    output: noOutput,
+  },
+  setInviteeReminder: {
+    access: 'member',
+    input: eventInput.extend({ reminderMin: reminderSchema }),
+    output: noOutput,
+  },
+  /** Declines another member's event and removes it from the caller's calendar. */
+  leaveEvent: { access: 'member', input: eventInput, output: noOutput },
+} satisfies OperationContracts;

@@ -3,7 +3,16 @@ import { getDay, getDayOfMonth, getMonthIndex, getWeekday } from './days';
 import type { EventFields } from './schema';
 
 /** The rules that the editor offers. `custom` keeps an imported rule that is none of them. */
-export const REPEAT_OPTIONS = ['none', 'daily', 'weekdays', 'weekly', 'biweekly', 'monthly', 'yearly', 'custom'] as const;
+export const REPEAT_OPTIONS = [
+  'none',
+  'daily',
+  'weekdays',
+  'weekly',
+  'biweekly',
+  'monthly',
+  'yearly',
+  'custom',
+] as const;
 export type RepeatOption = (typeof REPEAT_OPTIONS)[number];
 
 export const WEEKDAY_CODES = ['SU', 'MO', 'TU', 'WE', 'TH', 'FR', 'SA'];
@@ -18,10 +27,14 @@ export const REPEAT_RULES = {
   yearly: 'FREQ=YEARLY',
 } as const;
 
+export function parseRule(rule: string): Pick<ICAL.Recur, 'freq' | 'interval' | 'parts'> {
+  return ICAL.Recur.fromString(rule);
+}
+
 /** Recognizes the spellings of other calendars too, such as BYDAY=TH in a weekly rule that starts on a Thursday. */
 export function getRepeatOption(event: EventFields): RepeatOption {
   if (event.recurrence === null) return event.additionalStartAts.length > 0 ? 'custom' : 'none';
-  const { freq, interval, parts } = ICAL.Recur.fromString(event.recurrence.rule);
+  const { freq, interval, parts } = parseRule(event.recurrence.rule);
   const startDay = getDay(event.startAt, event.timeZone);
   const impliedParts: Record<string, string[]> = {
     WEEKLY: [`BYDAY=${WEEKDAY_CODES[getWeekday(startDay)]}`],

@@ -7,10 +7,11 @@ import {
   hasRepeatChanged,
   type EventForm,
 } from './eventForm';
-import { getDay, getWeekday } from './days';
+import { getDay, getModulo } from './days';
+import { moveRule } from './moveRule';
 import { findOccurrence, type Occurrence } from './occurrences';
 import { createRecurrence } from './recurrence';
-import { REPEAT_RULES, WEEKDAY_CODES } from './repeatOptions';
+import { REPEAT_RULES } from './repeatOptions';
 import type { EventFields, EventTimes, Override, Recurrence } from './schema';
 import { toLocalTime, toTimestamp } from './timeZones';
 
@@ -27,7 +28,8 @@ export interface EditResult {
 function buildRecurrence(form: EventForm, rule: string | null, start: EventFields): Recurrence | null {
   if (rule === null) return null;
   const count = form.repeatEnd === 'count' ? Number(form.repeatCount) : null;
-  const untilAt = form.repeatEnd === 'date' ? getUntilAt(form.repeatUntilDay, form.allDay, form.timeZone) : null;
+  const untilAt =
+    form.repeatEnd === 'date' ? getUntilAt(form.repeatUntilDay, form.allDay, form.timeZone) : null;
   return createRecurrence({ rule, count, untilAt }, start);
 }
 
@@ -36,7 +38,10 @@ function getRule({ repeat }: EventForm, customRule: string | null): string | nul
   return repeat === 'none' ? null : REPEAT_RULES[repeat];
 }
 
-export function createEventFromForm(form: EventForm, fields: Pick<EventFields, 'uid' | 'source'>): EventFields {
+export function createEventFromForm(
+  form: EventForm,
+  fields: Pick<EventFields, 'uid' | 'source'>,
+): EventFields {
   const { title, location, description, allDay, startAt, endAt, attendees, reminderMin } = form;
   const timeZone = allDay ? 'UTC' : form.timeZone;
   const details = { title, location, description, attendees, reminderMin };
@@ -107,12 +112,19 @@ function overrideOccurrence({ event, originalStartAt }: AnyOccurrence, form: Eve
     sequence: event.sequence,
   };
   const otherOverrides = event.overrides.filter((other) => other.originalStartAt !== originalStartAt);
-  return { ...event, overrides: [...otherOverrides, override], attendees: form.attendees, reminderMin: form.reminderMin };
+  return {
+    ...event,
+    overrides: [...otherOverrides, override],
+    attendees: form.attendees,
+    reminderMin: form.reminderMin,
+  };
 }
 
 /** Applies the texts that the form changed. The edited occurrence takes them even if it had its own. */
 function applyDetails({ event, originalStartAt, ...shown }: AnyOccurrence, form: EventForm): EventFields {
-  const changedNames = (['title', 'location', 'description'] as const).filter((name) => form[name] !== shown[name]);
+  const changedNames = (['title', 'location', 'description'] as const).filter(
+    (name) => form[name] !== shown[name],
+  );
   const inheritedTexts = Object.fromEntries(changedNames.map((name) => [name, null]));
   return {
     ...event,
@@ -129,23 +141,16 @@ function hasSameTimes(first: EventTimes, second: EventTimes): boolean {
   return first.startAt === second.startAt && first.endAt === second.endAt && first.allDay === second.allDay;
 }
 
-/** Moves the named weekdays of a weekly rule along with the series. */
-function shiftWeekdays(rule: string, dayCount: number): string {
-  if (!rule.includes('FREQ=WEEKLY')) return rule;
-  const shiftCode = (code: string): string =>
-    WEEKDAY_CODES[getWeekday(WEEKDAY_CODES.indexOf(code) - getWeekday(0) + dayCount)] ?? code;
-  return rule.replace(/(BYDAY=)([A-Z,]+)/, (_, name: string, codes: string) => name + codes.split(',').map(shiftCode).join(','));
-}
-
-/** Moves the series and its exceptions by the wall-clock distance that the edited occurrence moved. */
+/** Moves the series and its exceptions the way that the edited occurrence moved, in wall-clock time. */
 function moveSeries(event: EventFields, occurrence: AnyOccurrence, form: EventForm): EventFields {
   const timeZone = form.allDay ? 'UTC' : event.allDay ? form.timeZone : event.timeZone;
-  const newLocalTime = toLocalTime(form.startAt, timeZone);
-  const newDay = Math.floor(newLocalTime / DAY_MS);
+  const timeOfDay = getModulo(toLocalTime(form.startAt, timeZone), DAY_MS);
+  const fromDay = getDay(occurrence.originalStartAt, event.timeZone);
   // Working days stay working days, so only the time of day moves.
-  const dayShift = form.repeat === 'weekdays' ? 0 : newDay - getDay(occurrence.originalStartAt, event.timeZone);
+  const toDay = form.repeat === 'weekdays' ? fromDay : getDay(form.startAt, timeZone);
+  const { rule, moveDay } = moveRule(event.recurrence?.rule ?? REPEAT_RULES.daily, fromDay, toDay);
   const move = (startAt: number): number =>
-    toTimestamp(newLocalTime + (getDay(startAt, event.timeZone) + dayShift - newDay) * DAY_MS, timeZone);
+    toTimestamp(moveDay(getDay(startAt, event.timeZone)) * DAY_MS + timeOfDay, timeZone);
   const getTimes = (startAt: number): EventTimes => ({
     startAt,
     endAt: startAt + form.endAt - form.startAt,
@@ -156,16 +161,14 @@ function moveSeries(event: EventFields, occurrence: AnyOccurrence, form: EventFo
     ...event,
     ...getTimes(move(event.startAt)),
     timeZone,
-    recurrence: event.recurrence && {
-      ...event.recurrence,
-      rule: shiftWeekdays(event.recurrence.rule, dayShift),
-    },
+    recurrence: event.recurrence && { ...event.recurrence, rule },
     additionalStartAts: event.additionalStartAts.map(move),
     excludedStartAts: event.excludedStartAts.map(move),
     overrides: event.overrides.map((override) => {
       const originalStartAt = move(override.originalStartAt);
       const keepsOwnTime =
-        override.originalStartAt !== occurrence.originalStartAt && override.startAt !== override.originalStartAt;
+        override.originalStartAt !== occurrence.originalStartAt &&
+        override.startAt !== override.originalStartAt;
       return { ...override, ...(keepsOwnTime ? {} : getTimes(originalStartAt)), originalStartAt };
     }),
   };
@@ -194,7 +197,12 @@ function editSeries(occurrence: AnyOccurrence, form: EventForm): EventFields {
 }
 
 /** `newUid` names the second series if the edit splits this one. */
-export function editOccurrence(occurrence: AnyOccurrence, form: EventForm, scope: EditScope, newUid: string): EditResult {
+export function editOccurrence(
+  occurrence: AnyOccurrence,
+  form: EventForm,
+  scope: EditScope,
+  newUid: string,
+): EditResult {
   if (scope !== 'following') {
     const updated = scope === 'this' ? overrideOccurrence(occurrence, form) : editSeries(occurrence, form);
     return { updated: validateEventFields(updated), created: null };
@@ -223,6 +231,8 @@ export function excludeOccurrence(event: EventFields, originalStartAt: number): 
 export function deleteOccurrence(occurrence: AnyOccurrence, scope: EditScope): EventFields | null {
   if (scope === 'all') return null;
   return validateEventFields(
-    scope === 'this' ? excludeOccurrence(occurrence.event, occurrence.originalStartAt) : endSeriesBefore(occurrence),
+    scope === 'this'
+      ? excludeOccurrence(occurrence.event, occurrence.originalStartAt)
+      : endSeriesBefore(occurrence),
   );
 }

@@ -1,0 +1,121 @@
+import { getDayOfMonth, listDays, type DayRange } from '@waxwing/core/calendar/days';
+import { createStyles, getTintForKey, radii, Row, spacing, Text, Touchable, useTheme } from '@waxwing/ui';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useFormatters } from '../../hooks/useFormatters';
+import { isInactive, type CalendarItem } from './calendarItem.model';
+import { formatCalendarDay, formatCount, formatLongDay } from './eventText.model';
+
+/** Seven columns have to fit a 320 point screen. */
+const MAX_DATE_SCALE = 1.4;
+const MAX_DOT_COUNT = 3;
+const CIRCLE_SIZE = 36;
+const DOT_SIZE = 5;
+
+export function WeekdayLabels({ week }: { week: DayRange }): ReactElement {
+  const styles = useStyles();
+  const formatters = useFormatters();
+  return (
+    <Row aria-hidden>
+      {listDays(week).map((day) => (
+        <Text
+          key={day}
+          variant="caption"
+          weight="medium"
+          color="textTertiary"
+          align="center"
+          maxScale={MAX_DATE_SCALE}
+          style={styles.weekday}
+        >
+          {formatCalendarDay(formatters, day, { weekday: 'narrow' })}
+        </Text>
+      ))}
+    </Row>
+  );
+}
+
+interface DateCellProps {
+  day: number;
+  isSelected: boolean;
+  isToday: boolean;
+  isOutsideMonth?: boolean;
+  /** Drawn as dots under the date. */
+  items?: readonly CalendarItem[];
+  onPress: (day: number) => void;
+}
+
+export function DateCell({
+  day,
+  isSelected,
+  isToday,
+  isOutsideMonth,
+  items,
+  onPress,
+}: DateCellProps): ReactElement {
+  const styles = useStyles();
+  const { colors, tints } = useTheme();
+  const formatters = useFormatters();
+  const activeItems = items?.filter((item) => !isInactive(item)) ?? [];
+  const label = [
+    formatLongDay(formatters, day),
+    isToday && 'today',
+    activeItems.length > 0 && formatCount(activeItems.length, 'item'),
+  ];
+  const unselectedColor = isToday ? 'danger' : isOutsideMonth ? 'textTertiary' : 'textPrimary';
+  return (
+    <Touchable
+      aria-label={label.filter(Boolean).join(', ')}
+      aria-selected={isSelected}
+      onPress={() => onPress(day)}
+      style={styles.cell}
+    >
+      <View style={[styles.circle, isSelected && styles.selected]}>
+        <Text
+          weight={isToday || isSelected ? 'semibold' : 'medium'}
+          color={isSelected ? 'textInverse' : unselectedColor}
+          maxScale={MAX_DATE_SCALE}
+        >
+          {formatters.formatNumber(getDayOfMonth(day))}
+        </Text>
+      </View>
+      {items && (
+        <Row gap={3} style={styles.dots}>
+          {activeItems.slice(0, MAX_DOT_COUNT).map(({ id, title, status }) => (
+            <View
+              key={id}
+              style={[
+                styles.dot,
+                {
+                  backgroundColor: status === 'task' ? colors.textTertiary : tints[getTintForKey(title)].text,
+                },
+              ]}
+            />
+          ))}
+        </Row>
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  weekday: { flex: 1, paddingTop: spacing.xs },
+  cell: {
+    flex: 1,
+    minWidth: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xxs,
+    paddingVertical: 3,
+  },
+  circle: {
+    width: CIRCLE_SIZE,
+    height: CIRCLE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    overflow: 'hidden',
+  },
+  selected: { backgroundColor: colors.textPrimary },
+  dots: { height: DOT_SIZE },
+  dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: radii.pill },
+}));

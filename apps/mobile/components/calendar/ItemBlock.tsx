@@ -1,0 +1,104 @@
+import {
+  getTintForKey,
+  Icon,
+  radii,
+  Row,
+  spacing,
+  Text,
+  Touchable,
+  useTextStyle,
+  useTheme,
+} from '@waxwing/ui';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useFormatters } from '../../hooks/useFormatters';
+import { getBlockDetail, getItemLabel, isInactive, type CalendarItem } from './calendarItem.model';
+import { useOpenItem } from './useCalendarItems';
+
+/** Seven columns leave no room for larger text. The day and month views show it in full. */
+export const MAX_WEEK_TEXT_SCALE = 1.2;
+const VERTICAL_PADDING = 3;
+
+interface ItemBlockProps extends CalendarItem {
+  height: number;
+  /** In the week view. */
+  isNarrow: boolean;
+}
+
+/** An event in the time grid or above it. It shows as many whole lines as its height allows. */
+export const ItemBlock = memo(function ItemBlock({
+  height,
+  isNarrow,
+  ...item
+}: ItemBlockProps): ReactElement {
+  const formatters = useFormatters();
+  const openItem = useOpenItem();
+  const { colors, tints } = useTheme();
+  const isTask = item.status === 'task';
+  const tint = isTask ? undefined : getTintForKey(item.title);
+  const textProps = {
+    tint,
+    ...(isNarrow
+      ? ({ variant: 'micro', maxScale: MAX_WEEK_TEXT_SCALE } as const)
+      : ({ variant: 'footnote' } as const)),
+  };
+  const { lineHeight } = useTextStyle(textProps.variant, isNarrow ? MAX_WEEK_TEXT_SCALE : undefined);
+  const lineCount = Math.max(1, Math.floor((height - 2 * VERTICAL_PADDING) / lineHeight));
+  const hasDetail = !isNarrow && lineCount > 1;
+  const { fill, text } = tint ? tints[tint] : { fill: colors.surface, text: colors.textPrimary };
+  const frame = {
+    task: { backgroundColor: fill, borderColor: colors.border },
+    confirmed: { backgroundColor: fill, borderColor: fill },
+    unanswered: { backgroundColor: colors.background, borderColor: text, borderStyle: 'dashed' as const },
+    declined: { backgroundColor: colors.background, borderColor: colors.border },
+    cancelled: { backgroundColor: colors.background, borderColor: colors.border },
+  }[item.status];
+
+  return (
+    <Touchable
+      aria-label={getItemLabel(item, formatters)}
+      onPress={() => openItem(item)}
+      style={[
+        styles.block,
+        isNarrow && styles.narrow,
+        lineCount === 1 && styles.singleLine,
+        frame,
+        { height },
+      ]}
+    >
+      <Row gap={6} style={styles.line}>
+        {isTask && !isNarrow && <Icon icon={CircleCheck} size={14} isInline />}
+        <Text
+          {...textProps}
+          weight="semibold"
+          isStruckThrough={isInactive(item)}
+          numberOfLines={hasDetail ? lineCount - 1 : lineCount}
+          ellipsizeMode={isNarrow ? 'clip' : 'tail'}
+        >
+          {item.title}
+        </Text>
+      </Row>
+      {hasDetail && (
+        <Text variant="caption" weight="medium" tint={tint} numberOfLines={1} style={styles.line}>
+          {getBlockDetail(item, formatters)}
+        </Text>
+      )}
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  block: {
+    minWidth: 0,
+    minHeight: 0,
+    paddingHorizontal: spacing.sm + 1,
+    paddingVertical: VERTICAL_PADDING,
+    borderWidth: 1,
+    borderRadius: radii.small,
+    overflow: 'hidden',
+  },
+  narrow: { paddingHorizontal: spacing.xxs, borderRadius: 5 },
+  singleLine: { justifyContent: 'center', paddingVertical: 0 },
+  line: { flexShrink: 0 },
+});
