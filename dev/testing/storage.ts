@@ -1,19 +1,20 @@
 import { readdirSync, statSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
-import type { TemporaryFile } from '@waxwing/client/blobs/downloads';
 import type { FileDirectory } from '@waxwing/client/services';
 import { addToUsage, getUsedBytes, readUsage } from '@waxwing/functions/blobs/storageUsage';
 
+import type { TestBackend } from './testBackend';
 import type { MemberDevice } from './testDevice';
 
-export async function loadUsedBytes({ backend, account }: MemberDevice): Promise<number> {
-  return getUsedBytes(await backend.firestore.doc(`storageUsage/${account.workspaceId}`).get());
+export async function loadUsedBytes({ firestore }: TestBackend, { account }: MemberDevice): Promise<number> {
+  return getUsedBytes(await firestore.doc(`storageUsage/${account.workspaceId}`).get());
 }
 
 /** Counts `byteCount` as used by the member, without storing anything. */
 export async function addUsedBytes(
-  { backend: { firestore }, account }: MemberDevice,
+  { firestore }: TestBackend,
+  { account }: MemberDevice,
   byteCount: number,
 ): Promise<void> {
   await firestore.runTransaction(async (transaction) => {
@@ -46,7 +47,7 @@ export async function uploadTextFile(
 
 /** Opens a file as the viewer does, and resolves with its text. */
 export async function readTextFile({ session, fileSystem }: MemberDevice, fileId: string): Promise<string> {
-  const file: TemporaryFile = await session.files.openFile(fileId);
+  const file = await session.files.openFile(fileId);
   const bytes = await fileSystem.readBytes(file.uri, 0, file.sizeBytes);
   await file.remove();
   return new TextDecoder().decode(bytes);

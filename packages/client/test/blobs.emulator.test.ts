@@ -57,7 +57,7 @@ async function storeHeldBlob(
 
 async function createNearlyFullWorkspace(freeBytes: number): Promise<MemberDevice> {
   const [device] = (await createTestWorkspace(backend)).devices;
-  await addUsedBytes(device, limits.defaultQuotaBytes - freeBytes);
+  await addUsedBytes(backend, device, limits.defaultQuotaBytes - freeBytes);
   return device;
 }
 
@@ -148,7 +148,7 @@ describe('upload queue', () => {
     await device.session.blobs.cancelUpload(blobId);
 
     await expect.poll(() => backend.blobStore.blobs.has(blobId)).toBe(false);
-    expect(await loadUsedBytes(device)).toBe(0);
+    expect(await loadUsedBytes(backend, device)).toBe(0);
     expect(listDeviceFiles(device, 'documents')).toEqual([]);
   });
 
@@ -188,7 +188,7 @@ describe('quota', () => {
     expect(results.filter(({ status }) => status === 'rejected')).toMatchObject([
       { reason: { code: 'storage-full' } },
     ]);
-    expect(await loadUsedBytes(device)).toBe(15 * GB - 50 * MB);
+    expect(await loadUsedBytes(backend, device)).toBe(15 * GB - 50 * MB);
   });
 
   it.each([
@@ -282,7 +282,7 @@ describe('download', () => {
     ['repeated', ([first, , third]) => [first, first, third]],
     ['truncated', ([first, second, third]) => [first, second.subarray(0, -1), third]],
     ['altered', ([first, second, third]) => [first, second, third.map((byte) => byte ^ 1)]],
-  ])('fails for a %s chunk and leaves no file', async (_description, damageChunks) => {
+  ])('fails and leaves no file when a chunk is %s', async (_description, damageChunks) => {
     const { blob } = await storeHeldBlob(randomBytes(TWO_CHUNKS_AND_A_BYTE));
     const chunks = [...(backend.blobStore.blobs.get(blob.blobId)?.values() ?? [])] as Chunks;
     backend.blobStore.blobs.set(blob.blobId, new Map(damageChunks(chunks).entries()));
@@ -336,7 +336,7 @@ describe('reference counting', () => {
     await backend.advanceTime(2 * DAY_MS);
     await backend.purgeExpiredData();
 
-    expect(await loadUsedBytes(device)).toBe(0);
+    expect(await loadUsedBytes(backend, device)).toBe(0);
   });
 
   it('purges only a blob whose holder was deleted without a release', async () => {

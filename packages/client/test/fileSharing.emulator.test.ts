@@ -14,6 +14,7 @@ import type { MemberDevice } from '@waxwing/dev/testing/testDevice';
 import { addDevice, addMember, createTestWorkspace } from '@waxwing/dev/testing/testWorkspace';
 import { waitUntil } from '@waxwing/dev/testing/waitUntil';
 import { readBlob } from '@waxwing/functions/blobs/serverBlobs';
+import { handOverUnreadableFilesJob } from '@waxwing/functions/files/removeMember';
 import { buildUpdate } from '@waxwing/functions/sync/documents';
 import { afterAll, afterEach, beforeAll, describe, expect, it } from 'vitest';
 
@@ -47,6 +48,13 @@ const getIds = (...devices: MemberDevice[]): string[] => devices.map(({ account 
 
 async function loadStoredFile(fileId: string): Promise<StoredFile> {
   return (await backend.firestore.doc(`files/${fileId}`).get()).data() as StoredFile;
+}
+
+/** What a key reset looks like to the server and to other members. */
+async function replaceKeyId({ account }: MemberDevice): Promise<void> {
+  await backend.firestore
+    .doc(`members/${account.memberId}`)
+    .update(buildUpdate({ keyId: randomUUID() }, Date.now()));
 }
 
 /** Resolves with the blob reference that the reader learns. */
@@ -231,12 +239,12 @@ describe('unsharing', () => {
     const [owner, reader] = (await createTestWorkspace(backend, { members: ['Owen Lee', 'Rita Moss'] }))
       .devices;
     const { fileId, blob } = await shareFile(owner, reader);
-    await addUsedBytes(owner, limits.defaultQuotaBytes - blob.sizeBytes);
+    await addUsedBytes(backend, owner, limits.defaultQuotaBytes - blob.sizeBytes);
 
     await owner.session.files.unshare(fileId, reader.account.memberId);
     await waitForNewBlob(fileId, blob);
 
-    expect(await loadUsedBytes(owner)).toBe(limits.defaultQuotaBytes);
+    expect(await loadUsedBytes(backend, owner)).toBe(limits.defaultQuotaBytes);
   });
 
   it('ends access to a file that is moved out of a shared folder', async () => {
@@ -246,6 +254,19 @@ describe('unsharing', () => {
     await waitForNewBlob(fileId, blob);
 
     await expect.poll(() => dana.session.files.entries.get(fileId)).toBeUndefined();
+  });
+
+  it("ends access while a rename waits for the reader's changed key", async () => {
+    const reader = await addMember(maya, 'Yuki Sato');
+    const { fileId } = await shareFile(maya, reader);
+    await replaceKeyId(reader);
+    await waitUntil(() => maya.session.keyring.pins.getKeyStatus(reader.account.memberId) === 'changed');
+    await maya.session.files.rename(fileId, 'blocked.txt');
+
+    await maya.session.files.unshare(fileId, reader.account.memberId);
+    await maya.waitUntilReplayed();
+
+    expect((await loadStoredFile(fileId)).readerIds).toEqual(getIds(maya));
   });
 
   it('keeps access that a share of the file itself gives', async () => {
@@ -295,5 +316,18 @@ describe('removing a member', () => {
     await expect
       .poll(async () => (await loadStoredFile(privateFileId)).trashedAt)
       .toEqual(expect.any(Number));
+  });
+});
+
+it('hands a shared file to its reader after the owner resets their keys', async () => {
+  const owner = await addMember(maya, 'Noor Haddad');
+  const { fileId } = await shareFile(owner, dana);
+  await replaceKeyId(owner);
+
+  await handOverUnreadableFilesJob.run(backend.services, { memberId: owner.account.memberId });
+
+  expect(await loadStoredFile(fileId)).toMatchObject({
+    ownerId: dana.account.memberId,
+    readerIds: getIds(dana),
   });
 });

@@ -91,11 +91,11 @@ describe('upload', () => {
       await device.createLocalFile('cancelled.txt', 'text'),
     );
     await device.session.files.move([fileId], await device.session.files.createFolder('Archive'));
-    await waitUntil(() => loadUsedBytes(device));
+    await waitUntil(() => loadUsedBytes(backend, device));
 
     await device.session.files.cancelUpload(fileId);
 
-    await expect.poll(() => loadUsedBytes(device)).toBe(0);
+    await expect.poll(() => loadUsedBytes(backend, device)).toBe(0);
     await device.waitUntilReplayed();
     expect(device.session.files.entries.get(fileId)).toBeUndefined();
   });
@@ -165,7 +165,7 @@ describe('trash', () => {
   });
 
   it('deletes a folder for good with its files, their blobs and their quota', async () => {
-    const usedBytes = await loadUsedBytes(phone);
+    const usedBytes = await loadUsedBytes(backend, phone);
     const folderId = await createFolder();
     const fileId = await uploadTextFile(phone, 'nested.txt', 'text', await createFolder(folderId));
     const blobId = String(await loadField(fileId, 'blobId'));
@@ -175,7 +175,7 @@ describe('trash', () => {
     await phone.waitUntilReplayed();
 
     expect(backend.blobStore.blobs.has(blobId)).toBe(false);
-    expect(await loadUsedBytes(phone)).toBe(usedBytes);
+    expect(await loadUsedBytes(backend, phone)).toBe(usedBytes);
     await expect.poll(() => tablet.session.files.entries.get(fileId)).toBeUndefined();
   });
 

@@ -52,11 +52,7 @@ export const blobsHandlers: OperationHandlers<typeof blobsOperations> = {
     );
     const unheld = snapshots.filter((snapshot) => !parseBlobDocument(snapshot)?.holders.includes(holder));
     for (const snapshot of unheld) requireOwnBlob(snapshot, caller);
-    await addBlobHolders(
-      services,
-      unheld.map(({ id }) => id),
-      [holder],
-    );
+    await addBlobHolders(services, blobIds, [holder]);
     return {};
   },
 

@@ -1,6 +1,8 @@
 import type { FileDocument } from '@waxwing/core/files/schema';
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import { FieldPath, type Firestore, type Transaction } from 'firebase-admin/firestore';
+import { z } from 'zod';
 import type { MemberReference } from '../feature';
+import { defineJob } from '../jobs/job';
 import type { ServerServices } from '../services/serverServices';
 import { buildUpdate, iterateDocuments } from '../sync/documents';
 import { restrictReaders } from './fileAccess';
@@ -25,28 +27,49 @@ async function readNextShares(
   return staysInParent ? file.sharedWith : file.readerIds;
 }
 
-export async function removeMemberFromFiles(
+async function removeReader(
   { firestore, clock }: ServerServices,
+  fileId: string,
+  memberId: string,
+): Promise<void> {
+  await firestore.runTransaction(async (transaction) => {
+    const snapshot = await transaction.get(getFileReference(firestore, fileId));
+    const file = parseFile(snapshot);
+    if (file === null) return;
+    const ownerId = getNextOwnerId(file, memberId);
+    if (ownerId === undefined) {
+      // Nobody else can read it, so the purge gives its quota back.
+      if (file.trashedAt === null)
+        transaction.update(snapshot.ref, buildUpdate({ trashedAt: clock.now() }, clock.now()));
+      return;
+    }
+    const shares = await readNextShares(firestore, transaction, file, memberId);
+    const sharedWith = shares.filter((id) => id !== memberId && id !== ownerId);
+    const readerIds = file.readerIds.filter((id) => id !== memberId);
+    restrictReaders(transaction, snapshot, readerIds, { ownerId, sharedWith }, clock.now());
+  });
+}
+
+export async function removeMemberFromFiles(
+  services: ServerServices,
   { memberId }: MemberReference,
 ): Promise<void> {
-  for await (const { ref } of iterateDocuments(
-    firestore.collection('files').where('readerIds', 'array-contains', memberId),
-  )) {
-    await firestore.runTransaction(async (transaction) => {
-      const snapshot = await transaction.get(ref);
-      const file = parseFile(snapshot);
-      if (file === null) return;
-      const ownerId = getNextOwnerId(file, memberId);
-      if (ownerId === undefined) {
-        // Nobody else can read it, so the purge gives its quota back.
-        if (file.trashedAt === null)
-          transaction.update(ref, buildUpdate({ trashedAt: clock.now() }, clock.now()));
-        return;
-      }
-      const shares = await readNextShares(firestore, transaction, file, memberId);
-      const sharedWith = shares.filter((id) => id !== memberId && id !== ownerId);
-      const readerIds = file.readerIds.filter((id) => id !== memberId);
-      restrictReaders(transaction, snapshot, readerIds, { ownerId, sharedWith }, clock.now());
-    });
-  }
+  const readable = services.firestore.collection('files').where('readerIds', 'array-contains', memberId);
+  for await (const { id } of iterateDocuments(readable)) await removeReader(services, id, memberId);
 }
+
+/** After a key reset an owner can neither open nor unshare their earlier items, which pass on as a removed member's do. */
+export const handOverUnreadableFilesJob = defineJob(
+  'handOverUnreadableFiles',
+  z.object({ memberId: z.string() }),
+  async (services, { memberId }) => {
+    const { firestore } = services;
+    const keyId: unknown = (await firestore.doc(`members/${memberId}`).get()).get('keyId');
+    for await (const snapshot of iterateDocuments(
+      firestore.collection('files').where('ownerId', '==', memberId),
+    )) {
+      const readerKeyId: unknown = snapshot.get(new FieldPath('wrappedKeys', memberId, 'readerKeyId'));
+      if (readerKeyId !== keyId) await removeReader(services, snapshot.id, memberId);
+    }
+  },
+);

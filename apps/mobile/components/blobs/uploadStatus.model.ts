@@ -11,6 +11,7 @@ export function describeUpload(
     case 'waiting':
       return `Waiting to upload ${formatSize(blob.sizeBytes)}`;
     case 'uploading':
+      if (progress === 0) return `Uploading ${formatSize(blob.sizeBytes)}`;
       return `Uploading ${formatSize(blob.sizeBytes * progress)} of ${formatSize(blob.sizeBytes)}`;
     case 'uploaded':
       return formatSize(blob.sizeBytes);

@@ -12,6 +12,7 @@ import { createDownloads, type Downloads } from './downloads';
 import { createLocalChunks } from './localChunks';
 import type { StoredRecords } from './storedRecords';
 import { createUploadQueue, type Upload } from './uploadQueue';
+import { removePickerCopy } from './uploadSteps';
 
 export interface BlobsFeature extends Omit<Downloads, 'readChunk'> {
   /** One record, whose id is the workspace id. It is missing until the first upload. */
@@ -22,7 +23,7 @@ export interface BlobsFeature extends Omit<Downloads, 'readChunk'> {
   cacheEntries: Omit<StoredRecords<CacheEntry>, 'save'>;
   /**
    * Queues a durable upload, also offline. A picker's copy in the cache directory is deleted once it is
-   * encrypted. Throws `file-too-large`, `file-unreadable` or `storage-full`.
+   * encrypted or refused. Throws `file-too-large`, `file-unreadable` or `storage-full`.
    */
   uploadFile(file: LocalFile): Promise<Attachment>;
   uploadBytes(bytes: Uint8Array): Promise<BlobReference>;
@@ -146,8 +147,13 @@ export function createBlobsFeature(context: SessionContext): BlobsFeature {
       // A picker's reported size can be missing, or be that of the photo before its conversion.
       const sizeBytes = await services.fileSystem.getSize(uri);
       if (sizeBytes === null) throw new AppError('file-unreadable', 'The file to upload does not exist');
-      assertFits(sizeBytes);
-      return { name, mime, blob: await queue.addFile({ uri, sizeBytes }) };
+      try {
+        assertFits(sizeBytes);
+        return { name, mime, blob: await queue.addFile({ uri, sizeBytes }) };
+      } catch (error) {
+        await removePickerCopy(services.fileSystem, uri);
+        throw error;
+      }
     },
     async uploadBytes(bytes) {
       assertFits(bytes.length);

@@ -123,7 +123,8 @@ export function createDownloads(
       assertSize(blob, limits.fileBytes);
       await cache.admit(blob);
       const directoryName = crypto.createId();
-      const uri = getTemporaryUri(directoryName, toSafeFileName(name));
+      const safeName = toSafeFileName(name);
+      const uri = getTemporaryUri(directoryName, safeName);
       const remove = (): Promise<void> => fileSystem.remove(getTemporaryUri(directoryName));
       try {
         await streamBlob(blob, options, (plaintext) => appendPlaintext(uri, plaintext));
@@ -131,7 +132,7 @@ export function createDownloads(
         await remove();
         throw error;
       }
-      return { uri, name, mime, sizeBytes: blob.sizeBytes, remove };
+      return { uri, name: safeName, mime, sizeBytes: blob.sizeBytes, remove };
     },
 
     async pin(blob, options = {}) {

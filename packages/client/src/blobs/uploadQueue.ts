@@ -12,7 +12,14 @@ import type { Downloads } from './downloads';
 import { createHttpBlobStore } from './httpBlobStore';
 import type { LocalChunks } from './localChunks';
 import { createStoredRecords } from './storedRecords';
-import { createBytesReader, createFileReader, sendBlob, stageBlob, type ChunkReader } from './uploadSteps';
+import {
+  createBytesReader,
+  createFileReader,
+  removePickerCopy,
+  sendBlob,
+  stageBlob,
+  type ChunkReader,
+} from './uploadSteps';
 
 const ORPHAN_AGE_MS = 30 * DAY_MS;
 /** A blob that is `not-found` was purged while its upload paused, and the next attempt reserves it again. */
@@ -83,24 +90,20 @@ export function createUploadQueue(
     if (upload) setRecords([[blobId, { ...upload, ...fields }]]);
   }
 
-  /** Pickers hand over a plaintext copy in the cache directory. A file anywhere else is not the app's to delete. */
-  async function removePickerCopy(uri: string): Promise<void> {
-    if (uri.startsWith(fileSystem.getUri('cache'))) await fileSystem.remove(uri);
-  }
-
   async function stageSource(job: UploadJob, source: UploadSource, signal: AbortSignal): Promise<void> {
     const { blob } = job;
-    const stage = (readChunk: ChunkReader): Promise<void> =>
-      stageBlob({ crypto, chunks }, blob, readChunk, signal);
-    if (source.kind === 'file')
-      await limiters.staging(stage, createFileReader(fileSystem, source.uri, blob.sizeBytes));
-    else
-      await getTransferLimiter(blob)(stage, (chunkIndex) =>
-        downloads.readChunk(source.blob, chunkIndex, signal),
-      );
+    const onProgress = (progress: number): void =>
+      updateUpload(blob.blobId, { status: 'preparing', progress });
+    const limiter = source.kind === 'file' ? limiters.staging : getTransferLimiter(blob);
+    const readChunk: ChunkReader =
+      source.kind === 'file'
+        ? createFileReader(fileSystem, source.uri, blob.sizeBytes)
+        : (chunkIndex) => downloads.readChunk(source.blob, chunkIndex, signal);
+    await limiter(() => stageBlob({ crypto, chunks }, blob, readChunk, { signal, onProgress }));
+    updateUpload(blob.blobId, { progress: 0 });
     assertNotCancelled(signal);
     await jobs.save(blob.blobId, { ...job, source: null });
-    if (source.kind === 'file') await removePickerCopy(source.uri);
+    if (source.kind === 'file') await removePickerCopy(fileSystem, source.uri);
   }
 
   async function attemptUpload(blobId: string, signal: AbortSignal): Promise<void> {
@@ -199,7 +202,7 @@ export function createUploadQueue(
     run?.controller.abort();
     await finish(blobId);
     await chunks.remove(blobId);
-    if (job.source?.kind === 'file') await removePickerCopy(job.source.uri);
+    if (job.source?.kind === 'file') await removePickerCopy(fileSystem, job.source.uri);
     // A reservation that is under way must reach the server before its deletion does.
     runInBackground('Cancelling an upload', async () => {
       await run?.completion;
@@ -239,7 +242,7 @@ export function createUploadQueue(
       const blob = createBlobReference(crypto, sizeBytes);
       if (!isSmall(blob)) return addJob(blob, { kind: 'file', uri });
       await addJob(blob, null, createFileReader(fileSystem, uri, sizeBytes));
-      await removePickerCopy(uri);
+      await removePickerCopy(fileSystem, uri);
       return blob;
     },
     addBytes: (bytes) => addJob(createBlobReference(crypto, bytes.length), null, createBytesReader(bytes)),

@@ -10,6 +10,7 @@ import { AppError } from '@waxwing/core/errors';
 import type { Api } from '../api/api';
 import type { FileSystem } from '../services';
 import { assertNotCancelled } from './cancellation';
+import type { TransferOptions } from './downloads';
 import { createHttpBlobStore } from './httpBlobStore';
 import type { LocalChunks } from './localChunks';
 
@@ -18,6 +19,7 @@ export type ChunkReader = (chunkIndex: number) => Promise<Uint8Array>;
 export function createFileReader(fileSystem: FileSystem, uri: string, sizeBytes: number): ChunkReader {
   return async (chunkIndex) => {
     const { offset, byteCount } = getChunkRange(sizeBytes, chunkIndex);
+    if (byteCount === 0) return new Uint8Array();
     try {
       const bytes = await fileSystem.readBytes(uri, offset, byteCount);
       if (bytes.length !== byteCount) throw new RangeError(`Read ${bytes.length} of byteCount ${byteCount}`);
@@ -33,6 +35,11 @@ export function createFileReader(fileSystem: FileSystem, uri: string, sizeBytes:
   };
 }
 
+/** Pickers hand over a plaintext copy in the cache directory. A file anywhere else is not the app's to delete. */
+export async function removePickerCopy(fileSystem: FileSystem, uri: string): Promise<void> {
+  if (uri.startsWith(fileSystem.getUri('cache'))) await fileSystem.remove(uri);
+}
+
 export function createBytesReader(bytes: Uint8Array): ChunkReader {
   return async (chunkIndex) => {
     const { offset, byteCount } = getChunkRange(bytes.length, chunkIndex);
@@ -45,9 +52,10 @@ export async function stageBlob(
   { crypto, chunks }: { crypto: CryptoProvider; chunks: LocalChunks },
   blob: BlobReference,
   readChunk: ChunkReader,
-  signal?: AbortSignal,
+  { signal, onProgress }: TransferOptions = {},
 ): Promise<void> {
   for (const chunkIndex of getChunkIndexes(blob.sizeBytes)) {
+    onProgress?.(chunkIndex / getChunkCount(blob.sizeBytes));
     if (await chunks.has(blob, chunkIndex)) continue;
     const ciphertext = await encryptChunk(crypto, blob, chunkIndex, await readChunk(chunkIndex));
     assertNotCancelled(signal);
@@ -59,7 +67,7 @@ export async function stageBlob(
 export async function sendBlob(
   { api, chunks }: { api: Api; chunks: LocalChunks },
   { blob, replacedBlobId }: { blob: BlobReference; replacedBlobId: string | null },
-  { signal, onProgress }: { signal: AbortSignal; onProgress(fraction: number): void },
+  { signal, onProgress }: Required<TransferOptions>,
 ): Promise<void> {
   assertNotCancelled(signal);
   const { blobId, sizeBytes } = blob;

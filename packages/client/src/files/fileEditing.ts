@@ -1,3 +1,4 @@
+import { removeDuplicates } from '@waxwing/core/arrays';
 import type { Attachment } from '@waxwing/core/blobs/schema';
 import { AppError, hasErrorCode } from '@waxwing/core/errors';
 import { getFileNameKey, getUniqueFileName } from '@waxwing/core/files/fileName';
@@ -9,7 +10,6 @@ import {
   MAX_THUMBNAIL_LENGTH,
   type FileItem,
 } from '@waxwing/core/files/schema';
-import { removeDuplicates } from '@waxwing/core/arrays';
 import { z } from 'zod';
 import type { LocalFile } from '../services';
 import type { Collection } from '../sync/collection';
@@ -46,6 +46,7 @@ export interface FileEditing {
 }
 
 const fileIdSchema = z.object({ fileId: z.string() });
+const shareSchema = fileIdSchema.extend({ memberId: z.string() });
 
 export function createFileEditing(
   context: FilesContext,
@@ -75,16 +76,15 @@ export function createFileEditing(
         sharedWith: removeDuplicates([...sharedWith, ...memberIds]),
       })),
   );
-  const enqueueUnshare = sync.defineAction(
-    'unshareFile',
-    fileIdSchema.extend({ memberId: z.string() }),
-    async ({ fileId, memberId }) => {
-      await api.callOperation('unshareFile', { fileId, memberId });
-      await rewriter.rewrite(fileId, ({ sharedWith }) => ({
-        sharedWith: sharedWith.filter((id) => id !== memberId),
-      }));
-    },
+  const enqueueRevocation = sync.defineAction('revokeFileAccess', shareSchema, (input) =>
+    api.callOperation('unshareFile', input),
   );
+  const enqueueUnshare = sync.defineAction('unshareFile', shareSchema, async ({ fileId, memberId }) => {
+    await api.callOperation('unshareFile', { fileId, memberId });
+    await rewriter.rewrite(fileId, ({ sharedWith }) => ({
+      sharedWith: sharedWith.filter((id) => id !== memberId),
+    }));
+  });
   const enqueueDeletion = sync.defineAction('deleteFile', fileIdSchema, (input) =>
     api.callOperation('deleteFile', input),
   );
@@ -255,9 +255,12 @@ export function createFileEditing(
     async unshare(fileId, memberId) {
       const file = requireOwnFile(fileId);
       const sharedWith = file.sharedWith.filter((id) => id !== memberId);
+      const description = `Stop sharing ${file.name}`;
+      // Access ends even while an earlier change is refused, as a rename is when this member's key has changed.
+      if (records.hasPendingChanges(fileId)) await enqueueRevocation({ fileId, memberId }, { description });
       await enqueueUnshare(
         { fileId, memberId },
-        { description: `Stop sharing ${file.name}`, changes: [records.buildUpdate(fileId, { sharedWith })] },
+        { description, changes: [records.buildUpdate(fileId, { sharedWith })] },
       );
     },
   };

@@ -1,0 +1,35 @@
+import type { Locator, Page } from '@playwright/test';
+import type { TestDevice } from '@waxwing/dev/testing/testDevice';
+
+type PickedFiles = Parameters<Locator['setInputFiles']>[0];
+
+export async function openFilesTab(page: Page, viewName?: string): Promise<void> {
+  await page.getByRole('tab', { name: 'Files' }).click();
+  if (viewName) await page.getByRole('radio', { name: viewName }).click();
+}
+
+export function getFileRow(page: Page, name: string): Locator {
+  return page.getByText(name, { exact: true }).filter({ visible: true }).last();
+}
+
+export async function chooseSheetAction(page: Page, label: string): Promise<void> {
+  await page.getByRole('dialog').getByRole('button', { name: label, exact: true }).click();
+}
+
+export async function chooseFileAction(page: Page, name: string, label: string): Promise<void> {
+  await page.getByRole('button', { name: `Actions for ${name}` }).click();
+  await chooseSheetAction(page, label);
+}
+
+export async function uploadFiles(page: Page, files: PickedFiles, source = 'Choose file'): Promise<void> {
+  await page.getByRole('button', { name: 'Add to Files' }).last().click();
+  const chooser = page.waitForEvent('filechooser');
+  await chooseSheetAction(page, source);
+  await (await chooser).setFiles(files);
+}
+
+export function findFileId({ session }: TestDevice, name: string): string {
+  const file = session.files.entries.getAll().find((entry) => entry.name === name);
+  if (file === undefined) throw new Error(`No file is named ${name}`);
+  return file.id;
+}
