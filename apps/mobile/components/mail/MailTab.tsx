@@ -1,12 +1,77 @@
-import { EmptyState, Screen } from '@waxwing/ui';
-import Inbox from 'lucide-react-native/icons/inbox';
-import type { ReactElement } from 'react';
-import { HomeHeader } from '../shared/HomeHeader';
+import { FlashList } from '@shopify/flash-list';
+import type { MailThread } from '@waxwing/client/mail/threadIndex';
+import { FilterChips, FloatingButton, Screen, sizes, useTheme } from '@waxwing/ui';
+import SquarePen from 'lucide-react-native/icons/square-pen';
+import { useCallback, type ReactElement } from 'react';
+import { RefreshControl, StyleSheet } from 'react-native';
+import { useSession } from '../../hooks/useSession';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { ListState } from '../shared/ListState';
+import { EmptyFolder } from './list/EmptyFolder';
+import { FolderNotice } from './list/FolderNotice';
+import { MailListHeader } from './list/MailListHeader';
+import { FILTER_OPTIONS } from './list/mailList.model';
+import { ThreadRow } from './list/ThreadRow';
+import { useMailList } from './list/useMailList';
+
+const getThreadKey = ({ id }: MailThread): string => id;
+/** A list that is scrolled to its top shows new mail instead of keeping the old first row in place. */
+const SCROLL_ANCHORING = { autoscrollToTopThreshold: 8 };
 
 export function MailTab(): ReactElement {
+  const { mail } = useSession();
+  const { colors } = useTheme();
+  const navigation = useAppNavigation();
+  const list = useMailList();
+  const { folder, filter, threads, today } = list;
+  const { selectedIds, isSelecting, toggleId } = list.selection;
+
+  const renderRow = useCallback(
+    ({ item }: { item: MailThread }) => (
+      <ThreadRow
+        thread={item}
+        today={today}
+        isSelected={selectedIds.has(item.threadId)}
+        isSelecting={isSelecting}
+        onToggle={toggleId}
+      />
+    ),
+    [today, selectedIds, isSelecting, toggleId],
+  );
+
   return (
-    <Screen header={<HomeHeader title="Inbox" />}>
-      <EmptyState icon={Inbox} title="No messages" />
+    <Screen header={<MailListHeader list={list} />}>
+      {(!list.isFolderEmpty || filter !== 'all') && (
+        <FilterChips options={FILTER_OPTIONS} value={filter} onChange={list.setFilter} />
+      )}
+      <FolderNotice list={list} />
+      <ListState
+        collection={mail.messages}
+        isEmpty={threads.length === 0}
+        emptyState={<EmptyFolder list={list} />}
+        hasAvatars
+      >
+        <FlashList
+          key={`${folder}/${filter}`}
+          data={threads}
+          keyExtractor={getThreadKey}
+          renderItem={renderRow}
+          maintainVisibleContentPosition={SCROLL_ANCHORING}
+          contentContainerStyle={styles.list}
+          refreshControl={
+            <RefreshControl
+              refreshing={list.isRefreshing}
+              onRefresh={list.refresh}
+              tintColor={colors.textTertiary}
+            />
+          }
+        />
+      </ListState>
+      {!isSelecting && (
+        <FloatingButton icon={SquarePen} label="New message" onPress={() => navigation.navigate('Compose')} />
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ list: { paddingBottom: sizes.floatingButtonClearance } });

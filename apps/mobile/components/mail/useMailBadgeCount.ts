@@ -1,4 +1,7 @@
+import { useStore } from 'zustand';
+import { useSession } from '../../hooks/useSession';
+
 /** The count on the tab. */
 export function useMailBadgeCount(): number {
-  return 0;
+  return useStore(useSession().mail.counts, ({ inbox }) => inbox);
 }

@@ -43,7 +43,8 @@ export function createSenders(
   /** Resolves with the contact's id. */
   async function addToContacts({ fromAddr, fromName, phishWarning }: MailMessage): Promise<string> {
     await contacts.records.waitUntilLoaded();
-    const contact = contacts.records.get(phishWarning?.contactId ?? '');
+    const contact =
+      phishWarning?.kind === 'name' ? contacts.records.get(phishWarning.contactId ?? '') : undefined;
     if (!contact)
       return contacts.records.create({
         name: fromName || fromAddr,

@@ -20,7 +20,12 @@ function parseUrl(url: string): URL | null {
   }
 }
 
-function getSite(host: string): string {
+export function getUrlHost(url: string): string {
+  return parseUrl(url)?.hostname ?? url;
+}
+
+/** The domain that one organization controls: `news.shop.example` belongs to `shop.example`. */
+export function getSite(host: string): string {
   return parseHostname(host, { allowPrivateDomains: true }).domain ?? host;
 }
 
@@ -36,8 +41,8 @@ function getNamedHosts(text: string): string[] {
 
 /** Checks a tapped web link against every link of the message that opens the same host. */
 export function checkWebLink(html: string, url: string): LinkCheck {
-  const host = parseUrl(url)?.hostname ?? url;
-  const linksToHost = getLinks(html).filter((link) => parseUrl(link.url)?.hostname === host);
+  const host = getUrlHost(url);
+  const linksToHost = getLinks(html).filter((link) => getUrlHost(link.url) === host);
   const exactLinks = linksToHost.filter((link) => parseUrl(link.url)?.href === parseUrl(url)?.href);
   // A web view can encode the URL differently than the message does.
   const claimedHost = (exactLinks.length > 0 ? exactLinks : linksToHost)

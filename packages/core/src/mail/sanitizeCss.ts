@@ -1,6 +1,8 @@
 /** Anything that can fetch or run. A backslash can spell any of these as an escape sequence. */
 const UNSAFE_CSS =
   /url\s*\(|image(-set)?\s*\(|src\s*\(|expression|@import|@namespace|behavior|binding|[\\<]/i;
+/** The app darkens a message itself, which would undo the message's own dark colours. */
+const COLOR_SCHEME_CSS = /color-scheme/i;
 const WIDTH_DECLARATION = /^\s*(min-width|width)\s*:\s*(\d+(?:\.\d+)?)(px|pt)\b/i;
 
 /** The narrowest phone's content width. A fixed width above it would overflow. */
@@ -26,7 +28,7 @@ function removeComments(css: string): string {
  */
 export function sanitizeCss(css: string, { isWidthFitted }: { isWidthFitted: boolean }): string {
   return removeComments(css).replace(/[^;{}]+/g, (declaration) => {
-    if (UNSAFE_CSS.test(declaration)) return '';
+    if (UNSAFE_CSS.test(declaration) || COLOR_SCHEME_CSS.test(declaration)) return '';
     return isWidthFitted ? fitWidth(declaration) : declaration;
   });
 }

@@ -1,6 +1,7 @@
 import { domainToASCII, domainToUnicode } from 'node:url';
 import { getAddressDomain } from '@waxwing/core/emailAddress';
 import { getNameKey, getSkeleton } from '@waxwing/core/mail/nameKey';
+import { diffTexts } from '@waxwing/core/mail/textDifference';
 import type { PhishWarning } from '@waxwing/core/mail/schema';
 
 export interface KnownPerson {
@@ -32,27 +33,14 @@ export function getSenderNameKeys(fromName: string): string[] {
   return [...new Set([getNameKey(fromName), getNameKey(bareName)])].filter(Boolean);
 }
 
-/** What is left of both texts without their common start and end. */
-function getDifference(first: string, second: string): [string[], string[]] {
-  const [firstRest, secondRest] = [Array.from(first), Array.from(second)];
-  while (firstRest.length > 0 && firstRest[0] === secondRest[0]) {
-    firstRest.shift();
-    secondRest.shift();
-  }
-  while (firstRest.length > 0 && firstRest.at(-1) === secondRest.at(-1)) {
-    firstRest.pop();
-    secondRest.pop();
-  }
-  return [firstRest, secondRest];
-}
-
 function hasSwappedLetters(first: string, second: string): boolean {
-  const [firstRest, secondRest] = getDifference(first, second);
+  const { firstRest, secondRest } = diffTexts(first, second);
   return firstRest.length === 2 && firstRest.reverse().join('') === secondRest.join('');
 }
 
 function isWithinOneEdit(first: string, second: string): boolean {
-  return getDifference(first, second).every((rest) => rest.length <= 1) || hasSwappedLetters(first, second);
+  const { firstRest, secondRest } = diffTexts(first, second);
+  return Math.max(firstRest.length, secondRest.length) <= 1 || hasSwappedLetters(first, second);
 }
 
 function isAtDomain(address: string, domain: string): boolean {

@@ -1,0 +1,164 @@
+import { getMessageForCode } from '@waxwing/core/errors';
+import { limits } from '@waxwing/core/limits';
+import { getTotalBytes } from '@waxwing/core/mail/body';
+import { getRecipientEntries, isValidAddress, RECIPIENT_FIELD_NAMES } from '@waxwing/core/mail/composeForm';
+import { Banner, createStyles, Icon, IconButton, Row, spacing, Stack, Text } from '@waxwing/ui';
+import Clock from 'lucide-react-native/icons/clock';
+import Folder from 'lucide-react-native/icons/folder';
+import Image from 'lucide-react-native/icons/image';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Lock from 'lucide-react-native/icons/lock';
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import Paperclip from 'lucide-react-native/icons/paperclip';
+import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+import { useStore } from 'zustand';
+import { useRunAction } from '../../../hooks/useRunAction';
+import { useSession } from '../../../hooks/useSession';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useAttachFromFiles } from '../../blobs/useAttachFromFiles';
+import type { RichTextController } from '../../shared/RichTextEditor';
+import { RichTextToolbar } from '../../shared/RichTextToolbar';
+import { useFilePicker } from '../../shared/useFilePicker';
+import { describeEncryption } from './compose.model';
+import { ScheduleSheet } from './ScheduleSheet';
+import type { Compose } from './useCompose';
+
+const FORMATS = ['bold', 'italic', 'unorderedList'] as const;
+
+function ComposeStatus({ compose: { form, saveStatusText } }: { compose: Compose }): ReactElement {
+  const styles = useStyles();
+  const { mail, keyring } = useSession();
+  const navigation = useAppNavigation();
+  const addresses = useWatch({ control: form.control, name: RECIPIENT_FIELD_NAMES })
+    .flatMap(getRecipientEntries)
+    .filter(isValidAddress);
+  const recipients = addresses.map(mail.recipients.resolve);
+  const encryption = describeEncryption(recipients);
+  const changedKeyIndex = useStore(keyring.pins.records.store, () =>
+    recipients.findIndex(
+      ({ memberId }) => memberId !== null && keyring.pins.getKeyStatus(memberId) === 'changed',
+    ),
+  );
+  const { name, memberId } = recipients[changedKeyIndex] ?? {};
+  const color = encryption?.isEndToEnd ? 'success' : 'textSecondary';
+
+  return (
+    <Stack gap="sm" paddingX="gutter" paddingY="sm">
+      {memberId && (
+        <Banner
+          tone="warning"
+          icon={KeyRound}
+          message={`${name}: ${getMessageForCode('key-changed')}`}
+          actions={[{ label: 'Review', onPress: () => navigation.navigate('SafetyNumber', { memberId }) }]}
+        />
+      )}
+      <Row wrap justify="space-between" style={styles.status}>
+        <Row gap={6} style={styles.encryption}>
+          {encryption && (
+            <Icon
+              icon={encryption.isEndToEnd ? Lock : LockOpen}
+              size={14}
+              color={color}
+              strokeWidth={2}
+              isInline
+            />
+          )}
+          <Text variant="footnote" weight="medium" color={color}>
+            {encryption?.text}
+          </Text>
+        </Row>
+        <Text variant="footnote" color="textTertiary">
+          {saveStatusText}
+        </Text>
+      </Row>
+    </Stack>
+  );
+}
+
+export function ComposeFooter({
+  compose,
+  editor,
+}: {
+  compose: Compose;
+  editor: RichTextController;
+}): ReactElement {
+  const styles = useStyles();
+  const runAction = useRunAction();
+  const { pickFiles, showAttachSheet } = useFilePicker();
+  const [isScheduling, setIsScheduling] = useState(false);
+  const attachments = useWatch({ control: compose.form.control, name: 'attachments' });
+  const { openPicker, picker } = useAttachFromFiles(compose.attachUploads, {
+    maxBytes: limits.attachmentBytesPerMessage - getTotalBytes(attachments),
+  });
+
+  async function attachPhotos(): Promise<void> {
+    const files = await pickFiles('photos', { allowsMultiple: true });
+    if (files.length > 0) await compose.attachFiles(files);
+  }
+
+  function openSchedule(): void {
+    Keyboard.dismiss();
+    setIsScheduling(true);
+  }
+
+  const showSources = (): void =>
+    showAttachSheet({
+      onPicked: compose.attachFiles,
+      extraActions: [{ label: 'Attach from Files', icon: Folder, onPress: openPicker }],
+    });
+
+  return (
+    <>
+      <ComposeStatus compose={compose} />
+      <Row align="stretch">
+        <Stack flex={1}>
+          <RichTextToolbar
+            controller={editor}
+            formats={FORMATS}
+            leading={
+              <>
+                <IconButton
+                  icon={Paperclip}
+                  iconSize={22}
+                  label="Attach"
+                  isDisabled={compose.isAttaching}
+                  onPress={showSources}
+                />
+                <IconButton
+                  icon={Image}
+                  iconSize={22}
+                  label="Attach photo"
+                  isDisabled={compose.isAttaching}
+                  onPress={() => runAction(attachPhotos)}
+                />
+              </>
+            }
+          />
+        </Stack>
+        <Row style={styles.schedule}>
+          <IconButton
+            icon={Clock}
+            iconSize={22}
+            label="Schedule send"
+            isDisabled={compose.isAttaching}
+            onPress={openSchedule}
+          />
+        </Row>
+      </Row>
+      <ScheduleSheet
+        visible={isScheduling}
+        onClose={() => setIsScheduling(false)}
+        onSchedule={compose.send}
+      />
+      {picker}
+    </>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  status: { columnGap: spacing.md },
+  encryption: { flexShrink: 1 },
+  schedule: { borderTopWidth: 1, borderColor: colors.border, paddingEnd: spacing.sm },
+}));

@@ -1,0 +1,106 @@
+import type { MailFilter, MailThread } from '@waxwing/client/mail/threadIndex';
+import type { MailFolder } from '@waxwing/core/mail/schema';
+import {
+  getRecipientNames,
+  getScheduledTime,
+  getSenderName,
+  getSubjectText,
+  NOT_SENT_LABEL,
+  SENDER_WARNING_TITLE,
+  type GetName,
+} from '../message.model';
+
+export const FILTER_OPTIONS: { value: MailFilter; label: string }[] = [
+  { value: 'all', label: 'All' },
+  { value: 'unread', label: 'Unread' },
+  { value: 'starred', label: 'Starred' },
+  { value: 'attachments', label: 'Attachments' },
+];
+
+export interface RowTag {
+  kind: 'warning' | 'failed' | 'queued' | 'draft' | 'attachment';
+  label: string;
+}
+
+export interface RowContent {
+  name: string;
+  avatarName: string;
+  subject: string;
+  snippet: string;
+  time: string;
+  tags: RowTag[];
+  accessibilityLabel: string;
+}
+
+interface RowFormatters {
+  getName: GetName;
+  formatListTime(time: number): string;
+  formatDateTime(time: number): string;
+}
+
+function getTags(thread: MailThread, { formatDateTime }: RowFormatters): RowTag[] {
+  const { hasWarning, unsent, hasDraft, folder, firstAttachmentName } = thread;
+  const tags: RowTag[] = [];
+  if (hasWarning) tags.push({ kind: 'warning', label: SENDER_WARNING_TITLE });
+  if (unsent?.status === 'failed') tags.push({ kind: 'failed', label: NOT_SENT_LABEL });
+  if (unsent?.status === 'queued') {
+    const scheduledTime = getScheduledTime(unsent);
+    tags.push({
+      kind: 'queued',
+      label: scheduledTime === null ? 'Queued' : `Scheduled: ${formatDateTime(scheduledTime)}`,
+    });
+  }
+  if (hasDraft && folder !== 'drafts') tags.push({ kind: 'draft', label: 'Draft' });
+  // A suspicious message does not get to advertise its attachment.
+  if (firstAttachmentName !== null && !hasWarning)
+    tags.push({ kind: 'attachment', label: firstAttachmentName });
+  return tags;
+}
+
+export function getRowContent(thread: MailThread, formatters: RowFormatters): RowContent {
+  const { latest, isUnread, isStarred, messageCount } = thread;
+  const isOwn = latest.status !== 'received';
+  const recipientNames = getRecipientNames(latest, formatters.getName);
+  const ownName = recipientNames === '' ? 'No recipients' : `To: ${recipientNames}`;
+  const name = isOwn ? ownName : getSenderName(latest);
+  const subject = getSubjectText(latest);
+  const time = formatters.formatListTime(latest.receivedAt);
+  const tags = getTags(thread, formatters);
+  const spokenParts = [
+    isUnread && 'Unread',
+    ...tags.map(({ label }) => label),
+    name,
+    subject,
+    messageCount > 1 && `${messageCount} messages`,
+    isStarred && 'Starred',
+    time,
+    latest.snippet,
+  ];
+  return {
+    name,
+    avatarName: isOwn ? (recipientNames.split(',')[0] ?? '') : name,
+    subject,
+    snippet: latest.snippet,
+    time,
+    tags,
+    accessibilityLabel: spokenParts.filter(Boolean).join(', '),
+  };
+}
+
+export function getEmptyMessage(
+  folder: MailFolder,
+  filter: MailFilter,
+  ownAddress: string | undefined,
+): string {
+  if (filter === 'unread') return 'You have read everything here.';
+  if (filter === 'starred') return 'Nothing here has a star.';
+  if (filter === 'attachments') return 'Nothing here has an attachment.';
+  return {
+    inbox: `Mail sent to ${ownAddress ?? 'you'} arrives here.`,
+    sent: 'Mail that you send is kept here.',
+    drafts: 'Mail that you have not finished waits here.',
+    archive: 'Swipe a message to the left to keep it here.',
+    spam: 'Forged mail, and mail that you mark as spam, goes here.',
+    trash: 'Deleted mail stays here until you empty Trash.',
+  }[folder];
+}

@@ -1,0 +1,62 @@
+import { getAddressDomain } from '@waxwing/core/emailAddress';
+import type { MailMessage } from '@waxwing/core/mail/schema';
+import { diffTexts } from '@waxwing/core/mail/textDifference';
+
+export interface WarningPart {
+  text: string;
+  /** `difference` is the part of the sender's address that the real one does not have. */
+  style: 'plain' | 'address' | 'difference';
+}
+
+const MAX_MARKED_LENGTH = 2;
+
+const toPlain = (text: string): WarningPart => ({ text, style: 'plain' });
+const toAddress = (text: string): WarningPart => ({ text, style: 'address' });
+
+/** The sender's address and the end of the sentence. A small difference is easy to miss, so it is marked. */
+function describeActualAddress(actual: string, expected: string): WarningPart[] {
+  const domain = getAddressDomain(actual);
+  const { commonStart, firstRest, secondRest, commonEnd } = diffTexts(domain, getAddressDomain(expected));
+  const differenceLength = Math.max(firstRest.length, secondRest.length);
+  if (differenceLength === 0 || differenceLength > MAX_MARKED_LENGTH) {
+    const hasForeignLetters = /(^|\.)xn--|[^ -~]/.test(domain);
+    return [
+      toAddress(actual),
+      toPlain(hasForeignLetters ? ', which uses letters from another alphabet.' : '.'),
+    ];
+  }
+  return [
+    toAddress(actual.slice(0, -domain.length) + commonStart),
+    { text: firstRest.join(''), style: 'difference' },
+    toAddress(commonEnd),
+    toPlain(differenceLength === 1 ? ', which differs by one letter.' : ', which differs by two letters.'),
+  ];
+}
+
+/** One sentence that says why the sender is not verified. */
+export function explainSenderWarning({
+  fromAddr,
+  phishWarning,
+}: Pick<MailMessage, 'fromAddr' | 'phishWarning'>): WarningPart[] {
+  if (fromAddr === '') return [toPlain('This message does not say who sent it.')];
+  if (phishWarning === null || phishWarning.kind === 'ownDomain') {
+    const authority = phishWarning ? 'your workspace' : getAddressDomain(fromAddr);
+    return [
+      toPlain('This claims to come from '),
+      toAddress(fromAddr),
+      toPlain(`, but ${authority} did not confirm sending it.`),
+    ];
+  }
+  const { kind, expectedName, expectedAddress } = phishWarning;
+  const opening = {
+    name: `${expectedName} writes from `,
+    domain: 'In your workspace the address would be ',
+    addressInName: 'The sender’s name shows ',
+  }[kind];
+  return [
+    toPlain(opening),
+    toAddress(expectedAddress),
+    toPlain(', but this came from '),
+    ...describeActualAddress(fromAddr, expectedAddress),
+  ];
+}
