@@ -10,6 +10,7 @@ import {
   createPersonalList,
   getListMemberIds,
   PERSONAL_LIST_ID,
+  TASK_DEFAULTS,
   taskEditSchema,
   taskListNameSchema,
   taskListSchema,
@@ -26,16 +27,6 @@ import type { ActionOptions } from '../sync/syncEngine';
 import { createTaskIndex, getTaskGroupKey, type TaskIndex } from './taskIndex';
 
 export type NewTask = Pick<TaskFields, 'title'> & Partial<Omit<TaskFields, 'createdAt'>>;
-
-const TASK_DEFAULTS = {
-  listId: PERSONAL_LIST_ID,
-  dueAt: null,
-  hasDueTime: false,
-  priority: 'normal',
-  assigneeId: null,
-  status: 'open',
-  source: null,
-} as const;
 
 /** Write through the methods: they decide between a direct write and a server operation. */
 export interface TasksFeature extends TaskIndex {
@@ -137,6 +128,7 @@ export function createTasksFeature({ sync, api, identity, connection }: SessionC
     async createTask(task) {
       const fields = createTaskInputSchema.shape.fields.parse({
         ...TASK_DEFAULTS,
+        source: null,
         ...task,
         createdAt: connection.getEditTime(),
       });
@@ -152,6 +144,7 @@ export function createTasksFeature({ sync, api, identity, connection }: SessionC
       const task = requireTask(taskId);
       const fields = taskEditSchema.partial().parse(editedFields);
       assertCanBeAssigned(fields.assigneeId ?? null, requireList(fields.listId ?? task.listId));
+      if (Object.keys(fields).length === 0) return;
       const change = records.buildUpdate(taskId, fields);
       if (isOwnTask(task) && fields.listId === undefined) return sync.commit([change]);
       await enqueueUpdateTask(

@@ -1,4 +1,6 @@
 import { getDay } from '../calendar/days';
+import { toTimestamp } from '../calendar/timeZones';
+import { DAY_MS } from '../limits';
 import type { TaskFields } from './schema';
 
 export type DueDate = Pick<TaskFields, 'dueAt' | 'hasDueTime'>;
@@ -16,4 +18,13 @@ export function isDueToday(dueDate: DueDate, now: number, timeZone: string): boo
 export function isPastDue({ dueAt, hasDueTime }: DueDate, now: number, timeZone: string): boolean {
   if (dueAt === null) return false;
   return hasDueTime ? dueAt < now : getDay(dueAt, 'UTC') < getDay(now, timeZone);
+}
+
+export function createDueDateOnDay(day: number): DueDate {
+  return { dueAt: day * DAY_MS, hasDueTime: false };
+}
+
+/** An instant on the due date in `timeZone`, for formatters and pickers. Without a time it is noon. */
+export function getDueInstant(dueAt: number, hasDueTime: boolean, timeZone: string): number {
+  return hasDueTime ? dueAt : toTimestamp(dueAt + DAY_MS / 2, timeZone);
 }

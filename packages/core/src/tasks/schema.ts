@@ -50,6 +50,15 @@ export const taskEditSchema = taskFieldsSchema
 
 export type TaskEdit = z.infer<typeof taskEditSchema>;
 
+export const TASK_DEFAULTS: Omit<TaskEdit, 'title'> = {
+  listId: PERSONAL_LIST_ID,
+  dueAt: null,
+  hasDueTime: false,
+  priority: 'normal',
+  assigneeId: null,
+  status: 'open',
+};
+
 export function createPersonalList(memberId: string): TaskList {
   return {
     id: PERSONAL_LIST_ID,

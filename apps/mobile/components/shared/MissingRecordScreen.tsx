@@ -1,0 +1,22 @@
+import { EmptyState, Header, Screen, type IconComponent } from '@waxwing/ui';
+import type { ReactElement } from 'react';
+import type { SyncedCollection } from '../../hooks/useCollectionState';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { ListState } from './ListState';
+
+interface MissingRecordScreenProps {
+  collection: SyncedCollection;
+  icon: IconComponent;
+  title: string;
+  message: string;
+}
+
+/** Stands in for the screen of a record that is still loading, failed to load, or is gone. */
+export function MissingRecordScreen({ collection, ...emptyState }: MissingRecordScreenProps): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <Screen header={<Header onBack={navigation.goBack} />}>
+      <ListState collection={collection} isEmpty emptyState={<EmptyState {...emptyState} />} />
+    </Screen>
+  );
+}
