@@ -10,7 +10,7 @@ export function MockRichTextInput({
   defaultValue = '',
   placeholder,
   onChangeHtml,
-  'aria-label': label,
+  accessibilityLabel: label,
 }: EnrichedTextInputProps): ReactElement {
   const [html, setHtml] = useState(defaultValue);
   useImperativeHandle(ref, () => {

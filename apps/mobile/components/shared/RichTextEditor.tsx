@@ -93,7 +93,7 @@ export function RichTextEditor({
     <EnrichedTextInput
       {...inputProps}
       ref={inputRef}
-      aria-label={label}
+      accessibilityLabel={label}
       defaultValue={defaultValue}
       allowFontScaling={false}
       mentionIndicators={NO_MENTION_INDICATORS}
