@@ -13,7 +13,7 @@ import { loadMember } from '../workspace/members';
 
 type ConversationFields = Pick<Conversation, 'kind' | 'title' | 'memberIds' | 'eventCount'>;
 
-/** The workspace owns a conversation, so that it outlives the account that started it. */
+/** The workspace owns a conversation and its events, so that they outlive their author's account. */
 function buildConversation(workspaceId: string, fields: ConversationFields, createdAt: number): DocumentData {
   return buildDocument({ workspaceId, ownerId: workspaceId, readerIds: fields.memberIds }, fields, createdAt);
 }
@@ -118,7 +118,7 @@ export async function changeGroup(
     };
     transaction.create(
       eventReference,
-      buildDocument({ workspaceId, ownerId: senderId, readerIds }, event, now),
+      buildDocument({ workspaceId, ownerId: workspaceId, readerIds }, event, now),
     );
   });
 }

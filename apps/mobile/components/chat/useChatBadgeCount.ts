@@ -1,4 +1,9 @@
-/** The count on the tab. */
+import { useGroup } from '../../hooks/useRecords';
+import { useSession } from '../../hooks/useSession';
+
+/** The count on the tab. It leaves out muted conversations. */
 export function useChatBadgeCount(): number {
-  return 0;
+  return useGroup(useSession().chat.summariesByFilter, 'unread')
+    .filter(({ isMuted }) => !isMuted)
+    .reduce((count, { unreadCount }) => count + unreadCount, 0);
 }

@@ -47,7 +47,7 @@ export function createGroups(context: SessionContext, membership: Membership): G
         !unconfirmedIds.includes(id) && ['verified', 'unverified'].includes(keyring.pins.getKeyStatus(id));
       return current.memberIds.filter((id) => id === ownId || isReachable(id));
     }
-    if (unconfirmedIds.some((id) => !('memberIds' in change && change.memberIds.includes(id)))) {
+    if (unconfirmedIds.some((id) => !change.memberIds.includes(id))) {
       throw new AppError(
         'group-members-unconfirmed',
         `conversationId ${conversationId} has unconfirmed members`,

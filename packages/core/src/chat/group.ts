@@ -63,6 +63,8 @@ export function applyGroupChange({ title, memberIds }: GroupState, change: Group
 }
 
 /** Whether the change's author vouches for every member of the resulting group. */
-export function isVouchingChange({ kind }: GroupChange): boolean {
-  return kind === 'created' || kind === 'added' || kind === 'confirmed';
+export function isVouchingChange(
+  change: GroupChange,
+): change is Extract<GroupChange, { kind: 'created' | 'added' | 'confirmed' }> {
+  return change.kind === 'created' || change.kind === 'added' || change.kind === 'confirmed';
 }

@@ -17,11 +17,7 @@ export interface Roster<Event> {
 
 function isInvitation({ senderId, content }: AuthenticatedGroupEvent, ownId: string): boolean {
   const { change, group } = content;
-  return (
-    (change.kind === 'created' || change.kind === 'added') &&
-    change.memberIds.includes(ownId) &&
-    group.memberIds.includes(senderId)
-  );
+  return isVouchingChange(change) && change.memberIds.includes(ownId) && group.memberIds.includes(senderId);
 }
 
 function applyEvent(memberIds: string[], { change, group }: GroupEventContent): string[] {
