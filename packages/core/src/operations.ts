@@ -7,7 +7,6 @@ import { chatOperations } from './chat/operations';
 import { contactsOperations } from './contacts/operations';
 import { filesOperations } from './files/operations';
 import { mailOperations } from './mail/operations';
-import { notesOperations } from './notes/operations';
 import { searchOperations } from './search/operations';
 import { settingsOperations } from './settings/operations';
 import { syncOperations } from './sync/operations';
@@ -22,7 +21,6 @@ export const operations = {
   ...chatOperations,
   ...calendarOperations,
   ...contactsOperations,
-  ...notesOperations,
   ...tasksOperations,
   ...filesOperations,
   ...searchOperations,

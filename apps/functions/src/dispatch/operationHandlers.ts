@@ -7,7 +7,6 @@ import { chatHandlers } from '../chat/handlers';
 import { contactsHandlers } from '../contacts/handlers';
 import { filesHandlers } from '../files/handlers';
 import { mailHandlers } from '../mail/handlers';
-import { notesHandlers } from '../notes/handlers';
 import { searchHandlers } from '../search/handlers';
 import { settingsHandlers } from '../settings/handlers';
 import { syncHandlers } from '../sync/handlers';
@@ -22,7 +21,6 @@ export const operationHandlers: OperationHandlers<typeof operations> = {
   ...chatHandlers,
   ...calendarHandlers,
   ...contactsHandlers,
-  ...notesHandlers,
   ...tasksHandlers,
   ...filesHandlers,
   ...searchHandlers,

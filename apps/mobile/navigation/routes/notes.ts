@@ -1,3 +1,5 @@
+import { NoteEditorScreen } from '../../components/notes/NoteEditorScreen';
+import { NotesScreen } from '../../components/notes/NotesScreen';
 import type { FeatureRoutes } from '../types';
 
 export type NotesParamList = {
@@ -6,5 +8,8 @@ export type NotesParamList = {
 };
 
 export const notesRoutes: FeatureRoutes<keyof NotesParamList> = {
-  screens: {},
+  screens: {
+    Notes: { component: NotesScreen, path: 'notes' },
+    NoteEditor: { component: NoteEditorScreen, path: 'notes/:noteId' },
+  },
 };

@@ -2,6 +2,7 @@ import { AppError } from '@waxwing/core/errors';
 import {
   DOCUMENT_FORMAT_VERSION,
   type DocumentMetadata,
+  type FieldTimes,
   type RecordFields,
   type SyncedRecord,
 } from '@waxwing/core/sync/document';
@@ -37,7 +38,7 @@ export interface CollectionDefinition<Item extends SyncedRecord> {
   /** Returns the document fields to write, at replay. The default is `changedFields`. */
   encode?(write: RecordWrite<Item>): Promise<Record<string, unknown>>;
   /** Replaces a change at replay, knowing the server's record: null when missing or deleted. */
-  resolveChange?(change: Change, current: Item | null): Change[];
+  resolveChange?(change: Change, current: Item | null, currentTimes: FieldTimes): Change[];
   /** What a change waits for besides earlier changes to the same record. See `getRecordKey`. */
   getDependencyKeys?(record: Item): string[];
   /** Names the record for the user, in the list of unsynced changes. */

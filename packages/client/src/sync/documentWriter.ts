@@ -141,9 +141,11 @@ export function createDocumentWriter(
 
   async function planInTransaction(transaction: Transaction, change: Change): Promise<PlannedWrite[]> {
     const current = await readCurrent(transaction, change);
-    const resolvedChanges = getDefinition(change.collection).resolveChange?.(change, current.record) ?? [
+    const resolvedChanges = getDefinition(change.collection).resolveChange?.(
       change,
-    ];
+      current.record,
+      current.stored?.fieldTimes ?? {},
+    ) ?? [change];
     const plans = await Promise.all(
       resolvedChanges.map(async (resolved) =>
         planChange(resolved, resolved.id === change.id ? current : await readCurrent(transaction, resolved)),
