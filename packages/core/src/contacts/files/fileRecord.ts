@@ -90,8 +90,9 @@ export interface IdentityKeys {
  * The same name with a common address is the same person. Numbers count only without an address, and
  * the company only without either, because namesakes can share a switchboard.
  */
-export function getIdentityKeys({ name, company, emails, phones }: ContactFields): IdentityKeys {
-  const foldedName = foldText(name);
+export function getIdentityKeys(contact: ContactFields): IdentityKeys {
+  const { company, emails, phones } = contact;
+  const foldedName = foldText(getContactName(contact));
   const emailKeys = emails.map((email) => `${foldedName}\nemail ${email}`);
   const phoneKeys = phones.map((phone) => `${foldedName}\nphone ${getPhoneDigits(phone)}`);
   const companyKeys = [`${foldedName}\ncompany ${foldText(company)}`];

@@ -4,7 +4,7 @@ import quotedPrintable from 'quoted-printable';
 import { getContactName, type ContactFields } from '../schema';
 import type { ContactFile, SkipReason } from './fileRecord';
 
-const CARD_START = /(?=BEGIN:VCARD[ \t]*\n)/i;
+const CARD_START = /^(?=\ufeff?BEGIN:VCARD[ \t]*$)/im;
 const IMPORTED_PROPERTY = /^\s*(?:[\w-]+\.)?(FN|N|ORG|EMAIL|TEL|NOTE)((?:;(?:"[^"]*"|[^:"])*)?):(.*)$/i;
 const QUOTED_PRINTABLE_LINES = /^[^:\n]*QUOTED-PRINTABLE[^:\n]*:(?:.*= *\n(?!END:VCARD))*.*/gim;
 const STRUCTURED_PROPERTIES = ['N', 'ORG'];
@@ -75,7 +75,11 @@ function readCard(text: string): ContactFields | SkipReason {
 
 /** Cards are parsed one by one, so that a damaged card costs only itself. */
 export function openVCards(text: string): ContactFile {
-  const cardTexts = text.split(CARD_START).filter((cardText) => cardText.trim() !== '');
+  // Files that were joined into one can lack the line break between two cards.
+  const cardTexts = text
+    .replace(/^END:VCARD/gim, '$&\n')
+    .split(CARD_START)
+    .filter((cardText) => cardText.trim() !== '');
   const records = cardTexts.map((cardText, index) => ({
     position: index + 1,
     read: () => readCard(cardText),
