@@ -36,6 +36,7 @@ export function createConnection(services: ClientServices, api: Api, storage: En
   let clockOffsetMs = 0;
   let lastEditTime = 0;
   let hasNetwork = false;
+  let isFirestoreDisabled = false;
   let failureCount = 0;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let unsubscribeFromNetwork: (() => void) | undefined;
@@ -67,11 +68,18 @@ export function createConnection(services: ClientServices, api: Api, storage: En
       .catch((error: unknown) => logger.logError('Saving the clock offset failed', error));
   }
 
+  // On an enabled instance, enableNetwork opens a second Listen stream, and every listener goes silent.
+  async function enableFirestore(): Promise<void> {
+    if (!isFirestoreDisabled) return;
+    isFirestoreDisabled = false;
+    await enableNetwork(firestore);
+  }
+
   async function connect(): Promise<void> {
     if (!hasNetwork) return;
     clearTimeout(retryTimer);
     try {
-      await enableNetwork(firestore);
+      await enableFirestore();
       await measureClockOffset();
       failureCount = 0;
       if (hasNetwork) setStatus('online');
@@ -87,6 +95,7 @@ export function createConnection(services: ClientServices, api: Api, storage: En
     failureCount = 0;
     if (isConnected) return void connect();
     reportUnreachable();
+    isFirestoreDisabled = true;
     // Enabling the network again resets Firestore's own backoff, which reaches a minute.
     disableNetwork(firestore).catch((error: unknown) =>
       logger.logError('Disabling the network failed', error),
@@ -109,7 +118,7 @@ export function createConnection(services: ClientServices, api: Api, storage: En
       hasNetwork = false;
       reportUnreachable();
       // Sign-in uses the same Firestore instance after this session.
-      enableNetwork(firestore).catch((error: unknown) =>
+      enableFirestore().catch((error: unknown) =>
         logger.logError('Enabling the network failed', error),
       );
     },
