@@ -23,7 +23,10 @@ function getRelativeHostname(hostname: string, domain: string): string {
 }
 
 /** DNS providers have a field of its own for an MX record's priority. */
-export function getRecordInstruction(record: CheckedRecord, domain: string): { instruction: string; value: string } {
+export function getRecordInstruction(
+  record: CheckedRecord,
+  domain: string,
+): { instruction: string; value: string } {
   const hostname = getRelativeHostname(record.hostname, domain);
   const [priority, mailHost = ''] = record.value.split(' ');
   const isReplacement = record.status === 'mismatch' && record.purpose !== 'ownership';
@@ -36,8 +39,9 @@ export function getRecordInstruction(record: CheckedRecord, domain: string): { i
 }
 
 export function getDomainNote({ state }: DomainStatus, currentDomain: string): string {
-  if (state === 'default') return 'Waxwing manages these records. Add a domain to use addresses of your own.';
-  if (state === 'proven') return 'DNS changes can take a few hours to show. Earlier addresses keep receiving mail.';
+  if (state === 'default') return 'Waxwing manages these records.';
+  if (state === 'proven')
+    return 'DNS changes can take a few hours to show. Earlier addresses keep receiving mail.';
   if (state === 'contested') {
     return 'Another workspace uses this domain. Remove its ownership record from your DNS, then check again.';
   }

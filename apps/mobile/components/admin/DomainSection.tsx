@@ -1,8 +1,21 @@
 import { useQuery } from '@tanstack/react-query';
 import type { CheckedRecord, DomainStatus } from '@waxwing/core/admin/schema';
-import { Banner, Button, Card, CardRow, IconButton, Row, Section, Stack, Tag, Text, useToast } from '@waxwing/ui';
+import {
+  Banner,
+  Button,
+  Card,
+  CardRow,
+  IconButton,
+  Row,
+  Section,
+  Stack,
+  Tag,
+  Text,
+  useToast,
+} from '@waxwing/ui';
 import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
+import Globe from 'lucide-react-native/icons/globe';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement } from 'react';
@@ -13,13 +26,21 @@ import { useSession } from '../../hooks/useSession';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { QueryContent } from '../settings/QueryContent';
 import { ACCOUNT_QUERY_KEY } from '../settings/useOperationQuery';
-import { getDomainNote, getRecordInstruction, hasMxBlockers, RECORD_TEXTS, STATUS_TAGS } from './DomainSection.model';
+import {
+  getDomainNote,
+  getRecordInstruction,
+  hasMxBlockers,
+  RECORD_TEXTS,
+  STATUS_TAGS,
+} from './DomainSection.model';
 
 function RecordInstruction({ record, domain }: { record: CheckedRecord; domain: string }): ReactElement {
   const { copyText } = useServices();
   const toast = useToast();
   const runAction = useRunAction();
   const { instruction, value } = getRecordInstruction(record, domain);
+  // A DKIM key fills a screen, and is copied rather than read.
+  const previewLineCount = record.purpose === 'dkim' ? 3 : undefined;
 
   async function copyValue(): Promise<void> {
     await copyText(value);
@@ -33,18 +54,23 @@ function RecordInstruction({ record, domain }: { record: CheckedRecord; domain: 
           <Text variant="secondary" color="textTertiary" selectable>
             {instruction}
           </Text>
-          <Text variant="secondary" weight="medium" selectable>
+          <Text variant="secondary" weight="medium" selectable numberOfLines={previewLineCount}>
             {value}
           </Text>
         </Stack>
-        <IconButton icon={Copy} iconSize={22} label={`Copy the ${RECORD_TEXTS[record.purpose].label} record`} onPress={() => runAction(copyValue)} />
+        <IconButton
+          icon={Copy}
+          iconSize={22}
+          label={`Copy the ${RECORD_TEXTS[record.purpose].label} record`}
+          onPress={() => runAction(copyValue)}
+        />
       </Row>
       {record.foundValues.length > 0 && (
         <Stack gap="xxs">
           <Text variant="secondary" color="textTertiary">
             Found instead
           </Text>
-          <Text variant="secondary" color="danger" selectable>
+          <Text variant="secondary" color="danger" selectable numberOfLines={previewLineCount}>
             {record.foundValues.join('\n')}
           </Text>
         </Stack>
@@ -54,7 +80,9 @@ function RecordInstruction({ record, domain }: { record: CheckedRecord; domain: 
 }
 
 function MemberNames({ title, memberIds }: { title: string; memberIds: string[] }): ReactElement | null {
-  const names = useMembers().filter(({ id }) => memberIds.includes(id)).map(({ displayName }) => displayName);
+  const names = useMembers()
+    .filter(({ id }) => memberIds.includes(id))
+    .map(({ displayName }) => displayName);
   if (names.length === 0) return null;
   return (
     <Text variant="secondary">
@@ -65,7 +93,8 @@ function MemberNames({ title, memberIds }: { title: string; memberIds: string[] 
 
 function MxInstruction({ record, status }: { record: CheckedRecord; status: DomainStatus }): ReactElement {
   const [isRevealed, setIsRevealed] = useState(false);
-  if (isRevealed || !hasMxBlockers(status)) return <RecordInstruction record={record} domain={status.domain} />;
+  if (isRevealed || !hasMxBlockers(status))
+    return <RecordInstruction record={record} domain={status.domain} />;
   return (
     <Stack padding="sm">
       <Banner
@@ -78,7 +107,10 @@ function MxInstruction({ record, status }: { record: CheckedRecord; status: Doma
           title={`Must first change their sign-in email, or their codes to ${status.domain} will not reach them:`}
           memberIds={status.memberIdsWithLoginOnDomain}
         />
-        <MemberNames title="Have no keys yet, so their mail will wait until they join:" memberIds={status.memberIdsWithoutKeys} />
+        <MemberNames
+          title="Have no keys yet, so their mail will wait until they join:"
+          memberIds={status.memberIdsWithoutKeys}
+        />
       </Banner>
     </Stack>
   );
@@ -96,7 +128,11 @@ function RecordsCard({ status }: { status: DomainStatus }): ReactElement {
         const key = `${purpose}-instruction`;
         return [
           row,
-          purpose === 'mx' ? <MxInstruction key={key} record={record} status={status} /> : <RecordInstruction key={key} record={record} domain={status.domain} />,
+          purpose === 'mx' ? (
+            <MxInstruction key={key} record={record} status={status} />
+          ) : (
+            <RecordInstruction key={key} record={record} domain={status.domain} />
+          ),
         ];
       })}
     </Card>
@@ -107,13 +143,13 @@ export function DomainSection(): ReactElement {
   const { admin } = useSession();
   const { navigate } = useAppNavigation();
   const currentDomain = useWorkspace()?.mailDomain ?? '';
-  const query = useQuery({ queryKey: [ACCOUNT_QUERY_KEY, 'checkMailDomain'], queryFn: admin.checkMailDomain });
+  const query = useQuery({
+    queryKey: [ACCOUNT_QUERY_KEY, 'checkMailDomain'],
+    queryFn: admin.checkMailDomain,
+  });
   const domain = query.data?.domain ?? currentDomain;
   return (
-    <Section
-      title={`Mail domain: ${domain}`}
-      action={{ label: query.data?.state === 'default' ? 'Add domain' : 'Change', onPress: () => navigate('MailDomain', { domain }) }}
-    >
+    <Section title={`Mail domain: ${domain}`}>
       <QueryContent query={query}>
         {(status) => (
           <>
@@ -121,10 +157,25 @@ export function DomainSection(): ReactElement {
             <Text variant="footnote" color={status.state === 'contested' ? 'danger' : 'textTertiary'}>
               {getDomainNote(status, currentDomain)}
             </Text>
-            <Button variant="secondary" size="medium" icon={RefreshCw} label="Check again" isLoading={query.isFetching} onPress={() => void query.refetch()} />
+            <Button
+              variant="secondary"
+              size="medium"
+              icon={RefreshCw}
+              label="Check again"
+              isLoading={query.isFetching}
+              onPress={() => void query.refetch()}
+            />
           </>
         )}
       </QueryContent>
+      <Card>
+        <CardRow
+          icon={Globe}
+          label={query.data?.state === 'default' ? 'Use your own domain' : 'Change domain'}
+          hasChevron
+          onPress={() => navigate('MailDomain', { domain })}
+        />
+      </Card>
     </Section>
   );
 }

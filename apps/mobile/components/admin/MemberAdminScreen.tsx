@@ -1,5 +1,16 @@
 import type { Member } from '@waxwing/core/workspace/schema';
-import { Card, CardRow, EmptyState, Header, Screen, ScrollScreen, Section, Stack, SwitchRow, Text } from '@waxwing/ui';
+import {
+  Card,
+  CardRow,
+  EmptyState,
+  Header,
+  Screen,
+  ScrollScreen,
+  Section,
+  Stack,
+  SwitchRow,
+  Text,
+} from '@waxwing/ui';
 import Send from 'lucide-react-native/icons/send';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import type { ReactElement } from 'react';
@@ -14,7 +25,11 @@ import { QueryContent } from '../settings/QueryContent';
 import { useAccountAction } from '../settings/useAccountAction';
 import { useOperationQuery } from '../settings/useOperationQuery';
 import { MemberAvatar } from '../shared/MemberAvatar';
-import { buildCancellationConfirmation, buildRemovalConfirmation, buildRoleConfirmation } from './MemberAdminScreen.model';
+import {
+  buildCancellationConfirmation,
+  buildRemovalConfirmation,
+  buildRoleConfirmation,
+} from './MemberAdminScreen.model';
 import { MemberTags } from './MemberTags';
 
 function AccountCard({ member }: { member: Member }): ReactElement {
@@ -22,9 +37,13 @@ function AccountCard({ member }: { member: Member }): ReactElement {
   const navigation = useAppNavigation();
   const { formatSize } = useFormatters();
   const { runAccountAction, isPending } = useAccountAction();
-  const account = useOperationQuery('listMemberAccounts', {}).data?.accounts.find(({ memberId }) => memberId === member.id);
+  const account = useOperationQuery('listMemberAccounts', {}).data?.accounts.find(
+    ({ memberId }) => memberId === member.id,
+  );
   const usedBytes = useRecord(blobs.usage, identity.workspaceId)?.usedBytesByMember[member.id] ?? 0;
-  const isLastAdmin = !useMembers().some(({ id, role, status }) => id !== member.id && role === 'admin' && status === 'active');
+  const isLastAdmin = !useMembers().some(
+    ({ id, role, status }) => id !== member.id && role === 'admin' && status === 'active',
+  );
   const isSelf = member.id === identity.memberId;
 
   function changeRole(role: Member['role']): void {
@@ -42,7 +61,9 @@ function AccountCard({ member }: { member: Member }): ReactElement {
     <Card>
       <SwitchRow
         label="Admin"
-        description={isLastAdmin ? 'A workspace needs at least one admin' : 'Manages members and the mail domain'}
+        description={
+          isLastAdmin ? 'A workspace needs at least one admin' : 'Manages members and the mail domain'
+        }
         value={member.role === 'admin'}
         isDisabled={isLastAdmin || isPending}
         onChange={(isAdmin) => changeRole(isAdmin ? 'admin' : 'member')}
@@ -59,7 +80,10 @@ function InvitationActions({ member }: { member: Member }): ReactElement {
   const { runAccountAction, isPending } = useAccountAction();
 
   const resend = (): void =>
-    runAccountAction({ run: () => api.callOperation('resendInvitation', { memberId: member.id }), successMessage: 'Invitation sent' });
+    runAccountAction({
+      run: () => api.callOperation('resendInvitation', { memberId: member.id }),
+      successMessage: 'Invitation sent',
+    });
   const cancel = (): void =>
     runAccountAction({
       confirmation: buildCancellationConfirmation(member),
@@ -70,7 +94,13 @@ function InvitationActions({ member }: { member: Member }): ReactElement {
   return (
     <Card>
       <CardRow icon={Send} label="Resend invitation" isDisabled={isPending} onPress={resend} />
-      <CardRow icon={UserMinus} label="Cancel invitation" isDestructive isDisabled={isPending} onPress={cancel} />
+      <CardRow
+        icon={UserMinus}
+        label="Cancel invitation"
+        isDestructive
+        isDisabled={isPending}
+        onPress={cancel}
+      />
     </Card>
   );
 }
@@ -91,16 +121,28 @@ function ActiveMemberActions({ member }: { member: Member }): ReactElement {
 
   return (
     <>
-      <Section title="Devices" footer="Revoke a device that was lost. Its owner can sign in on another with their passphrase.">
+      <Section
+        title="Devices"
+        footer="Revoke a device that was lost. Its owner can sign in on another with their passphrase."
+      >
         <QueryContent query={devicesQuery}>
           {({ devices }) => (
-            <DeviceList devices={devices} revokeDevice={(deviceId) => api.callOperation('revokeMemberDevice', { memberId, deviceId })} />
+            <DeviceList
+              devices={devices}
+              revokeDevice={(deviceId) => api.callOperation('revokeMemberDevice', { memberId, deviceId })}
+            />
           )}
         </QueryContent>
       </Section>
       {memberId !== identity.memberId && (
         <Card>
-          <CardRow icon={UserMinus} label="Remove from workspace" isDestructive isDisabled={isPending} onPress={remove} />
+          <CardRow
+            icon={UserMinus}
+            label="Remove from workspace"
+            isDestructive
+            isDisabled={isPending}
+            onPress={remove}
+          />
         </Card>
       )}
     </>
@@ -113,7 +155,11 @@ export function MemberAdminScreen({ navigation, route }: ScreenProps<'MemberAdmi
   if (!member || member.status === 'removed') {
     return (
       <Screen header={header}>
-        <EmptyState icon={UserMinus} title="No longer a member" message="This person is not in the workspace." />
+        <EmptyState
+          icon={UserMinus}
+          title="No longer a member"
+          message="This person is not in the workspace."
+        />
       </Screen>
     );
   }
@@ -121,7 +167,7 @@ export function MemberAdminScreen({ navigation, route }: ScreenProps<'MemberAdmi
     <ScrollScreen header={header}>
       <Stack gap="sm" align="center">
         <MemberAvatar memberId={member.id} size={72} />
-        <Stack align="center">
+        <Stack style={{ alignSelf: 'stretch' }}>
           <Text role="heading" variant="heading" align="center">
             {member.displayName}
           </Text>
@@ -132,7 +178,11 @@ export function MemberAdminScreen({ navigation, route }: ScreenProps<'MemberAdmi
         <MemberTags member={member} />
       </Stack>
       <AccountCard member={member} />
-      {member.status === 'invited' ? <InvitationActions member={member} /> : <ActiveMemberActions member={member} />}
+      {member.status === 'invited' ? (
+        <InvitationActions member={member} />
+      ) : (
+        <ActiveMemberActions member={member} />
+      )}
     </ScrollScreen>
   );
 }

@@ -1,5 +1,5 @@
 import type { DeviceSummary } from '@waxwing/core/settings/schema';
-import { Button, Card, CardRow, Tag, useIsLargeText } from '@waxwing/ui';
+import { Button, Card, CardRow, Row, Tag, useIsLargeText } from '@waxwing/ui';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -13,7 +13,10 @@ interface DeviceListProps {
   revokeDevice: (deviceId: string) => Promise<unknown>;
 }
 
-function DeviceRow({ device, revokeDevice }: { device: DeviceSummary } & Pick<DeviceListProps, 'revokeDevice'>): ReactElement {
+function DeviceRow({
+  device,
+  revokeDevice,
+}: { device: DeviceSummary } & Pick<DeviceListProps, 'revokeDevice'>): ReactElement {
   const isCurrent = useSession().identity.deviceId === device.id;
   const isLargeText = useIsLargeText();
   const { formatDateTime } = useFormatters();
@@ -21,13 +24,17 @@ function DeviceRow({ device, revokeDevice }: { device: DeviceSummary } & Pick<De
   const name = device.name || 'Unnamed device';
   const platform = PLATFORM_NAMES[device.platform] ?? device.platform;
   const rowProps = { icon: Smartphone, label: name };
-  if (isCurrent) return <CardRow {...rowProps} description={platform} trailing={<Tag tone="success" label="This device" />} />;
+  if (isCurrent)
+    return (
+      <CardRow {...rowProps} description={platform} trailing={<Tag tone="success" label="This device" />} />
+    );
 
   const revoke = (): void =>
     runAccountAction({
       confirmation: {
         title: `Revoke ${name}?`,
-        message: 'It loses access at once, and erases its Waxwing data when it next connects. Changes that it has not synced are lost.',
+        message:
+          'It loses access at once, and erases its Waxwing data when it next connects. Changes that it has not synced are lost.',
         confirmLabel: 'Revoke',
         isDestructive: true,
       },
@@ -35,13 +42,21 @@ function DeviceRow({ device, revokeDevice }: { device: DeviceSummary } & Pick<De
       successMessage: `${name} was revoked`,
     });
   const button = (
-    <Button variant="plain" size="small" label="Revoke" aria-label={`Revoke ${name}`} isDestructive isLoading={isPending} onPress={revoke} />
+    <Button
+      variant={isLargeText ? 'secondary' : 'plain'}
+      size="small"
+      label="Revoke"
+      aria-label={`Revoke ${name}`}
+      isDestructive
+      isLoading={isPending}
+      onPress={revoke}
+    />
   );
   return (
     <CardRow
       {...rowProps}
-      description={`${platform} · Last seen ${formatDateTime(device.lastSeenAt)}`}
-      {...(isLargeText ? { trailing: button } : { action: button })}
+      description={`${platform} · Last seen: ${formatDateTime(device.lastSeenAt)}`}
+      {...(isLargeText ? { trailing: <Row>{button}</Row> } : { action: button })}
     />
   );
 }
