@@ -6,7 +6,7 @@ export class SetupError extends Error {
   override name = 'SetupError';
 }
 
-export function findExecutable(name: string): string | undefined {
+function findExecutable(name: string): string | undefined {
   return (process.env.PATH ?? '')
     .split(path.delimiter)
     .map((directory) => path.join(directory, name))

@@ -10,10 +10,12 @@ import type { TestDevice } from '@waxwing/dev/testing/testDevice';
 import { createTestWorkspace } from '@waxwing/dev/testing/testWorkspace';
 
 import { writeContactSheets } from './contactSheets';
-import { test as appTest } from './fixtures';
+import { expect, test as appTest } from './fixtures';
+import { findLayoutProblems } from './layoutAudit';
 import type { PreviewApp } from './previewApp';
 
 const MAX_CAPTURE_COUNT = 6;
+const AUDIT_WIDTHS = [390, 320];
 
 const VARIANTS = [
   { name: 'light', colorScheme: 'light', fontScale: 1 },
@@ -54,7 +56,7 @@ async function getDevice({ account }: Screen, company: Company): Promise<TestDev
 }
 
 /** Captures until two images agree. A spinner never does, so the count is limited. */
-async function captureSettledPage(page: Page, imagePath: string): Promise<void> {
+async function captureSettledPage(page: Page, imagePath?: string): Promise<void> {
   let previousImage: Buffer | undefined;
   for (let captureCount = 0; captureCount < MAX_CAPTURE_COUNT; captureCount++) {
     const image = await page.screenshot({ path: imagePath });
@@ -63,26 +65,55 @@ async function captureSettledPage(page: Page, imagePath: string): Promise<void> 
   }
 }
 
-/** Registers one Playwright test for each screen of a feature's catalogue. */
+function getImagePath(outputDirectory: string, screen: Screen, variantName: string): string {
+  return path.join(outputDirectory, `${screen.name}-${variantName}.png`);
+}
+
+async function captureVariants(app: PreviewApp, screen: Screen, outputDirectory: string): Promise<void> {
+  for (const { name, colorScheme, fontScale } of VARIANTS) {
+    await app.page.emulateMedia({ colorScheme });
+    await app.setFontScale(fontScale);
+    await captureSettledPage(app.page, getImagePath(outputDirectory, screen, name));
+  }
+}
+
+async function auditVariants(app: PreviewApp): Promise<void> {
+  const problems = new Set<string>();
+  for (const width of AUDIT_WIDTHS) {
+    await app.page.setViewportSize({ width, height: 844 });
+    for (const fontScale of [1, 2]) {
+      await app.setFontScale(fontScale);
+      await captureSettledPage(app.page);
+      for (const colorScheme of ['light', 'dark'] as const) {
+        await app.page.emulateMedia({ colorScheme });
+        // A screenshot waits for the frame in which the theme applies.
+        await app.page.screenshot();
+        for (const problem of await findLayoutProblems(app.page)) {
+          problems.add(`width ${width}, fontScale ${fontScale}: ${problem}`);
+        }
+      }
+    }
+  }
+  expect([...problems]).toEqual([]);
+}
+
+/** Registers a test for each screen: the `screenshots` project captures it, `layout` audits it. */
 export function defineScreens(feature: string, screens: Screen[]): void {
   const outputDirectory = path.join(repositoryRoot, 'screenshots', feature);
-  const getImagePath = (screen: Screen, variantName: string): string =>
-    path.join(outputDirectory, `${screen.name}-${variantName}.png`);
 
   for (const screen of screens) {
-    test(`${feature}: ${screen.name}`, async ({ openApp, company }) => {
+    test(`${feature}: ${screen.name}`, async ({ openApp, company }, { project }) => {
       const app = await openApp(await getDevice(screen, company));
       await screen.open(app, company);
-      for (const { name, colorScheme, fontScale } of VARIANTS) {
-        await app.page.emulateMedia({ colorScheme });
-        await app.setFontScale(fontScale);
-        await captureSettledPage(app.page, getImagePath(screen, name));
-      }
+      await (project.name === 'layout' ? auditVariants(app) : captureVariants(app, screen, outputDirectory));
     });
   }
 
-  test.afterAll(({ browser }) => {
-    const imagePaths = screens.flatMap((screen) => VARIANTS.map(({ name }) => getImagePath(screen, name)));
-    return writeContactSheets(browser, imagePaths, outputDirectory);
+  test.afterAll(async ({ browser }, { project }) => {
+    if (project.name === 'layout') return;
+    const imagePaths = screens.flatMap((screen) =>
+      VARIANTS.map(({ name }) => getImagePath(outputDirectory, screen, name)),
+    );
+    await writeContactSheets(browser, imagePaths, outputDirectory);
   });
 }

@@ -1,0 +1,66 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import net from 'node:net';
+import os from 'node:os';
+import path from 'node:path';
+
+import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
+
+import { closeServer, listenOnPort, LOOPBACK_HOST } from '../support/ports';
+import { findFreeDevPorts, startDevStack, type DevStack } from '../testing/devStack';
+import { createTestWorkspace, startPendingDevice } from '../testing/testWorkspace';
+
+const START_TIMEOUT_MS = 480_000;
+
+const dataDirectory = await mkdtemp(path.join(os.tmpdir(), 'waxwing-dev-data-'));
+const ports = await findFreeDevPorts();
+afterAll(() => rm(dataDirectory, { recursive: true, force: true }));
+
+describe('npm run dev', { timeout: START_TIMEOUT_MS }, () => {
+  let stack: DevStack;
+
+  beforeAll(async () => {
+    stack = await startDevStack(dataDirectory, ports);
+    return () => stack.stop();
+  }, START_TIMEOUT_MS);
+
+  it('prints the test logins', () => {
+    expect(stack.getOutput()).toMatch(/maya@alder\.example.*correct horse battery/);
+  });
+
+  it('serves the browser preview', async () => {
+    const response = await fetch(`http://${LOOPBACK_HOST}:${ports.app}`);
+
+    expect(await response.text()).toContain('<div id="root">');
+  });
+
+  it('signs a new workspace up', async () => {
+    const { devices } = await createTestWorkspace(stack, { subdomain: 'birch', members: ['Noor Haddad'] });
+
+    expect(devices[0].account.email).toBe('noor@birch.waxwing.example');
+  });
+
+  it('keeps its data across a restart', async () => {
+    await createTestWorkspace(stack, { name: 'Cedar Legal', subdomain: 'cedar', members: ['Omar Aziz'] });
+
+    await stack.stop();
+    stack = await startDevStack(dataDirectory, ports);
+
+    const { client } = await startPendingDevice(stack, 'omar@cedar.example');
+    expect(client.store.getState()).toMatchObject({
+      status: 'needsPassphrase',
+      workspaceName: 'Cedar Legal',
+    });
+  });
+});
+
+describe('npm run dev on a busy port', () => {
+  it('names the port', async () => {
+    const otherServer = net.createServer();
+    const busyPort = await listenOnPort(otherServer);
+    onTestFinished(() => closeServer(otherServer));
+
+    const start = startDevStack(dataDirectory, { ...(await findFreeDevPorts()), firestore: busyPort });
+
+    await expect(start).rejects.toThrow(`Port ${busyPort} (firestore) is in use`);
+  });
+});
