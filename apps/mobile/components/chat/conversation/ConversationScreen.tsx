@@ -67,7 +67,11 @@ export function ConversationScreen({
   );
 
   return (
-    <Screen header={exists ? header : <Header title="Chat" onBack={navigation.goBack} />} avoidsKeyboard>
+    <Screen
+      testID="conversation"
+      header={exists ? header : <Header title="Chat" onBack={navigation.goBack} />}
+      avoidsKeyboard
+    >
       <ListState collection={chat.membership.conversations} isEmpty={!exists} emptyState={missingState}>
         {hasMessages && hasMarkers && hasDrafts ? (
           <ConversationBody
