@@ -2,6 +2,7 @@
 import { TRACKER_CLASS } from './sanitizeMailHtml';
 
 const SNIPPET_LENGTH = 140;
+const LEADING_MARKUP_LENGTH = 8000;
 const ESCAPES: Record<string, string> = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;' };
 const UNESCAPES: Record<string, string> = { amp: '&', lt: '<', gt: '>', quot: '"' };
 const BLOCK_TAG = /<\/?(br|p|div|li|tr|td|th|h\d|blockquote|pre|hr)\b[^>]*>/g;
@@ -45,6 +46,14 @@ export function getHtmlText(html: string): string {
     .trim();
 }
 
+/** Enough text for a snippet, without reading all of a long message. */
+function getLeadingText(html: string): string {
+  const markup = removeStyleSheets(html);
+  const end = markup.indexOf('<', LEADING_MARKUP_LENGTH);
+  const text = end < 0 ? '' : getHtmlText(markup.slice(0, end));
+  return text.length >= SNIPPET_LENGTH ? text : getHtmlText(markup);
+}
+
 function getUnquotedHtml(html: string): string {
   const markerIndex = html.search(QUOTE_MARKER);
   return markerIndex < 0 ? html : html.slice(0, Math.max(0, html.lastIndexOf('<', markerIndex)));
@@ -53,11 +62,11 @@ function getUnquotedHtml(html: string): string {
 /** True when the message has text of its own followed by a quoted one. */
 export function hasFoldableQuote(html: string): boolean {
   const unquotedHtml = getUnquotedHtml(html);
-  return unquotedHtml.length < html.length && getHtmlText(unquotedHtml) !== '';
+  return unquotedHtml.length < html.length && getLeadingText(unquotedHtml) !== '';
 }
 
 export function createSnippet(html: string): string {
-  const text = getHtmlText(getUnquotedHtml(html)) || getHtmlText(html);
+  const text = getLeadingText(getUnquotedHtml(html)) || getLeadingText(html);
   return Array.from(text.slice(0, 2 * SNIPPET_LENGTH))
     .slice(0, SNIPPET_LENGTH)
     .join('');

@@ -4,15 +4,16 @@ import { getFlexibleWidthCss, MAX_FIXED_WIDTH_PX, sanitizeCss } from './sanitize
 /** What stays where a tracking pixel was, so that the reader can be told how many were removed. */
 export const TRACKER_CLASS = 'waxwing-tracker';
 
+// sanitize-html searches these lists for every tag, attribute and text, so the frequent names come first.
 const ALLOWED_TAGS =
-  `a abbr address article aside b bdi bdo big blockquote br caption center cite code col colgroup dd del
-  dfn div dl dt em figcaption figure font footer h1 h2 h3 h4 h5 h6 header hr i img ins kbd li main mark nav
-  ol p pre q s samp section small span strike strong style sub sup table tbody td tfoot th thead time tr tt
-  u ul var wbr`.split(/\s+/);
+  `td tr a div span p br img table tbody b strong font h1 h2 h3 li ul i em th style abbr address article
+  aside bdi bdo big blockquote caption center cite code col colgroup dd del dfn dl dt figcaption figure
+  footer h4 h5 h6 header hr ins kbd main mark nav ol pre q s samp section small strike sub sup tfoot thead
+  time tt u var wbr`.split(/\s+/);
 
 const LAYOUT_ATTRIBUTES =
-  `align bgcolor border cellpadding cellspacing class color colspan dir face height id lang rowspan size
-  span start style title type valign width`.split(/\s+/);
+  `style class width height align valign bgcolor border cellpadding cellspacing color colspan dir face id
+  lang rowspan size span start title type`.split(/\s+/);
 
 /** Removed together with their content. */
 const OPAQUE_TAGS = 'script title textarea option xmp svg math iframe object template'.split(' ');

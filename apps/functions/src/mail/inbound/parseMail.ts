@@ -128,6 +128,11 @@ function parseCalendar({ attachments }: Email): MailBody['calendar'] {
   return { method: part.method ?? /^METHOD:(\w+)/im.exec(text)?.[1]?.toUpperCase() ?? 'PUBLISH', text };
 }
 
+/** Some mailers repeat the RFC 2231 charset in a later section of the name, where it is not syntax. */
+function getFileName({ filename }: Attachment): string | null {
+  return toHeaderText(filename?.replace(/utf-8''/gi, '') ?? '', MAX_NAME_LENGTH) || null;
+}
+
 function parseAttachments({ attachments }: Email, bodyHtml: string): ParsedAttachment[] {
   const shownContentIds = getContentIds(bodyHtml);
   const calendarPart = attachments.find(isCalendarPart);
@@ -136,7 +141,7 @@ function parseAttachments({ attachments }: Email, bodyHtml: string): ParsedAttac
     .map((attachment) => {
       const contentId = attachment.contentId?.replace(/^<|>$/g, '') ?? '';
       return {
-        name: toHeaderText(attachment.filename ?? '', MAX_NAME_LENGTH) || null,
+        name: getFileName(attachment),
         mime: /^[\w.+-]{1,60}\/[\w.+-]{1,120}$/.test(attachment.mimeType)
           ? attachment.mimeType
           : 'application/octet-stream',
@@ -160,8 +165,8 @@ async function parseContent(
     return { bodyHtml, attachments: [source] };
   }
   const hasNoParts = email.html === undefined && email.text === undefined && email.attachments.length === 0;
-  const hasUnreadBytes = email.from === undefined || raw.toString('latin1', findHeaderEnd(raw)).trim() !== '';
-  if (hasNoParts && hasUnreadBytes)
+  const hasBodyBytes = (): boolean => raw.toString('latin1', findHeaderEnd(raw)).trim() !== '';
+  if (email.headers.length === 0 || (hasNoParts && hasBodyBytes()))
     return { bodyHtml: convertTextToHtml(UNREADABLE_NOTICE), attachments: [source] };
   return { bodyHtml, attachments };
 }

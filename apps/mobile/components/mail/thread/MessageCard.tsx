@@ -29,6 +29,7 @@ import { View } from 'react-native';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useSession } from '../../../hooks/useSession';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { InvitationCard } from '../../calendar/InvitationCard';
 import { getRecipientNames, getSenderName, NOT_SENT_LABEL, SENDER_WARNING_TITLE } from '../message.model';
 import { SenderAvatar } from '../SenderAvatar';
 import { useThreadActions } from '../useThreadActions';
@@ -163,6 +164,7 @@ function MessageContent({ message }: { message: MailMessage }): ReactElement {
             message={`Replies go to ${foreignAddresses.join(', ')}`}
           />
         )}
+        {body.calendar && <InvitationCard message={message} calendar={body.calendar} />}
         <MessageBody message={message} body={body} />
       </>
     );

@@ -1,0 +1,89 @@
+import { describe, expect, it } from 'vitest';
+import { parseMail } from './parseMail';
+
+function buildMessage(headers: string[], body: string): Buffer {
+  return Buffer.from(['From: amir@khan.example', ...headers, '', body].join('\r\n'), 'latin1');
+}
+
+function buildMultipart(partCount: number): Buffer {
+  const part = '--b\r\nContent-Type: application/pdf\r\n\r\nA\r\n';
+  return buildMessage(['Content-Type: multipart/mixed; boundary=b'], `${part.repeat(partCount)}--b--`);
+}
+
+describe('parseMail', () => {
+  it.each([
+    ['bytes that are not mail', Buffer.from([0, 1, 2, 255])],
+    [
+      'a multipart body without its boundary',
+      buildMessage(['Content-Type: multipart/mixed; boundary=b'], 'Lost text'),
+    ],
+    ['headers of several megabytes', buildMessage([`X-Padding: ${'a'.repeat(3_000_000)}`], 'Hi')],
+    ['more than 100 attachments', buildMultipart(101)],
+  ])('attaches the source of %s', async (_name, raw) => {
+    const { attachments } = await parseMail(raw);
+
+    expect(attachments.map(({ name, content }) => [name, content.length])).toEqual([
+      ['Original message.eml', raw.length],
+    ]);
+  });
+
+  it('refuses more than 1,000 parts', async () => {
+    await expect(parseMail(buildMultipart(1001))).rejects.toMatchObject({ status: 413 });
+  });
+
+  it('refuses parts nested deeper than 50', async () => {
+    const levels = Array.from(
+      { length: 60 },
+      (_, depth) => `--b${depth}\r\nContent-Type: multipart/mixed; boundary=b${depth + 1}\r\n\r\n`,
+    );
+    const raw = buildMessage(['Content-Type: multipart/mixed; boundary=b0'], levels.join(''));
+
+    await expect(parseMail(raw)).rejects.toMatchObject({ status: 413 });
+  });
+
+  it('decodes an unencoded subject with the body’s charset', async () => {
+    const raw = buildMessage(['Subject: \xc4\xe0', 'Content-Type: text/plain; charset=windows-1251'], 'Hi');
+
+    expect((await parseMail(raw)).subject).toBe('Да');
+  });
+
+  it('removes a direction override from a file name', async () => {
+    const raw = buildMessage(
+      ["Content-Disposition: attachment; filename*=utf-8''invoice%E2%80%AEfdp.exe"],
+      'A',
+    );
+
+    expect((await parseMail(raw)).attachments[0]?.name).toBe('invoicefdp.exe');
+  });
+
+  it('reads a one-click unsubscribe URL', async () => {
+    const headers = [
+      'List-Unsubscribe: <mailto:leave@x.example>, <https://x.example/u>',
+      'List-Unsubscribe-Post: List-Unsubscribe=One-Click',
+    ];
+
+    expect((await parseMail(buildMessage(headers, 'Hi'))).body.unsubscribe).toEqual({
+      webUrl: 'https://x.example/u',
+      mailtoUrl: 'mailto:leave@x.example',
+      isOneClick: true,
+    });
+  });
+
+  it('gives two routes of one message the same fingerprint', async () => {
+    const [first, second] = await Promise.all(
+      ['mx1', 'mx2'].map((host) =>
+        parseMail(buildMessage([`Received: by ${host}`, 'Message-ID: <a@x>'], 'Hi')),
+      ),
+    );
+
+    expect(first?.fingerprint).toBe(second?.fingerprint);
+  });
+
+  it('gives another text under the same Message-ID another fingerprint', async () => {
+    const [first, second] = await Promise.all(
+      ['Hi', 'Bye'].map((text) => parseMail(buildMessage(['Message-ID: <a@x>'], text))),
+    );
+
+    expect(first?.fingerprint).not.toBe(second?.fingerprint);
+  });
+});

@@ -1,0 +1,74 @@
+import assert from 'node:assert/strict';
+
+import { getHtmlText } from '@waxwing/core/mail/mailHtml';
+import { sanitizeMailHtml } from '@waxwing/core/mail/sanitizeMailHtml';
+import { parseMail, type ParsedAttachment } from '@waxwing/functions/mail/inbound/parseMail';
+import { splitMbox } from '@waxwing/functions/mail/inbound/splitMbox';
+import { z } from 'zod';
+
+import type { SampleChecker } from './sampleChecker';
+
+const textSchema = z.string().nullable().optional();
+const attachedMessageSchema = z.object({ subject: textSchema, attachment_file_names: z.array(z.string()) });
+const messageSchema = attachedMessageSchema.extend({
+  from_address: textSchema,
+  from_name: textSchema,
+  body_fragment: textSchema,
+  html_body_fragment: textSchema,
+  inline_file_names: z.array(z.string()).default([]),
+  calendar_method: z.string().optional(),
+  nested_message: attachedMessageSchema.optional(),
+});
+
+function getFileNames(attachments: ParsedAttachment[], { isInline }: { isInline: boolean }): string[] {
+  return attachments
+    .filter(({ contentId }) => (contentId !== null) === isInline)
+    .flatMap(({ name }) => name ?? []);
+}
+
+function assertShowsText(bodyHtml: string, fragment: string | null | undefined): void {
+  const text = getHtmlText(bodyHtml);
+  assert.ok(text.includes(fragment ?? ''), `The body lacks "${fragment}": ${text.slice(0, 200)}`);
+}
+
+async function checkMessage(raw: Uint8Array, expectedJson: unknown): Promise<void> {
+  const expected = messageSchema.parse(expectedJson);
+  const { subject, fromAddr, fromName, body, attachments } = await parseMail(Buffer.from(raw));
+  assert.equal(subject, expected.subject ?? '');
+  // Addresses are stored in lower case.
+  assert.equal(fromAddr, expected.from_address?.toLowerCase() ?? '');
+  assert.equal(fromName, expected.from_name ?? '');
+  // The app shows the HTML alternative when there is one.
+  assertShowsText(body.bodyHtml, expected.html_body_fragment ?? expected.body_fragment);
+  assert.deepEqual(getFileNames(attachments, { isInline: false }), expected.attachment_file_names);
+  assert.deepEqual(getFileNames(attachments, { isInline: true }), expected.inline_file_names);
+  assert.equal(body.calendar?.method, expected.calendar_method);
+
+  if (expected.nested_message === undefined) return;
+  const attached = attachments.find(({ mime }) => mime === 'message/rfc822');
+  assert.ok(attached, 'No attachment has the type message/rfc822');
+  const nested = await parseMail(Buffer.from(attached.content));
+  assert.equal(nested.subject, expected.nested_message.subject ?? '');
+  assert.deepEqual(
+    getFileNames(nested.attachments, { isInline: false }),
+    expected.nested_message.attachment_file_names,
+  );
+}
+
+async function checkMbox(bytes: Uint8Array, expectedJson: unknown): Promise<void> {
+  const expected = z
+    .object({ message_count: z.number(), messages: z.array(z.unknown()) })
+    .parse(expectedJson);
+  let messageCount = 0;
+  for await (const raw of splitMbox([bytes])) await checkMessage(raw, expected.messages[messageCount++]);
+  assert.equal(messageCount, expected.message_count);
+}
+
+const checkMailSample: SampleChecker = async ({ fileName, bytes, expected }) => {
+  if (fileName.endsWith('.mbox')) return checkMbox(bytes, expected);
+  if (!fileName.endsWith('.html')) return checkMessage(bytes, expected);
+  const { body_fragment: fragment } = z.object({ body_fragment: z.string() }).parse(expected);
+  assertShowsText(sanitizeMailHtml(Buffer.from(bytes).toString()), fragment);
+};
+
+export default checkMailSample;

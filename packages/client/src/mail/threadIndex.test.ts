@@ -1,0 +1,69 @@
+import type { MailMessage } from '@waxwing/core/mail/schema';
+import { buildMailMessage } from '@waxwing/dev/testing/mailMessage';
+import { describe, expect, it } from 'vitest';
+import { createRecordMap } from '../sync/recordMap';
+import { createThreadIndex, type MailThread } from './threadIndex';
+
+interface Mailbox {
+  put(...messages: Partial<MailMessage>[]): void;
+  getList(key: string): readonly MailThread[];
+}
+
+function createMailbox(): Mailbox {
+  const messages = createRecordMap<MailMessage>();
+  const { lists } = createThreadIndex(messages);
+  return {
+    put: (...fields) =>
+      messages.setRecords(fields.map(buildMailMessage).map((message) => [message.id, message])),
+    getList: lists.getGroup,
+  };
+}
+
+describe('createThreadIndex', () => {
+  it('lists threads by their newest message', () => {
+    const { put, getList } = createMailbox();
+
+    put(
+      { id: 'a', threadId: 'old', receivedAt: 1 },
+      { id: 'b', threadId: 'new', receivedAt: 2 },
+      { id: 'c', threadId: 'old', receivedAt: 3 },
+    );
+
+    expect(getList('inbox/all').map(({ threadId }) => threadId)).toEqual(['old', 'new']);
+  });
+
+  it('counts the user’s reply but not a deleted message', () => {
+    const { put, getList } = createMailbox();
+
+    put({ id: 'a' }, { id: 'b', folder: 'sent', status: 'sent' }, { id: 'c', folder: 'trash' });
+
+    expect(getList('inbox/all')[0]?.messageCount).toBe(2);
+  });
+
+  it('takes a thread out of the folder that its last message left', () => {
+    const { put, getList } = createMailbox();
+    put({ id: 'a', read: false });
+
+    put({ id: 'a', read: false, folder: 'archive' });
+
+    expect([getList('inbox/unread').length, getList('archive/unread').length]).toEqual([0, 1]);
+  });
+
+  it('keeps the other threads’ summaries when one message changes', () => {
+    const { put, getList } = createMailbox();
+    put({ id: 'a', threadId: 'changed', receivedAt: 1 }, { id: 'b', threadId: 'other', receivedAt: 2 });
+    const [other] = getList('inbox/all');
+
+    put({ id: 'a', threadId: 'changed', receivedAt: 1, starred: true });
+
+    expect(getList('inbox/all')[0]).toBe(other);
+  });
+
+  it('warns of a forged message anywhere in the thread', () => {
+    const { put, getList } = createMailbox();
+
+    put({ id: 'a', receivedAt: 1, authVerdict: 'fail' }, { id: 'b', receivedAt: 2 });
+
+    expect(getList('inbox/all')[0]?.hasWarning).toBe(true);
+  });
+});

@@ -1,0 +1,33 @@
+import { describe, expect, it } from 'vitest';
+import { checkWebLink } from './links';
+
+function checkLink(url: string, text: string): ReturnType<typeof checkWebLink> {
+  return checkWebLink(`<a href="${url}">${text}</a>`, url);
+}
+
+describe('checkWebLink', () => {
+  it.each(['https://bank.com/login', 'www.bank.com', 'Sign in at <b>bank.com</b>.'])(
+    'reports the other host that "%s" names',
+    (text) => {
+      expect(checkLink('https://evil.example/a', text).claimedHost).toMatch(/^(www\.)?bank\.com$/);
+    },
+  );
+
+  it.each(['Sign in', 'report.pdf', 'www.bank.com', 'Write to help@other.com'])(
+    'accepts the text "%s"',
+    (text) => {
+      expect(checkLink('https://login.bank.com/a', text).claimedHost).toBeNull();
+    },
+  );
+
+  it('sees through a user name that looks like a host', () => {
+    expect(checkLink('https://bank.com@evil.example/', 'bank.com')).toEqual({
+      host: 'evil.example',
+      claimedHost: 'bank.com',
+    });
+  });
+
+  it('names a host of look-alike letters in punycode', () => {
+    expect(checkLink('https://аpple.com/', 'apple.com').host).toBe('xn--pple-43d.com');
+  });
+});

@@ -1,0 +1,38 @@
+import { describe, expect, it } from 'vitest';
+import { convertTextToHtml, createSnippet, getHtmlText, hasFoldableQuote } from './mailHtml';
+
+describe('convertTextToHtml', () => {
+  it('keeps markup as text', () => {
+    expect(getHtmlText(convertTextToHtml('<b>1 & 2</b>'))).toBe('<b>1 & 2</b>');
+  });
+
+  it('links a URL without the full stop after it', () => {
+    expect(convertTextToHtml('See https://a.example/b.')).toContain(
+      '<a href="https://a.example/b">https://a.example/b</a>.',
+    );
+  });
+});
+
+describe('createSnippet', () => {
+  it('leaves out the style sheet and the quoted message', () => {
+    expect(
+      createSnippet(
+        '<style>p{color:red}</style><p>Yes</p><p>please</p><div class="gmail_quote">Lunch?</div>',
+      ),
+    ).toBe('Yes please');
+  });
+
+  it('finds text after a long run of layout markup', () => {
+    expect(createSnippet(`${'<div></div>'.repeat(2000)}<p>Hello</p>`)).toBe('Hello');
+  });
+});
+
+describe('hasFoldableQuote', () => {
+  it('is true for a plain-text reply', () => {
+    expect(hasFoldableQuote(convertTextToHtml('Yes\n\n> Lunch?'))).toBe(true);
+  });
+
+  it('is false when folding would leave nothing', () => {
+    expect(hasFoldableQuote('<blockquote type="cite">Lunch?</blockquote>')).toBe(false);
+  });
+});

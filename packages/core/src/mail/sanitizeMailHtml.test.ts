@@ -1,0 +1,84 @@
+import { describe, expect, it } from 'vitest';
+import { countTrackers } from './mailHtml';
+import { sanitizeMailHtml } from './sanitizeMailHtml';
+
+describe('sanitizeMailHtml', () => {
+  it.each([
+    ['a script', '<script>run()</script>Hi', 'Hi'],
+    ['an event handler', '<p onclick="run()">Hi</p>', '<p>Hi</p>'],
+    ['a javascript link', '<a href=" javascript:run()">Hi</a>', '<a>Hi</a>'],
+    ['a link into the app', '<a href="waxwing://settings">Hi</a>', '<a>Hi</a>'],
+    ['a form', '<form action="https://a.example"><input name="password">Hi</form>', 'Hi'],
+    ['a frame', '<iframe src="https://a.example"></iframe>Hi', 'Hi'],
+    ['a redirect', '<meta http-equiv="refresh" content="0;url=https://a.example">Hi', 'Hi'],
+    ['a linked style sheet', '<link rel="stylesheet" href="https://a.example/a.css">Hi', 'Hi'],
+    ['SVG', '<svg><image href="https://a.example/a.png"/></svg>Hi', 'Hi'],
+    ['an SVG data URL', '<img src="data:image/svg+xml,a" alt="Hi">', '<img alt="Hi" />'],
+    ['srcset', '<img srcset="https://a.example/a.png 2x" alt="Hi">', '<img alt="Hi" />'],
+    ['a background attribute', '<table background="https://a.example/a.png"></table>', '<table></table>'],
+    [
+      'a CSS image',
+      '<p style="color:red;background:url(https://a.example)">Hi</p>',
+      '<p style="color:red;">Hi</p>',
+    ],
+    [
+      'an escaped CSS image',
+      '<p style="color:red;background:\\75rl(a.png)">Hi</p>',
+      '<p style="color:red;">Hi</p>',
+    ],
+    [
+      'a CSS import',
+      '<style>@import "https://a.example";p{color:red}</style>',
+      '<style>;p{color:red}</style>',
+    ],
+    ['markup inside a style sheet', '<style>p{color:red}<img src=a></style>', '<style>p{color:red}</style>'],
+  ])('removes %s', (_name, html, expected) => {
+    expect(sanitizeMailHtml(html)).toBe(expected);
+  });
+
+  it('keeps a table layout with its colours', () => {
+    const html =
+      '<table bgcolor="#eeeeee" cellpadding="4"><tr><td align="right" style="color:#333">9</td></tr></table>';
+
+    expect(sanitizeMailHtml(html)).toBe(html);
+  });
+
+  it('lets a fixed-width table shrink to the screen', () => {
+    expect(sanitizeMailHtml('<table width="600"></table>')).toBe(
+      '<table style="width:100%;max-width:600px;"></table>',
+    );
+  });
+
+  it('puts the source of an image first', () => {
+    expect(sanitizeMailHtml('<IMG alt=Logo SRC=https://a.example/logo.png>')).toBe(
+      '<img src="https://a.example/logo.png" alt="Logo" />',
+    );
+  });
+
+  it.each([
+    ['one pixel wide', '<img src="https://a.example/a.gif" width="1" height="1">'],
+    ['sized by CSS', '<img src="https://a.example/a.gif" style="height:1px !important">'],
+    ['hidden', '<img src="https://a.example/a.gif" style="display: none">'],
+    ['at a tracking path', '<img src="https://a.example/wf/open?id=7">'],
+  ])('replaces an image that is %s with a tracker mark', (_name, html) => {
+    const sanitized = sanitizeMailHtml(html);
+
+    expect([sanitized.includes('a.example'), countTrackers(sanitized)]).toEqual([false, 1]);
+  });
+
+  it('does not take a thin border for a tracking pixel', () => {
+    expect(
+      countTrackers(
+        sanitizeMailHtml('<img src="https://a.example/a.png" style="border-width:0;line-height:0">'),
+      ),
+    ).toBe(0);
+  });
+
+  it('changes nothing in its own output', () => {
+    const sanitized = sanitizeMailHtml(
+      '<style>a{width:600px}</style><div style="width:500px">A &amp; B<a href="https://a.example/?a=1&b=2">x</a></div>',
+    );
+
+    expect(sanitizeMailHtml(sanitized)).toBe(sanitized);
+  });
+});
