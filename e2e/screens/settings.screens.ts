@@ -1,6 +1,11 @@
 import type { Company } from '@waxwing/dev/seed/company';
 import type { TestDevice } from '@waxwing/dev/testing/testDevice';
-import { addDevice, createTestWorkspace, startPendingDevice, TEST_PASSPHRASE } from '@waxwing/dev/testing/testWorkspace';
+import {
+  addDevice,
+  createTestWorkspace,
+  startPendingDevice,
+  TEST_PASSPHRASE,
+} from '@waxwing/dev/testing/testWorkspace';
 
 import { createWorkspace, submitNewPassphrase } from '../support/authSteps';
 import { defineScreens } from '../support/defineScreens';
@@ -23,6 +28,14 @@ defineScreens('settings', [
     async open(app) {
       await openRoute(app, 'Settings', 'Not set');
       await app.page.getByText('Delete account').scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'notifications-denied',
+    async open(app) {
+      await app.page.getByRole('tab', { name: 'More' }).waitFor();
+      await app.page.evaluate(() => (window.waxwingPreview.device.notifications.permission = 'denied'));
+      await openRoute(app, 'Settings', 'Notifications are off');
     },
   },
   { name: 'text-size', open: (app) => openRoute(app, 'TextSize', 'A sample message') },
@@ -79,6 +92,22 @@ defineScreens('settings', [
     },
   },
   {
+    name: 'unsynced-refused',
+    account: 'empty',
+    async open(app) {
+      await openRoute(app, 'Settings', 'Not set');
+      await app.page.route('**/dispatchOperation', (route) =>
+        route.request().postData()?.includes('setDisplayName')
+          ? route.fulfill({ status: 400, json: { error: { details: { code: 'rate-limited' } } } })
+          : route.continue(),
+      );
+      await pressButtons(app, /Maya Okafor/);
+      await app.page.getByLabel('Name', { exact: true }).fill('Maya Lind');
+      await pressButtons(app, 'Save', /Unsynced changes/);
+      await app.page.getByText('Discard').waitFor();
+    },
+  },
+  {
     name: 'app-lock',
     account: 'empty',
     async open(app) {
@@ -101,12 +130,18 @@ defineScreens('settings', [
     name: 'key-reset-alert',
     async account({ backend }) {
       const [member] = (await createTestWorkspace(backend)).devices;
-      await (await startPendingDevice(backend, member.account.loginEmail, 'Pixel 9')).client.requestKeyReset();
+      await (
+        await startPendingDevice(backend, member.account.loginEmail, 'Pixel 9')
+      ).client.requestKeyReset();
       return member;
     },
     open: ({ page }) => page.getByRole('button', { name: 'Review the reset' }).waitFor(),
   },
-  { name: 'forgot-passphrase', account: createPendingDevice, open: (app) => pressButtons(app, 'I forgot my passphrase') },
+  {
+    name: 'forgot-passphrase',
+    account: createPendingDevice,
+    open: (app) => pressButtons(app, 'I forgot my passphrase'),
+  },
   {
     name: 'recover-keys',
     account: createPendingDevice,

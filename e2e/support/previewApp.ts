@@ -14,7 +14,7 @@ export interface PreviewApp {
 
 export async function copyDeviceStorage(device: TestDevice): Promise<PreviewConfig['initialStorage']> {
   // Otherwise both copies would replay the same queue.
-  await device.waitUntilReplayed();
+  if (device.client.store.getState().status === 'signedIn') await device.waitUntilReplayed();
   return {
     keyValueStore: Object.fromEntries(device.keyValueStore.entries),
     secureStore: Object.fromEntries(device.secureStore.entries),

@@ -1,7 +1,11 @@
+import { DAY_MS, HOUR_MS } from '@waxwing/core/limits';
 import { getStatus, resetBackend, waitForStatus } from '@waxwing/dev/testing/accountSteps';
+import { buildEventForm } from '@waxwing/dev/testing/calendar';
+import { listDeviceFiles } from '@waxwing/dev/testing/storage';
 import { startTestBackend } from '@waxwing/dev/testing/testBackend';
 import type { MemberDevice, TestAccount, TestDevice } from '@waxwing/dev/testing/testDevice';
 import { createTestWorkspace, receiveLoginCode } from '@waxwing/dev/testing/testWorkspace';
+import { waitUntil } from '@waxwing/dev/testing/waitUntil';
 import { loadPreferences } from '@waxwing/functions/settings/preferences';
 import { afterAll, afterEach, describe, expect, it } from 'vitest';
 
@@ -83,14 +87,20 @@ describe('a lost session', () => {
 
     await loseSessionWithQueuedChange(maya);
 
-    expect(maya.client.store.getState()).toEqual({ status: 'signedOut', reason: 'sessionExpired', loginEmail: maya.account.loginEmail });
+    expect(maya.client.store.getState()).toEqual({
+      status: 'signedOut',
+      reason: 'sessionExpired',
+      loginEmail: maya.account.loginEmail,
+    });
   });
 
   it('follows a 401 that a refreshed token does not cure', async () => {
     const maya = await createMember();
     maya.fetch = async () => new Response('{}', { status: 401 });
 
-    await expect(maya.session.api.callOperation('listDevices', {})).rejects.toMatchObject({ code: 'unauthenticated' });
+    await expect(maya.session.api.callOperation('listDevices', {})).rejects.toMatchObject({
+      code: 'unauthenticated',
+    });
 
     expect(await waitForStatus(maya, 'signedOut')).toMatchObject({ reason: 'sessionExpired' });
   });
@@ -103,7 +113,9 @@ describe('a lost session', () => {
     await signIn(maya, maya.account);
 
     await maya.waitUntilReplayed();
-    expect((await loadPreferences(backend.firestore, maya.account.memberId)).signature).toBe('Written offline');
+    expect((await loadPreferences(backend.firestore, maya.account.memberId)).signature).toBe(
+      'Written offline',
+    );
     expect((await maya.session.api.callOperation('listDevices', {})).devices).toHaveLength(1);
   });
 
@@ -135,7 +147,9 @@ describe('a refused request', () => {
     const maya = await createMember();
     await backend.firestore.doc(`devices/${maya.session.identity.deviceId}`).delete();
 
-    await expect(maya.session.api.callOperation('listDevices', {})).rejects.toMatchObject({ code: 'no-access' });
+    await expect(maya.session.api.callOperation('listDevices', {})).rejects.toMatchObject({
+      code: 'no-access',
+    });
     await maya.restart();
 
     expect(getStatus(maya)).toBe('signedIn');
@@ -160,6 +174,23 @@ describe('signing out', () => {
     await maya.client.signOut();
 
     expect(getStoredKeys(maya)).toEqual([]);
+  });
+
+  it('erases cached files and reminders', async () => {
+    const maya = await createMember();
+    const startAt = Date.now() + DAY_MS;
+    await maya.session.calendar.createEvent(
+      buildEventForm({ startAt, endAt: startAt + HOUR_MS, reminderMin: 5 }),
+    );
+    maya.goOffline();
+    await maya.session.files.uploadFile(await maya.createLocalFile('Plan.txt', 'The launch plan'));
+    await waitUntil(
+      () => maya.notifications.scheduled.size > 0 && listDeviceFiles(maya, 'documents').length > 0,
+    );
+
+    await maya.client.signOut();
+
+    expect([maya.notifications.scheduled.size, listDeviceFiles(maya, 'documents')]).toEqual([0, []]);
   });
 
   it('is finished by the next start after a crash', async () => {

@@ -68,6 +68,9 @@ export async function inviteMember(
     if (!sameLogin.empty)
       throw new AppError('already-invited', `loginEmail is in workspaceId ${workspaceId}`);
 
+    if ((await transaction.get(firestore.doc(`members/${memberId}`))).exists) {
+      throw new AppError('invalid-input', `memberId ${memberId} belongs to another member`);
+    }
     const snapshot = await transaction.get(firestore.doc(`workspaces/${workspaceId}`));
     const workspace = workspaceSchema.parse({ ...snapshot.data(), id: workspaceId });
     const addresses = getMemberAddresses(workspace, localPart);

@@ -6,6 +6,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { writeAuditEntry } from '../admin/auditLog';
 import type { Caller } from '../feature';
 import type { CallerContext } from './callerContext';
+import { handOverUnreadableFilesJob } from '../files/removeMember';
 import { nodeCrypto } from '../services/nodeCrypto';
 import type { ServerServices } from '../services/serverServices';
 import { buildDocument, buildUpdate } from '../sync/documents';
@@ -110,5 +111,6 @@ export async function completeKeyReset(context: CallerContext, keys: NewKeys): P
     writeAuditEntry(context, transaction, 'keys-reset', memberId);
     return account;
   });
+  await handOverUnreadableFilesJob.schedule(services, { memberId });
   await announceCallerAction(context, account, 'keys-reset');
 }

@@ -12,7 +12,7 @@ import { sendSystemMail, type MailText } from './systemMail';
 type AlertRecipient = MemberReference & { loginEmail: string };
 
 const REVOKE_ADVICE =
-  'If this was not you, open Settings > Devices in Waxwing, revoke that device, and change your passphrase.';
+  'If this was not you, open Settings > Devices in Waxwing, revoke that device, change your passphrase and replace your recovery code.';
 const CANCEL_ADVICE =
   'If this was not you, open Settings in Waxwing on a signed-in device and cancel the reset.';
 

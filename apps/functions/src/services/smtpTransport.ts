@@ -28,6 +28,10 @@ function getRefusalsOfFailure(error: SmtpError, recipients: string[]): DeliveryR
   return isMessageRefused ? recipients.map((address) => ({ address, isPermanent: true })) : null;
 }
 
+export function isTlsRequired(relayUrl: string): boolean {
+  return !LOOPBACK_HOSTS.includes(new URL(relayUrl).hostname);
+}
+
 /**
  * `relayUrl` is nodemailer's connection URL, such as `smtps://user:password@relay.example:465`.
  * With `smtp://`, STARTTLS is required unless the URL names a relay on this host.
@@ -35,7 +39,7 @@ function getRefusalsOfFailure(error: SmtpError, recipients: string[]): DeliveryR
 export function createSmtpTransport(relayUrl: string): MailTransport {
   const transport = createTransport({
     url: relayUrl,
-    requireTLS: !LOOPBACK_HOSTS.includes(new URL(relayUrl).hostname),
+    requireTLS: isTlsRequired(relayUrl),
     connectionTimeout: 15 * SECOND_MS,
     greetingTimeout: 15 * SECOND_MS,
     socketTimeout: 2 * MINUTE_MS,

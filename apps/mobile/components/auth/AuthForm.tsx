@@ -23,19 +23,21 @@ interface AuthFormProps {
   message: ReactNode;
   onBack: () => void;
   submitLabel?: string;
+  isDestructive?: boolean;
   submit: () => void;
   isSubmitting: boolean;
   submitError: string | undefined;
   children: ReactNode;
 }
 
-/** The frame of each step before Home. */
+/** The frame of each step before Home, and of the account's forms in Settings. */
 export function AuthForm({
   icon,
   title,
   message,
   onBack,
   submitLabel = 'Continue',
+  isDestructive,
   submit,
   isSubmitting,
   submitError,
@@ -47,7 +49,12 @@ export function AuthForm({
       footer={
         <Stack gap="sm">
           <FieldError message={submitError} />
-          <Button label={submitLabel} isLoading={isSubmitting} onPress={submit} />
+          <Button
+            variant={isDestructive ? 'danger' : 'primary'}
+            label={submitLabel}
+            isLoading={isSubmitting}
+            onPress={submit}
+          />
         </Stack>
       }
     >

@@ -33,7 +33,14 @@ function ResetLosses(): ReactElement {
       title="What becomes unreadable"
       message="Contacts, events and tasks stay, and others can share their files with you again."
     >
-      <BulletList items={['The text and attachments of all your mail', 'Your chat history', 'All your notes', 'All your files']} />
+      <BulletList
+        items={[
+          'The text and attachments of all your mail',
+          'Your chat history',
+          'All your notes',
+          'All your files',
+        ]}
+      />
     </Banner>
   );
 }
@@ -41,12 +48,16 @@ function ResetLosses(): ReactElement {
 function RequestStep({ query, onBack }: StepProps): ReactElement {
   const client = useClient();
   const dialogs = useDialogs();
-  const request = useMutation({ mutationFn: () => client.requestKeyReset(), onSuccess: () => query.refetch() });
+  const request = useMutation({
+    mutationFn: () => client.requestKeyReset(),
+    onSuccess: () => query.refetch(),
+  });
 
   async function confirmRequest(): Promise<void> {
     const isConfirmed = await dialogs.confirm({
       title: 'Ask to reset your keys?',
-      message: 'Your devices, your sign-in email and your admins are told. Any signed-in device of yours can cancel it.',
+      message:
+        'Your devices, your sign-in email and your admins are told. Any signed-in device of yours can cancel it.',
       confirmLabel: 'Ask for a reset',
       isDestructive: true,
     });
@@ -59,6 +70,7 @@ function RequestStep({ query, onBack }: StepProps): ReactElement {
       title="Reset keys"
       message="You get new keys, and your other devices are signed out. To stop an intruder from doing this, it takes 24 hours after another admin approves, or 7 days if there is no other admin."
       submitLabel="Reset keys"
+      isDestructive
       submit={() => void confirmRequest()}
       isSubmitting={request.isPending}
       submitError={request.error ? getErrorMessage(request.error) : undefined}
@@ -69,7 +81,11 @@ function RequestStep({ query, onBack }: StepProps): ReactElement {
   );
 }
 
-function WaitingStep({ query, effectiveAt, onBack }: StepProps & { effectiveAt: number | null }): ReactElement {
+function WaitingStep({
+  query,
+  effectiveAt,
+  onBack,
+}: StepProps & { effectiveAt: number | null }): ReactElement {
   const { formatDateTime } = useFormatters();
   return (
     <AuthForm
@@ -93,7 +109,10 @@ function WaitingStep({ query, effectiveAt, onBack }: StepProps & { effectiveAt: 
 
 function CompletionStep({ onBack }: Pick<StepProps, 'onBack'>): ReactElement {
   const client = useClient();
-  const form = useForm({ resolver: zodResolver(newPassphraseFormSchema), defaultValues: EMPTY_NEW_PASSPHRASE });
+  const form = useForm({
+    resolver: zodResolver(newPassphraseFormSchema),
+    defaultValues: EMPTY_NEW_PASSPHRASE,
+  });
   const submission = useFormSubmit(form, ({ passphrase }) => client.completeKeyReset(passphrase));
   return (
     <AuthForm
@@ -102,6 +121,7 @@ function CompletionStep({ onBack }: Pick<StepProps, 'onBack'>): ReactElement {
       title="Finish the reset"
       message="Choose a passphrase for your new keys. This cannot be undone."
       submitLabel="Reset keys now"
+      isDestructive
       onBack={onBack}
     >
       <FormProvider {...form}>

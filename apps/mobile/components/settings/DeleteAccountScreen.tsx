@@ -37,6 +37,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
           : 'Files and task lists that you shared pass to someone who has them. Mail that you sent stays with its recipients.'
       }
       submitLabel="Delete account"
+      isDestructive
       onConfirm={deleteAccount}
       onBack={navigation.goBack}
     >
@@ -44,7 +45,9 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
         <BulletList
           items={[
             OWN_DATA,
-            isLastMember ? 'The workspace, its chats and its open invitations' : 'Your messages in every chat',
+            isLastMember
+              ? 'The workspace, its chats and its open invitations'
+              : 'Your messages in every chat',
             'Your addresses, which stop receiving mail',
           ]}
         />

@@ -7,16 +7,26 @@ import { FormTextField } from '../shared/FormTextField';
 import { useFormSubmit } from '../shared/useFormSubmit';
 import { mapPassphraseErrors, PASSPHRASE_INPUT_PROPS } from './passphraseInput';
 
-interface PassphraseConfirmationProps
-  extends Pick<ComponentProps<typeof AuthForm>, 'icon' | 'title' | 'message' | 'submitLabel' | 'onBack'> {
+interface PassphraseConfirmationProps extends Pick<
+  ComponentProps<typeof AuthForm>,
+  'icon' | 'title' | 'message' | 'submitLabel' | 'isDestructive' | 'onBack'
+> {
   onConfirm: (passphrase: string) => Promise<void>;
   children?: ReactNode;
 }
 
 /** A screen that explains an action and runs it with the member's passphrase. */
-export function PassphraseConfirmation({ onConfirm, children, ...frameProps }: PassphraseConfirmationProps): ReactElement {
+export function PassphraseConfirmation({
+  onConfirm,
+  children,
+  ...frameProps
+}: PassphraseConfirmationProps): ReactElement {
   const form = useForm({ resolver: zodResolver(passphraseFormSchema), defaultValues: { passphrase: '' } });
-  const submission = useFormSubmit(form, ({ passphrase }) => onConfirm(passphrase), mapPassphraseErrors('passphrase'));
+  const submission = useFormSubmit(
+    form,
+    ({ passphrase }) => onConfirm(passphrase),
+    mapPassphraseErrors('passphrase'),
+  );
   return (
     <AuthForm {...frameProps} {...submission}>
       {children}

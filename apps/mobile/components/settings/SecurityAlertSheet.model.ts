@@ -19,21 +19,25 @@ const titlesByKind: Record<SecurityAlert['kind'], string> = {
 };
 
 /** `memberName` is of the member whose account it concerns, who for an admin may be someone else. */
-export function getAlertContent(alert: SecurityAlert, memberName: string, formattedTime: string): AlertContent {
+export function getAlertContent(
+  alert: SecurityAlert,
+  memberName: string,
+  formattedTime: string,
+): AlertContent {
   const source = `${alert.deviceName || 'Unnamed device'} · ${formattedTime}`;
   if (alert.memberId !== alert.ownerId) {
     return {
       title: `${memberName} asked to reset their keys`,
-      message: `${source}\nIt needs an admin’s approval.`,
+      message: `${source}\n\nIt needs an admin’s approval.`,
       reviewLabel: 'Review the request',
       reviewRoute: 'WorkspaceAdmin',
     };
   }
   const title = titlesByKind[alert.kind];
   if (alert.kind === 'key-reset-requested' || alert.kind === 'key-reset-approved') {
-    const message = `${source}\nCancel the reset if this was not you. If it was, set a new passphrase on this device instead, and lose nothing.`;
+    const message = `${source}\n\nCancel the reset if this was not you. If it was, set a new passphrase on this device instead, and lose nothing.`;
     return { title, message, reviewLabel: 'Review the reset', reviewRoute: 'Settings' };
   }
-  const message = `${source}\nIf this was not you, revoke that device and change your passphrase.`;
+  const message = `${source}\n\nIf this was not you, revoke that device, change your passphrase and replace your recovery code.`;
   return { title, message, reviewLabel: 'Review devices', reviewRoute: 'Devices' };
 }
