@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { ROOT_LISTINGS, type FileEntry } from '@waxwing/client/files/fileTree';
-import { Button, EmptyState, FilterChips, Icon, ListRow, Sheet, Stack } from '@waxwing/ui';
+import { Button, EmptyState, FilterChips, Icon, ListRow, Sheet, Stack, useIsLargeText } from '@waxwing/ui';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useMemo, useState, type ReactElement } from 'react';
@@ -38,15 +38,13 @@ function PickerRow({
   onPress: () => void;
 }): ReactElement {
   const description = useFileDescription(file);
+  const hasChevron = !useIsLargeText() && file.kind === 'folder' && disabledReason === null;
   return (
     <ListRow
       title={file.name}
       subtitle={disabledReason ?? description}
       leading={<FileIcon file={file} />}
-      trailing={
-        file.kind === 'folder' &&
-        !disabledReason && <Icon icon={ChevronRight} size={20} color="textTertiary" />
-      }
+      trailing={hasChevron && <Icon icon={ChevronRight} size={20} color="textTertiary" />}
       isDisabled={disabledReason !== null}
       onPress={onPress}
     />

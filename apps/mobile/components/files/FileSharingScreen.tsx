@@ -108,7 +108,7 @@ export function FileSharingScreen({ navigation, route }: ScreenProps<'FileSharin
       header={<Header title="Sharing" subtitle={file.name} onBack={navigation.goBack} />}
       footer={
         isOwner && (
-          <BottomBar>
+          <BottomBar stacksAtLargeText>
             <Button label="Add people" icon={UserPlus} isFlexible onPress={() => setIsPickerOpen(true)} />
           </BottomBar>
         )

@@ -26,7 +26,7 @@ const VIEW_OPTIONS: { value: View; label: string }[] = [
 ];
 
 const EMPTY_STATES = {
-  own: { icon: Folder, title: 'No files', message: 'What you add is encrypted on this device first.' },
+  own: { icon: Folder, title: 'No files', message: 'Everything you add is encrypted.' },
   shared: {
     icon: Users,
     title: 'Nothing shared with you',
@@ -74,7 +74,7 @@ export function FilesTab(): ReactElement {
               <Banner
                 tone="neutral"
                 icon={Trash}
-                message="Items are deleted after 30 days."
+                message="Kept for 30 days"
                 actions={[{ label: 'Empty trash', onPress: () => actions.confirmDeletion(entries) }]}
               />
             </Stack>

@@ -6,12 +6,10 @@ import { createStoredRecords, type StoredRecords } from './storedRecords';
 
 const MAX_UNPINNED_BYTES = 200 * MB;
 
-export interface CacheEntry {
+interface CacheEntry {
   id: string;
   sizeBytes: number;
   isPinned: boolean;
-  /** Every chunk of a pinned blob is on the device. */
-  isComplete: boolean;
   usedAt: number;
 }
 
@@ -19,7 +17,7 @@ export interface CacheEntry {
 export interface BlobCache {
   entries: StoredRecords<CacheEntry>;
   /** Records a use, and returns whether the blob's chunks are to be kept. */
-  admit(blob: BlobReference, fields?: Partial<Pick<CacheEntry, 'isPinned' | 'isComplete'>>): Promise<boolean>;
+  admit(blob: BlobReference, fields?: { isPinned: true }): Promise<boolean>;
   evict(blobId: string): Promise<void>;
 }
 
@@ -55,7 +53,7 @@ export function createBlobCache(
     evict,
     async admit({ blobId, sizeBytes }, fields) {
       await entries.waitUntilLoaded();
-      const defaults = { id: blobId, sizeBytes, isPinned: false, isComplete: false };
+      const defaults = { id: blobId, sizeBytes, isPinned: false };
       const entry = { ...defaults, ...entries.get(blobId), ...fields, usedAt: services.clock.now() };
       if (!entry.isPinned && sizeBytes > limits.attachmentBytesPerMessage) return false;
       await entries.save(blobId, entry);

@@ -7,10 +7,9 @@ import type { LocalFile } from '../services';
 import type { SessionContext } from '../sessionContext';
 import type { Collection } from '../sync/collection';
 import type { RecordSource } from '../sync/recordMap';
-import { createBlobCache, type CacheEntry } from './blobCache';
+import { createBlobCache } from './blobCache';
 import { createDownloads, type Downloads } from './downloads';
 import { createLocalChunks } from './localChunks';
-import type { StoredRecords } from './storedRecords';
 import { createUploadQueue, type Upload } from './uploadQueue';
 import { removePickerCopy } from './uploadSteps';
 
@@ -19,8 +18,6 @@ export interface BlobsFeature extends Omit<Downloads, 'readChunk'> {
   usage: Collection<StorageUsage>;
   /** By blob id. */
   uploads: RecordSource<Upload>;
-  /** By blob id. */
-  cacheEntries: Omit<StoredRecords<CacheEntry>, 'save'>;
   /**
    * Queues a durable upload, also offline. A picker's copy in the cache directory is deleted once it is
    * encrypted or refused. Throws `file-too-large`, `file-unreadable` or `storage-full`.
@@ -38,13 +35,9 @@ export interface BlobsFeature extends Omit<Downloads, 'readChunk'> {
   /** Gives the quota back. It does nothing once a document holds the blob. */
   cancelUpload(blobId: string): Promise<void>;
   /**
-   * For a mutation's replay. Throws `upload-pending` while one of the blobs uploads, or the code with which
-   * one failed. The replayer tries again when an upload ends.
-   */
-  assertUploaded(blobs: readonly BlobReference[]): Promise<void>;
-  /**
-   * For a mutation's replay, before it writes the document `holder` (`collection/id`). As `assertUploaded`,
-   * then lets the document keep the blobs stored and its readers read them.
+   * Lets the document `holder` (`collection/id`) keep the blobs stored, and its readers read them. A mutation's
+   * replay calls it before writing that document. Throws `upload-pending` while one of the blobs uploads, or the
+   * code with which one failed. The replayer tries again when an upload ends.
    */
   holdBlobs(holder: string, blobs: readonly BlobReference[]): Promise<void>;
   /** Queues the release of `blobIds`, or of all that `holder` holds, after the queued changes to that document. */
@@ -138,7 +131,6 @@ export function createBlobsFeature(context: SessionContext): BlobsFeature {
   return {
     usage,
     uploads,
-    cacheEntries: cache.entries,
     downloadBytes: downloads.downloadBytes,
     downloadFile: downloads.downloadFile,
     pin: downloads.pin,
@@ -170,7 +162,6 @@ export function createBlobsFeature(context: SessionContext): BlobsFeature {
     },
     retryUpload: queue.restart,
     cancelUpload: queue.cancel,
-    assertUploaded,
     holdBlobs,
     async releaseBlobs(holder, blobIds) {
       await enqueueRelease(

@@ -139,7 +139,6 @@ export function createDownloads(
       assertSize(blob, limits.fileBytes);
       await cache.admit(blob, { isPinned: true });
       await streamBlob(blob, options, () => undefined);
-      if (cache.entries.get(blob.blobId)) await cache.admit(blob, { isComplete: true });
     },
   };
 }
