@@ -103,3 +103,22 @@ test('Undo after Send opens the draft again', async ({ backend, openApp }) => {
 
   await expect(page.locator('[contenteditable=true]')).toHaveText('Half a thought');
 });
+
+test('a draft with an attachment reaches another device while it is being written', async ({
+  backend,
+  openApp,
+}) => {
+  const [maya] = (await createTestWorkspace(backend)).devices;
+  const { page } = await openApp(maya);
+  await page.getByRole('button', { name: 'New message' }).click();
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Attach photo' }).click();
+  await (await fileChooser).setFiles({ name: 'site.png', mimeType: 'image/png', buffer: PNG });
+  await page.getByRole('button', { name: 'Remove site.png' }).waitFor();
+
+  await page.locator('[contenteditable=true]').fill('Still writing');
+
+  await expect
+    .poll(() => maya.session.mail.messages.getAll(), { timeout: 20_000 })
+    .toMatchObject([{ status: 'draft', snippet: 'Still writing', firstAttachmentName: 'site.png' }]);
+});

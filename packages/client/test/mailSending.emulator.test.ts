@@ -1,10 +1,14 @@
+import { randomUUID } from 'node:crypto';
+
+import type { OperationInput } from '@waxwing/core/operations';
+import { mailFeature } from '@waxwing/functions/mail/feature';
 import { limits, MB, MINUTE_MS, SECOND_MS } from '@waxwing/core/limits';
 import { UNDO_SEND_MS } from '@waxwing/core/mail/schema';
 import { publishOperatorRecords } from '@waxwing/dev/fakes/mailDnsRecords';
 import { receiveMail, sendMail, waitForMail, waitForStatus, writeDraft } from '@waxwing/dev/testing/mail';
 import { startTestBackend, type TestBackend } from '@waxwing/dev/testing/testBackend';
 import type { MemberDevice } from '@waxwing/dev/testing/testDevice';
-import { addDevice, createTestWorkspace } from '@waxwing/dev/testing/testWorkspace';
+import { addDevice, addMember, createTestWorkspace } from '@waxwing/dev/testing/testWorkspace';
 import { waitUntil } from '@waxwing/dev/testing/waitUntil';
 import type { CapturedMail } from '@waxwing/dev/smtp/smtpSink';
 import { authenticate, type DNSResolver } from 'mailauth';
@@ -215,6 +219,17 @@ describe('undo and scheduled send', () => {
     expect(getRelayed('Undone')).toEqual([]);
   });
 
+  it('sends the edited draft once after a cancel', async () => {
+    const draft = await writeDraft(maya, { to: [AMIR], subject: 'Second try', bodyHtml: '<p>First</p>' });
+    await maya.session.mail.outbox.send(draft, { sendAt: Date.now() + MINUTE_MS });
+    await maya.session.mail.outbox.cancel(draft.id);
+
+    await sendMail(maya, { ...draft, bodyHtml: '<p>Second</p>' });
+    await backend.advanceTime(2 * MINUTE_MS);
+
+    expect(getRelayed('Second try').map(({ parsed }) => parsed.text?.trim())).toEqual(['Second']);
+  });
+
   it('refuses to cancel a message that has left', async () => {
     const { id } = await sendMail(maya, { to: [AMIR], subject: 'Gone' });
 
@@ -231,6 +246,58 @@ describe('undo and scheduled send', () => {
     });
 
     await expect(sending).rejects.toMatchObject({ code: 'mail-schedule-too-far' });
+  });
+});
+
+describe('the server', () => {
+  function buildRequest(messageId: string, to: string[]): OperationInput<'sendMail'> {
+    const item = { cipherBody: 'AA==', wrappedKeys: {} };
+    return {
+      messageId,
+      sendId: randomUUID(),
+      sendAt: Date.now() + limits.scheduledSendMs / 2,
+      envelope: { to, cc: [], bcc: [], subject: '', references: [] },
+      summary: item,
+      body: item,
+      bodyKey: 'AA==',
+      attachmentBlobIds: [],
+      bodyBlobId: null,
+    };
+  }
+
+  async function saveDraft(device: MemberDevice): Promise<string> {
+    const draft = await writeDraft(device, {});
+    await device.session.mail.drafts.save(draft);
+    await device.waitUntilReplayed();
+    return draft.id;
+  }
+
+  it('does not let a member send another member’s draft', async () => {
+    const request = buildRequest(await saveDraft(maya), [AMIR]);
+
+    await expect(dana.session.api.callOperation('sendMail', request)).rejects.toMatchObject({
+      code: 'not-found',
+    });
+  });
+
+  it('refuses more than 500 outside recipients in an hour', async () => {
+    const device = await addMember(maya, 'Busy Sender');
+    const to = Array.from({ length: 100 }, (_, index) => `reader${index}@list.example`);
+    const send = async (): Promise<unknown> =>
+      device.session.api.callOperation('sendMail', buildRequest(await saveDraft(device), to));
+    for (let messageCount = 0; messageCount < 5; messageCount++) await send();
+
+    await expect(send()).rejects.toMatchObject({ code: 'mail-hourly-limit' });
+  });
+
+  it('cancels the scheduled mail of a member who is removed', async () => {
+    const device = await addMember(maya, 'Leaving Member');
+    const messageId = await saveDraft(device);
+    await device.session.api.callOperation('sendMail', buildRequest(messageId, [AMIR]));
+
+    await mailFeature.removeMember?.(backend.services, device.account);
+
+    expect(await loadOutboxEntry(messageId)).toMatchObject({ state: 'ended' });
   });
 });
 
@@ -381,6 +448,14 @@ describe('drafts', () => {
     secondDevice.goOnline();
 
     expect(await waitForMail(dana, 'Raced, edited')).toMatchObject({ status: 'draft' });
+  });
+
+  it('start with the signature, as text', async () => {
+    await yuki.session.settings.update({ signature: 'Yuki <Design>' });
+
+    expect((await yuki.session.mail.drafts.create()).bodyHtml).toBe(
+      '<p></p><p></p><p>Yuki &lt;Design&gt;</p>',
+    );
   });
 
   it('refuse attachments over 25 MB in total', async () => {

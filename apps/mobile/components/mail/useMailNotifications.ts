@@ -18,7 +18,7 @@ export function useMailNotifications(): void {
   useEffect(
     () =>
       services.notifications.subscribeToTaps((data) => {
-        if (!Object.keys(data).some((key) => /^(conversation|event|task)Id$/.test(key)))
+        if (!data.conversationId && !data.eventId)
           navigation.navigate('Home', { screen: 'Mail' }, { pop: true });
       }),
     [services, navigation],

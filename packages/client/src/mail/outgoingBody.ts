@@ -29,7 +29,7 @@ function buildQuoteHtml({ quote, attachments }: DraftContent, quotedHtml: string
   const heading = convertTextToHtml(quote.heading);
   return quote.kind === 'forward'
     ? `<br />${heading}<br />${html}`
-    : `<br /><div class="moz-cite-prefix">${heading}</div><blockquote type="cite" style="${QUOTE_STYLE}">${html}</blockquote>`;
+    : `<div class="moz-cite-prefix"><br />${heading}</div><blockquote type="cite" style="${QUOTE_STYLE}">${html}</blockquote>`;
 }
 
 /** `quotedHtml` is the sanitized body of the quoted message, or null when that was deleted. */

@@ -80,7 +80,8 @@ function getListKeys({ folder, isUnread, isStarred, firstAttachmentName, unsent 
   if (isUnread) keys.push(getListKey(folder, 'unread'));
   if (isStarred) keys.push(getListKey(folder, 'starred'));
   if (firstAttachmentName !== null) keys.push(getListKey(folder, 'attachments'));
-  if (folder === 'sent' && unsent?.status === 'failed') keys.push(FAILED_LIST_KEY);
+  if (folder === 'sent' && unsent?.folder === 'sent' && unsent.status === 'failed')
+    keys.push(FAILED_LIST_KEY);
   return keys;
 }
 

@@ -73,7 +73,7 @@ function DraftEditor({ draft, onClose }: { draft: Draft; onClose: () => void }):
     >
       <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="interactive">
         <RecipientField
-          control={control}
+          form={compose.form}
           name="to"
           label="To"
           autoFocus={draft.to.length === 0}
@@ -90,8 +90,8 @@ function DraftEditor({ draft, onClose }: { draft: Draft; onClose: () => void }):
             )
           }
         />
-        {hasCopyFields && <RecipientField control={control} name="cc" label="Cc" onDone={focusSubject} />}
-        {hasCopyFields && <RecipientField control={control} name="bcc" label="Bcc" onDone={focusSubject} />}
+        {hasCopyFields && <RecipientField form={compose.form} name="cc" label="Cc" onDone={focusSubject} />}
+        {hasCopyFields && <RecipientField form={compose.form} name="bcc" label="Bcc" onDone={focusSubject} />}
         <Controller
           control={control}
           name="subject"

@@ -19,7 +19,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import Pencil from 'lucide-react-native/icons/pencil';
 import X from 'lucide-react-native/icons/x';
 import { useRef, type ReactElement, type ReactNode } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import { useController, type UseFormReturn } from 'react-hook-form';
 import type { TextInput } from 'react-native';
 import { useSession } from '../../../hooks/useSession';
 import { changeRecipientText, commitText } from './compose.model';
@@ -27,7 +27,7 @@ import { changeRecipientText, commitText } from './compose.model';
 const MAX_SHOWN_SUGGESTION_COUNT = 5;
 
 interface RecipientFieldProps {
-  control: Control<ComposeForm>;
+  form: UseFormReturn<ComposeForm>;
   name: 'to' | 'cc' | 'bcc';
   label: string;
   autoFocus?: boolean;
@@ -37,7 +37,7 @@ interface RecipientFieldProps {
 }
 
 export function RecipientField({
-  control,
+  form: { control, clearErrors },
   name,
   label,
   autoFocus,
@@ -50,8 +50,12 @@ export function RecipientField({
   const inputRef = useRef<TextInput>(null);
   const { field, fieldState } = useController({ control, name });
   const { entries, text } = field.value;
-  const setValue: (value: RecipientFieldValue) => void = field.onChange;
   const suggestions = contacts.suggestAddresses(text, entries).slice(0, MAX_SHOWN_SUGGESTION_COUNT);
+
+  function setValue(value: RecipientFieldValue): void {
+    field.onChange(value);
+    clearErrors(name);
+  }
 
   function showEntryMenu(entry: string): void {
     const otherEntries = entries.filter((other) => other !== entry);

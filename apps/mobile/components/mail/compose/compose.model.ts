@@ -80,6 +80,6 @@ export function getScheduleOptions(now: number): { label: string; sendAt: number
   ];
   return [
     ...options,
-    { label: 'Monday morning', sendAt: setHours(nextMonday(tomorrow), MORNING_HOUR).getTime() },
+    { label: 'Next Monday', sendAt: setHours(nextMonday(tomorrow), MORNING_HOUR).getTime() },
   ];
 }

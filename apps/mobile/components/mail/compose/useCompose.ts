@@ -39,6 +39,8 @@ export function useCompose(initialDraft: Draft): Compose {
   const form = useForm<ComposeForm>({
     defaultValues: toComposeForm(initialDraft),
     resolver: zodResolver(composeFormSchema),
+    // A name that is being typed is not an error yet.
+    reValidateMode: 'onSubmit',
   });
   const { getValues, setValue } = form;
   const getDraft = useCallback(() => applyComposeForm(initialDraft, getValues()), [initialDraft, getValues]);

@@ -40,7 +40,7 @@ function resolveImageSource(
 function buildStyleSheet({ colors, fontScale, isQuoteFolded, isInverted }: DocumentOptions): string {
   return `html, body { margin: 0 !important; padding: 0 !important; height: auto !important; background: transparent !important }
 #mail { display: flow-root; zoom: ${fontScale}; color: ${colors.text}; background: ${colors.background}; overflow-wrap: anywhere;
-  font: 16px/1.45 -apple-system, Roboto, system-ui, sans-serif; -webkit-text-size-adjust: none }
+  font: 16px/1.45 -apple-system, Roboto, Helvetica, Arial, sans-serif; -webkit-text-size-adjust: none }
 #mail * { box-sizing: border-box }
 #mail > p:first-child, #mail > div:first-child > p:first-child { margin-top: 0 }
 td, th { overflow-wrap: break-word }

@@ -37,7 +37,8 @@ export function getInitialLayout(
   const target = nonDrafts.find(({ id }) => id === messageId);
   const unread = nonDrafts.filter(({ read }) => !read).slice(0, MAX_EXPANDED_UNREAD_COUNT);
   const expanded = target ? [target] : [...unread, ...nonDrafts.slice(-1)];
-  const firstIndex = messages.findIndex((message) => expanded.includes(message));
+  // The message before stays in view, as context.
+  const firstIndex = messages.findIndex((message) => expanded.includes(message)) - 1;
   return {
     expandedIds: expanded.map(({ id }) => id),
     foldedCount: firstIndex >= MIN_FOLDED_COUNT ? firstIndex : 0,

@@ -16,9 +16,14 @@ export interface OpenThread {
   showFolded(): void;
 }
 
+/** A thread that was just deleted keeps its messages while its screen slides away. */
 export function useShownMessages(threadId: string, folder: MailFolder): MailMessage[] {
   const messages = useGroup(useSession().mail.messagesByThread, threadId);
-  return useMemo(() => getShownMessages(messages, folder), [messages, folder]);
+  const shownMessages = useMemo(() => getShownMessages(messages, folder), [messages, folder]);
+  const [lastMessages, setLastMessages] = useState(shownMessages);
+  const isFocused = useIsFocused();
+  if (shownMessages.length > 0 && shownMessages !== lastMessages) setLastMessages(shownMessages);
+  return shownMessages.length > 0 || isFocused ? shownMessages : lastMessages;
 }
 
 /** Marks the thread as read when it opens, and when a message arrives while it is in view. */
