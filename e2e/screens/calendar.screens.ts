@@ -1,23 +1,25 @@
 import { expect, type Page } from '@playwright/test';
 import { buildCalendarText } from '@waxwing/dev/testing/calendar';
+import { waitForMail } from '@waxwing/dev/testing/mail';
+import { getEventButton, openCalendar } from '../support/calendarSteps';
 import { defineScreens } from '../support/defineScreens';
+import { swipeLeft } from '../support/mailSteps';
 import type { PreviewApp } from '../support/previewApp';
 
-async function openCalendar({ page }: PreviewApp, view = 'Day'): Promise<Page> {
-  await page.getByRole('tab', { name: /^Calendar/ }).click();
-  await page.getByRole('radio', { name: view, exact: true }).click();
+async function openView({ page }: PreviewApp, view?: Parameters<typeof openCalendar>[1]): Promise<Page> {
+  await openCalendar(page, view);
   return page;
 }
 
 async function openEvent(app: PreviewApp, title: string): Promise<Page> {
-  const page = await openCalendar(app, 'Month');
-  await page.getByRole('button', { name: new RegExp(`^${title},`) }).click();
+  const page = await openView(app, 'Month');
+  await getEventButton(page, title).click();
   await expect(page.getByRole('heading', { name: title })).toBeVisible();
   return page;
 }
 
 async function pickImportFile(app: PreviewApp, text: string): Promise<Page> {
-  const page = await openCalendar(app);
+  const page = await openView(app);
   await page.getByRole('button', { name: 'Calendar options' }).click();
   const chooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: /^Import events/ }).click();
@@ -29,20 +31,20 @@ defineScreens('calendar', [
   {
     name: 'day',
     open: async (app) =>
-      (await openCalendar(app)).getByRole('button', { name: /^Forecast review/ }).scrollIntoViewIfNeeded(),
+      (await openView(app)).getByRole('button', { name: /^Forecast review/ }).scrollIntoViewIfNeeded(),
   },
   {
     name: 'week',
     open: async (app) =>
-      (await openCalendar(app, 'Week'))
+      (await openView(app, 'Week'))
         .getByRole('button', { name: /^Forecast review/ })
         .scrollIntoViewIfNeeded(),
   },
-  { name: 'month', open: (app) => openCalendar(app, 'Month') },
+  { name: 'month', open: (app) => openView(app, 'Month') },
   {
     name: 'month-empty',
     account: 'empty',
-    open: async (app) => expect((await openCalendar(app, 'Month')).getByText('No events')).toBeVisible(),
+    open: async (app) => expect((await openView(app, 'Month')).getByText('No events')).toBeVisible(),
   },
   { name: 'detail', open: (app) => openEvent(app, 'Forecast review') },
   { name: 'detail-invitation', open: (app) => openEvent(app, 'Supplier review') },
@@ -57,7 +59,7 @@ defineScreens('calendar', [
   {
     name: 'editor-from-message',
     async open(app) {
-      await openCalendar(app);
+      await openView(app);
       const source = { kind: 'mail', threadId: 'thread', messageId: 'message' };
       await app.navigate('EventEditor', {
         prefill: { title: 'Launch plan', description: 'Can we meet on Thursday?', source },
@@ -69,15 +71,32 @@ defineScreens('calendar', [
   {
     name: 'invitations',
     async open(app) {
-      const page = await openCalendar(app);
+      const page = await openView(app);
       await page.getByRole('button', { name: /^\d invitations?$/ }).click();
       await expect(page.getByRole('heading', { name: 'Invitations' })).toBeVisible();
     },
   },
   {
+    name: 'invitation-card',
+    async open(app, { maya }) {
+      const { threadId } = await waitForMail(maya, 'Invitation: Contract signing');
+      await app.navigate('MailThread', { threadId });
+      await expect(app.page.getByRole('button', { name: 'Open in calendar' })).toBeVisible();
+    },
+  },
+  {
+    name: 'week-all-day',
+    async open(app) {
+      const page = await openView(app, 'Week');
+      const tradeFair = getEventButton(page, 'Lisbon trade fair');
+      if (!(await tradeFair.isVisible())) await swipeLeft(page, page.getByTestId('week-dates'));
+      await expect(tradeFair).toBeVisible();
+    },
+  },
+  {
     name: 'go-to-date',
     async open(app) {
-      const page = await openCalendar(app);
+      const page = await openView(app);
       await page.getByRole('button', { name: /go to date$/ }).click();
       await expect(page.getByRole('button', { name: 'Next month' })).toBeVisible();
     },

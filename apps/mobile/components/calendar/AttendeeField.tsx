@@ -4,11 +4,12 @@ import type { ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { PersonRow } from './AttendeeList';
 import { getPersonName } from './eventText.model';
+import type { AttendeeInput } from './useAttendeeInput';
 import type { EventEditor } from './useEventEditor';
 
 export function AttendeeField({ editor }: { editor: EventEditor }): ReactElement {
   const { form, values, changeValues, attendeeInput } = editor;
-  const { inputRef, text, error, suggestions, changeText, addPerson, commitText } = attendeeInput;
+  const { inputRef, text, error, changeText, commitText } = attendeeInput;
   const { errors } = useFormState({ control: form.control });
   const { attendees } = values;
   return (
@@ -19,14 +20,6 @@ export function AttendeeField({ editor }: { editor: EventEditor }): ReactElement
           : undefined
       }
     >
-      {/* Above the field, where the keyboard cannot cover them. */}
-      {suggestions.length > 0 && (
-        <Card>
-          {suggestions.map((person) => (
-            <PersonRow key={person.email} person={person} onPress={() => addPerson(person)} />
-          ))}
-        </Card>
-      )}
       <TextField
         ref={inputRef}
         label="Invite people"
@@ -62,5 +55,20 @@ export function AttendeeField({ editor }: { editor: EventEditor }): ReactElement
         </Card>
       )}
     </Section>
+  );
+}
+
+/** Goes in the screen's footer, which stays above the keyboard. */
+export function AttendeeSuggestions({
+  input: { suggestions, addPerson },
+}: {
+  input: AttendeeInput;
+}): ReactElement {
+  return (
+    <Card>
+      {suggestions.map((person) => (
+        <PersonRow key={person.email} person={person} onPress={() => addPerson(person)} />
+      ))}
+    </Card>
   );
 }

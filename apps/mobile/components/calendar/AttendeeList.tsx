@@ -1,8 +1,8 @@
 import { getResponse } from '@waxwing/core/calendar/event';
 import type { AttendeeResponse, CalendarEvent, Person } from '@waxwing/core/calendar/schema';
 import { Avatar, Card, CardRow, Section, Tag, type Tone } from '@waxwing/ui';
-import type { ReactElement } from 'react';
-import { useMember } from '../../hooks/useDirectory';
+import type { ComponentProps, ReactElement } from 'react';
+import { useMember, useMembers } from '../../hooks/useDirectory';
 import { formatCount, getPersonName } from './eventText.model';
 
 const AVATAR_SIZE = 32;
@@ -19,8 +19,8 @@ export function useOrganizer({ organizer, ownerId }: CalendarEvent): Person | nu
 }
 
 type PersonRowProps = { person: Person } & Pick<
-  Parameters<typeof CardRow>[0],
-  'trailing' | 'action' | 'onPress'
+  ComponentProps<typeof CardRow>,
+  'description' | 'trailing' | 'action' | 'onPress'
 >;
 
 export function PersonRow({ person, ...rowProps }: PersonRowProps): ReactElement {
@@ -35,6 +35,16 @@ export function PersonRow({ person, ...rowProps }: PersonRowProps): ReactElement
   );
 }
 
+/** A member's name says who it is. Anyone else's comes from a mail, so their address shows too. */
+function StatusRow({ person, ...tag }: { person: Person; label: string; tone?: Tone }): ReactElement {
+  const isMember = useMembers().some(
+    ({ email, displayName }) => email === person.email && displayName === person.name,
+  );
+  return (
+    <PersonRow person={person} trailing={<Tag {...tag} />} {...(isMember && { description: undefined })} />
+  );
+}
+
 export function AttendeeList({ event }: { event: CalendarEvent }): ReactElement | null {
   const organizer = useOrganizer(event);
   const attendees = event.attendees.filter(({ email }) => email !== organizer?.email);
@@ -42,12 +52,12 @@ export function AttendeeList({ event }: { event: CalendarEvent }): ReactElement 
   return (
     <Section title={formatCount(attendees.length + 1, 'person', 'people')}>
       <Card>
-        {organizer && <PersonRow person={organizer} trailing={<Tag label="Organizer" />} />}
+        {organizer && <StatusRow person={organizer} label="Organizer" />}
         {attendees.map((person) => (
-          <PersonRow
+          <StatusRow
             key={person.email}
             person={person}
-            trailing={<Tag {...RESPONSE_TAGS[getResponse(event, person.email)]} />}
+            {...RESPONSE_TAGS[getResponse(event, person.email)]}
           />
         ))}
       </Card>

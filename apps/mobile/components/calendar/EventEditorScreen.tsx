@@ -9,7 +9,7 @@ import { useSession } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { FormTextField } from '../shared/FormTextField';
-import { AttendeeField } from './AttendeeField';
+import { AttendeeField, AttendeeSuggestions } from './AttendeeField';
 import { describeRepeat } from './eventText.model';
 import { MissingEvent } from './MissingEvent';
 import { ReminderSection } from './ReminderSection';
@@ -30,7 +30,7 @@ function EventEditorForm({
   // Saving writes what differs from this version, and so keeps what another device changed meanwhile.
   const [occurrence] = useState(currentOccurrence);
   const editor = useEventEditor(occurrence, params);
-  const { form, values, changeValues, save, isSaving } = editor;
+  const { form, values, changeValues, attendeeInput, save, isSaving } = editor;
   const event = occurrence?.event;
   const source = params.prefill?.source;
 
@@ -42,7 +42,10 @@ function EventEditorForm({
     />
   );
   return (
-    <FormScreen header={header}>
+    <FormScreen
+      header={header}
+      footer={attendeeInput.suggestions.length > 0 && <AttendeeSuggestions input={attendeeInput} />}
+    >
       {source && (
         <Banner
           tone="warning"

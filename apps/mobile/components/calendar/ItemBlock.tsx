@@ -39,11 +39,12 @@ export const ItemBlock = memo(function ItemBlock({
   const tint = isTask ? undefined : getTintForKey(item.title);
   const textProps = {
     tint,
-    ...(isNarrow
-      ? ({ variant: 'micro', maxScale: MAX_WEEK_TEXT_SCALE } as const)
-      : ({ variant: 'footnote' } as const)),
-  };
-  const { lineHeight } = useTextStyle(textProps.variant, isNarrow ? MAX_WEEK_TEXT_SCALE : undefined);
+    weight: 'semibold',
+    isStruckThrough: isInactive(item),
+    variant: isNarrow ? 'micro' : 'footnote',
+    maxScale: isNarrow ? MAX_WEEK_TEXT_SCALE : undefined,
+  } as const;
+  const { lineHeight } = useTextStyle(textProps.variant, textProps.maxScale);
   const lineCount = Math.max(1, Math.floor((height - 2 * VERTICAL_PADDING) / lineHeight));
   const hasDetail = !isNarrow && lineCount > 1;
   const { fill, text } = tint ? tints[tint] : { fill: colors.surface, text: colors.textPrimary };
@@ -67,18 +68,24 @@ export const ItemBlock = memo(function ItemBlock({
         { height },
       ]}
     >
-      <Row gap={6} style={styles.line}>
-        {isTask && !isNarrow && <Icon icon={CircleCheck} size={14} isInline />}
-        <Text
-          {...textProps}
-          weight="semibold"
-          isStruckThrough={isInactive(item)}
-          numberOfLines={hasDetail ? lineCount - 1 : lineCount}
-          ellipsizeMode={isNarrow ? 'clip' : 'tail'}
-        >
-          {item.title}
-        </Text>
-      </Row>
+      {isNarrow && lineCount > 1 ? (
+        // A column is narrower than many words, and a word that is cut off reads better than one that is split.
+        item.title
+          .split(/\s+/)
+          .slice(0, lineCount)
+          .map((word, index) => (
+            <Text key={index} {...textProps} numberOfLines={1} style={styles.word}>
+              {word}
+            </Text>
+          ))
+      ) : (
+        <Row gap={6} style={styles.line}>
+          {isTask && !isNarrow && <Icon icon={CircleCheck} size={14} isInline />}
+          <Text {...textProps} numberOfLines={hasDetail ? lineCount - 1 : 1} style={isNarrow && styles.word}>
+            {item.title}
+          </Text>
+        </Row>
+      )}
       {hasDetail && (
         <Text variant="caption" weight="medium" tint={tint} numberOfLines={1} style={styles.line}>
           {getBlockDetail(item, formatters)}
@@ -101,4 +108,6 @@ const styles = StyleSheet.create({
   narrow: { paddingHorizontal: spacing.xxs, borderRadius: 5 },
   singleLine: { justifyContent: 'center', paddingVertical: 0 },
   line: { flexShrink: 0 },
+  // Wider than any block, so that the block's edge cuts the text, without an ellipsis.
+  word: { flexShrink: 0, minWidth: 400 },
 });

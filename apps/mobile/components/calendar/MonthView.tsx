@@ -46,6 +46,7 @@ export function MonthView({ selectedDay, today, onSelectDay }: MonthViewProps): 
           />
           <Spacer size="xs" />
           <Divider />
+          <Spacer size="sm" />
           <SectionTitle title={formatLongDay(formatters, selectedDay)} isInList />
         </>
       }

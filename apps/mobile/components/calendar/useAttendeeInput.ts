@@ -1,11 +1,13 @@
 import type { Person } from '@waxwing/core/calendar/schema';
+import { useIsLargeText } from '@waxwing/ui';
 import { useRef, useState, type RefObject } from 'react';
 import type { TextInput } from 'react-native';
 import { useCurrentMember } from '../../hooks/useDirectory';
 import { useSession } from '../../hooks/useSession';
 import { addPeople, parseTypedPeople } from './EventEditor.model';
 
-const MAX_SUGGESTION_COUNT = 4;
+/** They share the space above the keyboard with the field. */
+const MAX_SUGGESTION_COUNTS = { normalText: 3, largeText: 1 };
 
 export interface AttendeeInput {
   inputRef: RefObject<TextInput | null>;
@@ -26,6 +28,7 @@ export function useAttendeeInput(
   const [text, setText] = useState('');
   const [error, setError] = useState<string>();
   const { contacts } = useSession();
+  const maxSuggestionCount = MAX_SUGGESTION_COUNTS[useIsLargeText() ? 'largeText' : 'normalText'];
   const ownAddress = useCurrentMember()?.email ?? '';
   const excludedEmails = [ownAddress, ...attendees.map(({ email }) => email)];
   const getKnownName = (email: string): string => contacts.addressIndex.getGroup(email)[0]?.name ?? '';
@@ -46,7 +49,7 @@ export function useAttendeeInput(
     error,
     suggestions: contacts
       .suggestAddresses(text, excludedEmails)
-      .slice(0, MAX_SUGGESTION_COUNT)
+      .slice(0, maxSuggestionCount)
       .map(({ name, email }) => ({ name, email })),
     changeText,
     addPerson: (person) => addAndClear([person]),

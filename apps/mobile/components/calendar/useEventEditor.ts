@@ -24,7 +24,7 @@ export type EditorParams = NonNullable<RootParamList['EventEditor']>;
 export interface EventEditor {
   form: UseFormReturn<EventForm>;
   values: EventForm;
-  /** Sets several fields, and checks them all again once a time or a save has shown an error. */
+  /** Sets several fields, and shows at once whether the times still agree. */
   changeValues: (changes: Partial<EventForm>) => void;
   attendeeInput: AttendeeInput;
   save: () => void;

@@ -33,6 +33,11 @@ function getChangedFields(previous: EventFields, next: EventFields): Partial<Eve
   );
 }
 
+/** The cancellation went out with the next SEQUENCE, and the invitations have to follow it. */
+function resetInvitations(event: EventFields): EventFields {
+  return { ...event, responses: {}, invitees: {}, sequence: event.sequence + 2 };
+}
+
 export function createEventEditing(
   { services, identity, sync, api }: SessionContext,
   events: Collection<CalendarEvent>,
@@ -76,9 +81,13 @@ export function createEventEditing(
     async editEvent(occurrence, form, scope) {
       const { event } = occurrence;
       const { updated, created } = editOccurrence(occurrence, form, scope, services.crypto.createId());
+      // Another device deleted the event while the editor was open. Saving brings it back, so the edit is not lost.
+      const edits = events.get(event.id)
+        ? buildEdit(event, updated)
+        : [await buildCreation(resetInvitations(updated))];
       const creations = created ? [await buildCreation(created)] : [];
-      await commitChanges([...buildEdit(event, updated), ...creations], [event, created ?? updated]);
-      return creations[0]?.id ?? event.id;
+      await commitChanges([...edits, ...creations], [event, created ?? updated]);
+      return (creations[0] ?? edits[0] ?? event).id;
     },
     async deleteEvent(occurrence, scope) {
       const { event } = occurrence;

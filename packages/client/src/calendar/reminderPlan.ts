@@ -1,11 +1,11 @@
 import { getDay } from '@waxwing/core/calendar/days';
 import { getMemberReminder, getMemberResponse, isAttending } from '@waxwing/core/calendar/event';
 import type { Occurrence } from '@waxwing/core/calendar/occurrences';
-import type { ReminderMinutes } from '@waxwing/core/calendar/schema';
+import type { CalendarEvent, ReminderMinutes } from '@waxwing/core/calendar/schema';
 import { toTimestamp } from '@waxwing/core/calendar/timeZones';
 import { HOUR_MS, MINUTE_MS } from '@waxwing/core/limits';
 import type { ScheduledNotification } from '../services';
-import type { EventIndex } from './eventIndex';
+import { expandGroups, type EventIndex } from './eventIndex';
 
 export const REMINDER_ID_PREFIX = 'event-reminder:';
 /** A reminder of an all-day event counts back from this local time. */
@@ -31,39 +31,46 @@ interface PlanOptions {
   maxCount: number;
 }
 
-function createReminder(occurrence: Occurrence, { memberId, timeZone }: PlanOptions): ScheduledNotification[] {
-  const { event, allDay, originalStartAt } = occurrence;
-  const reminderMin = getMemberReminder(event, memberId);
+function hasReminder(event: CalendarEvent, memberId: string): boolean {
   // Otherwise any stranger could ring the phone by mailing an invitation.
   const isUnansweredMail = event.organizer !== null && getMemberResponse(event, memberId) === 'pending';
-  if (reminderMin === null || isUnansweredMail || !isAttending(event, memberId)) return [];
+  return getMemberReminder(event, memberId) !== null && !isUnansweredMail && isAttending(event, memberId);
+}
 
+function createReminder(occurrence: Occurrence, { memberId, timeZone }: PlanOptions): ScheduledNotification {
+  const { event, allDay, startAt, originalStartAt } = occurrence;
+  const reminderMin = getMemberReminder(event, memberId) ?? 0;
   const leadMs = reminderMin * MINUTE_MS;
   const startText = allDay && reminderMin < 1440 ? 'Today' : START_TEXTS[reminderMin];
-  return [
-    {
-      id: `${REMINDER_ID_PREFIX}${event.id}:${originalStartAt}`,
-      title: occurrence.title || 'Event',
-      body: [startText, occurrence.location].filter(Boolean).join(', '),
-      fireAt: allDay ? toTimestamp(occurrence.startAt + ALL_DAY_START_MS - leadMs, timeZone) : occurrence.startAt - leadMs,
-      data: { eventId: event.id, originalStartAt: String(originalStartAt) },
-    },
-  ];
+  return {
+    id: `${REMINDER_ID_PREFIX}${event.id}:${originalStartAt}`,
+    title: occurrence.title || 'Event',
+    body: [startText, occurrence.location].filter(Boolean).join(', '),
+    fireAt: allDay ? toTimestamp(startAt + ALL_DAY_START_MS - leadMs, timeZone) : startAt - leadMs,
+    data: { eventId: event.id, originalStartAt: String(originalStartAt) },
+  };
 }
 
 /** The nearest `maxCount` reminders within the next 400 days, earliest first. */
-export function planReminders(index: Pick<EventIndex, 'getOccurrences'>, options: PlanOptions): ScheduledNotification[] {
-  const { now, timeZone, maxCount } = options;
+export function planReminders(index: EventIndex, options: PlanOptions): ScheduledNotification[] {
+  const { memberId, now, timeZone, maxCount } = options;
   const reminders = new Map<string, ScheduledNotification>();
   let firstDay = getDay(now, timeZone);
   for (const dayCount of WINDOW_DAY_COUNTS) {
     const range = { firstDay, lastDay: firstDay + dayCount - 1 };
-    for (const reminder of index.getOccurrences(range, timeZone).flatMap((occurrence) => createReminder(occurrence, options))) {
+    const events = index
+      .getGroups(range)
+      .flat()
+      .filter((event) => hasReminder(event, memberId));
+    for (const occurrence of expandGroups([events], range, timeZone)) {
+      const reminder = createReminder(occurrence, options);
       if (reminder.fireAt > now) reminders.set(reminder.id, reminder);
     }
     firstDay += dayCount;
     // An event of the next window can have its reminder in the last days of this one.
-    const settled = [...reminders.values()].filter(({ fireAt }) => getDay(fireAt, timeZone) < firstDay - LEAD_DAY_COUNT);
+    const settled = [...reminders.values()].filter(
+      ({ fireAt }) => getDay(fireAt, timeZone) < firstDay - LEAD_DAY_COUNT,
+    );
     if (settled.length >= maxCount) break;
   }
   return [...reminders.values()].sort((first, second) => first.fireAt - second.fireAt).slice(0, maxCount);

@@ -1,6 +1,5 @@
 export const calendarErrorMessages = {
   'calendar-file-unreadable': 'This is not a calendar file. Choose a file that ends in .ics.',
-  'calendar-file-encoding': 'This file is not saved as UTF-8. Export it again, or save it as UTF-8.',
   'calendar-file-too-large': 'A calendar file can be up to 25 MB and hold up to 25,000 events.',
   'event-too-large': 'This series has too many separate changes. Edit this and following events instead.',
   'event-time-zone-unknown': 'The time zone is unknown.',

@@ -37,7 +37,10 @@ export function parseCalendarMessage(text: string, defaultZone: string): Calenda
   if (text.length > MAX_MESSAGE_LENGTH) return null;
   try {
     const { method, eventTexts, context } = openCalendarFile(text, defaultZone);
-    const readable = eventTexts
+    // Only a series' own VEVENT has a rule to expand, and a mail has one series.
+    const isOccurrence = (eventText: string): boolean => /^RECURRENCE-ID[;:]/im.test(eventText);
+    const seriesText = eventTexts.find((eventText) => !isOccurrence(eventText));
+    const readable = [...(seriesText ? [seriesText] : []), ...eventTexts.filter(isOccurrence)]
       .slice(0, MAX_MESSAGE_COMPONENTS)
       .map((eventText) => readEventText(eventText, context))
       .flatMap((result) => (isSkippedEvent(result) ? [] : [result]));
@@ -63,7 +66,11 @@ export function createInvitedEvent(event: EventFields, { memberId, email }: Reci
 }
 
 /** Once an event is known, only its recorded organizer counts, whoever a later message names. */
-export function isFromOrganizer(message: CalendarMessage, current: EventFields | null, fromAddress: string): boolean {
+export function isFromOrganizer(
+  message: CalendarMessage,
+  current: EventFields | null,
+  fromAddress: string,
+): boolean {
   return (current ?? message.main).organizer?.email === fromAddress.toLowerCase();
 }
 
@@ -98,7 +105,10 @@ function applySeriesRequest(current: EventFields, update: EventFields, recipient
   const response = (keepsAnswer && current.responses[invitee.email]) || 'pending';
   // Outlook sends changed occurrences in mails of their own, and leaves them out of a later series update.
   const separateOverrides = current.overrides.filter(
-    ({ originalStartAt }) => keepsAnswer && !update.overrides.some((other) => other.originalStartAt === originalStartAt) && originalStartAt <= (update.recurrence?.untilAt ?? Infinity),
+    ({ originalStartAt }) =>
+      keepsAnswer &&
+      !update.overrides.some((other) => other.originalStartAt === originalStartAt) &&
+      originalStartAt <= (update.recurrence?.untilAt ?? Infinity),
   );
   return {
     ...update,
@@ -125,13 +135,17 @@ export function applyOrganizerMessage(
   if (message.method !== 'REQUEST' || message.event === null) return null;
   if (!isForSeries) return validateEventFields(components.reduce(applyOccurrenceComponent, current));
   // A cancellation that repeats the SEQUENCE and DTSTAMP of its invitation stays in force.
-  const isSameVersion = message.main.sequence === current.sequence && message.main.stampedAt === current.stampedAt;
+  const isSameVersion =
+    message.main.sequence === current.sequence && message.main.stampedAt === current.stampedAt;
   if (current.isCancelled && isSameVersion) return null;
   return validateEventFields(applySeriesRequest(current, message.event, recipient));
 }
 
 /** The answer that a REPLY gives for its own sender. Tentative counts as no answer yet. */
-export function getReplyResponse({ method, main }: CalendarMessage, fromAddress: string): AttendeeResponse | null {
+export function getReplyResponse(
+  { method, main }: CalendarMessage,
+  fromAddress: string,
+): AttendeeResponse | null {
   const email = fromAddress.toLowerCase();
   if (method !== 'REPLY' || !main.attendees.some((attendee) => attendee.email === email)) return null;
   return main.responses[email] ?? 'pending';

@@ -113,6 +113,20 @@ describe('expandEvent', () => {
       '2027-02-28',
       ['2027-01-29', '2027-02-26'],
     ],
+    [
+      'FREQ=MONTHLY;BYMONTHDAY=28,29,30;BYSETPOS=-1',
+      '2020-01-30',
+      '2027-02-01',
+      '2027-03-31',
+      ['2027-02-28', '2027-03-30'],
+    ],
+    [
+      'FREQ=MONTHLY;BYMONTH=3,9;BYMONTHDAY=5',
+      '2020-09-05',
+      '2027-02-07',
+      '2027-09-30',
+      ['2027-03-05', '2027-09-05'],
+    ],
     ['FREQ=YEARLY', '2020-02-29', '2027-01-01', '2028-12-31', ['2028-02-29']],
   ])('expands %s from %s years later', (rule, startDate, firstDate, lastDate, expectedDates) => {
     const series = buildSeries(rule, { startAt: parseLocalTime(`${startDate}T09:00`) });

@@ -8,8 +8,12 @@ import { toLocalTime, toTimestamp } from './timeZones';
 /** A rule that repeats within a day shows this many occurrences of each day, which is all of an hourly one. */
 export const MAX_OCCURRENCES_PER_DAY = 24;
 const MAX_COUNT = 10_000;
-const MAX_STEPS_PER_EXPANSION = 20_000;
-const MAX_LOCAL_TIME = Date.UTC(9999, 0);
+const MAX_COUNTED_SPAN_MS = 200 * 366 * DAY_MS;
+/** A step is one candidate time, whether or not the rule keeps it. */
+const MAX_STEPS_PER_DAY = 100;
+const MAX_STEPS_FROM_START = 20_000;
+/** Such a rule is expanded for this many days of a range, which is more than any view shows. */
+const MAX_SUB_DAILY_DAY_COUNT = 62;
 
 const PERIOD_MS: Record<string, number> = {
   SECONDLY: SECOND_MS,
@@ -42,8 +46,8 @@ export function fromIcalTime(time: ICAL.Time): number {
 
 /** ical.js searches forever for a date that never comes, such as 30 February in a daily rule. */
 class BoundedIterator extends ICAL.RecurIterator {
-  endTime = MAX_LOCAL_TIME;
-  remainingStepCount = MAX_STEPS_PER_EXPANSION;
+  endTime = 0;
+  remainingStepCount = 0;
 
   isExhausted(): boolean {
     return this.remainingStepCount <= 0 || fromIcalTime(this.last) >= this.endTime;
@@ -85,29 +89,67 @@ function findIterationStart(rule: ICAL.Recur, startTime: number, fromTime: numbe
   return startTime + (getMonthStart(month) - startDay) * DAY_MS;
 }
 
-/** Up to `maxCount` local times from `fromTime` and before `endTime`. The cost does not depend on the series' age. */
-function listLocalTimes(
-  ruleText: string,
-  startTime: number,
-  [fromTime, endTime]: [number, number],
-  maxCount: number,
-): number[] {
+/** Takes over the parts that ical.js gets wrong, and returns the test that each of its results must pass. */
+function extractDateFilter({ freq, parts }: ICAL.Recur): (time: ICAL.Time) => boolean {
+  // It turns 29 February into 1 March, and steps through the BYMONTH of a monthly rule from its first entry.
+  const months = parts.BYMONTH;
+  if (freq === 'MONTHLY') delete parts.BYMONTH;
+  // It ignores BYSETPOS without BYDAY, which is how Outlook writes "the 30th, or the last day if earlier".
+  const positions = parts.BYDAY ? undefined : parts.BYSETPOS;
+  const monthDays = parts.BYMONTHDAY;
+
+  return ({ year, month, day }) => {
+    if (months && !months.includes(month)) return false;
+    if (!positions || !monthDays) return true;
+    const dayCount = ICAL.Time.daysInMonth(month, year);
+    const days = monthDays
+      .map((monthDay) => (monthDay < 0 ? dayCount + 1 + monthDay : monthDay))
+      .filter((monthDay) => monthDay <= dayCount)
+      .sort((first, second) => first - second);
+    return positions.some((position) => days.at(position > 0 ? position - 1 : position) === day);
+  };
+}
+
+interface IterationLimits {
+  fromTime: number;
+  /** Excluded. */
+  endTime: number;
+  maxCount: number;
+  maxStepCount: number;
+}
+
+/** The cost depends on the limits, not on the age of the series. */
+function listLocalTimes(ruleText: string, startTime: number, limits: IterationLimits): number[] {
+  const { fromTime, endTime, maxCount, maxStepCount } = limits;
   const rule = parseAnchoredRule(ruleText, startTime);
+  const isIncluded = extractDateFilter(rule);
   // UNTIL ends the search of a yearly rule for its first date.
   rule.until = toIcalTime(endTime);
   const dtstart = toIcalTime(findIterationStart(rule, startTime, fromTime));
   const iterator = new BoundedIterator({ rule, dtstart });
   iterator.endTime = endTime;
+  iterator.remainingStepCount = maxStepCount;
 
   const localTimes: number[] = [];
   while (localTimes.length < maxCount) {
     const time: ICAL.Time | null = iterator.next();
     if (time === null || iterator.isExhausted()) break;
-    // ical.js turns 29 February into 1 March in a common year; RFC 5545 skips that year.
-    const isInMonth = rule.parts.BYMONTH?.includes(time.month) ?? true;
-    if (isInMonth && fromIcalTime(time) >= fromTime) localTimes.push(fromIcalTime(time));
+    const localTime = fromIcalTime(time);
+    if (localTime >= fromTime && isIncluded(time)) localTimes.push(localTime);
   }
   return localTimes;
+}
+
+/** The local times after the series' own start and before `endTime`. */
+function listFromStart(rule: string, startTime: number, endTime: number, maxCount: number): number[] {
+  const limits = { fromTime: startTime + SECOND_MS, endTime, maxCount, maxStepCount: MAX_STEPS_FROM_START };
+  return listLocalTimes(rule, startTime, limits);
+}
+
+/** ical.js expands these wrongly, and calendar apps do not write them. */
+function isUnsupported(ruleText: string): boolean {
+  const { freq, parts } = ICAL.Recur.fromString(ruleText);
+  return Boolean(parts.BYWEEKNO ?? (freq === 'YEARLY' && parts.BYMONTHDAY && !parts.BYMONTH));
 }
 
 function repeatsWithinDay(ruleText: string): boolean {
@@ -128,14 +170,20 @@ export function expandRecurrence(
   if (range.firstDay > range.lastDay) return [];
 
   const ranges = repeatsWithinDay(rule)
-    ? listDays(range).map((day) => ({ firstDay: day, lastDay: day }))
+    ? listDays(range)
+        .slice(0, MAX_SUB_DAILY_DAY_COUNT)
+        .map((day) => ({ firstDay: day, lastDay: day }))
     : [range];
   return ranges
     .flatMap(({ firstDay, lastDay }) => {
-      const fromTime = Math.max(firstDay * DAY_MS, startTime + SECOND_MS);
-      const maxCount = (lastDay - firstDay + 1) * MAX_OCCURRENCES_PER_DAY;
+      const dayCount = lastDay - firstDay + 1;
       try {
-        return listLocalTimes(rule, startTime, [fromTime, (lastDay + 1) * DAY_MS], maxCount);
+        return listLocalTimes(rule, startTime, {
+          fromTime: Math.max(firstDay * DAY_MS, startTime + SECOND_MS),
+          endTime: (lastDay + 1) * DAY_MS,
+          maxCount: dayCount * MAX_OCCURRENCES_PER_DAY,
+          maxStepCount: dayCount * MAX_STEPS_PER_DAY,
+        });
       } catch {
         // ical.js throws when a valid monthly rule finds no date for a long time. The range then has none.
         return [];
@@ -146,10 +194,14 @@ export function expandRecurrence(
 }
 
 /** How many occurrences start before `endAt`, the series' own start included. */
-export function countOccurrencesBefore(rule: string, { startAt, timeZone }: SeriesStart, endAt: number): number {
-  const startTime = toLocalTime(startAt, timeZone);
-  const range: [number, number] = [startTime + SECOND_MS, toLocalTime(endAt, timeZone)];
-  return 1 + listLocalTimes(rule, startTime, range, MAX_COUNT).length;
+export function countOccurrencesBefore(
+  rule: string,
+  { startAt, timeZone }: SeriesStart,
+  endAt: number,
+): number {
+  return (
+    1 + listFromStart(rule, toLocalTime(startAt, timeZone), toLocalTime(endAt, timeZone), MAX_COUNT).length
+  );
 }
 
 /** Throws `event-repeat-unsupported` for a rule that cannot be expanded. */
@@ -157,18 +209,18 @@ export function createRecurrence(
   { rule, count, untilAt }: Recurrence,
   { startAt, timeZone }: SeriesStart,
 ): Recurrence {
-  if (count !== null && count > MAX_COUNT) {
-    throw new AppError('event-repeat-unsupported', `count ${count} exceeds MAX_COUNT ${MAX_COUNT}`);
-  }
   const startTime = toLocalTime(startAt, timeZone);
   try {
-    // Without a count, one day is expanded only to validate the rule.
-    const endTime = count === null ? startTime + DAY_MS : MAX_LOCAL_TIME;
-    const localTimes = listLocalTimes(rule, startTime, [startTime + SECOND_MS, endTime], (count ?? 2) - 1);
-    if (count === null) return { rule, count, untilAt };
-    const lastTime = localTimes.at(-1);
+    if (isUnsupported(rule)) throw new Error('The rule has BYWEEKNO, or a yearly BYMONTHDAY without BYMONTH');
+    if (count === null) {
+      // Building the iterator validates the rule.
+      listFromStart(rule, startTime, startTime + DAY_MS, 0);
+      return { rule, count, untilAt };
+    }
+    if (count > MAX_COUNT) throw new Error(`count ${count} exceeds MAX_COUNT ${MAX_COUNT}`);
+    const lastTime = listFromStart(rule, startTime, startTime + MAX_COUNTED_SPAN_MS, count - 1).at(-1);
     return { rule, count, untilAt: lastTime === undefined ? startAt : toTimestamp(lastTime, timeZone) };
   } catch (cause) {
-    throw new AppError('event-repeat-unsupported', 'ical.js refused the rule', {}, { cause });
+    throw new AppError('event-repeat-unsupported', 'The rule cannot be expanded', {}, { cause });
   }
 }

@@ -1,5 +1,5 @@
 import ICAL from 'ical.js';
-import { decodeUtf8, encodeUtf8 } from '../../encoding';
+import { decodeFileText } from '../../decodeFileText';
 import { AppError, getErrorCode, type ErrorCode } from '../../errors';
 import { validateEventFields } from '../event';
 import type { EventFields, Override } from '../schema';
@@ -80,19 +80,16 @@ export function decodeCalendarFile(bytes: Uint8Array): string {
       unfolded[length++] = byte;
     }
   }
-  const text = decodeUtf8(unfolded.subarray(0, length));
-  // iCalendar is UTF-8. Bytes in another encoding do not survive a round trip, and UTF-16 has NULs.
-  const isUtf8 = !text.includes('\0') && (!text.includes('\uFFFD') || encodeUtf8(text).length <= length);
-  if (!isUtf8 && /BEGIN:VCALENDAR/i.test(text.replaceAll('\0', ''))) {
-    throw new AppError('calendar-file-encoding', 'The file is not valid UTF-8');
-  }
-  return text;
+  return decodeFileText(unfolded.subarray(0, length));
 }
 
 /** `defaultZone` is the zone of times that name none, unless the file has X-WR-TIMEZONE. */
 export function openCalendarFile(fileText: string, defaultZone: string): CalendarFile {
   const unfolded = fileText.replace(/\r+\n?/g, '\n').replace(/\n[ \t]/g, '');
-  const text = unfolded.split('\n').map((line) => line.trimEnd()).join('\n');
+  const text = unfolded
+    .split('\n')
+    .map((line) => line.trimEnd())
+    .join('\n');
   if (!/BEGIN:VCALENDAR/i.test(text)) {
     throw new AppError('calendar-file-unreadable', 'The text has no BEGIN:VCALENDAR');
   }
@@ -157,7 +154,7 @@ export function assembleEvent(group: readonly EventComponent[]): EventFields | S
   const title = components[0]?.title ?? '';
   const master = components.filter(({ recurrenceId }) => recurrenceId === null).at(-1)?.fields;
   const firstOccurrence = components.find(({ fields }) => fields !== null)?.fields;
-  const base = master ?? (firstOccurrence && { ...firstOccurrence, recurrence: null, additionalStartAts: [], isPartial: true });
+  const base = master ?? (firstOccurrence && { ...firstOccurrence, additionalStartAts: [], isPartial: true });
   if (!base) return { title, reason: 'event-unreadable' };
   try {
     return validateEventFields(components.reduce(applyOccurrenceComponent, base));

@@ -30,8 +30,10 @@ export interface EventTime extends ResolvedTime {
 }
 
 /** One VEVENT. A reply or a cancellation may have no times. */
-export interface EventComponent
-  extends Pick<EventFields, 'uid' | 'title' | 'organizer' | 'attendees' | 'responses' | 'sequence' | 'stampedAt' | 'isCancelled'> {
+export interface EventComponent extends Pick<
+  EventFields,
+  'uid' | 'title' | 'organizer' | 'attendees' | 'responses' | 'sequence' | 'stampedAt' | 'isCancelled'
+> {
   recurrenceId: EventTime | null;
   /** RANGE=THISANDFUTURE on the RECURRENCE-ID. */
   includesFollowing: boolean;
@@ -59,9 +61,14 @@ function parseTime(text: string, tzid: string, context: ReadContext): EventTime 
   if (Number.isNaN(localTime) || !new Date(localTime).toISOString().startsWith(date)) {
     throw new AppError('event-unreadable', 'A date is not a valid DATE or DATE-TIME');
   }
-  if (time === undefined || utcMark) return { timestamp: localTime, timeZone: 'UTC', isDate: time === undefined };
+  if (time === undefined || utcMark)
+    return { timestamp: localTime, timeZone: 'UTC', isDate: time === undefined };
   if (tzid !== '') return { ...context.resolveTime(localTime, tzid), isDate: false };
-  return { timestamp: toTimestamp(localTime, context.defaultZone), timeZone: context.defaultZone, isDate: false };
+  return {
+    timestamp: toTimestamp(localTime, context.defaultZone),
+    timeZone: context.defaultZone,
+    isDate: false,
+  };
 }
 
 function readTimes(component: ICAL.Component, name: string, context: ReadContext): EventTime[] {
@@ -73,7 +80,10 @@ function readTimes(component: ICAL.Component, name: string, context: ReadContext
 }
 
 /** The start of the series' occurrence that an EXDATE, RDATE or RECURRENCE-ID names, whatever its value type. */
-export function alignToSeries(time: EventTime, series: Pick<EventFields, 'startAt' | 'allDay' | 'timeZone'>): number {
+export function alignToSeries(
+  time: EventTime,
+  series: Pick<EventFields, 'startAt' | 'allDay' | 'timeZone'>,
+): number {
   if (series.allDay) return Math.floor(toLocalTime(time.timestamp, time.timeZone) / DAY_MS) * DAY_MS;
   if (!time.isDate) return time.timestamp;
   const timeOfDay = getModulo(toLocalTime(series.startAt, series.timeZone), DAY_MS);
@@ -88,7 +98,8 @@ function readEventTimes(component: ICAL.Component, start: EventTime, context: Re
   if (endAt < start.timestamp) throw new AppError('event-unreadable', 'DTEND is before DTSTART');
 
   // Outlook can write an all-day event as midnight to midnight in the organizer's zone.
-  const allDay = start.isDate || readText(component, 'x-microsoft-cdo-alldayevent', 10).toUpperCase() === 'TRUE';
+  const allDay =
+    start.isDate || readText(component, 'x-microsoft-cdo-alldayevent', 10).toUpperCase() === 'TRUE';
   if (!allDay) return { startAt: start.timestamp, endAt, allDay };
   const startAt = Math.round(toLocalTime(start.timestamp, start.timeZone) / DAY_MS) * DAY_MS;
   const dayCount = Math.max(1, Math.round((endAt - start.timestamp) / DAY_MS));
@@ -106,7 +117,10 @@ function readRecurrence(component: ICAL.Component, event: EventFields): Recurren
   if (until && (until.isDate || event.allDay)) {
     untilAt = getUntilAt(Math.floor(fromIcalTime(until) / DAY_MS), event.allDay, event.timeZone);
   } else if (until) {
-    untilAt = toTimestamp(fromIcalTime(until), until.zone === ICAL.Timezone.utcTimezone ? 'UTC' : event.timeZone);
+    untilAt = toTimestamp(
+      fromIcalTime(until),
+      until.zone === ICAL.Timezone.utcTimezone ? 'UTC' : event.timeZone,
+    );
   }
   rule.count = null;
   rule.until = null;
@@ -121,13 +135,17 @@ function readReminder(component: ICAL.Component): ReminderMinutes {
     .find((value) => value instanceof ICAL.Duration);
   if (trigger === undefined) return null;
   const getDistance = (minutes: number): number => Math.abs(minutes + trigger.toSeconds() / 60);
-  return REMINDER_MINUTES.reduce((nearest, minutes) => (getDistance(minutes) < getDistance(nearest) ? minutes : nearest));
+  return REMINDER_MINUTES.reduce((nearest, minutes) =>
+    getDistance(minutes) < getDistance(nearest) ? minutes : nearest,
+  );
 }
 
 /** Returns null for a room or another participant without a mail address. */
 function readPerson(property: ICAL.Property): Person | null {
   const address = String(property.getFirstValue()).replace(/^mailto:/i, '');
-  const email = emailAddressSchema.safeParse(address).data ?? emailAddressSchema.safeParse(readParameter(property, 'email')).data;
+  const email =
+    emailAddressSchema.safeParse(address).data ??
+    emailAddressSchema.safeParse(readParameter(property, 'email')).data;
   if (email === undefined) return null;
   const name = readParameter(property, 'cn').trim().slice(0, 200);
   return { email, name: name.toLowerCase() === email ? '' : name };
@@ -177,10 +195,11 @@ export function readEventComponent(component: ICAL.Component, context: ReadConte
     description: readText(component, 'description', eventLimits.descriptionLength),
     reminderMin: readReminder(component),
   });
-  const readStarts = (name: string): number[] => readTimes(component, name, context).map((time) => alignToSeries(time, event));
+  const readStarts = (name: string): number[] =>
+    readTimes(component, name, context).map((time) => alignToSeries(time, event));
   const fields = {
     ...event,
-    recurrence: readRecurrence(component, event),
+    recurrence: identity.recurrenceId ? null : readRecurrence(component, event),
     additionalStartAts: readStarts('rdate').filter((startAt) => startAt !== event.startAt),
     excludedStartAts: readStarts('exdate'),
   };
