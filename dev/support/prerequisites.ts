@@ -29,6 +29,8 @@ export function requireEmulatorPrerequisites(): void {
 export function getChromiumPath(): string {
   return (
     process.env.CHROMIUM_PATH ??
+    // The headless shell has no browser UI to load for each page.
+    findExecutable('chromium-headless-shell') ??
     requireExecutable('chromium', 'Install Chromium, or set CHROMIUM_PATH to its executable.')
   );
 }

@@ -118,7 +118,7 @@ export function NoteForm({ noteId, note }: NoteFormProps): ReactElement {
           returnKeyType="next"
           autoFocus={note === undefined}
           maxLength={MAX_TITLE_LENGTH}
-          style={useTextStyle('heading')}
+          style={[useTextStyle('heading'), styles.title]}
           onChangeText={(text) => editor.edit({ title: text.replaceAll('\n', ' ') })}
           onSubmitEditing={() => controller.inputRef.current?.focus()}
           onFocus={() => editor.setFocused(true)}
@@ -152,6 +152,7 @@ export function NoteForm({ noteId, note }: NoteFormProps): ReactElement {
 }
 
 const useStyles = createStyles(() => ({
+  title: { paddingVertical: spacing.sm },
   status: { flexShrink: 1 },
   body: { flex: 1 },
   editor: { flex: 1, paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
