@@ -43,3 +43,11 @@ export async function receiveMail(
   await backend.deliverMail({ to: device.account.email, text: 'Hello', ...mail });
   return waitForMail(device, mail.subject);
 }
+
+export async function loadOutboxEntry(
+  backend: Pick<TestBackend, 'firestore'>,
+  messageId: string,
+): Promise<Record<string, unknown>> {
+  const message = await backend.firestore.doc(`mailMessages/${messageId}`).get();
+  return (await backend.firestore.doc(`mailOutbox/${String(message.get('outboxId'))}`).get()).data() ?? {};
+}

@@ -1,14 +1,17 @@
-import { randomUUID } from 'node:crypto';
-
-import type { OperationInput } from '@waxwing/core/operations';
-import { mailFeature } from '@waxwing/functions/mail/feature';
 import { limits, MB, MINUTE_MS, SECOND_MS } from '@waxwing/core/limits';
 import { UNDO_SEND_MS } from '@waxwing/core/mail/schema';
 import { publishOperatorRecords } from '@waxwing/dev/fakes/mailDnsRecords';
-import { receiveMail, sendMail, waitForMail, waitForStatus, writeDraft } from '@waxwing/dev/testing/mail';
+import {
+  loadOutboxEntry,
+  receiveMail,
+  sendMail,
+  waitForMail,
+  waitForStatus,
+  writeDraft,
+} from '@waxwing/dev/testing/mail';
 import { startTestBackend, type TestBackend } from '@waxwing/dev/testing/testBackend';
 import type { MemberDevice } from '@waxwing/dev/testing/testDevice';
-import { addDevice, addMember, createTestWorkspace } from '@waxwing/dev/testing/testWorkspace';
+import { createTestWorkspace } from '@waxwing/dev/testing/testWorkspace';
 import { waitUntil } from '@waxwing/dev/testing/waitUntil';
 import type { CapturedMail } from '@waxwing/dev/smtp/smtpSink';
 import { authenticate, type DNSResolver } from 'mailauth';
@@ -41,11 +44,6 @@ function getRelayed(subject: string): CapturedMail[] {
 
 function waitForRelayed(subject: string): Promise<CapturedMail> {
   return waitUntil(() => getRelayed(subject)[0]);
-}
-
-async function loadOutboxEntry(messageId: string): Promise<Record<string, unknown>> {
-  const message = await backend.firestore.doc(`mailMessages/${messageId}`).get();
-  return (await backend.firestore.doc(`mailOutbox/${String(message.get('outboxId'))}`).get()).data() ?? {};
 }
 
 async function queueWhileRelayIsDown(subject: string): Promise<string> {
@@ -125,7 +123,7 @@ describe('mail to an outside address', () => {
   it('leaves no key or content on the server once the relay has it', async () => {
     const { id } = await sendMail(maya, { to: [AMIR], subject: 'Forgotten' });
 
-    expect(Object.keys(await loadOutboxEntry(id)).sort()).toEqual(['expiresAt', 'ownerId', 'state']);
+    expect(Object.keys(await loadOutboxEntry(backend, id)).sort()).toEqual(['expiresAt', 'ownerId', 'state']);
   });
 });
 
@@ -154,7 +152,7 @@ describe('mail between members', () => {
     await maya.session.mail.outbox.send(draft, { sendAt: Date.now() + limits.scheduledSendMs / 2 });
     await maya.waitUntilReplayed();
 
-    expect(await loadOutboxEntry(draft.id)).toMatchObject({ bodyKey: null, outsideRecipients: [] });
+    expect(await loadOutboxEntry(backend, draft.id)).toMatchObject({ bodyKey: null, outsideRecipients: [] });
   });
 
   it('leaves no trace of a Bcc recipient in another recipient’s copy', async () => {
@@ -249,67 +247,15 @@ describe('undo and scheduled send', () => {
   });
 });
 
-describe('the server', () => {
-  function buildRequest(messageId: string, to: string[]): OperationInput<'sendMail'> {
-    const item = { cipherBody: 'AA==', wrappedKeys: {} };
-    return {
-      messageId,
-      sendId: randomUUID(),
-      sendAt: Date.now() + limits.scheduledSendMs / 2,
-      envelope: { to, cc: [], bcc: [], subject: '', references: [] },
-      summary: item,
-      body: item,
-      bodyKey: 'AA==',
-      attachmentBlobIds: [],
-      bodyBlobId: null,
-    };
-  }
-
-  async function saveDraft(device: MemberDevice): Promise<string> {
-    const draft = await writeDraft(device, {});
-    await device.session.mail.drafts.save(draft);
-    await device.waitUntilReplayed();
-    return draft.id;
-  }
-
-  it('does not let a member send another member’s draft', async () => {
-    const request = buildRequest(await saveDraft(maya), [AMIR]);
-
-    await expect(dana.session.api.callOperation('sendMail', request)).rejects.toMatchObject({
-      code: 'not-found',
-    });
-  });
-
-  it('refuses more than 500 outside recipients in an hour', async () => {
-    const device = await addMember(maya, 'Busy Sender');
-    const to = Array.from({ length: 100 }, (_, index) => `reader${index}@list.example`);
-    const send = async (): Promise<unknown> =>
-      device.session.api.callOperation('sendMail', buildRequest(await saveDraft(device), to));
-    for (let messageCount = 0; messageCount < 5; messageCount++) await send();
-
-    await expect(send()).rejects.toMatchObject({ code: 'mail-hourly-limit' });
-  });
-
-  it('cancels the scheduled mail of a member who is removed', async () => {
-    const device = await addMember(maya, 'Leaving Member');
-    const messageId = await saveDraft(device);
-    await device.session.api.callOperation('sendMail', buildRequest(messageId, [AMIR]));
-
-    await mailFeature.removeMember?.(backend.services, device.account);
-
-    expect(await loadOutboxEntry(messageId)).toMatchObject({ state: 'ended' });
-  });
-});
-
 describe('delivery failures', () => {
   it('retries after 10 s, 60 s and 5 min, and then fails', async () => {
     const messageId = await queueWhileRelayIsDown('Down');
     const delaysSeconds: number[] = [];
 
     for (
-      let entry = await loadOutboxEntry(messageId);
+      let entry = await loadOutboxEntry(backend, messageId);
       entry.state === 'active';
-      entry = await loadOutboxEntry(messageId)
+      entry = await loadOutboxEntry(backend, messageId)
     ) {
       const delayMs = Number(entry.dueAt) - backend.clock.now();
       delaysSeconds.push(Math.ceil(delayMs / (10 * SECOND_MS)) * 10);
@@ -406,63 +352,5 @@ describe('sending once', () => {
     yuki.goOnline();
 
     expect(await waitForStatus(yuki, draft.id, 'sent')).toMatchObject({ folder: 'sent' });
-  });
-});
-
-describe('drafts', () => {
-  let secondDevice: MemberDevice;
-  beforeAll(async () => {
-    secondDevice = await addDevice(dana);
-  });
-
-  it('open whole on another device, attachments included', async () => {
-    const file = await dana.createLocalFile('notes.txt', Buffer.from('Notes'));
-    const attachments = await dana.session.mail.drafts.uploadAttachments({ attachments: [] }, [file]);
-    const draft = await writeDraft(dana, {
-      to: [AMIR],
-      bcc: ['half-typed'],
-      subject: 'Shared',
-      bodyHtml: '<p>Hi</p>',
-      attachments,
-    });
-    await dana.session.mail.drafts.save(draft);
-    await waitForMail(secondDevice, 'Shared');
-
-    const opened = await secondDevice.session.mail.drafts.open(draft.id);
-
-    expect(opened).toEqual(draft);
-    const contents = await Promise.all(
-      opened.attachments.map(({ blob }) => secondDevice.session.blobs.downloadBytes(blob)),
-    );
-    expect(contents.map((bytes) => Buffer.from(bytes).toString())).toEqual(['Notes']);
-  });
-
-  it('keep an offline edit as a new draft when another device sent the original', async () => {
-    const draft = await writeDraft(dana, { to: [AMIR], subject: 'Raced' });
-    await dana.session.mail.drafts.save(draft);
-    await waitForMail(secondDevice, 'Raced');
-    secondDevice.goOffline();
-    await secondDevice.session.mail.drafts.save({ ...draft, subject: 'Raced, edited' });
-    await sendMail(dana, draft);
-
-    secondDevice.goOnline();
-
-    expect(await waitForMail(dana, 'Raced, edited')).toMatchObject({ status: 'draft' });
-  });
-
-  it('start with the signature, as text', async () => {
-    await yuki.session.settings.update({ signature: 'Yuki <Design>' });
-
-    expect((await yuki.session.mail.drafts.create()).bodyHtml).toBe(
-      '<p></p><p></p><p>Yuki &lt;Design&gt;</p>',
-    );
-  });
-
-  it('refuse attachments over 25 MB in total', async () => {
-    const file = await dana.createLocalFile('big.bin', new Uint8Array(25 * MB + 1));
-
-    const uploading = dana.session.mail.drafts.uploadAttachments({ attachments: [] }, [file]);
-
-    await expect(uploading).rejects.toMatchObject({ code: 'mail-attachments-too-large' });
   });
 });

@@ -13,7 +13,7 @@ const SNAPSHOT_MESSAGES_PER_THREAD = 10;
 const SNAPSHOT_DELAY_MS = SECOND_MS;
 
 /** Unread threads. Drafts are never unread, so that folder counts all of its threads. */
-export type FolderCounts = Record<MailFolder, number>;
+type FolderCounts = Record<MailFolder, number>;
 
 /** What the first screen shows at a cold start, while the collection is still loading. */
 interface StartSnapshot {
