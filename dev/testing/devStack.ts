@@ -27,6 +27,8 @@ export async function startDevStack(dataDirectory: string, ports: DevPorts): Pro
         FIRESTORE_EMULATOR_HOST: undefined,
         FIREBASE_AUTH_EMULATOR_HOST: undefined,
         NODE_ENV: 'development',
+        // Otherwise Expo tries to download React Native DevTools.
+        EXPO_UNSTABLE_HEADLESS: '1',
       },
       readyPattern: /Waiting on http/,
     },
