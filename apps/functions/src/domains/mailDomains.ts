@@ -37,7 +37,7 @@ export async function loadMailDomain(firestore: Firestore, domain: string): Prom
   return ((await getDomainReference(firestore, domain).get()).data() as MailDomain | undefined) ?? null;
 }
 
-export function isWithinServiceDomain({ config }: ServerServices, domain: string): boolean {
+function isWithinServiceDomain({ config }: ServerServices, domain: string): boolean {
   return domain === config.serviceDomain || domain.endsWith(`.${config.serviceDomain}`);
 }
 

@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { buildSearchText, matchesTerms, parseSearchTerms } from '@waxwing/core/contacts/matching';
 import { EmptyState, Header, IconButton, ListRow, Screen, SearchField, Stack } from '@waxwing/ui';
 import SearchX from 'lucide-react-native/icons/search-x';
 import UserPlus from 'lucide-react-native/icons/user-plus';
@@ -10,12 +11,18 @@ import { MemberTags } from './MemberTags';
 
 export function MembersScreen({ navigation }: ScreenProps<'Members'>): ReactElement {
   const [query, setQuery] = useState('');
+  const terms = parseSearchTerms(query);
   const members = useMembers().filter(({ displayName, email }) =>
-    `${displayName} ${email}`.toLowerCase().includes(query.trim().toLowerCase()),
+    matchesTerms(buildSearchText([displayName, email]), terms),
   );
-  const inviteButton = <IconButton icon={UserPlus} label="Invite by email" onPress={() => navigation.navigate('InviteMember')} />;
+  const inviteButton = (
+    <IconButton icon={UserPlus} label="Invite by email" onPress={() => navigation.navigate('InviteMember')} />
+  );
   return (
-    <Screen avoidsKeyboard header={<Header title="Members" onBack={navigation.goBack} actions={inviteButton} />}>
+    <Screen
+      avoidsKeyboard
+      header={<Header title="Members" onBack={navigation.goBack} actions={inviteButton} />}
+    >
       <Stack paddingX="gutter" paddingY="sm">
         <SearchField placeholder="Search members" value={query} onChangeText={setQuery} />
       </Stack>

@@ -14,8 +14,6 @@ const memberAccountSchema = memberInputSchema.extend({
   keyReset: keyResetSchema.nullable(),
 });
 
-export type MemberAccount = z.infer<typeof memberAccountSchema>;
-
 export const adminOperations = {
   inviteMember: {
     access: 'admin',

@@ -16,7 +16,6 @@ export const preferencesSchema = z.object({
 export const settingsRecordSchema = recordSchema.extend(preferencesSchema.shape);
 
 export type Preferences = z.infer<typeof preferencesSchema>;
-export type SettingsRecord = z.infer<typeof settingsRecordSchema>;
 
 export const defaultPreferences: Preferences = {
   signature: '',
