@@ -69,7 +69,7 @@ function NewContacts({ preview }: { preview: ImportPreview }): ReactElement | nu
             <CardRow
               key={id}
               label={name}
-              description={details.join(' · ')}
+              description={details.join('\n')}
               leading={<Avatar name={name} size={36} />}
             />
           );

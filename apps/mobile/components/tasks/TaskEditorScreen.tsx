@@ -58,6 +58,13 @@ interface TaskFormProps {
   source: MessageSource | null;
 }
 
+/** `dueAt` has no meaning without the `hasDueTime` that it was chosen with. */
+function getTaskChanges(initialFields: TaskEdit, fields: TaskEdit): Partial<TaskEdit> {
+  const changes = getChangedFields(initialFields, fields);
+  const { dueAt, hasDueTime } = fields;
+  return 'dueAt' in changes || 'hasDueTime' in changes ? { ...changes, dueAt, hasDueTime } : changes;
+}
+
 function TaskForm({ taskId, initialFields, source }: TaskFormProps): ReactElement {
   const { tasks } = useSession();
   const navigation = useAppNavigation();
@@ -80,7 +87,7 @@ function TaskForm({ taskId, initialFields, source }: TaskFormProps): ReactElemen
   const { submit, isSubmitting, submitError } = useFormSubmit(form, async (fields) => {
     // A task that someone deleted meanwhile is saved as a new one, so nothing typed is lost.
     if (taskId !== undefined && tasks.records.get(taskId)) {
-      await tasks.updateTask(taskId, getChangedFields(initialFields, fields));
+      await tasks.updateTask(taskId, getTaskChanges(initialFields, fields));
     } else {
       await tasks.createTask({ ...fields, source });
       toast.show(`Added to ${tasks.getList(fields.listId)?.name ?? 'Tasks'}`);

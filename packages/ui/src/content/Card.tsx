@@ -169,6 +169,11 @@ const useStyles = createStyles(({ colors }) => ({
   beforeAction: { paddingEnd: spacing.xxs },
   action: { paddingEnd: spacing.xs },
   value: { maxWidth: '55%' },
-  listTitle: { minHeight: 44, paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
+  listTitle: {
+    minHeight: 44,
+    alignContent: 'center',
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.sm,
+  },
   titleAction: { justifyContent: 'center', alignItems: 'flex-end' },
 }));
