@@ -18,7 +18,9 @@ export function createWasmSqlService(loadSqlite: () => Promise<Sqlite3Static>): 
         execute: async (sql, parameters) => void database.exec({ sql, bind: toBindings(parameters) }),
         query: async <Row>(sql: string, parameters?: SqlValue[]) =>
           database.selectObjects(sql, toBindings(parameters)).map((row) => ({ ...row })) as Row[],
-        async close() {},
+        async close() {
+          if (!sqlite.capi.sqlite3_get_autocommit(database)) database.exec('ROLLBACK');
+        },
       };
     },
     async deleteDatabase(name) {

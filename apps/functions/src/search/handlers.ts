@@ -1,4 +1,5 @@
 import type { searchOperations } from '@waxwing/core/search/operations';
 import type { OperationHandlers } from '../feature';
+import { searchMail } from './searchMail';
 
-export const searchHandlers: OperationHandlers<typeof searchOperations> = {};
+export const searchHandlers: OperationHandlers<typeof searchOperations> = { searchMail };

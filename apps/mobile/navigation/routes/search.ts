@@ -1,3 +1,4 @@
+import { SearchScreen } from '../../components/search/SearchScreen';
 import type { FeatureRoutes } from '../types';
 
 export type SearchParamList = {
@@ -5,5 +6,5 @@ export type SearchParamList = {
 };
 
 export const searchRoutes: FeatureRoutes<keyof SearchParamList> = {
-  screens: {},
+  screens: { Search: { component: SearchScreen, path: 'search' } },
 };

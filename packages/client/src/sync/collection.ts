@@ -6,7 +6,7 @@ import { callFirebase } from '../api/firebaseErrors';
 import { waitForState } from '../async';
 import { createChangeBuilder, type ChangeBuilder, type CreateOptions } from './changeBuilder';
 import { toStoredDocument, type CollectionDefinition, type StoredDocument } from './collectionDefinition';
-import { createCollectionSync, type CollectionStatus } from './collectionSync';
+import { createCollectionSync, type BackfillPosition, type CollectionStatus } from './collectionSync';
 import { createConfirmedRecords, type RecordVersion } from './confirmedRecords';
 import { applyChange, type Change } from './mutation';
 import type { MutationQueue } from './mutationQueue';
@@ -28,6 +28,8 @@ export interface Collection<Item extends SyncedRecord> extends RecordSource<Item
   fetch(id: string): Promise<Item | undefined>;
   /** Ends the backoff after an error. */
   retrySync(): void;
+  /** Null before the first page of the first sync, and after its last. */
+  getBackfillPosition(): BackfillPosition | null;
   waitUntilLoaded(): Promise<void>;
   /** Resolves when the device holds everything that the server has, which needs a connection. */
   waitUntilSynced(): Promise<void>;
@@ -136,6 +138,7 @@ export function createCollection<Item extends SyncedRecord>(
     hasPendingChanges: (id) => queue.getPendingChanges(definition.name, id).length > 0,
     fetch: fetchRecord,
     retrySync: sync.restart,
+    getBackfillPosition: sync.getBackfillPosition,
     waitUntilLoaded,
     waitUntilSynced: () => waitForState(sync.status, ({ isComplete, isCurrent }) => isComplete && isCurrent),
   };

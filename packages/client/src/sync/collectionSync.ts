@@ -29,11 +29,13 @@ const MAX_CURSOR_AGE_MS = limits.tombstoneRetentionMs - DAY_MS;
 const FIRST_PAGE_SIZE = 50;
 const PAGE_SIZE = 250;
 
+/** The sort value and id of the last document that the first sync has stored. */
+export type BackfillPosition = [sortValue: unknown, id: string];
+
 interface SyncProgress {
   /** Every change with an earlier `syncedAt` is stored, or is left to the backfill. */
   cursor: number;
-  /** The sort value and id of the last document of the first sync. */
-  backfillPosition: [unknown, string] | 'start' | 'complete';
+  backfillPosition: BackfillPosition | 'start' | 'complete';
 }
 
 export interface CollectionStatus {
@@ -51,6 +53,7 @@ export interface CollectionSync {
   status: StoreApi<CollectionStatus>;
   /** Loads the stored records if needed, and syncs from the cursor while online. */
   restart(): void;
+  getBackfillPosition(): BackfillPosition | null;
   stop(): void;
 }
 
@@ -211,5 +214,9 @@ export function createCollectionSync<Item extends SyncedRecord>(
     status.setState({ errorCode: getErrorCode(error) });
   }
 
-  return { status, restart, stop };
+  function getBackfillPosition(): BackfillPosition | null {
+    return Array.isArray(progress?.backfillPosition) ? progress.backfillPosition : null;
+  }
+
+  return { status, restart, getBackfillPosition, stop };
 }

@@ -1,0 +1,38 @@
+import { Banner, ProgressBar, Stack, Text } from '@waxwing/ui';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useSession } from '../../hooks/useSession';
+
+/** A smaller backlog is gone before its progress could be read. */
+const MIN_SHOWN_PENDING_COUNT = 200;
+
+export function IndexProgress(): ReactElement | null {
+  const { search } = useSession();
+  const { formatNumber } = useFormatters();
+  const { pendingCount, indexedCount, hasFailed } = useStore(search.status);
+  const totalCount = indexedCount + pendingCount;
+
+  if (hasFailed) {
+    return (
+      <Stack paddingX="gutter" paddingY="xs">
+        <Banner
+          tone="warning"
+          icon={TriangleAlert}
+          message="Recent items may be missing. Check this device’s free space."
+          actions={[{ label: 'Retry', onPress: search.retry }]}
+        />
+      </Stack>
+    );
+  }
+  if (pendingCount < MIN_SHOWN_PENDING_COUNT) return null;
+  return (
+    <Stack gap="sm" paddingX="gutter" paddingY="sm">
+      <Text variant="footnote" color="textSecondary" hasTabularNumbers>
+        {`Preparing search: ${formatNumber(indexedCount)} of ${formatNumber(totalCount)} items`}
+      </Text>
+      <ProgressBar progress={indexedCount / totalCount} label="Preparing search" />
+    </Stack>
+  );
+}

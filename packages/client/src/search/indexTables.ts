@@ -1,0 +1,161 @@
+import { SECOND_MS } from '@waxwing/core/limits';
+import { foldForSearch } from '@waxwing/core/search/tokens';
+import type { SqlDatabase } from '../services';
+import { SEARCH_KINDS, type SearchDocument, type SearchKind } from './searchDocument';
+
+/** Increase it when the tables, the folding or the indexed fields change. The index then rebuilds. */
+export const INDEX_FORMAT_VERSION = 1;
+
+// A rowid is the item's time in seconds followed by a sequence number, within JavaScript's 53 bits. FTS5
+// yields rows in rowid order, so the newest results need no sort and a date is a rowid range.
+const ROWIDS_PER_SECOND = 2 ** 19;
+const MAX_SECONDS = 2 ** 34 - 1;
+
+export interface IndexEntry {
+  id: string;
+  /** Changes whenever the document does. */
+  version: string;
+  document: SearchDocument;
+}
+
+export interface IndexQuery {
+  matchExpression: string;
+  startAt: number | null;
+  endAt: number | null;
+}
+
+export interface SearchHit {
+  id: string;
+  text: string;
+}
+
+function getFirstRowid(time: number): number {
+  return Math.min(Math.max(Math.floor(time / SECOND_MS), 0), MAX_SECONDS) * ROWIDS_PER_SECOND;
+}
+
+/** Each kind has its own tables, so that its newest matches are found without skipping another kind's. */
+export function createTables(database: SqlDatabase): Promise<void> {
+  const statements = SEARCH_KINDS.map(
+    (kind) => `
+      CREATE TABLE ${kind}_entries (rowid INTEGER PRIMARY KEY, id TEXT NOT NULL UNIQUE, version TEXT NOT NULL);
+      CREATE TABLE ${kind}_texts (rowid INTEGER PRIMARY KEY, text TEXT NOT NULL);
+      CREATE VIRTUAL TABLE ${kind}_tokens USING fts5(
+        title, text, keywords, sender, recipients,
+        content = '', contentless_delete = 1, tokenize = 'ascii', prefix = '1 2 3'
+      );`,
+  );
+  return database.execute(
+    `BEGIN; ${statements.join('')} PRAGMA user_version = ${INDEX_FORMAT_VERSION}; COMMIT;`,
+  );
+}
+
+/** Pages through the stored versions, in rowid order. The first page is after rowid -1. */
+export function readVersions(
+  database: SqlDatabase,
+  kind: SearchKind,
+  afterRowid: number,
+  limit: number,
+): Promise<{ rowid: number; id: string; version: string }[]> {
+  return database.query(
+    `SELECT rowid, id, version FROM ${kind}_entries WHERE rowid > ? ORDER BY rowid LIMIT ?`,
+    [afterRowid, limit],
+  );
+}
+
+async function deleteEntries(database: SqlDatabase, kind: SearchKind, ids: readonly string[]): Promise<void> {
+  const rowids = `SELECT rowid FROM ${kind}_entries WHERE id IN (SELECT value FROM json_each(?))`;
+  for (const table of ['tokens', 'texts', 'entries']) {
+    await database.execute(`DELETE FROM ${kind}_${table} WHERE rowid IN (${rowids})`, [JSON.stringify(ids)]);
+  }
+}
+
+function getTokenColumns({ title, text, keywords, sender, recipients, tags = [] }: SearchDocument): string[] {
+  return [
+    foldForSearch(title),
+    foldForSearch(text),
+    [foldForSearch(keywords ?? ''), ...tags].join(' '),
+    foldForSearch(sender ?? ''),
+    foldForSearch(recipients ?? ''),
+  ];
+}
+
+async function insertEntries(
+  database: SqlDatabase,
+  kind: SearchKind,
+  entries: readonly IndexEntry[],
+): Promise<void> {
+  // FTS5 writes a new segment whenever a rowid is lower than the previous one.
+  const oldestFirst = [...entries].sort((first, second) => first.document.time - second.document.time);
+  const toJsonRows = (getColumns: (entry: IndexEntry) => (string | number)[]): string[] => [
+    JSON.stringify(oldestFirst.map((entry) => [entry.id, ...getColumns(entry)])),
+  ];
+  const rowsWithEntries = `json_each(?) CROSS JOIN ${kind}_entries AS entry ON entry.id = value ->> 0`;
+
+  // Adding `key`, the index in the batch, keeps the rowids of one second distinct.
+  await database.execute(
+    `INSERT INTO ${kind}_entries (rowid, id, version)
+     SELECT key + coalesce(
+         (SELECT max(rowid) + 1 FROM ${kind}_entries
+          WHERE rowid BETWEEN value ->> 2 AND (value ->> 2) + ${ROWIDS_PER_SECOND - 1}),
+         value ->> 2
+       ), value ->> 0, value ->> 1
+     FROM json_each(?)`,
+    toJsonRows(({ version, document }) => [version, getFirstRowid(document.time)]),
+  );
+  await database.execute(
+    `INSERT INTO ${kind}_texts (rowid, text) SELECT entry.rowid, value ->> 1 FROM ${rowsWithEntries}`,
+    toJsonRows(({ document }) => [document.text]),
+  );
+  await database.execute(
+    `INSERT INTO ${kind}_tokens (rowid, title, text, keywords, sender, recipients)
+     SELECT entry.rowid, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5 FROM ${rowsWithEntries}`,
+    toJsonRows(({ document }) => getTokenColumns(document)),
+  );
+}
+
+/** Replaces the entries of `ids` with `entries` in one transaction. Closing the database rolls a failed one back. */
+export async function replaceEntries(
+  database: SqlDatabase,
+  kind: SearchKind,
+  ids: readonly string[],
+  entries: readonly IndexEntry[],
+): Promise<void> {
+  await database.execute('BEGIN');
+  await deleteEntries(database, kind, ids);
+  await insertEntries(database, kind, entries);
+  await database.execute('COMMIT');
+}
+
+/** The rowids of up to `limit` matches of each kind, newest first. */
+export async function findRowids(
+  database: SqlDatabase,
+  { matchExpression, startAt, endAt }: IndexQuery,
+  limit: number,
+): Promise<Record<SearchKind, number[]>> {
+  const conditions = [
+    `rowid >= ${getFirstRowid(startAt ?? 0)}`,
+    ...(endAt === null ? [] : [`rowid < ${getFirstRowid(endAt)}`]),
+  ].join(' AND ');
+  const columns = SEARCH_KINDS.map((kind) => {
+    const source = matchExpression === '' ? `${kind}_entries` : `${kind}_tokens(?2)`;
+    return `'${kind}', (SELECT json_group_array(rowid ORDER BY rowid DESC) FROM (
+      SELECT rowid FROM ${source} WHERE ${conditions} ORDER BY rowid DESC LIMIT ?1))`;
+  });
+  const [row] = await database.query<{ rowids: string }>(
+    `SELECT json_object(${columns.join(', ')}) AS rowids`,
+    matchExpression === '' ? [limit] : [limit, matchExpression],
+  );
+  return JSON.parse(row?.rowids ?? '') as Record<SearchKind, number[]>;
+}
+
+export function readHits(
+  database: SqlDatabase,
+  kind: SearchKind,
+  rowids: readonly number[],
+): Promise<SearchHit[]> {
+  return database.query(
+    `SELECT id, text FROM ${kind}_entries AS entry JOIN ${kind}_texts AS texts ON texts.rowid = entry.rowid
+     WHERE entry.rowid IN (SELECT value FROM json_each(?)) ORDER BY entry.rowid DESC`,
+    [JSON.stringify(rowids)],
+  );
+}
