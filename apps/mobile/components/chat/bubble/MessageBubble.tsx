@@ -10,7 +10,7 @@ import {
   Text,
   useIsLargeText,
 } from '@waxwing/ui';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import MessageCircleMore from 'lucide-react-native/icons/message-circle-more';
 import Reply from 'lucide-react-native/icons/reply';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -103,7 +103,7 @@ export const MessageBubble = memo(function MessageBubble({
         </Stack>
         {content?.text === '' && !content.isDeleted && (
           <IconButton
-            icon={Ellipsis}
+            icon={MessageCircleMore}
             label="Message actions"
             color="textTertiary"
             iconSize={20}

@@ -1,7 +1,8 @@
-import { Banner, Stack } from '@waxwing/ui';
+import { Banner, spacing } from '@waxwing/ui';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useEffect, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 import { useMember } from '../../../hooks/useDirectory';
@@ -84,12 +85,22 @@ export function ConversationBanner({
   );
   if (!changedMemberId && !(hasEvents && unconfirmedIds.length > 0)) return null;
   return (
-    <Stack paddingX="gutter" paddingY="xs">
+    <ScrollView
+      style={styles.scroll}
+      contentContainerStyle={styles.content}
+      keyboardShouldPersistTaps="handled"
+    >
       {changedMemberId ? (
         <KeyChangedBanner memberId={changedMemberId} />
       ) : (
         <UnconfirmedMembersBanner conversationId={conversationId} memberIds={unconfirmedIds} />
       )}
-    </Stack>
+    </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  // At large text with the keyboard open, the banner scrolls instead of pushing the composer away.
+  scroll: { flexGrow: 0, flexShrink: 1 },
+  content: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
+});

@@ -32,7 +32,7 @@ function NumberGrid({ blocks }: { blocks: readonly string[] }): ReactElement {
         <Text
           key={index}
           aria-label={block.split('').join(' ')}
-          variant="header"
+          variant="heading"
           weight="regular"
           align="center"
           hasTabularNumbers
