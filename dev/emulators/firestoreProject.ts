@@ -26,10 +26,17 @@ export function createUniqueProjectId(): string {
   return `${DEMO_PROJECT_ID}-${randomUUID().slice(0, 8)}`;
 }
 
-async function callEmulatorApi(port: number, resource: string, init: RequestInit): Promise<void> {
+const CANCELLED_STATUS = 499;
+
+async function callEmulatorApi(
+  port: number,
+  resource: string,
+  init: RequestInit,
+  acceptedErrorStatus?: number,
+): Promise<void> {
   const response = await fetch(`http://${LOOPBACK_HOST}:${port}/emulator/v1/projects/${resource}`, init);
   const body = await response.text();
-  if (!response.ok) {
+  if (!response.ok && response.status !== acceptedErrorStatus) {
     throw new Error(`${init.method} ${resource} returned status ${response.status}: ${body}`);
   }
 }
@@ -41,8 +48,12 @@ export function loadFirestoreRules(firestorePort: number, projectId: string): Pr
   });
 }
 
+/** Only frees memory. The emulator answers 499 when it notifies a listener that was just cancelled. */
 export function deleteFirestoreData(firestorePort: number, projectId: string): Promise<void> {
-  return callEmulatorApi(firestorePort, `${projectId}/databases/(default)/documents`, {
-    method: 'DELETE',
-  });
+  return callEmulatorApi(
+    firestorePort,
+    `${projectId}/databases/(default)/documents`,
+    { method: 'DELETE' },
+    CANCELLED_STATUS,
+  );
 }

@@ -30,6 +30,6 @@ export function loseNextResponse(device: TestDevice, name: OperationName): void 
   };
 }
 
-export function getSubjects({ smtpSink }: TestBackend, address: string): (string | undefined)[] {
-  return smtpSink.getMessagesTo(address).map(({ parsed }) => parsed.subject);
+export function getSubjects({ smtpSink }: TestBackend, address: string): string[] {
+  return smtpSink.getMessagesTo(address).map(({ parsed }) => parsed.subject ?? '');
 }

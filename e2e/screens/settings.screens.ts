@@ -1,3 +1,4 @@
+import { limits } from '@waxwing/core/limits';
 import type { Company } from '@waxwing/dev/seed/company';
 import type { TestDevice } from '@waxwing/dev/testing/testDevice';
 import {
@@ -153,6 +154,20 @@ defineScreens('settings', [
     async open(app) {
       await pressButtons(app, 'I forgot my passphrase', /Reset keys/);
       await app.page.getByText('What becomes unreadable').waitFor();
+    },
+  },
+  {
+    name: 'key-reset-ready',
+    async account(company) {
+      const device = await createPendingDevice(company);
+      company.backend.clock.offsetMs = -limits.unapprovedKeyResetDelayMs;
+      await device.client.requestKeyReset();
+      company.backend.clock.offsetMs = 0;
+      return device;
+    },
+    async open(app) {
+      await pressButtons(app, 'See your key reset');
+      await app.page.getByText('Finish the reset', { exact: true }).waitFor();
     },
   },
   {

@@ -1,8 +1,21 @@
 import { DAY_MS, limits, MINUTE_MS } from '@waxwing/core/limits';
-import { getStatus, getSubjects, loseNextResponse, resetBackend, waitForStatus } from '@waxwing/dev/testing/accountSteps';
+import {
+  getStatus,
+  getSubjects,
+  loseNextResponse,
+  resetBackend,
+  waitForStatus,
+} from '@waxwing/dev/testing/accountSteps';
+import { readTextFile, uploadTextFile } from '@waxwing/dev/testing/storage';
 import { startTestBackend } from '@waxwing/dev/testing/testBackend';
 import { startTestDevice, type MemberDevice, type TestDevice } from '@waxwing/dev/testing/testDevice';
-import { addDevice, createTestWorkspace, receiveLoginCode, startPendingDevice, TEST_PASSPHRASE } from '@waxwing/dev/testing/testWorkspace';
+import {
+  addDevice,
+  createTestWorkspace,
+  receiveLoginCode,
+  startPendingDevice,
+  TEST_PASSPHRASE,
+} from '@waxwing/dev/testing/testWorkspace';
 import { waitUntil } from '@waxwing/dev/testing/waitUntil';
 import { afterAll, afterEach, describe, expect, it } from 'vitest';
 
@@ -28,7 +41,9 @@ const getKeyId = ({ session }: TestDevice): string => session.keyring.ownKey.key
 
 describe('settings', () => {
   it('syncs a display name that was changed offline', async () => {
-    const { devices: [maya, dana] } = await createTestWorkspace(backend, { members: ['Maya Okafor', 'Dana Whitfield'] });
+    const {
+      devices: [maya, dana],
+    } = await createTestWorkspace(backend, { members: ['Maya Okafor', 'Dana Whitfield'] });
     maya.goOffline();
     await maya.session.settings.setDisplayName(' Maya Lind ');
 
@@ -59,7 +74,9 @@ describe('devices', () => {
     const tablet = await addDevice(phone);
 
     await expect.poll(() => getAlertKinds(phone)).toEqual(['device-verified']);
-    await expect.poll(() => getSubjects(backend, phone.account.loginEmail)).toContain('A new device signed in to your Waxwing account');
+    await expect
+      .poll(() => getSubjects(backend, phone.account.loginEmail))
+      .toContain('A new device signed in to your Waxwing account');
     expect(getAlertKinds(tablet)).toEqual([]);
   });
 
@@ -72,7 +89,9 @@ describe('devices', () => {
     await phone.restart();
     await addDevice(phone, 'Third device');
 
-    await expect.poll(() => phone.session.settings.securityAlerts.store.getState().alerts).toMatchObject([{ deviceName: 'Third device' }]);
+    await expect
+      .poll(() => phone.session.settings.securityAlerts.store.getState().alerts)
+      .toMatchObject([{ deviceName: 'Third device' }]);
   });
 
   it('erases a device that another one revokes', async () => {
@@ -90,16 +109,22 @@ describe('changing the passphrase', () => {
   it('needs the current one', async () => {
     const { credentials } = (await createMember()).client;
 
-    await expect(credentials.changePassphrase('not the passphrase', NEW_PASSPHRASE)).rejects.toMatchObject({ code: 'passphrase-incorrect' });
+    await expect(credentials.changePassphrase('not the passphrase', NEW_PASSPHRASE)).rejects.toMatchObject({
+      code: 'passphrase-incorrect',
+    });
   });
 
   it('leaves only the new one working, even when the response is lost', async () => {
     const phone = await createMember();
     loseNextResponse(phone, 'setPassphrase');
-    await expect(phone.client.credentials.changePassphrase(TEST_PASSPHRASE, NEW_PASSPHRASE)).rejects.toMatchObject({ code: 'offline' });
+    await expect(
+      phone.client.credentials.changePassphrase(TEST_PASSPHRASE, NEW_PASSPHRASE),
+    ).rejects.toMatchObject({ code: 'offline' });
     const tablet = await startNewDevice(phone);
 
-    await expect(tablet.client.restoreKeys(TEST_PASSPHRASE)).rejects.toMatchObject({ code: 'passphrase-incorrect' });
+    await expect(tablet.client.restoreKeys(TEST_PASSPHRASE)).rejects.toMatchObject({
+      code: 'passphrase-incorrect',
+    });
     await tablet.client.restoreKeys(NEW_PASSPHRASE);
 
     expect(getKeyId(tablet)).toBe(getKeyId(phone));
@@ -119,9 +144,13 @@ describe('changing the passphrase', () => {
 
   it('refuses a code that was sent for signing in', async () => {
     const { client, account } = await createMember();
-    const code = await receiveLoginCode(backend, account.loginEmail, () => client.requestLoginCode(account.loginEmail));
+    const code = await receiveLoginCode(backend, account.loginEmail, () =>
+      client.requestLoginCode(account.loginEmail),
+    );
 
-    await expect(client.credentials.resetPassphrase(code, NEW_PASSPHRASE)).rejects.toMatchObject({ code: 'code-expired' });
+    await expect(client.credentials.resetPassphrase(code, NEW_PASSPHRASE)).rejects.toMatchObject({
+      code: 'code-expired',
+    });
   });
 });
 
@@ -144,7 +173,9 @@ describe('the recovery code', () => {
 
     const { client } = await startNewDevice(phone);
 
-    await expect(client.recoverKeys(recoveryCode, NEW_PASSPHRASE)).rejects.toMatchObject({ code: 'recovery-code-incorrect' });
+    await expect(client.recoverKeys(recoveryCode, NEW_PASSPHRASE)).rejects.toMatchObject({
+      code: 'recovery-code-incorrect',
+    });
   });
 
   it('needs the passphrase once the offer has closed', async () => {
@@ -158,7 +189,9 @@ describe('the recovery code', () => {
 
 describe('changing the login address', () => {
   async function changeAddress({ client: { credentials } }: MemberDevice, loginEmail: string): Promise<void> {
-    const code = await receiveLoginCode(backend, loginEmail, () => credentials.requestLoginAddressCode(TEST_PASSPHRASE, loginEmail));
+    const code = await receiveLoginCode(backend, loginEmail, () =>
+      credentials.requestLoginAddressCode(TEST_PASSPHRASE, loginEmail),
+    );
     await credentials.changeLoginAddress(TEST_PASSPHRASE, loginEmail, code);
   }
 
@@ -186,19 +219,25 @@ describe('changing the login address', () => {
   it('needs the passphrase', async () => {
     const { credentials } = (await createMember()).client;
 
-    await expect(credentials.requestLoginAddressCode('not the passphrase', 'x@moved.example')).rejects.toMatchObject({ code: 'passphrase-incorrect' });
+    await expect(
+      credentials.requestLoginAddressCode('not the passphrase', 'x@moved.example'),
+    ).rejects.toMatchObject({ code: 'passphrase-incorrect' });
   });
 
   it('refuses the address of another account', async () => {
     const [maya, stranger] = await Promise.all([createMember(), createMember()]);
 
-    await expect(changeAddress(maya, stranger.account.loginEmail)).rejects.toMatchObject({ code: 'login-address-in-use' });
+    await expect(changeAddress(maya, stranger.account.loginEmail)).rejects.toMatchObject({
+      code: 'login-address-in-use',
+    });
   });
 
   it('refuses an address that Waxwing hosts', async () => {
     const maya = await createMember();
 
-    await expect(changeAddress(maya, maya.account.email)).rejects.toMatchObject({ code: 'login-address-hosted' });
+    await expect(changeAddress(maya, maya.account.email)).rejects.toMatchObject({
+      code: 'login-address-hosted',
+    });
   });
 });
 
@@ -209,7 +248,10 @@ describe('a key reset', () => {
     return device;
   }
 
-  async function approveReset({ session: { api } }: MemberDevice, { account: { memberId } }: MemberDevice): Promise<void> {
+  async function approveReset(
+    { session: { api } }: MemberDevice,
+    { account: { memberId } }: MemberDevice,
+  ): Promise<void> {
     const { accounts } = await api.callOperation('listMemberAccounts', {});
     const deviceId = accounts.find((account) => account.memberId === memberId)?.keyReset?.deviceId ?? '';
     await api.callOperation('approveKeyReset', { memberId, deviceId });
@@ -220,13 +262,16 @@ describe('a key reset', () => {
     return { maya: devices[0], dana: devices[1] };
   }
 
-  const isReady = async ({ client }: TestDevice): Promise<boolean | undefined> => (await client.getKeyReset())?.isReady;
+  const isReady = async ({ client }: TestDevice): Promise<boolean | undefined> =>
+    (await client.getKeyReset())?.isReady;
 
   it('waits 7 days where there is no other admin', async () => {
     const device = await requestReset(await createMember());
 
     await backend.advanceTime(limits.unapprovedKeyResetDelayMs - MINUTE_MS);
-    await expect(device.client.completeKeyReset(NEW_PASSPHRASE)).rejects.toMatchObject({ code: 'key-reset-not-ready' });
+    await expect(device.client.completeKeyReset(NEW_PASSPHRASE)).rejects.toMatchObject({
+      code: 'key-reset-not-ready',
+    });
     await backend.advanceTime(MINUTE_MS);
 
     expect(await isReady(device)).toBe(true);
@@ -238,7 +283,9 @@ describe('a key reset', () => {
     const device = await requestReset(dana);
     await backend.advanceTime(30 * DAY_MS);
 
-    await expect.poll(() => [getAlertKinds(dana), getAlertKinds(maya)]).toEqual([['key-reset-requested'], ['key-reset-requested']]);
+    await expect
+      .poll(() => [getAlertKinds(dana), getAlertKinds(maya)])
+      .toEqual([['key-reset-requested'], ['key-reset-requested']]);
     expect(await isReady(device)).toBe(false);
   });
 
@@ -255,6 +302,27 @@ describe('a key reset', () => {
 
     expect(await waitForStatus(dana, 'signedOut')).toMatchObject({ reason: 'revoked' });
     await expect.poll(() => maya.session.keyring.pins.getKeyStatus(dana.account.memberId)).toBe('changed');
+  });
+
+  it('lets an owner share a file again once they accept the new key', async () => {
+    const { maya, dana } = await createTeam();
+    const { memberId } = dana.account;
+    const { files, keyring } = maya.session;
+    const fileId = await uploadTextFile(maya, 'Plan.txt', 'The launch plan');
+    await files.share(fileId, [memberId]);
+    await maya.waitUntilReplayed();
+    const device = Object.assign(await requestReset(dana), { account: dana.account });
+    backend.clock.offsetMs = -DAY_MS;
+    await approveReset(maya, dana);
+    backend.clock.offsetMs = 0;
+    await device.client.completeKeyReset(NEW_PASSPHRASE);
+    await waitUntil(() => keyring.pins.getKeyStatus(memberId) === 'changed');
+
+    await keyring.pins.acceptKey(memberId, getKeyId(device));
+    await files.share(fileId, [memberId]);
+
+    await waitUntil(() => device.session.files.records.get(fileId)?.blob);
+    expect(await readTextFile(device, fileId)).toBe('The launch plan');
   });
 
   it('cannot be approved by the admin whose keys it resets', async () => {
@@ -281,6 +349,8 @@ describe('a key reset', () => {
 
     const { client } = await startNewDevice(maya);
 
-    await expect(client.completeKeyReset(NEW_PASSPHRASE)).rejects.toMatchObject({ code: 'key-reset-not-ready' });
+    await expect(client.completeKeyReset(NEW_PASSPHRASE)).rejects.toMatchObject({
+      code: 'key-reset-not-ready',
+    });
   });
 });

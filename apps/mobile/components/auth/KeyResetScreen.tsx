@@ -3,7 +3,7 @@ import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-quer
 import { newPassphraseFormSchema } from '@waxwing/core/auth/forms';
 import type { OwnKeyReset } from '@waxwing/core/auth/operations';
 import { getErrorMessage } from '@waxwing/core/errors';
-import { Banner, ErrorState, Header, Screen, SkeletonRows, useDialogs } from '@waxwing/ui';
+import { Banner, ErrorState, Header, Screen, SkeletonRows, Text, useDialogs } from '@waxwing/ui';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import RotateCcwKey from 'lucide-react-native/icons/rotate-ccw-key';
 import type { ReactElement } from 'react';
@@ -28,11 +28,7 @@ export function useKeyResetQuery(): StepProps['query'] {
 
 function ResetLosses(): ReactElement {
   return (
-    <Banner
-      tone="warning"
-      title="What becomes unreadable"
-      message="Contacts, events and tasks stay, and others can share their files with you again."
-    >
+    <Banner tone="warning" title="What becomes unreadable">
       <BulletList
         items={[
           'The text and attachments of all your mail',
@@ -41,6 +37,9 @@ function ResetLosses(): ReactElement {
           'All your files',
         ]}
       />
+      <Text variant="secondary">
+        Contacts, events and tasks stay, and others can share their files with you again.
+      </Text>
     </Banner>
   );
 }
