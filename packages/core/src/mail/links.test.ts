@@ -27,6 +27,15 @@ describe('checkWebLink', () => {
     });
   });
 
+  it('checks every link when none matches the URL that the web view reports', () => {
+    const { claimedHost } = checkWebLink(
+      '<a href="https://other.example/">bank.com</a>',
+      'https://evil.example/',
+    );
+
+    expect(claimedHost).toBe('bank.com');
+  });
+
   it('names a host of look-alike letters in punycode', () => {
     expect(checkLink('https://аpple.com/', 'apple.com').host).toBe('xn--pple-43d.com');
   });

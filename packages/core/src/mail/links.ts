@@ -39,13 +39,15 @@ function getNamedHosts(text: string): string[] {
   });
 }
 
-/** Checks a tapped web link against every link of the message that opens the same host. */
+/** Checks a tapped web link against the text of the link in the message. */
 export function checkWebLink(html: string, url: string): LinkCheck {
   const host = getUrlHost(url);
-  const linksToHost = getLinks(html).filter((link) => getUrlHost(link.url) === host);
+  const links = getLinks(html);
+  const linksToHost = links.filter((link) => getUrlHost(link.url) === host);
   const exactLinks = linksToHost.filter((link) => parseUrl(link.url)?.href === parseUrl(url)?.href);
-  // A web view can encode the URL differently than the message does.
-  const claimedHost = (exactLinks.length > 0 ? exactLinks : linksToHost)
+  // A web view can encode the URL, even its host, differently than the phone's URL class does.
+  const candidates = [exactLinks, linksToHost].find(({ length }) => length > 0) ?? links;
+  const claimedHost = candidates
     .flatMap((link) => getNamedHosts(link.text))
     .find((namedHost) => getSite(namedHost) !== getSite(host));
   return { host, claimedHost: claimedHost ?? null };
