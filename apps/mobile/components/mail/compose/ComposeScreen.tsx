@@ -145,8 +145,11 @@ export function ComposeScreen({ route, navigation }: ScreenProps<'Compose'>): Re
     if (draftId !== undefined) return drafts.open(draftId);
     if (reply === undefined) return drafts.create(fields);
     const dateText = formatWithOptions(messages.get(reply.messageId)?.receivedAt ?? 0, {
-      dateStyle: 'medium',
-      timeStyle: 'short',
+      year: 'numeric',
+      month: 'short',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: '2-digit',
     });
     return drafts.createReply(reply.messageId, reply.kind, dateText);
   }
