@@ -220,6 +220,12 @@ const rows: { [Name in OperationName]?: Row<Name> } = {
   ],
   unshareFile: ['member', 'no-access', ({ fileId, memberId }) => ({ fileId, memberId })],
   deleteFile: ['member', 'no-access', ({ fileId }) => ({ fileId })],
+
+  searchMail: [
+    'member',
+    'ok',
+    () => ({ query: { phrases: [], senders: [], recipients: [], startAt: 0, endAt: null }, cursor: null }),
+  ],
 };
 
 export const authorizationTable = Object.entries(rows).map(
