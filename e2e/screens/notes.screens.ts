@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { createTestWorkspace } from '@waxwing/dev/testing/testWorkspace';
 
 import { defineScreens, type Screen } from '../support/defineScreens';
@@ -11,12 +13,17 @@ async function openNotes(app: PreviewApp, expectedText: string): Promise<void> {
 const createAccountWithConflictAndTrash: Screen['account'] = async ({ backend }) => {
   const [device] = (await createTestWorkspace(backend)).devices;
   const { notes } = device.session;
+  const [conflictNoteId, trashedNoteId] = [randomUUID(), randomUUID()];
   for (const text of ['The lift takes two pallets.', 'The lift takes three pallets, by the rear door.']) {
-    await notes.saveText('note-1', { title: 'Site visit', bodyHtml: `<p>${text}</p>` }, { [text]: 1 });
+    await notes.saveText(conflictNoteId, { title: 'Site visit', bodyHtml: `<p>${text}</p>` }, { [text]: 1 });
     await device.waitUntilReplayed();
   }
-  await notes.saveText('note-2', { title: 'Old ideas', bodyHtml: '<p>A stall at the spring fair</p>' }, {});
-  await notes.moveToTrash('note-2');
+  await notes.saveText(
+    trashedNoteId,
+    { title: 'Old ideas', bodyHtml: '<p>A stall at the spring fair</p>' },
+    {},
+  );
+  await notes.moveToTrash(trashedNoteId);
   return device;
 };
 
