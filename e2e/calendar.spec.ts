@@ -17,10 +17,11 @@ test('a tapped slot becomes an event that an invited member accepts', async ({ b
     .devices;
   const { page } = await openApp(maya, { timezoneId });
   await openCalendar(page);
+  // An invitation to an event that is over is not listed, so the event is a week ahead.
   await swipeLeft(page, page.getByTestId('week-dates'));
   const day = getToday() + 7;
   // The grid is one point per minute.
-  await page.getByTestId(`free-slots-${day}`).tap({ position: { x: 100, y: 12 * 60 + 10 } });
+  await page.getByTestId(`free-slots-${day}`).click({ position: { x: 100, y: 12 * 60 + 10 } });
   await page.getByLabel('Title').fill('Planning');
   await page.getByLabel('Invite people').fill('dan');
   await page.getByRole('button', { name: /Dana Whitfield/ }).click();
@@ -34,6 +35,21 @@ test('a tapped slot becomes an event that an invited member accepts', async ({ b
 
   await getEventButton(page, 'Planning').click();
   await expect(page.getByText('Accepted')).toBeVisible();
+});
+
+test('swiping pages to the next week, and Today returns', async ({ backend, openApp }) => {
+  const [maya] = (await createTestWorkspace(backend, { members: ['Maya Okafor'] })).devices;
+  await maya.session.calendar.createEvent(
+    buildEventForm({ title: 'Next week', startAt: getNoon(getToday() + 7) }),
+  );
+  const { page } = await openApp(maya, { timezoneId });
+  await openCalendar(page, 'Week');
+
+  await swipeLeft(page, page.getByTestId('week-dates'));
+  await expect(getEventButton(page, 'Next week')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Today', exact: true }).click();
+  await expect(getEventButton(page, 'Next week')).toBeHidden();
 });
 
 test('moving this and following events offline splits the series', async ({ backend, openApp }) => {

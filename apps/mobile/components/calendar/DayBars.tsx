@@ -1,14 +1,15 @@
 import { getCoveredDays, type DayRange } from '@waxwing/core/calendar/days';
 import { isDayBar, layoutDayBars } from '@waxwing/core/calendar/layout';
-import { spacing, Text, Touchable } from '@waxwing/ui';
+import { sizes, spacing, Text, Touchable } from '@waxwing/ui';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
 import { ItemBlock } from './ItemBlock';
 import { useCalendarItems } from './useCalendarItems';
 
-const MAX_ROW_COUNT = 3;
-const ROW_HEIGHT = 30;
+/** Leaves most of the screen to the time grid. */
+const MAX_HEIGHT = 140;
+const ROW_HEIGHTS = { day: sizes.touchTarget + spacing.xxs, week: 30 };
 
 interface DayBarsProps {
   range: DayRange;
@@ -26,10 +27,12 @@ export function DayBars({ range, textScale, onShowAll }: DayBarsProps): ReactEle
   if (entries.length === 0) return null;
 
   const bars = layoutDayBars(entries, range);
-  const shownBars = bars.filter(({ rowIndex }) => rowIndex < MAX_ROW_COUNT);
-  const firstHiddenBar = bars.find(({ rowIndex }) => rowIndex >= MAX_ROW_COUNT);
+
   const dayCount = range.lastDay - range.firstDay + 1;
-  const rowHeight = ROW_HEIGHT * textScale;
+  const rowHeight = ROW_HEIGHTS[dayCount === 1 ? 'day' : 'week'] * textScale;
+  const maxRowCount = Math.floor(MAX_HEIGHT / rowHeight);
+  const shownBars = bars.filter(({ rowIndex }) => rowIndex < maxRowCount);
+  const firstHiddenBar = bars.find(({ rowIndex }) => rowIndex >= maxRowCount);
   const rowCount = 1 + Math.max(...shownBars.map(({ rowIndex }) => rowIndex));
   return (
     <View style={styles.container}>

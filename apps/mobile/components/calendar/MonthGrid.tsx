@@ -25,7 +25,7 @@ const MonthPage = memo(function MonthPage({
   const range = getMonthGridRange(monthIndex, firstWeekday);
   const itemsByDay = groupByDay(useCalendarItems(range), range, timeZone);
   return (
-    <Stack paddingX={10}>
+    <Stack paddingX={6}>
       <WeekdayLabels week={{ firstDay: range.firstDay, lastDay: range.firstDay + DAYS_PER_WEEK - 1 }} />
       {splitIntoBatches(listDays(range), DAYS_PER_WEEK).map((week) => (
         <Row key={week[0]}>

@@ -46,7 +46,6 @@ export function MonthView({ selectedDay, today, onSelectDay }: MonthViewProps): 
           />
           <Spacer size="xs" />
           <Divider />
-          <Spacer size="sm" />
           <SectionTitle title={formatLongDay(formatters, selectedDay)} isInList />
         </>
       }

@@ -136,7 +136,7 @@ export function TimeGridView({
         state={weekPager}
         style={view === 'week' && { marginStart: labelWidth }}
         renderPage={(pageIndex) => (
-          <Stack paddingX={view === 'day' ? 10 : 0}>
+          <Stack paddingX={view === 'day' ? 6 : 0}>
             <WeekDates
               week={getPageRange('week', pageIndex, firstWeekday)}
               selectedDay={view === 'day' ? selectedDay : today}

@@ -103,6 +103,7 @@ export function mergeItems(eventItems: CalendarItem[], taskItems: CalendarItem[]
 /** The line under the title of a block in the time grid. */
 export function getBlockDetail(item: CalendarItem, { formatTime }: Formatters): string {
   const note = STATUS_NOTES[item.status] || item.location;
+  if (item.allDay) return joinParts(note) || 'All day';
   if (note) return `${formatTime(item.startAt)}, ${note}`;
   return item.endAt > item.startAt
     ? `${formatTime(item.startAt)} to ${formatTime(item.endAt)}`

@@ -129,11 +129,7 @@ export function describeRepeatEnd(
   return `Until ${formatFullDay(formatters, day, 'short')}`;
 }
 
-export function describeReminder(
-  reminderMin: ReminderMinutes,
-  allDay: boolean,
-  formatters: Formatters,
-): string {
+function describeReminder(reminderMin: ReminderMinutes, allDay: boolean, formatters: Formatters): string {
   if (reminderMin === null) return 'None';
   if (allDay) {
     const time = formatters.formatTime(new Date(2000, 0, 1, 9, -reminderMin));
