@@ -2,6 +2,14 @@
       return ['to', 'cc', 'bcc', 'subject', 'receivedAt', 'cipherBody', 'wrappedKeys'];
     }
 
+    function isLabelIdList(value) {
+      return isList(value, 100) && value.join('').size() <= 20000;
+    }
+
+    function isTimeOrNull(value) {
+      return value == null || value is number;
+    }
+
     function isValidDraft(data) {
       return data.status == 'draft' && data.folder == 'drafts'
         && data.authorId == request.auth.uid
@@ -24,9 +32,11 @@
       allow update: if isOwnersUpdate(getDraftFields().concat(['read', 'starred']))
         && isValidDraft(request.resource.data);
 
-      allow update: if isOwnersUpdate(['folder', 'read', 'starred'])
+      allow update: if isOwnersUpdate(['folder', 'read', 'starred', 'labelIds', 'snoozedUntil'])
         && resource.data.status != 'draft'
-        && request.resource.data.folder in ['inbox', 'sent', 'archive', 'spam', 'trash']
+        && request.resource.data.folder in ['inbox', 'snoozed', 'sent', 'archive', 'spam', 'trash']
+        && isLabelIdList(request.resource.data.get('labelIds', []))
+        && isTimeOrNull(request.resource.data.get('snoozedUntil', null))
         && request.resource.data.read is bool && request.resource.data.starred is bool;
     }
 

@@ -11,7 +11,7 @@ const PERMANENT_REFUSAL_STATUSES = [400, 404, 413];
 /** Stands where the operator's MTA does, without its queue: the SMTP client gets the verdict. */
 export function startInboundServer(functionsUrl: string, port?: number): Promise<RunningSmtpServer> {
   async function callReceiveMail(
-    query: Partial<InboundEnvelope>,
+    query: Partial<Omit<InboundEnvelope, 'spamScore'>>,
     body?: Uint8Array<ArrayBuffer>,
   ): Promise<void> {
     const response = await fetch(`${functionsUrl}/receiveMail?${new URLSearchParams(query)}`, {

@@ -4,7 +4,7 @@ import { cancelMail } from './outbound/cancelMail';
 import { deliverOutgoingMailJob } from './outbound/deliveryJob';
 
 export const mailFeature: ServerFeature = {
-  collections: ['mailMessages', 'mailBodies', 'mailImageSenders'],
+  collections: ['mailMessages', 'mailBodies', 'mailImageSenders', 'mailLabels'],
   jobs: [deliverOutgoingMailJob],
 
   purgeExpiredData: ({ firestore, clock }) =>

@@ -11,4 +11,6 @@ export interface InboundEnvelope {
   recipient: string;
   clientIp: string;
   helo: string;
+  /** Rspamd's score, as a decimal number. It never comes from a header, which the sender could write. */
+  spamScore?: number;
 }

@@ -11,7 +11,7 @@ import type { EncryptedMail } from './encryptMail';
 
 export type MessageFields = Omit<
   RecordFields<MailDocument>,
-  'threadId' | 'authorId' | 'sendAt' | 'failedRecipients'
+  'threadId' | 'authorId' | 'sendAt' | 'failedRecipients' | 'snoozedUntil' | 'snoozeEndedAt'
 >;
 
 export interface NewMessage {

@@ -17,6 +17,7 @@ const envelopeSchema: z.ZodType<InboundEnvelope> = recipientSchema.extend({
   sender: z.string().max(1000),
   clientIp: z.union([z.ipv4(), z.ipv6()]),
   helo: z.string().max(1000),
+  spamScore: z.coerce.number().optional(),
 });
 
 function isAuthorized({ config }: ServerServices, request: Request): boolean {

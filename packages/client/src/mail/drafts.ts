@@ -141,6 +141,10 @@ export function createDrafts(
       isAuthenticated: false,
       phishFlag: false,
       phishWarning: null,
+      deliveredTo: '',
+      labelIds: [],
+      snoozedUntil: null,
+      snoozeEndedAt: null,
       sendAt: null,
       failedRecipients: [],
     };

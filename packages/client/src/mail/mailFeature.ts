@@ -1,4 +1,5 @@
 import { SECOND_MS } from '@waxwing/core/limits';
+import type { MailLabel } from '@waxwing/core/mail/labels';
 import type { MailMessage } from '@waxwing/core/mail/schema';
 import { applyTimeout, waitForState } from '../async';
 import type { Collection } from '../sync/collection';
@@ -9,6 +10,7 @@ import { createMailActions, type MailActions } from './mailActions';
 import type { MailContext } from './mailContext';
 import { createMailIndexes, type MailIndexes } from './mailIndexes';
 import { createMessageCollection } from './messageCollection';
+import { createLabelCollection } from './organizing/labels';
 import { createOutbox, type Outbox } from './outbox';
 import { createRecipients, type Recipients } from './recipients';
 import { createSenders, type Senders } from './senders';
@@ -22,6 +24,7 @@ export interface MailFeature extends MailIndexes, MailActions {
   outbox: Outbox;
   recipients: Recipients;
   senders: Senders;
+  labels: Collection<MailLabel>;
   /** Reconnects, and resolves once the device has every change. Offline it resolves at once. */
   refresh(): Promise<void>;
 }
@@ -42,6 +45,7 @@ export function createMailFeature(context: MailContext): MailFeature {
     bodies,
     drafts,
     recipients,
+    labels: createLabelCollection(context),
     outbox: createOutbox(context, { messages, bodies, drafts, recipients }),
     senders: createSenders(context, messages),
     async refresh() {

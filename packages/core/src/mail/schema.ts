@@ -91,6 +91,14 @@ export const mailDocumentSchema = recordSchema.extend({
   isAuthenticated: z.boolean().default(false),
   phishFlag: z.boolean().default(false),
   phishWarning: phishWarningSchema.nullable().default(null),
+  /** The member's address that a received message was sent to, with its `+tag`. Empty when unknown. */
+  deliveredTo: z.string().default(''),
+  /** May name labels that were deleted since. */
+  labelIds: z.array(z.string()).default([]),
+  /** When a message in the folder `snoozed` returns to the inbox. */
+  snoozedUntil: z.number().nullable().default(null),
+  /** When it last returned. Lists sort it by this time. */
+  snoozeEndedAt: z.number().nullable().default(null),
   /** When a queued message leaves. */
   sendAt: z.number().nullable().default(null),
   /** Who has not received a failed message. */

@@ -74,6 +74,8 @@ function getDefaultFields(
     isAuthenticated: false,
     phishFlag: false,
     phishWarning: null,
+    deliveredTo: '',
+    labelIds: [],
   };
 }
 

@@ -39,6 +39,8 @@ async function storeMembersCopy(
         isAuthenticated: true,
         phishFlag: false,
         phishWarning: null,
+        deliveredTo: '',
+        labelIds: [],
       },
     },
   );
