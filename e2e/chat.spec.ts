@@ -22,6 +22,7 @@ import {
   startDirectChat,
 } from './support/chatSteps';
 import { expect, test } from './support/fixtures';
+import { swipeLeft } from './support/mailSteps';
 
 const members = ['Maya Okafor', 'Dana Whitfield'] as const;
 const HISTORY_LENGTH = 200;
@@ -134,4 +135,22 @@ test('a link to an old message opens there, and the member replies to it', async
   await expect
     .poll(() => dana.session.chat.summaries.get(conversationId)?.lastMessage?.content)
     .toMatchObject({ text: 'Yes', replyToId: messageIds[100] });
+});
+
+test('scrolling up loads earlier messages, and a swipe replies to one', async ({ backend, openApp }) => {
+  const [maya, dana] = (await createTestWorkspace(backend, { members })).devices;
+  await storeHistory(backend, maya, dana);
+  const { page } = await openApp(maya);
+  await startDirectChat(page, 'Dana Whitfield');
+  await getBubble(page, 'Message 199').hover();
+
+  const earlierBubble = getBubble(page, 'Message 130');
+  await waitUntil(async () => {
+    await page.mouse.wheel(0, -300);
+    return earlierBubble.isVisible();
+  });
+  await earlierBubble.hover();
+  await swipeLeft(page, getConversation(page).getByTestId('message').filter({ hasText: 'Message 130' }));
+
+  await expect(page.getByRole('button', { name: 'Cancel reply' })).toBeVisible();
 });

@@ -23,7 +23,7 @@ export function useSendError(messageId: string): ErrorCode | null {
   return useStore(sync.replayer.store, () => chat.getSendError(messageId));
 }
 
-export function useMessageStatus(messageId: string): MessageStatus {
+function useMessageStatus(messageId: string): MessageStatus {
   const { chat } = useSession();
   useRecord(chat.receipts, messageId);
   return useStore(chat.messages.store, () => chat.getMessageStatus(messageId));

@@ -1,8 +1,8 @@
 import type { GroupEventContent } from '@waxwing/core/chat/group';
 import type { MessageContent } from '@waxwing/core/chat/schema';
 
-export const UNREADABLE_TEXT = 'This message could not be decrypted';
-export const DELETED_TEXT = 'This message was deleted';
+const UNREADABLE_TEXT = 'This message could not be decrypted';
+const DELETED_TEXT = 'This message was deleted';
 
 export interface MemberNames {
   ownId: string;

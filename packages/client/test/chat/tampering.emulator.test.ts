@@ -19,7 +19,6 @@ import type { MemberDevice } from '@waxwing/dev/testing/testDevice';
 import { addMember, createTestWorkspace } from '@waxwing/dev/testing/testWorkspace';
 import { waitUntil } from '@waxwing/dev/testing/waitUntil';
 import { nodeCrypto } from '@waxwing/functions/services/nodeCrypto';
-import { FieldValue, type DocumentData } from 'firebase-admin/firestore';
 import { afterAll, afterEach, describe, expect, it } from 'vitest';
 
 // Each test plays a malicious server by editing the emulator's documents.
@@ -32,11 +31,11 @@ const [maya, dana, priya] = devices;
 afterEach(() => dana.goOnline());
 afterAll(() => backend.stop());
 
-async function loadMessage(messageId: string): Promise<DocumentData> {
+async function loadMessage(messageId: string): Promise<Record<string, unknown>> {
   return (await backend.firestore.doc(`chatMessages/${messageId}`).get()).data() ?? {};
 }
 
-async function loadSealedFields(messageId: string): Promise<DocumentData> {
+async function loadSealedFields(messageId: string): Promise<Record<string, unknown>> {
   const { cipherBody, ciphertexts } = await loadMessage(messageId);
   return { cipherBody, ciphertexts };
 }
@@ -47,7 +46,7 @@ function sendUnseen(conversationId: string, text: string): Promise<string> {
   return sendText(maya, conversationId, text);
 }
 
-async function deliverEdited(messageId: string, fields: DocumentData): Promise<unknown> {
+async function deliverEdited(messageId: string, fields: Record<string, unknown>): Promise<unknown> {
   await editDocument(backend, `chatMessages/${messageId}`, fields);
   dana.goOnline();
   return (await receiveMessage(dana, messageId)).content;
@@ -86,7 +85,7 @@ describe('a tampered message', () => {
     const clientId = crypto.randomUUID();
     const replayId = `${maya.account.memberId}_${clientId}`;
 
-    const now = FieldValue.serverTimestamp();
+    const now = new Date();
     await backend.firestore
       .doc(`chatMessages/${replayId}`)
       .create({ ...(await loadMessage(originalId)), clientId, sentAt: now, syncedAt: now });
@@ -99,7 +98,7 @@ describe('a tampered message', () => {
     const firstId = await sendText(maya, groupId, 'Pay it');
     await receiveMessage(dana, await sendText(maya, groupId, 'Do not pay'));
 
-    await editDocument(backend, `chatMessages/${firstId}`, { sentAt: FieldValue.serverTimestamp() });
+    await editDocument(backend, `chatMessages/${firstId}`, { sentAt: new Date() });
     await dana.session.chat.messages.fetch(firstId);
 
     expect(getTexts(dana, groupId)).toEqual(['Pay it', 'Do not pay']);
@@ -224,14 +223,12 @@ describe('a substituted public key', () => {
       readers: { [maya.account.memberId]: maya.session.keyring.ownKey },
     });
 
-    await backend.firestore
-      .doc(`chatMessages/${forgedId}`)
-      .create({
-        ...(await loadMessage(itemId)),
-        cipherBody: item.cipherBody,
-        ciphertexts: item.wrappedKeys,
-        syncedAt: FieldValue.serverTimestamp(),
-      });
+    await backend.firestore.doc(`chatMessages/${forgedId}`).create({
+      ...(await loadMessage(itemId)),
+      cipherBody: item.cipherBody,
+      ciphertexts: item.wrappedKeys,
+      syncedAt: new Date(),
+    });
 
     expect(maya.session.chat.membership.isSenderVerified(await receiveMessage(maya, forgedId))).toBe(false);
   });

@@ -3,7 +3,7 @@ import { removeDuplicates } from '../arrays';
 import { idSchema } from '../ids';
 import { limits } from '../limits';
 
-export const GROUP_TITLE_LENGTH = 60;
+const GROUP_TITLE_LENGTH = 60;
 
 export const groupTitleSchema = z
   .string()

@@ -68,6 +68,7 @@ export const MessageBubble = memo(function MessageBubble({
       isDisabled={!isWritable || content?.isDeleted !== false}
     >
       <Row
+        testID="message"
         gap="sm"
         align="flex-start"
         style={[
