@@ -10,6 +10,7 @@ import {
   chooseSheetAction,
   findFileId,
   getFileRow,
+  openAttachmentPicker,
   openFilesTab,
   uploadFiles,
 } from './support/fileSteps';
@@ -70,4 +71,25 @@ test('exports a decrypted file', async ({ backend, openApp }) => {
   const download = await downloading;
   expect(download.suggestedFilename()).toBe('Q1_Q2.txt');
   expect(await text(await download.createReadStream())).toBe('Totals');
+});
+
+test('attaches from Files to a mail, whose recipient saves the attachment to Files', async ({
+  backend,
+  openApp,
+}) => {
+  const [maya, dana] = (await createTestWorkspace(backend, { members: ['Maya Okafor', 'Dana Whitfield'] }))
+    .devices;
+  await uploadTextFile(maya, 'Offer.txt', 'The offer is 42,000');
+  const sender = await openApp(maya);
+  await openAttachmentPicker(sender, { to: [dana.account.email], subject: 'Our offer' });
+  await sender.page.getByRole('dialog').getByText('Offer.txt').click();
+  await expect(sender.page.getByRole('button', { name: 'Remove Offer.txt' })).toBeVisible();
+  await sender.page.getByRole('button', { name: 'Send', exact: true }).click();
+
+  const { page } = await openApp(await addDevice(dana));
+  await page.getByText('Our offer').click();
+  await chooseFileAction(page, 'Offer.txt', 'Save to Files');
+
+  await waitUntil(() => dana.session.files.entries.getAll().length > 0);
+  expect(await readTextFile(dana, findFileId(dana, 'Offer.txt'))).toBe('The offer is 42,000');
 });

@@ -6,7 +6,14 @@ import type { MemberDevice } from '@waxwing/dev/testing/testDevice';
 import { createTestWorkspace } from '@waxwing/dev/testing/testWorkspace';
 
 import { defineScreens, type Screen } from '../support/defineScreens';
-import { chooseFileAction, findFileId, getFileRow, openFilesTab, uploadFiles } from '../support/fileSteps';
+import {
+  chooseFileAction,
+  findFileId,
+  getFileRow,
+  openAttachmentPicker,
+  openFilesTab,
+  uploadFiles,
+} from '../support/fileSteps';
 
 const LONG_NAME =
   'Minutes of the extraordinary general meeting of shareholders, final and countersigned 🎉.txt';
@@ -94,6 +101,7 @@ defineScreens('files', [
       await app.page.getByText('This file could not be opened').waitFor();
     },
   },
+  { name: 'attach-picker', open: (app) => openAttachmentPicker(app) },
   {
     name: 'no-access',
     async open(app) {

@@ -1,6 +1,8 @@
 import type { Locator, Page } from '@playwright/test';
 import type { TestDevice } from '@waxwing/dev/testing/testDevice';
 
+import type { PreviewApp } from './previewApp';
+
 type PickedFiles = Parameters<Locator['setInputFiles']>[0];
 
 export async function openFilesTab(page: Page, viewName?: string): Promise<void> {
@@ -26,6 +28,13 @@ export async function uploadFiles(page: Page, files: PickedFiles, source = 'Choo
   const chooser = page.waitForEvent('filechooser');
   await chooseSheetAction(page, source);
   await (await chooser).setFiles(files);
+}
+
+export async function openAttachmentPicker(app: PreviewApp, composeParams: object = {}): Promise<void> {
+  await app.page.getByRole('tab', { name: 'Mail' }).waitFor();
+  await app.navigate('Compose', composeParams);
+  await app.page.getByRole('button', { name: 'Attach', exact: true }).click();
+  await chooseSheetAction(app.page, 'Attach from Files');
 }
 
 export function findFileId({ session }: TestDevice, name: string): string {

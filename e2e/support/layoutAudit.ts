@@ -93,15 +93,31 @@ function findContrastProblems(texts: HTMLElement[]): string[] {
     return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
   }
 
-  return texts.flatMap((text) => {
-    if (!text.innerText.trim() || text.closest('[aria-disabled=true]')) return [];
+  function getLayersAt(text: HTMLElement): Element[] {
     const { x, y, width, height } = text.getBoundingClientRect();
-    const layers = document.elementsFromPoint(x + width / 2, y + height / 2);
-    if (!text.contains(layers[0] ?? null)) return [];
-    const background = layers.reduceRight(
-      (backdrop, layer) => blendColor(getComputedStyle(layer).backgroundColor, backdrop),
-      [255, 255, 255],
-    );
+    return document.elementsFromPoint(x + width / 2, y + height / 2);
+  }
+
+  const topTexts = texts.filter(
+    (text) =>
+      text.innerText.trim() &&
+      !text.closest('[aria-disabled=true]') &&
+      text.contains(getLayersAt(text)[0] ?? null),
+  );
+  // Hit testing skips a layer that ignores touches, such as a sheet's background. The id gives
+  // the selector more specificity than the layer's own class.
+  const hitTestStyle = document.head.appendChild(document.createElement('style'));
+  hitTestStyle.textContent = ':not(#none) { pointer-events: auto !important }';
+  const layersByText = new Map(topTexts.map((text) => [text, getLayersAt(text)]));
+  hitTestStyle.remove();
+
+  return [...layersByText].flatMap(([text, layers]) => {
+    const background = layers
+      .slice(layers.findIndex((layer) => text.contains(layer)))
+      .reduceRight(
+        (backdrop, layer) => blendColor(getComputedStyle(layer).backgroundColor, backdrop),
+        [255, 255, 255],
+      );
     const luminances = [background, blendColor(getComputedStyle(text).color, background)].map(getLuminance);
     const ratio = (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
     return ratio < MIN_CONTRAST_RATIO ? [`contrast ${ratio.toFixed(2)}: ${text.innerText.slice(0, 60)}`] : [];
