@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { getHtmlText } from '@waxwing/core/mail/mailHtml';
 import { sanitizeMailHtml } from '@waxwing/core/mail/sanitizeMailHtml';
 import { parseMail, type ParsedAttachment } from '@waxwing/functions/mail/inbound/parseMail';
-import { splitMbox } from '@waxwing/functions/mail/inbound/splitMbox';
+import { readMailFile } from '@waxwing/functions/transfer/files/readMailFile';
 import { z } from 'zod';
 
 import type { SampleChecker } from './sampleChecker';
@@ -55,18 +55,32 @@ async function checkMessage(raw: Uint8Array, expectedJson: unknown): Promise<voi
   );
 }
 
+/** Reads the file as an import does. */
+async function readMessages(bytes: Uint8Array): Promise<Buffer[]> {
+  const file = { sizeBytes: bytes.length, folderName: 'Inbox', readChunk: async (offset: number) => bytes.subarray(offset) };
+  const messages: Buffer[] = [];
+  for await (const { item } of readMailFile(file, null)) {
+    assert.ok('raw' in item, `The import skips the message at index ${messages.length}`);
+    messages.push(item.raw);
+  }
+  return messages;
+}
+
 async function checkMbox(bytes: Uint8Array, expectedJson: unknown): Promise<void> {
   const expected = z
     .object({ message_count: z.number(), messages: z.array(z.unknown()) })
     .parse(expectedJson);
-  let messageCount = 0;
-  for await (const raw of splitMbox([bytes])) await checkMessage(raw, expected.messages[messageCount++]);
-  assert.equal(messageCount, expected.message_count);
+  const messages = await readMessages(bytes);
+  assert.equal(messages.length, expected.message_count);
+  for (const [index, raw] of messages.entries()) await checkMessage(raw, expected.messages[index]);
 }
 
 const checkMailSample: SampleChecker = async ({ fileName, bytes, expected }) => {
   if (fileName.endsWith('.mbox')) return checkMbox(bytes, expected);
-  if (!fileName.endsWith('.html')) return checkMessage(bytes, expected);
+  if (fileName.endsWith('.eml')) {
+    for (const raw of [bytes, ...(await readMessages(bytes))]) await checkMessage(raw, expected);
+    return;
+  }
   const { body_fragment: fragment } = z.object({ body_fragment: z.string() }).parse(expected);
   assertShowsText(sanitizeMailHtml(Buffer.from(bytes).toString()), fragment);
 };

@@ -11,6 +11,7 @@ import { startEmulators } from '../emulators/startEmulators';
 import { createDiskBlobStore } from '../fakes/blobStore';
 import { createDnsZone } from '../fakes/dnsZone';
 import { getFunctionsUrl, type BackendAddress } from '../fakes/emulatorFirebase';
+import { publishImapHost } from '../fakes/imapServer';
 import { createJobQueue } from '../fakes/jobQueue';
 import { publishOperatorRecords } from '../fakes/mailDnsRecords';
 import { createPushRecorder } from '../fakes/pushRecorder';
@@ -125,6 +126,7 @@ export async function startDevBackend(
 
   const functionsUrl = getFunctionsUrl(getBackendAddress(ports));
   const dns = createDnsZone(state.dnsRecords);
+  publishImapHost(dns);
   const jobs = createJobQueue({
     clock: systemClock,
     logger: { logError: console.error },

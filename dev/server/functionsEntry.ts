@@ -9,6 +9,7 @@ import { z } from 'zod';
 import { initializeEmulatorAdminApp } from '../emulators/adminApp';
 import { DEMO_PROJECT_ID } from '../emulators/project';
 import { createDiskBlobStore } from '../fakes/blobStore';
+import { buildSampleFolders, createFakeImapServer } from '../fakes/imapServer';
 import { devServerConfig } from '../fakes/serverConfig';
 import { connectToSharedServices } from './sharedServices';
 
@@ -28,6 +29,7 @@ function createDevServices(): ServerServices {
     auth: getAuth(app),
     blobStore: createDiskBlobStore(environment.WAXWING_BLOB_DIRECTORY),
     mailTransport: createSmtpTransport(environment.WAXWING_SMTP_SINK_URL),
+    imapConnector: createFakeImapServer(buildSampleFolders()),
     clock: systemClock,
     logger: { logError: console.error },
     ...connectToSharedServices(environment.WAXWING_CONSOLE_URL),

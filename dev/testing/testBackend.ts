@@ -18,6 +18,7 @@ import { getTestEmulatorPorts } from '../emulators/testEmulators';
 import { createAdjustableClock, type AdjustableClock } from '../fakes/adjustableClock';
 import { createMemoryBlobStore, type FakeBlobStore } from '../fakes/blobStore';
 import { createDnsZone, type DnsZone } from '../fakes/dnsZone';
+import { createFakeImapServer, publishImapHost, type FakeImapServer } from '../fakes/imapServer';
 import { createJobQueue, type JobQueue } from '../fakes/jobQueue';
 import { createPushRecorder, type PushRecorder } from '../fakes/pushRecorder';
 import { createRecordingLogger, type RecordingLogger } from '../fakes/recordingLogger';
@@ -44,6 +45,7 @@ export interface TestBackend extends Backend {
   inboundSmtpPort: number;
   blobStore: FakeBlobStore;
   dns: DnsZone;
+  imap: FakeImapServer;
   push: PushRecorder;
   jobs: JobQueue;
   logger: RecordingLogger;
@@ -92,6 +94,8 @@ export async function startTestBackend(options: TestBackendOptions = {}): Promis
   const logger = createRecordingLogger();
   const blobStore = createMemoryBlobStore();
   const dns = createDnsZone();
+  const imap = createFakeImapServer();
+  publishImapHost(dns);
   const push = createPushRecorder();
   const jobs = createJobQueue({
     clock,
@@ -106,6 +110,7 @@ export async function startTestBackend(options: TestBackendOptions = {}): Promis
     pushGateway: push,
     mailTransport: createSmtpTransport(`smtp://${LOOPBACK_HOST}:${smtpSink.port}`),
     dnsResolver: dns,
+    imapConnector: imap,
     jobScheduler: jobs,
     clock,
     logger,
@@ -125,6 +130,7 @@ export async function startTestBackend(options: TestBackendOptions = {}): Promis
     smtpSink,
     blobStore,
     dns,
+    imap,
     push,
     jobs,
     logger,

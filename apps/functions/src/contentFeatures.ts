@@ -8,9 +8,11 @@ import { notesFeature } from './notes/feature';
 import { tasksFeature } from './tasks/feature';
 import type { ServerFeature } from './feature';
 import { syncFeature } from './sync/feature';
+import { transferFeature } from './transfer/feature';
 
 /** The features that hold members' content, in the order in which their member hooks run. */
 export const contentFeatures: ServerFeature[] = [
+  transferFeature,
   mailFeature,
   chatFeature,
   calendarFeature,

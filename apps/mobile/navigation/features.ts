@@ -8,6 +8,7 @@ import { notesRoutes } from './routes/notes';
 import { searchRoutes } from './routes/search';
 import { settingsRoutes } from './routes/settings';
 import { tasksRoutes } from './routes/tasks';
+import { transferRoutes } from './routes/transfer';
 import type { FeatureRoutes, RouteName, ScreenDefinition } from './types';
 
 export const features: Record<string, FeatureRoutes> = {
@@ -20,6 +21,7 @@ export const features: Record<string, FeatureRoutes> = {
   tasks: tasksRoutes,
   search: searchRoutes,
   settings: settingsRoutes,
+  transfer: transferRoutes,
   admin: adminRoutes,
 };
 

@@ -11,6 +11,7 @@ import type { NotesParamList } from './routes/notes';
 import type { SearchParamList } from './routes/search';
 import type { SettingsParamList } from './routes/settings';
 import type { TasksParamList } from './routes/tasks';
+import type { TransferParamList } from './routes/transfer';
 
 export type HomeTabParamList = {
   Mail: undefined;
@@ -29,7 +30,8 @@ export type RootParamList = { Home: NavigatorScreenParams<HomeTabParamList> | un
   NotesParamList &
   SearchParamList &
   SettingsParamList &
-  TasksParamList;
+  TasksParamList &
+  TransferParamList;
 
 export type RouteName = keyof RootParamList;
 export type AppNavigation = StackNavigationProp<RootParamList>;

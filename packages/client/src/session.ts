@@ -12,6 +12,7 @@ import { createNotesFeature, type NotesFeature } from './notes/notesFeature';
 import { createSearchFeature, type SearchFeature } from './search/searchFeature';
 import { createSettingsFeature, type SettingsFeature } from './settings/settingsFeature';
 import { createTasksFeature, type TasksFeature } from './tasks/tasksFeature';
+import { createTransferFeature, type TransferFeature } from './transfer/transferFeature';
 import { createKeyring } from './keys/keyring';
 import type { ClientServices } from './services';
 import type { SessionContext } from './sessionContext';
@@ -32,6 +33,7 @@ interface Features {
   notes: NotesFeature;
   files: FilesFeature;
   search: SearchFeature;
+  transfer: TransferFeature;
   admin: AdminFeature;
 }
 
@@ -65,7 +67,7 @@ function createFeatures(context: SessionContext): Features {
     files: createFilesFeature(shared),
   };
   const all = { ...shared, ...content };
-  return { ...all, search: createSearchFeature(all), admin: createAdminFeature(all) };
+  return { ...all, search: createSearchFeature(all), transfer: createTransferFeature(all), admin: createAdminFeature(all) };
 }
 
 /** Opens the local data and starts syncing. It does not wait for the network. */

@@ -10,6 +10,7 @@ import { notesErrorMessages } from './notes/errors';
 import { searchErrorMessages } from './search/errors';
 import { settingsErrorMessages } from './settings/errors';
 import { tasksErrorMessages } from './tasks/errors';
+import { transferErrorMessages } from './transfer/errors';
 
 /** The text that users see for each error code. */
 const errorMessages = {
@@ -36,6 +37,7 @@ const errorMessages = {
   ...notesErrorMessages,
   ...tasksErrorMessages,
   ...filesErrorMessages,
+  ...transferErrorMessages,
   ...searchErrorMessages,
   ...settingsErrorMessages,
   ...adminErrorMessages,

@@ -11,6 +11,7 @@ import { searchOperations } from './search/operations';
 import { settingsOperations } from './settings/operations';
 import { syncOperations } from './sync/operations';
 import { tasksOperations } from './tasks/operations';
+import { transferOperations } from './transfer/operations';
 
 /** Every operation that `dispatchOperation` serves. Inputs and outputs are JSON. */
 export const operations = {
@@ -23,6 +24,7 @@ export const operations = {
   ...contactsOperations,
   ...tasksOperations,
   ...filesOperations,
+  ...transferOperations,
   ...searchOperations,
   ...settingsOperations,
   ...adminOperations,

@@ -11,6 +11,7 @@ import { searchHandlers } from '../search/handlers';
 import { settingsHandlers } from '../settings/handlers';
 import { syncHandlers } from '../sync/handlers';
 import { tasksHandlers } from '../tasks/handlers';
+import { transferHandlers } from '../transfer/handlers';
 import type { OperationHandlers } from '../feature';
 
 export const operationHandlers: OperationHandlers<typeof operations> = {
@@ -23,6 +24,7 @@ export const operationHandlers: OperationHandlers<typeof operations> = {
   ...contactsHandlers,
   ...tasksHandlers,
   ...filesHandlers,
+  ...transferHandlers,
   ...searchHandlers,
   ...settingsHandlers,
   ...adminHandlers,

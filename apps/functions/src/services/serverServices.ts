@@ -3,6 +3,7 @@ import type { Clock } from '@waxwing/core/clock';
 import type { Logger } from '@waxwing/core/logger';
 import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
+import type { ImapConnector } from './imapConnector';
 
 interface ServerConfig {
   /** Default subdomains are created under it, and system mail comes from it: `waxwing.example`. */
@@ -58,6 +59,7 @@ export interface ServerServices {
   pushGateway: PushGateway;
   mailTransport: MailTransport;
   dnsResolver: DnsResolver;
+  imapConnector: ImapConnector;
   jobScheduler: JobScheduler;
   clock: Clock;
   logger: Logger;

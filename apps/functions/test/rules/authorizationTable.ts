@@ -3,6 +3,7 @@ import type { ErrorCode } from '@waxwing/core/errors';
 import type { OperationAccess } from '@waxwing/core/operationContract';
 import type { OperationInput, OperationName } from '@waxwing/core/operations';
 import { TASK_DEFAULTS } from '@waxwing/core/tasks/schema';
+import { FAKE_IMAP_ACCOUNT } from '@waxwing/dev/fakes/imapServer';
 import type { SharedContent } from '@waxwing/dev/testing/sharedContent';
 
 /** What exists in the workspace that the callers have no right to. */
@@ -38,6 +39,7 @@ const profile = { displayName: 'Lena', localPart: 'lena', loginEmail: 'lena@outs
 const workspaceForm = { ...profile, name: 'Birch', subdomain: 'birch', customDomain: '' };
 const codeProof = { code: '000000', device: { id: randomUUID(), name: '', platform: '' } };
 const byMemberId = ({ memberId }: Target): { memberId: string } => ({ memberId });
+const byImportId = ({ memberId }: Target): { importId: string } => ({ importId: `${memberId}_import` });
 const byEventId = ({ eventId }: Target): { eventId: string } => ({ eventId });
 
 type Row<Name extends OperationName> = [
@@ -226,6 +228,13 @@ const rows: { [Name in OperationName]?: Row<Name> } = {
     'ok',
     () => ({ query: { phrases: [], senders: [], recipients: [], startAt: 0, endAt: null }, cursor: null }),
   ],
+  startImapImport: ['member', 'no-access', (target) => ({ ...byImportId(target), account: FAKE_IMAP_ACCOUNT })],
+  startFileImport: [
+    'member',
+    'no-access',
+    (target) => ({ ...byImportId(target), fileName: '', folderName: '', blob: { blobId: target.blobId, key: '', sizeBytes: 1 } }),
+  ],
+  cancelMailImport: ['member', 'no-access', byImportId],
 };
 
 export const authorizationTable = Object.entries(rows).map(

@@ -2,21 +2,14 @@ import type { ImportPreview } from '@waxwing/client/contacts/importPreview';
 import { getContactName } from '@waxwing/core/contacts/schema';
 import {
   Avatar,
-  BottomBar,
-  Button,
   Card,
   CardRow,
   EmptyState,
   Header,
-  IconTile,
   ProgressBar,
   Screen,
   ScrollScreen,
   Section,
-  Stack,
-  Text,
-  type IconComponent,
-  type Tone,
 } from '@waxwing/ui';
 import BookUser from 'lucide-react-native/icons/book-user';
 import Check from 'lucide-react-native/icons/check';
@@ -24,34 +17,13 @@ import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactElement } from 'react';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { ScreenProps } from '../../navigation/types';
+import { FooterButton } from '../shared/FooterButton';
+import { Headline } from '../shared/Headline';
 import { formatContactCount, getImportRemarks, summarizeSkipped } from './ContactImportScreen.model';
 import { useContactFiles } from './useContactFiles';
 import { useContactImport } from './useContactImport';
 
 const PREVIEWED_CONTACT_COUNT = 5;
-
-interface HeadlineProps {
-  icon: IconComponent;
-  tone?: Tone;
-  title: string;
-  detail: string;
-}
-
-function Headline({ icon, tone, title, detail }: HeadlineProps): ReactElement {
-  return (
-    <Stack align="center" gap="xs" paddingY="sm">
-      <Stack paddingY="sm">
-        <IconTile icon={icon} tone={tone} size={64} shape="circle" />
-      </Stack>
-      <Text role="heading" variant="heading" align="center">
-        {title}
-      </Text>
-      <Text variant="secondary" color="textSecondary" align="center">
-        {detail}
-      </Text>
-    </Stack>
-  );
-}
 
 function NewContacts({ preview }: { preview: ImportPreview }): ReactElement | null {
   const { contacts } = preview;
@@ -90,14 +62,6 @@ function SkippedRecords({ preview }: { preview: ImportPreview }): ReactElement |
         ))}
       </Card>
     </Section>
-  );
-}
-
-function FooterButton(props: { label: string; variant?: 'secondary'; onPress: () => void }): ReactElement {
-  return (
-    <BottomBar hasDivider={false} stacksAtLargeText>
-      <Button {...props} isFlexible />
-    </BottomBar>
   );
 }
 

@@ -1,7 +1,9 @@
 import { displayNameSchema } from '@waxwing/core/auth/forms';
 import { Card, CardRow, Header, ScrollScreen, Section, SegmentedControl, useDialogs, useFontScale, type Option, type ThemePreference } from '@waxwing/ui';
 import ALargeSmall from 'lucide-react-native/icons/a-large-small';
+import Download from 'lucide-react-native/icons/download';
 import LogOut from 'lucide-react-native/icons/log-out';
+import PackageOpen from 'lucide-react-native/icons/package-open';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Signature from 'lucide-react-native/icons/signature';
@@ -121,6 +123,8 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
       <SecuritySection />
       <Section title="Your data">
         <Card>
+<CardRow icon={Download} label="Import mail" hasChevron onPress={() => navigation.navigate('ImportMail')} />
+<CardRow icon={PackageOpen} label="Export my data" hasChevron onPress={() => navigation.navigate('ExportData')} />
           <CardRow
             icon={RefreshCw}
             label="Unsynced changes"

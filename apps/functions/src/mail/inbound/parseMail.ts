@@ -72,7 +72,7 @@ function toAddress(address: string): string {
   return toHeaderText(address, MAX_ADDRESS_LENGTH).toLowerCase();
 }
 
-function getAddresses(addresses: Address[] | undefined): string[] {
+export function getAddresses(addresses: Address[] | undefined): string[] {
   const mailboxes = getMailboxes(addresses).slice(0, MAX_LISTED_ADDRESS_COUNT);
   return mailboxes.map(({ address }) => toAddress(address)).filter(Boolean);
 }

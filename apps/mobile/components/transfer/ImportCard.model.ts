@@ -1,0 +1,41 @@
+import { getMessageForCode, isErrorCode } from '@waxwing/core/errors';
+import type { MailImport, SkipReason } from '@waxwing/core/transfer/schema';
+
+type FormatNumber = (value: number) => string;
+
+const STORAGE_FULL_MESSAGE =
+  'Storage full. Free some space, then import again. Mail that is already here stays and is not copied twice.';
+
+export const SKIP_REASON_LABELS: Record<SkipReason, string> = {
+  'too-large': 'Skipped: over 36 MB',
+  unreadable: 'Skipped: unreadable',
+  deleted: 'Skipped: marked as deleted',
+  'folder-unreadable': 'Skipped: folder would not open',
+};
+
+export function describeImport({ status, importedCount }: MailImport, formatNumber: FormatNumber): string {
+  const countText = `${formatNumber(importedCount)} ${importedCount === 1 ? 'message' : 'messages'}`;
+  switch (status) {
+    case 'uploading':
+      return 'Starting';
+    case 'running':
+      return importedCount === 0 ? 'Importing' : `Importing, ${countText} so far`;
+    case 'done':
+      return importedCount === 0 ? 'Nothing new to import' : `${countText} imported`;
+    case 'failed':
+      return `Stopped after ${countText}`;
+    case 'cancelled':
+      return `Cancelled after ${countText}`;
+  }
+}
+
+export function describeFailure(errorCode: string | null): string {
+  if (errorCode === 'storage-full') return STORAGE_FULL_MESSAGE;
+  return getMessageForCode(isErrorCode(errorCode) ? errorCode : 'internal');
+}
+
+export function listExamples({ count, examples }: MailImport['skipped'][number], formatNumber: FormatNumber): string {
+  const unlistedCount = count - examples.length;
+  const hasRemainder = examples.length > 0 && unlistedCount > 0;
+  return [...examples, ...(hasRemainder ? [`and ${formatNumber(unlistedCount)} more`] : [])].join('\n');
+}

@@ -1,0 +1,24 @@
+import { z } from 'zod';
+import { blobReferenceSchema } from '../crypto/blob';
+import { idSchema } from '../ids';
+import type { OperationContracts } from '../operationContract';
+import { imapAccountSchema, MAX_SOURCE_NAME_LENGTH } from './schema';
+
+export const startFileImportInputSchema = z.object({
+  importId: idSchema,
+  fileName: z.string().max(MAX_SOURCE_NAME_LENGTH),
+  /** The folder of messages whose headers name none. Any name but a standard folder's becomes a label. */
+  folderName: z.string().max(MAX_SOURCE_NAME_LENGTH),
+  blob: blobReferenceSchema,
+});
+
+/** An `importId` starts with the caller's member id and `_`. */
+export const transferOperations = {
+  startImapImport: {
+    access: 'member',
+    input: z.object({ importId: idSchema, account: imapAccountSchema }),
+    output: z.object({}),
+  },
+  startFileImport: { access: 'member', input: startFileImportInputSchema, output: z.object({}) },
+  cancelMailImport: { access: 'member', input: z.object({ importId: idSchema }), output: z.object({}) },
+} satisfies OperationContracts;
