@@ -88,7 +88,7 @@ export async function collectBlob(
   }
 }
 
-export async function loadHeldBlobIds({ firestore }: ServerServices, holder: string): Promise<string[]> {
+async function loadHeldBlobIds({ firestore }: ServerServices, holder: string): Promise<string[]> {
   const result = await firestore
     .collection('blobs')
     .where('holders', 'array-contains', holder)
