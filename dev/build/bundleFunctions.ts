@@ -1,10 +1,15 @@
-import { writeFile } from 'node:fs/promises';
+import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { build } from 'esbuild';
 
-import functionsManifest from '../../apps/functions/package.json';
 import { repositoryRoot } from '../support/paths';
+
+/** The deployed functions then run the versions that the tests ran with. */
+async function readInstalledVersion(packageName: string): Promise<string> {
+  const manifestPath = path.join(repositoryRoot, 'node_modules', packageName, 'package.json');
+  return (JSON.parse(await readFile(manifestPath, 'utf8')) as { version: string }).version;
+}
 
 /**
  * Writes a deployable directory: one CommonJS file and a manifest with the Firebase SDKs, which
@@ -12,8 +17,8 @@ import { repositoryRoot } from '../support/paths';
  */
 export async function bundleFunctions(entryPath: string, outputDirectory: string): Promise<string[]> {
   const dependencies = {
-    'firebase-admin': functionsManifest.dependencies['firebase-admin'],
-    'firebase-functions': functionsManifest.dependencies['firebase-functions'],
+    'firebase-admin': await readInstalledVersion('firebase-admin'),
+    'firebase-functions': await readInstalledVersion('firebase-functions'),
   };
   const { metafile } = await build({
     absWorkingDir: repositoryRoot,

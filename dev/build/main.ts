@@ -1,13 +1,16 @@
-import { readdir, readFile } from 'node:fs/promises';
+import { mkdir, readdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import { readFirestoreRules } from '../emulators/firestoreProject';
 import { runCommand } from '../support/childProcess';
 import { expoCliPath, getExpoEnvironment } from '../support/expo';
 import { repositoryRoot } from '../support/paths';
+import { SetupError } from '../support/prerequisites';
 import { runScript } from '../support/runScript';
 import { bundleFunctions } from './bundleFunctions';
 import { findDevModules } from './devModules';
 
+const distDirectory = path.join(repositoryRoot, 'dist');
 const mobileDirectory = path.join(repositoryRoot, 'apps/mobile');
 
 function assertProductionBundle(name: string, entryPath: string, modulePaths: string[]): void {
@@ -56,8 +59,23 @@ async function buildFunctions(): Promise<void> {
   assertProductionBundle('functions', entryPath, await bundleFunctions(entryPath, outputDirectory));
 }
 
+async function buildRules(): Promise<void> {
+  await mkdir(distDirectory, { recursive: true });
+  await writeFile(path.join(distDirectory, 'firestore.rules'), readFirestoreRules());
+  console.log('rules: dist/firestore.rules');
+}
+
+const buildsByTarget = new Map([
+  ['rules', buildRules],
+  ['functions', buildFunctions],
+  ['app', buildApp],
+]);
+
 runScript(async () => {
-  const target = process.argv[2];
-  if (target !== 'app') await buildFunctions();
-  if (target !== 'functions') await buildApp();
+  const allTargets = [...buildsByTarget.keys()];
+  for (const target of process.argv.length > 2 ? process.argv.slice(2) : allTargets) {
+    const build = buildsByTarget.get(target);
+    if (build === undefined) throw new SetupError(`Target ${target} is not one of ${allTargets.join(', ')}`);
+    await build();
+  }
 });

@@ -7,6 +7,8 @@ import { notifyChatReaders } from './chat/sendChatPush';
 import { handleOperation } from './dispatch/dispatchOperation';
 import { purgeAllExpiredData, runRequestedJob } from './jobs/backgroundWork';
 import { handleInboundMail } from './mail/receiveMail';
+import { JOB_TIMEOUT_SECONDS } from './services/cloudTasksScheduler';
+import { describeError } from './services/redactingLogger';
 import type { JobRequest, ServerServices } from './services/serverServices';
 
 export interface WaxwingFunctions {
@@ -16,6 +18,11 @@ export interface WaxwingFunctions {
   runJob: TaskQueueFunction<JobRequest>;
   sendChatPush: ReturnType<typeof onDocumentCreated<'chatMessages/{messageId}'>>;
   purgeExpiredData: ScheduleFunction;
+}
+
+/** The Functions SDK logs whatever a background function throws, with all its properties. */
+function throwRedacted(error: unknown): never {
+  throw new Error(describeError(error));
 }
 
 /** `getServices` is called per invocation, because secrets do not exist while the functions deploy. */
@@ -37,18 +44,23 @@ export function createFunctions(getServices: () => ServerServices): WaxwingFunct
       {
         memory: '2GiB',
         concurrency: 4,
-        timeoutSeconds: 540,
+        timeoutSeconds: JOB_TIMEOUT_SECONDS,
         retryConfig: { maxAttempts: 30, minBackoffSeconds: 10, maxBackoffSeconds: 3600 },
       },
-      (request) => runRequestedJob(getServices(), request.data),
+      (request) => runRequestedJob(getServices(), request.data).catch(throwRedacted),
     ),
 
-    sendChatPush: onDocumentCreated('chatMessages/{messageId}', async (event) => {
-      if (event.data) await notifyChatReaders(getServices(), event.data.data());
-    }),
+    sendChatPush: onDocumentCreated(
+      { document: 'chatMessages/{messageId}', memory: '512MiB' },
+      async (event) => {
+        if (event.data) await notifyChatReaders(getServices(), event.data.data()).catch(throwRedacted);
+      },
+    ),
 
-    purgeExpiredData: onSchedule({ schedule: 'every day 03:00', timeoutSeconds: 1800, retryCount: 3 }, () =>
-      purgeAllExpiredData(getServices()),
+    // One page of the largest notes takes about 140 MB.
+    purgeExpiredData: onSchedule(
+      { schedule: 'every day 03:00', memory: '1GiB', timeoutSeconds: 1800, retryCount: 3 },
+      () => purgeAllExpiredData(getServices()).catch(throwRedacted),
     ),
   };
 }

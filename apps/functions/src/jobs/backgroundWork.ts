@@ -10,8 +10,9 @@ const features = [authFeature, adminFeature, settingsFeature, ...contentFeatures
 
 export async function runRequestedJob(
   services: ServerServices,
-  { name, payload }: JobRequest,
+  { name, payload, deferredUntil }: JobRequest,
 ): Promise<void> {
+  if (deferredUntil !== undefined) return services.jobScheduler.scheduleJob({ name, payload }, deferredUntil);
   const job = features.flatMap((feature) => feature.jobs ?? []).find((candidate) => candidate.name === name);
   if (job === undefined) throw new Error(`No job is named ${name}`);
   await job.run(services, payload);

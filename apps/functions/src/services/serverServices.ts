@@ -43,6 +43,8 @@ export interface PushGateway {
 export interface JobRequest {
   name: string;
   payload: unknown;
+  /** Set by a scheduler that cannot wait that long. `runJob` then schedules the job again. */
+  deferredUntil?: number;
 }
 
 export interface JobScheduler {
