@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { findLayoutProblems } from './support/layoutAudit';
+import { findContrastProblems, findControlProblems } from './support/layoutAudit';
 
 function buildButton(label: string, style = ''): string {
   return `<div role="button" style="width: 100px; height: 44px; ${style}">
@@ -28,6 +28,6 @@ for (const { name, html, expected } of cases) {
   test(`the layout audit reports ${name}`, async ({ page }) => {
     await page.setContent(html);
 
-    expect(await findLayoutProblems(page)).toEqual(expected);
+    expect([...(await findControlProblems(page)), ...(await findContrastProblems(page))]).toEqual(expected);
   });
 }

@@ -9,13 +9,12 @@ import { startTestBackend } from '@waxwing/dev/testing/testBackend';
 import type { TestDevice } from '@waxwing/dev/testing/testDevice';
 import { createTestWorkspace } from '@waxwing/dev/testing/testWorkspace';
 
+import { auditScreen } from './auditScreen';
 import { writeContactSheets } from './contactSheets';
 import { expect, test as appTest } from './fixtures';
-import { findLayoutProblems } from './layoutAudit';
 import type { PreviewApp } from './previewApp';
 
 const MAX_CAPTURE_COUNT = 6;
-const AUDIT_WIDTHS = [390, 320];
 
 const VARIANTS = [
   { name: 'light', colorScheme: 'light', fontScale: 1 },
@@ -56,7 +55,7 @@ async function getDevice({ account }: Screen, company: Company): Promise<TestDev
 }
 
 /** Captures until two images agree. A spinner never does, so the count is limited. */
-async function captureSettledPage(page: Page, imagePath?: string): Promise<void> {
+async function captureSettledPage(page: Page, imagePath: string): Promise<void> {
   let previousImage: Buffer | undefined;
   for (let captureCount = 0; captureCount < MAX_CAPTURE_COUNT; captureCount++) {
     const image = await page.screenshot({ path: imagePath });
@@ -77,39 +76,26 @@ async function captureVariants(app: PreviewApp, screen: Screen, outputDirectory:
   }
 }
 
-async function auditVariants(app: PreviewApp): Promise<void> {
-  const problems = new Set<string>();
-  for (const width of AUDIT_WIDTHS) {
-    await app.page.setViewportSize({ width, height: 844 });
-    for (const fontScale of [1, 2]) {
-      await app.setFontScale(fontScale);
-      await captureSettledPage(app.page);
-      for (const colorScheme of ['light', 'dark'] as const) {
-        await app.page.emulateMedia({ colorScheme });
-        // A screenshot waits for the frame in which the theme applies.
-        await app.page.screenshot();
-        for (const problem of await findLayoutProblems(app.page)) {
-          problems.add(`width ${width}, fontScale ${fontScale}: ${problem}`);
-        }
-      }
-    }
-  }
-  expect([...problems]).toEqual([]);
-}
-
 /** Registers a test for each screen: the `screenshots` project captures it, `layout` audits it. */
 export function defineScreens(feature: string, screens: Screen[]): void {
   const outputDirectory = path.join(repositoryRoot, 'screenshots', feature);
+  // Asserted after the last screen: a failed test ends its worker, and the next one seeds the company again.
+  const layoutProblems: string[] = [];
 
   for (const screen of screens) {
     test(`${feature}: ${screen.name}`, async ({ openApp, company }, { project }) => {
       const app = await openApp(await getDevice(screen, company));
       await screen.open(app, company);
-      await (project.name === 'layout' ? auditVariants(app) : captureVariants(app, screen, outputDirectory));
+      if (project.name === 'layout') {
+        layoutProblems.push(...(await auditScreen(app)).map((problem) => `${screen.name}, ${problem}`));
+      } else {
+        await captureVariants(app, screen, outputDirectory);
+      }
     });
   }
 
   test.afterAll(async ({ browser }, { project }) => {
+    expect(layoutProblems).toEqual([]);
     if (project.name === 'layout') return;
     const imagePaths = screens.flatMap((screen) =>
       VARIANTS.map(({ name }) => getImagePath(outputDirectory, screen, name)),

@@ -9,7 +9,7 @@ const CONTROL_SELECTOR = [
   '[contenteditable=true]',
 ].join();
 
-function findControlProblems(controls: HTMLElement[]): string[] {
+function inspectControls(controls: HTMLElement[]): string[] {
   const MIN_TARGET_SIZE = 44;
   const TOLERANCE = 1;
 
@@ -44,7 +44,10 @@ function findControlProblems(controls: HTMLElement[]): string[] {
     if (isOutside && !findScrollContainer(control, 'overflowX')) return true;
     const texts = [...control.querySelectorAll('[dir=auto]')];
     const label = texts.length === 1 ? texts[0] : undefined;
-    return label !== undefined && label.scrollWidth > label.clientWidth + TOLERANCE;
+    if (label === undefined) return false;
+    const hiddenLineCount =
+      (label.scrollHeight - label.clientHeight) / parseFloat(getComputedStyle(label).fontSize);
+    return label.scrollWidth > label.clientWidth + TOLERANCE || hiddenLineCount >= 1;
   }
 
   // Content may scroll under a floating button or a bar, so only controls that scroll together count.
@@ -77,7 +80,7 @@ function findControlProblems(controls: HTMLElement[]): string[] {
   ];
 }
 
-function findContrastProblems(texts: HTMLElement[]): string[] {
+function inspectTexts(texts: HTMLElement[]): string[] {
   const MIN_CONTRAST_RATIO = 4.5;
 
   function blendColor(cssColor: string, backdrop: number[]): number[] {
@@ -124,10 +127,12 @@ function findContrastProblems(texts: HTMLElement[]): string[] {
   });
 }
 
-/** Clipping, overlap and contrast are checked in the viewport; labels and target sizes everywhere. */
-export async function findLayoutProblems(page: Page): Promise<string[]> {
-  return [
-    ...(await page.locator(CONTROL_SELECTOR).filter({ visible: true }).evaluateAll(findControlProblems)),
-    ...(await page.locator('[dir=auto]').filter({ visible: true }).evaluateAll(findContrastProblems)),
-  ];
+/** Clipping and overlap are checked in the viewport; labels and target sizes everywhere. */
+export function findControlProblems(page: Page): Promise<string[]> {
+  return page.locator(CONTROL_SELECTOR).filter({ visible: true }).evaluateAll(inspectControls);
+}
+
+/** Checks the texts in the viewport. */
+export function findContrastProblems(page: Page): Promise<string[]> {
+  return page.locator('[dir=auto]').filter({ visible: true }).evaluateAll(inspectTexts);
 }
