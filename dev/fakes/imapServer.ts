@@ -49,7 +49,9 @@ function openConnection(server: FakeImapServer): ImapConnection {
       })),
     async openFolder(path) {
       openedFolder = server.folders.find((folder) => folder.path === path);
-      return openedFolder ? { uidValidity: '1', uids: openedFolder.messages.map((_, index) => index + 1) } : null;
+      return openedFolder
+        ? { uidValidity: '1', uids: openedFolder.messages.map((_, index) => index + 1) }
+        : null;
     },
     async fetchMessage(uid) {
       await server.beforeFetch?.(uid);
@@ -106,7 +108,11 @@ export function buildSampleFolders(): FakeImapFolder[] {
       specialUse: '\\Inbox',
       messages: [buildImapMessage('Lease renewal', ['\\Flagged']), buildRead('Spring catalogue proofs')],
     },
-    { path: 'Clients/Khan Partners', specialUse: null, messages: ['Signed terms', 'Invoice 2041'].map(buildRead) },
+    {
+      path: 'Clients/Khan Partners',
+      specialUse: null,
+      messages: ['Signed terms', 'Invoice 2041'].map(buildRead),
+    },
     { path: 'Archive', specialUse: '\\Archive', messages: [buildRead('Office move'), null] },
   ];
 }

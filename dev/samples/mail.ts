@@ -57,7 +57,11 @@ async function checkMessage(raw: Uint8Array, expectedJson: unknown): Promise<voi
 
 /** Reads the file as an import does. */
 async function readMessages(bytes: Uint8Array): Promise<Buffer[]> {
-  const file = { sizeBytes: bytes.length, folderName: 'Inbox', readChunk: async (offset: number) => bytes.subarray(offset) };
+  const file = {
+    sizeBytes: bytes.length,
+    folderName: 'Inbox',
+    readChunk: async (offset: number) => bytes.subarray(offset),
+  };
   const messages: Buffer[] = [];
   for await (const { item } of readMailFile(file, null)) {
     assert.ok('raw' in item, `The import skips the message at index ${messages.length}`);

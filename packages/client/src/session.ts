@@ -67,7 +67,12 @@ function createFeatures(context: SessionContext): Features {
     files: createFilesFeature(shared),
   };
   const all = { ...shared, ...content };
-  return { ...all, search: createSearchFeature(all), transfer: createTransferFeature(all), admin: createAdminFeature(all) };
+  return {
+    ...all,
+    search: createSearchFeature(all),
+    transfer: createTransferFeature(all),
+    admin: createAdminFeature(all),
+  };
 }
 
 /** Opens the local data and starts syncing. It does not wait for the network. */

@@ -19,6 +19,8 @@ export interface NewMessage {
   fingerprint: string;
   fields: MessageFields;
   references: string[];
+  /** The default is found from `references`. */
+  threadId?: string;
   mail: EncryptedMail;
   blobIds: string[];
 }
@@ -96,7 +98,7 @@ export async function storeMessage(
   const { memberId, workspaceId } = owner;
   const messageId = getMessageId(memberId, message.fingerprint);
   const reference = getMessageReference(firestore, messageId);
-  const threadId = await findThreadId(firestore, memberId, message);
+  const threadId = message.threadId ?? (await findThreadId(firestore, memberId, message));
   await addBlobHolders(services, message.blobIds, [reference.path]);
 
   return firestore.runTransaction(async (transaction) => {

@@ -109,7 +109,11 @@ function createConnection(client: ImapFlow): ImapConnection {
     },
 
     async fetchMessage(uid) {
-      const query = { flags: true, internalDate: true, source: { maxLength: limits.inboundMessageBytes + 1 } };
+      const query = {
+        flags: true,
+        internalDate: true,
+        source: { maxLength: limits.inboundMessageBytes + 1 },
+      };
       const message = await runCommand(client.fetchOne(uid, query, { uid: true }));
       assertConnected();
       if (!message || !message.source) return null;

@@ -14,11 +14,15 @@ export const transferFeature: ServerFeature = {
 
   async purgeExpiredData(services) {
     const { firestore, clock } = services;
-    const idleJobs = firestore.collection('mailImportJobs').where('updatedAt', '<', clock.now() - MAX_IDLE_MS);
+    const idleJobs = firestore
+      .collection('mailImportJobs')
+      .where('updatedAt', '<', clock.now() - MAX_IDLE_MS);
     for await (const { id } of iterateDocuments(idleJobs)) {
       await endImport(services, id, { status: 'failed', errorCode: 'import-interrupted' });
     }
-    const oldImports = firestore.collection('mailImports').where('startedAt', '<', clock.now() - REPORT_RETENTION_MS);
+    const oldImports = firestore
+      .collection('mailImports')
+      .where('startedAt', '<', clock.now() - REPORT_RETENTION_MS);
     for await (const snapshot of iterateDocuments(oldImports)) {
       if (snapshot.get('status') !== 'running') await snapshot.ref.set(buildTombstone(snapshot, clock.now()));
     }

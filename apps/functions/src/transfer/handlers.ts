@@ -21,7 +21,10 @@ function assertOwnImport({ caller }: OperationContext, importId: string): void {
   }
 }
 
-async function assertFreeStorage({ services: { firestore }, caller: { workspaceId } }: OperationContext): Promise<void> {
+async function assertFreeStorage({
+  services: { firestore },
+  caller: { workspaceId },
+}: OperationContext): Promise<void> {
   const { storageQuotaBytes } = await loadWorkspace(firestore, workspaceId);
   if (getUsedBytes(await firestore.doc(`storageUsage/${workspaceId}`).get()) >= storageQuotaBytes) {
     throw new AppError('storage-full', `workspaceId ${workspaceId} has used its quota`);
@@ -56,7 +59,10 @@ export const transferHandlers: OperationHandlers<typeof transferOperations> = {
   startFileImport: (context, { importId, fileName, folderName, blob }) =>
     startImport(context, { importId, sourceName: fileName }, async () => {
       const { services, caller } = context;
-      const stored = requireOwnBlob(await getBlobDocumentReference(services.firestore, blob.blobId).get(), caller);
+      const stored = requireOwnBlob(
+        await getBlobDocumentReference(services.firestore, blob.blobId).get(),
+        caller,
+      );
       if (stored.sizeBytes !== blob.sizeBytes) {
         throw new AppError('invalid-input', `blobId ${blob.blobId} has sizeBytes ${stored.sizeBytes}`);
       }

@@ -62,8 +62,18 @@ export async function createImport(
       errorCode: null,
       startedAt: now,
     };
-    const job: ImportJob = { memberId, workspaceId, source, runNumber: 0, stalledRunCount: 0, updatedAt: now };
-    transaction.create(reference, buildDocument({ workspaceId, ownerId: memberId, readerIds: [memberId] }, fields, now));
+    const job: ImportJob = {
+      memberId,
+      workspaceId,
+      source,
+      runNumber: 0,
+      stalledRunCount: 0,
+      updatedAt: now,
+    };
+    transaction.create(
+      reference,
+      buildDocument({ workspaceId, ownerId: memberId, readerIds: [memberId] }, fields, now),
+    );
     transaction.create(getJobReference(firestore, importId), job);
   });
 }
@@ -74,7 +84,9 @@ export function startRun({ firestore }: ServerServices, importId: string): Promi
   return firestore.runTransaction(async (transaction) => {
     const job = (await transaction.get(jobReference)).data() as ImportJob | undefined;
     if (job === undefined) return null;
-    const report = importReportSchema.parse((await transaction.get(firestore.doc(getImportPath(importId)))).data());
+    const report = importReportSchema.parse(
+      (await transaction.get(firestore.doc(getImportPath(importId)))).data(),
+    );
     const counters = { runNumber: job.runNumber + 1, stalledRunCount: job.stalledRunCount + 1 };
     transaction.update(jobReference, counters);
     return { ...job, ...counters, importId, report };
@@ -97,7 +109,11 @@ export function saveCheckpoint(
 }
 
 /** Erases the password, or the uploaded file and its key. An import that has ended keeps its outcome. */
-export async function endImport(services: ServerServices, importId: string, outcome: ImportOutcome): Promise<void> {
+export async function endImport(
+  services: ServerServices,
+  importId: string,
+  outcome: ImportOutcome,
+): Promise<void> {
   const { firestore, clock } = services;
   const jobReference = getJobReference(firestore, importId);
   await firestore.runTransaction(async (transaction) => {

@@ -10,6 +10,7 @@ import { loadMember, loadPublicKey } from '../workspace/members';
 import { readMailFile, type FileCursor } from './files/readMailFile';
 import { readImapAccount, type ImapCursor } from './imap/readImapAccount';
 import { endImport, saveCheckpoint, startRun, type ImportRun, type ImportSource } from './importDocuments';
+import { createLabelResolver } from './importLabels';
 import { importMessage } from './importMessage';
 import { addOutcome } from './report';
 import type { SourceEntry } from './source';
@@ -30,9 +31,18 @@ const PERMANENT_ERROR_CODES: ErrorCode[] = [
 
 type Cursor = FileCursor | ImapCursor;
 
-async function readBlobChunk({ blobStore }: ServerServices, blob: BlobReference, offset: number): Promise<Uint8Array> {
+async function readBlobChunk(
+  { blobStore }: ServerServices,
+  blob: BlobReference,
+  offset: number,
+): Promise<Uint8Array> {
   const chunkIndex = Math.floor(offset / limits.chunkBytes);
-  const chunk = await decryptChunk(nodeCrypto, blob, chunkIndex, await blobStore.get(blob.blobId, chunkIndex));
+  const chunk = await decryptChunk(
+    nodeCrypto,
+    blob,
+    chunkIndex,
+    await blobStore.get(blob.blobId, chunkIndex),
+  );
   return chunk.subarray(offset % limits.chunkBytes);
 }
 
@@ -43,16 +53,23 @@ function readSource(services: ServerServices, source: ImportSource): AsyncGenera
   return readMailFile({ sizeBytes: blob.sizeBytes, folderName, readChunk }, cursor);
 }
 
-async function loadMailbox({ firestore }: ServerServices, { memberId, workspaceId }: ImportRun): Promise<Mailbox> {
+async function loadMailbox(
+  { firestore }: ServerServices,
+  { memberId, workspaceId }: ImportRun,
+): Promise<Mailbox> {
   const publicKey = await loadPublicKey(firestore, await loadMember(firestore, workspaceId, memberId));
   if (publicKey === null) throw new AppError('member-without-keys', `memberId ${memberId} has no public key`);
   return { memberId, workspaceId, publicKey };
 }
 
 /** `superseded`: the import was cancelled, or a later run continues it. */
-async function importSlice(services: ServerServices, run: ImportRun): Promise<'finished' | 'paused' | 'superseded'> {
+async function importSlice(
+  services: ServerServices,
+  run: ImportRun,
+): Promise<'finished' | 'paused' | 'superseded'> {
   const { clock } = services;
   const mailbox = await loadMailbox(services, run);
+  const target = { mailbox, resolveLabelIds: createLabelResolver(services, mailbox) };
   const deadline = clock.now() + RUN_DURATION_MS;
   let checkpointAt = clock.now() + CHECKPOINT_INTERVAL_MS;
   let { report } = run;
@@ -60,7 +77,7 @@ async function importSlice(services: ServerServices, run: ImportRun): Promise<'f
 
   try {
     for await (const { item, cursor, progress } of readSource(services, run.source)) {
-      const outcome = 'reason' in item ? item : await importMessage(services, mailbox, item);
+      const outcome = 'reason' in item ? item : await importMessage(services, target, item);
       report = { ...addOutcome(report, outcome), progress };
       unsavedCursor = cursor;
       if (clock.now() >= deadline) return 'paused';

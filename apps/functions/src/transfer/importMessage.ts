@@ -7,13 +7,24 @@ import { getAddresses, parseMail, type ParsedMail } from '../mail/inbound/parseM
 import type { MessageFields } from '../mail/mailbox';
 import type { ServerServices } from '../services/serverServices';
 import { readSubject } from './headerFields';
+import { addLabels, type LabelResolver } from './importLabels';
 import type { SkippedItem, SourceMessage } from './source';
 
 const MAX_DESCRIPTION_LENGTH = 100;
+/** Only a member's device can write an editable draft, so a draft is archived under this label. */
+const DRAFTS_LABEL_NAME = 'Imported drafts';
+
+export interface ImportTarget {
+  mailbox: Mailbox;
+  resolveLabelIds: LabelResolver;
+}
 
 export type MessageOutcome = 'imported' | 'duplicate' | SkippedItem;
 
-function applyExportState(parsed: ParsedMail, { fingerprint, attachedMessageIndexes }: ExportState): ParsedMail {
+function applyExportState(
+  parsed: ParsedMail,
+  { fingerprint, attachedMessageIndexes }: ExportState,
+): ParsedMail {
   const attachments = parsed.attachments.map((attachment, index) =>
     attachedMessageIndexes.includes(index) ? { ...attachment, mime: 'message/rfc822' } : attachment,
   );
@@ -21,15 +32,20 @@ function applyExportState(parsed: ParsedMail, { fingerprint, attachedMessageInde
 }
 
 /** A date in the future would keep the message at the top of its list. */
-function getReceivedAt({ exportState, fallbackDate }: SourceMessage, { sentAt }: ParsedMail, now: number): number {
-  return [exportState?.receivedAt, sentAt, fallbackDate].find((time) => time && time > 0 && time <= now) ?? now;
+function getReceivedAt(
+  { exportState, fallbackDate }: SourceMessage,
+  { sentAt }: ParsedMail,
+  now: number,
+): number {
+  return (
+    [exportState?.receivedAt, sentAt, fallbackDate].find((time) => time && time > 0 && time <= now) ?? now
+  );
 }
 
 function buildFields(message: SourceMessage, parsed: ParsedMail, now: number): Partial<MessageFields> {
   const { folder, read, starred } = message.state;
   const isSent = message.exportState?.isSent ?? folder === 'sent';
   return {
-    // Only a member's device can write an editable draft.
     folder: folder === 'drafts' ? 'archive' : folder,
     status: isSent ? 'sent' : 'received',
     bcc: getAddresses(addressParser(parsed.headers.find(({ key }) => key === 'bcc')?.value ?? '')),
@@ -42,7 +58,7 @@ function buildFields(message: SourceMessage, parsed: ParsedMail, now: number): P
 /** Sends no push, auto-reply or calendar update. Throws `storage-full`. */
 export async function importMessage(
   services: ServerServices,
-  mailbox: Mailbox,
+  { mailbox, resolveLabelIds }: ImportTarget,
   message: SourceMessage,
 ): Promise<MessageOutcome> {
   const { raw, state, exportState } = message;
@@ -58,12 +74,25 @@ export async function importMessage(
     parsed = await parseMail(raw);
   } catch (error) {
     // A retry would fail the same way and never reach the messages after this one.
-    if (!(error instanceof InboundRefusal)) services.logger.logError('Parsing an imported message failed', error);
+    if (!(error instanceof InboundRefusal))
+      services.logger.logError('Parsing an imported message failed', error);
     return skip('unreadable');
   }
-  const { isNew } = await ingestMail(services, mailbox, exportState ? applyExportState(parsed, exportState) : parsed, {
-    fields: buildFields(message, parsed, services.clock.now()),
-    isLive: false,
-  });
-  return isNew ? 'imported' : 'duplicate';
+  const labelIds = await resolveLabelIds([
+    ...state.labelNames,
+    ...(state.folder === 'drafts' ? [DRAFTS_LABEL_NAME] : []),
+  ]);
+  const { messageId, isNew } = await ingestMail(
+    services,
+    mailbox,
+    exportState ? applyExportState(parsed, exportState) : parsed,
+    {
+      fields: { ...buildFields(message, parsed, services.clock.now()), labelIds },
+      threadId: exportState?.threadId,
+      isLive: false,
+    },
+  );
+  if (isNew) return 'imported';
+  await addLabels(services, messageId, labelIds);
+  return 'duplicate';
 }

@@ -228,11 +228,20 @@ const rows: { [Name in OperationName]?: Row<Name> } = {
     'ok',
     () => ({ query: { phrases: [], senders: [], recipients: [], startAt: 0, endAt: null }, cursor: null }),
   ],
-  startImapImport: ['member', 'no-access', (target) => ({ ...byImportId(target), account: FAKE_IMAP_ACCOUNT })],
+  startImapImport: [
+    'member',
+    'no-access',
+    (target) => ({ ...byImportId(target), account: FAKE_IMAP_ACCOUNT }),
+  ],
   startFileImport: [
     'member',
     'no-access',
-    (target) => ({ ...byImportId(target), fileName: '', folderName: '', blob: { blobId: target.blobId, key: '', sizeBytes: 1 } }),
+    (target) => ({
+      ...byImportId(target),
+      fileName: '',
+      folderName: '',
+      blob: { blobId: target.blobId, key: '', sizeBytes: 1 },
+    }),
   ],
   cancelMailImport: ['member', 'no-access', byImportId],
 };

@@ -1,5 +1,16 @@
 import { displayNameSchema } from '@waxwing/core/auth/forms';
-import { Card, CardRow, Header, ScrollScreen, Section, SegmentedControl, useDialogs, useFontScale, type Option, type ThemePreference } from '@waxwing/ui';
+import {
+  Card,
+  CardRow,
+  Header,
+  ScrollScreen,
+  Section,
+  SegmentedControl,
+  useDialogs,
+  useFontScale,
+  type Option,
+  type ThemePreference,
+} from '@waxwing/ui';
 import ALargeSmall from 'lucide-react-native/icons/a-large-small';
 import Download from 'lucide-react-native/icons/download';
 import LogOut from 'lucide-react-native/icons/log-out';
@@ -126,18 +137,41 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
 <CardRow icon={Download} label="Import mail" hasChevron onPress={() => navigation.navigate('ImportMail')} />
 <CardRow icon={PackageOpen} label="Export my data" hasChevron onPress={() => navigation.navigate('ExportData')} />
           <CardRow
+            icon={Download}
+            label="Import mail"
+            hasChevron
+            onPress={() => navigation.navigate('ImportMail')}
+          />
+          <CardRow
+            icon={PackageOpen}
+            label="Export my data"
+            hasChevron
+            onPress={() => navigation.navigate('ExportData')}
+          />
+          <CardRow
             icon={RefreshCw}
             label="Unsynced changes"
             value={unsyncedCount > 0 ? String(unsyncedCount) : 'None'}
             hasChevron
             onPress={() => navigation.navigate('UnsyncedChanges')}
           />
-          <CardRow icon={ShieldCheck} label="What is encrypted" hasChevron onPress={() => navigation.navigate('Privacy')} />
+          <CardRow
+            icon={ShieldCheck}
+            label="What is encrypted"
+            hasChevron
+            onPress={() => navigation.navigate('Privacy')}
+          />
         </Card>
       </Section>
       <Card>
         <CardRow icon={LogOut} label="Sign out" onPress={() => runAction(signOut)} />
-        <CardRow icon={Trash} label="Delete account" isDestructive hasChevron onPress={() => navigation.navigate('DeleteAccount')} />
+        <CardRow
+          icon={Trash}
+          label="Delete account"
+          isDestructive
+          hasChevron
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
       </Card>
     </ScrollScreen>
   );

@@ -9,4 +9,3 @@ export function FooterButton(props: ComponentProps<typeof Button>): ReactElement
     </BottomBar>
   );
 }
-

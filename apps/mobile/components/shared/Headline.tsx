@@ -24,4 +24,3 @@ export function Headline({ icon, tone, title, detail }: HeadlineProps): ReactEle
     </Stack>
   );
 }
-

@@ -56,7 +56,12 @@ function ExportedFiles({ result: { files, omittedCount } }: { result: DataExport
   const { formatNumber } = useFormatters();
   return (
     <>
-      <Headline icon={PackageOpen} tone="success" title="Your export is ready" detail="Save each file before you leave this screen." />
+      <Headline
+        icon={PackageOpen}
+        tone="success"
+        title="Your export is ready"
+        detail="Save each file before you leave this screen."
+      />
       {omittedCount > 0 && (
         <Banner
           tone="warning"
@@ -82,8 +87,15 @@ export function ExportDataScreen({ navigation }: ScreenProps<'ExportData'>): Rea
 
   if (state.step === 'exporting') {
     return (
-      <ScrollScreen header={header} footer={<FooterButton label="Cancel" variant="secondary" onPress={cancelExport} />}>
-        <Headline icon={PackageOpen} title="Exporting your data" detail="Keep Waxwing open until it has finished." />
+      <ScrollScreen
+        header={header}
+        footer={<FooterButton label="Cancel" variant="secondary" onPress={cancelExport} />}
+      >
+        <Headline
+          icon={PackageOpen}
+          title="Exporting your data"
+          detail="Keep Waxwing open until it has finished."
+        />
         <ProgressBar progress={state.progress} label="Exporting your data" />
       </ScrollScreen>
     );
@@ -102,7 +114,10 @@ export function ExportDataScreen({ navigation }: ScreenProps<'ExportData'>): Rea
   }
   if (state.step === 'ready') {
     return (
-      <ScrollScreen header={header} footer={<FooterButton label="Done" variant="secondary" onPress={navigation.goBack} />}>
+      <ScrollScreen
+        header={header}
+        footer={<FooterButton label="Done" variant="secondary" onPress={navigation.goBack} />}
+      >
         <ExportedFiles result={state.result} />
       </ScrollScreen>
     );
@@ -115,14 +130,25 @@ export function ExportDataScreen({ navigation }: ScreenProps<'ExportData'>): Rea
   return (
     <ScrollScreen
       header={header}
-      footer={<FooterButton label="Export" isDisabled={kinds.length === 0} onPress={() => startExport(kinds)} />}
+      footer={
+        <FooterButton label="Export" isDisabled={kinds.length === 0} onPress={() => startExport(kinds)} />
+      }
     >
-      {state.errorMessage !== undefined && <Banner tone="danger" title="The export failed" message={state.errorMessage} />}
-      <Text color="textSecondary">Your data is decrypted on this device, into files that other apps can open.</Text>
+      {state.errorMessage !== undefined && (
+        <Banner tone="danger" title="The export failed" message={state.errorMessage} />
+      )}
+      <Text color="textSecondary">
+        Your data is decrypted on this device, into files that other apps can open.
+      </Text>
       <Section title="Include" footer="To take out a document from Files, open it and choose Export.">
         <Card>
           {EXPORT_KINDS.map((kind) => (
-            <SwitchRow key={kind} {...KIND_TEXTS[kind]} value={kinds.includes(kind)} onChange={(isIncluded) => setIncluded(kind, isIncluded)} />
+            <SwitchRow
+              key={kind}
+              {...KIND_TEXTS[kind]}
+              value={kinds.includes(kind)}
+              onChange={(isIncluded) => setIncluded(kind, isIncluded)}
+            />
           ))}
         </Card>
       </Section>

@@ -90,7 +90,12 @@ export function ImapImportScreen({ navigation }: ScreenProps<'ImapImport'>): Rea
       <Section title="Connection">
         <Card>
           {SECURITY_OPTIONS.map(({ value, label }) => (
-            <RadioRow key={value} label={label} isSelected={security.value === value} onPress={() => security.onChange(value)} />
+            <RadioRow
+              key={value}
+              label={label}
+              isSelected={security.value === value}
+              onPress={() => security.onChange(value)}
+            />
           ))}
         </Card>
       </Section>

@@ -34,7 +34,10 @@ export function describeFailure(errorCode: string | null): string {
   return getMessageForCode(isErrorCode(errorCode) ? errorCode : 'internal');
 }
 
-export function listExamples({ count, examples }: MailImport['skipped'][number], formatNumber: FormatNumber): string {
+export function listExamples(
+  { count, examples }: MailImport['skipped'][number],
+  formatNumber: FormatNumber,
+): string {
   const unlistedCount = count - examples.length;
   const hasRemainder = examples.length > 0 && unlistedCount > 0;
   return [...examples, ...(hasRemainder ? [`and ${formatNumber(unlistedCount)} more`] : [])].join('\n');

@@ -1,5 +1,16 @@
 import type { MailImport } from '@waxwing/core/transfer/schema';
-import { Button, Card, CardRow, IconTile, ProgressBar, Stack, Text, useDialogs, type IconComponent, type Tone } from '@waxwing/ui';
+import {
+  Button,
+  Card,
+  CardRow,
+  IconTile,
+  ProgressBar,
+  Stack,
+  Text,
+  useDialogs,
+  type IconComponent,
+  type Tone,
+} from '@waxwing/ui';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Download from 'lucide-react-native/icons/download';
@@ -37,7 +48,15 @@ function CancelButton({ mailImport: { id, sourceName } }: { mailImport: MailImpo
     if (isConfirmed) await transfer.cancelImport(id);
   }
 
-  return <Button label="Cancel import" variant="plain" size="medium" isLoading={isPending} onPress={() => runAction(cancelImport)} />;
+  return (
+    <Button
+      label="Cancel import"
+      variant="plain"
+      size="medium"
+      isLoading={isPending}
+      onPress={() => runAction(cancelImport)}
+    />
+  );
 }
 
 export function ImportCard({ mailImport }: { mailImport: MailImport }): ReactElement {
@@ -46,7 +65,9 @@ export function ImportCard({ mailImport }: { mailImport: MailImport }): ReactEle
   const upload = useRecord(useSession().blobs.uploads, status === 'uploading' ? mailImport.blobId : null);
   const isActive = status === 'uploading' || status === 'running';
   const errorCode = upload?.errorCode ?? mailImport.errorCode;
-  const statusText = isTransferring(upload) ? describeUpload(upload, formatSize) : describeImport(mailImport, formatNumber);
+  const statusText = isTransferring(upload)
+    ? describeUpload(upload, formatSize)
+    : describeImport(mailImport, formatNumber);
 
   return (
     <Card>
@@ -74,7 +95,10 @@ export function ImportCard({ mailImport }: { mailImport: MailImport }): ReactEle
       {isActive && (
         <Stack paddingX="lg" paddingY="sm" gap="xs">
           <Stack paddingY="sm">
-            <ProgressBar progress={upload?.progress ?? mailImport.progress} label={`Importing ${sourceName}`} />
+            <ProgressBar
+              progress={upload?.progress ?? mailImport.progress}
+              label={`Importing ${sourceName}`}
+            />
           </Stack>
           <CancelButton mailImport={mailImport} />
         </Stack>

@@ -10,7 +10,9 @@ import { useFileImport } from './useFileImport';
 
 export function ImportMailScreen({ navigation }: ScreenProps<'ImportMail'>): ReactElement {
   const { chooseFiles, refusedFiles } = useFileImport();
-  const imports = [...useRecords(useSession().transfer.imports)].sort((first, second) => second.startedAt - first.startedAt);
+  const imports = [...useRecords(useSession().transfer.imports)].sort(
+    (first, second) => second.startedAt - first.startedAt,
+  );
 
   return (
     <ScrollScreen header={<Header title="Import mail" onBack={navigation.goBack} />}>
@@ -26,14 +28,23 @@ export function ImportMailScreen({ navigation }: ScreenProps<'ImportMail'>): Rea
             hasChevron
             onPress={() => navigation.navigate('ImapImport')}
           />
-          <CardRow icon={FileUp} label="Files" description="mbox or .eml, up to 2 GB each" hasChevron onPress={chooseFiles} />
+          <CardRow
+            icon={FileUp}
+            label="Files"
+            description="mbox or .eml, up to 2 GB each"
+            hasChevron
+            onPress={chooseFiles}
+          />
         </Card>
       </Section>
       {refusedFiles.map(({ uri, name, message }) => (
         <Banner key={uri} tone="danger" title={`${name} was not imported`} message={message} />
       ))}
       {imports.length > 0 && (
-        <Section title="Last 30 days" footer="Keep Waxwing open while a file uploads. After that the import carries on without it.">
+        <Section
+          title="Last 30 days"
+          footer="Keep Waxwing open while a file uploads. After that the import carries on without it."
+        >
           {imports.map((mailImport) => (
             <ImportCard key={mailImport.id} mailImport={mailImport} />
           ))}

@@ -32,7 +32,8 @@ export function useDataExport(): DataExportFlow {
       setState({ step: 'ready', result });
     } catch (error) {
       if (signal.aborted) return;
-      if (getErrorCode(error) === 'internal') session.services.logger.logError('Exporting data failed', error);
+      if (getErrorCode(error) === 'internal')
+        session.services.logger.logError('Exporting data failed', error);
       setState({ step: 'choosing', errorMessage: getErrorMessage(error) });
     }
   }

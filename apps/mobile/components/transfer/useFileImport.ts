@@ -42,7 +42,8 @@ export function useFileImport(): FileImport {
       try {
         await transfer.importFile(file, folderName ?? splitExtension(file.name).stem);
       } catch (error) {
-        if (getErrorCode(error) === 'internal') services.logger.logError('Queueing a mail file failed', error);
+        if (getErrorCode(error) === 'internal')
+          services.logger.logError('Queueing a mail file failed', error);
         setRefusedFiles((earlier) => [...earlier, { ...file, message: describeRefusal(error) }]);
       }
     }
@@ -57,7 +58,10 @@ export function useFileImport(): FileImport {
         { label: 'Archive', icon: Archive, onPress: importInto('Archive') },
         { label: 'A label named after the file', icon: Tag, onPress: importInto() },
       ],
-      { title: 'Where should the mail go?', message: 'Exports from Gmail and Waxwing keep their own folders.' },
+      {
+        title: 'Where should the mail go?',
+        message: 'Exports from Gmail and Waxwing keep their own folders.',
+      },
     );
   }
 

@@ -37,14 +37,18 @@ export function createMailImports(context: SessionContext & { blobs: BlobsFeatur
     describe: ({ sourceName }) => `Import of ${sourceName}`,
   });
 
-  const enqueueFileImport = sync.defineAction('startFileImport', startFileImportInputSchema, async (input) => {
-    // After a lost response the import may have ended already, and its blob been deleted.
-    if (imports.getConfirmed(input.importId) === undefined) {
-      await blobs.holdBlobs(getImportPath(input.importId), [input.blob]);
-    }
-    await api.callOperation('startFileImport', input);
-    await blobs.evict(input.blob.blobId);
-  });
+  const enqueueFileImport = sync.defineAction(
+    'startFileImport',
+    startFileImportInputSchema,
+    async (input) => {
+      // After a lost response the import may have ended already, and its blob been deleted.
+      if (imports.getConfirmed(input.importId) === undefined) {
+        await blobs.holdBlobs(getImportPath(input.importId), [input.blob]);
+      }
+      await api.callOperation('startFileImport', input);
+      await blobs.evict(input.blob.blobId);
+    },
+  );
 
   // Discarding a queued import, here or in the list of unsynced changes, must end its upload too.
   imports.subscribe((changes) => {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MAIL_FOLDERS } from '../mail/schema';
+import { idSchema } from '../ids';
 
 /** The first header of an exported message: base64 of the JSON of its `ExportState`. */
 export const EXPORT_STATE_HEADER = 'X-Waxwing-State';
@@ -8,7 +8,8 @@ export const EXPORT_STATE_HEADER = 'X-Waxwing-State';
 export const exportStateSchema = z.object({
   /** The message's id without its owner's prefix. */
   fingerprint: z.string().regex(/^[\w-]{1,100}$/),
-  folder: z.enum(MAIL_FOLDERS),
+  threadId: idSchema,
+  folder: z.enum(['inbox', 'sent', 'drafts', 'archive', 'spam', 'trash']),
   isSent: z.boolean(),
   receivedAt: z.number(),
   labelNames: z.array(z.string()),

@@ -38,7 +38,11 @@ export const imapAccountSchema = z.object({
     .max(253, 'This name is too long')
     .regex(z.regexes.domain, 'Enter a server name, such as imap.example.com'),
   security: z.enum(['tls', 'starttls']),
-  user: z.string().trim().min(1, 'Enter your username').max(MAX_SOURCE_NAME_LENGTH, 'This username is too long'),
+  user: z
+    .string()
+    .trim()
+    .min(1, 'Enter your username')
+    .max(MAX_SOURCE_NAME_LENGTH, 'This username is too long'),
   password: z.string().min(1, 'Enter your app password').max(1000, 'This password is too long'),
 });
 

@@ -23,6 +23,8 @@ export interface Mailbox extends MemberReference {
 export interface IngestOptions {
   /** Replace the defaults: unread in the inbox, received now, and not authenticated. */
   fields?: Partial<MessageFields>;
+  /** For a message whose thread is already known. */
+  threadId?: string;
   /** Live mail sends a push, unless it is spam or read, and may take the workspace 10% over its quota. */
   isLive: boolean;
 }
@@ -112,6 +114,7 @@ export async function ingestMail(
       fingerprint,
       fields,
       references: body.references,
+      threadId: options.threadId,
       mail,
       blobIds,
     });

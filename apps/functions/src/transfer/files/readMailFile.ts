@@ -17,8 +17,12 @@ export interface FileCursor {
   offset: number;
 }
 
-async function* readChunks(file: MailFile, startOffset: number, endOffset: number): AsyncGenerator<Uint8Array> {
-  for (let offset = startOffset; offset < Math.min(endOffset, file.sizeBytes); ) {
+async function* readChunks(
+  file: MailFile,
+  startOffset: number,
+  endOffset: number,
+): AsyncGenerator<Uint8Array> {
+  for (let offset = startOffset; offset < Math.min(endOffset, file.sizeBytes);) {
     const chunk = await file.readChunk(offset);
     offset += chunk.length;
     yield chunk;
@@ -55,8 +59,13 @@ export async function* readMailFile(
 
   if (format === 'eml') {
     const chunks: Uint8Array[] = [];
-    for await (const chunk of readChunks(file, offset, offset + limits.inboundMessageBytes + 1)) chunks.push(chunk);
-    yield { item: toItem(Buffer.concat(chunks), folderName, null), cursor: { offset: sizeBytes }, progress: 1 };
+    for await (const chunk of readChunks(file, offset, offset + limits.inboundMessageBytes + 1))
+      chunks.push(chunk);
+    yield {
+      item: toItem(Buffer.concat(chunks), folderName, null),
+      cursor: { offset: sizeBytes },
+      progress: 1,
+    };
     return;
   }
   for await (const { raw, deliveredAt, endOffset } of splitMbox(readChunks(file, offset, sizeBytes))) {

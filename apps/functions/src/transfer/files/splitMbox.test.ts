@@ -39,7 +39,9 @@ describe('splitMbox', () => {
   });
 
   it("reads the time of Gmail Takeout's separator", async () => {
-    const [entry] = await collectEntries([Buffer.from('From 17@xxx Tue Mar 05 09:30:00 +0100 2024\nSubject: 1\n')]);
+    const [entry] = await collectEntries([
+      Buffer.from('From 17@xxx Tue Mar 05 09:30:00 +0100 2024\nSubject: 1\n'),
+    ]);
 
     expect(entry?.deliveredAt).toBe(Date.UTC(2024, 2, 5, 8, 30));
   });

@@ -11,13 +11,16 @@ const TRANSCRIPT_NAME = 'Messages.txt';
 /** The text is indented, so that no message can imitate the heading of another. */
 function formatMessage(context: ExportContext, message: ChatMessage, attachmentNames: string[]): string {
   const { id, conversationId, senderId, content } = message;
-  const reactions = countReactions(context.chat.reactionsByMessage.getGroup(getReactionKey(conversationId, id)));
+  const reactions = countReactions(
+    context.chat.reactionsByMessage.getGroup(getReactionKey(conversationId, id)),
+  );
   const text = content?.isDeleted ? '(Deleted)' : (content?.text ?? '(Could not be opened)');
   const lines = [
     ...(text === '' ? [] : text.split(/\r\n?|\n/)),
     ...attachmentNames.map((name) => `(Attachment: ${name})`),
     ...reactions.map(
-      ({ emoji, senderIds }) => `(${emoji} ${senderIds.map((memberId) => getMemberName(context, memberId)).join(', ')})`,
+      ({ emoji, senderIds }) =>
+        `(${emoji} ${senderIds.map((memberId) => getMemberName(context, memberId)).join(', ')})`,
     ),
   ];
   const time = new Date(getMessageTime(message)).toISOString();

@@ -28,7 +28,11 @@ export interface DataExport {
 
 type SourceCollection = Pick<Collection<SyncedRecord>, 'status' | 'waitUntilLoaded' | 'getAll'>;
 
-function createTextExporter(name: string, mime: string, getText: (context: ExportContext) => Promise<string> | string): Exporter {
+function createTextExporter(
+  name: string,
+  mime: string,
+  getText: (context: ExportContext) => Promise<string> | string,
+): Exporter {
   return async (context, output) => output.createFile(name, mime).write(encodeUtf8(await getText(context)));
 }
 
@@ -57,7 +61,7 @@ function getCollections(context: ExportContext, kind: ExportKind): [SourceCollec
   const { mail, chat, calendar, contacts, notes, tasks, members } = context;
   switch (kind) {
     case 'mail':
-      return [mail.messages];
+      return [mail.messages, mail.labels];
     case 'chats':
       return [chat.messages, chat.reactions, chat.membership.conversations, members];
     case 'calendar':
@@ -72,7 +76,10 @@ function getCollections(context: ExportContext, kind: ExportKind): [SourceCollec
 }
 
 /** An export from a device that is still on its first sync would silently lack records. */
-async function waitUntilComplete({ connection }: ExportContext, { status, waitUntilLoaded }: SourceCollection): Promise<void> {
+async function waitUntilComplete(
+  { connection }: ExportContext,
+  { status, waitUntilLoaded }: SourceCollection,
+): Promise<void> {
   await waitUntilLoaded();
   await Promise.race([
     waitForState(status, ({ isComplete }) => isComplete),
@@ -103,7 +110,11 @@ export async function exportData(
     signal,
     createFile(requestedName, mime) {
       const name = nameFile(requestedName);
-      const file = createOutputFile(fileSystem, { uri: fileSystem.getUri('temporary', ...directory, name), name, mime });
+      const file = createOutputFile(fileSystem, {
+        uri: fileSystem.getUri('temporary', ...directory, name),
+        name,
+        mime,
+      });
       outputFiles.push(file);
       return file;
     },
@@ -114,7 +125,9 @@ export async function exportData(
       await yieldToEventLoop();
       yieldAt = clock.now() + YIELD_INTERVAL_MS;
     },
-    reportOmission: () => void omittedCount++,
+    reportOmission() {
+      omittedCount++;
+    },
   });
 
   try {

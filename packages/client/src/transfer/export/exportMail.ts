@@ -4,7 +4,11 @@ import { readOrOmit, type ExportContext, type ExportOutput } from './exporter';
 import { serializeMboxMessage, type ExportedAttachment, type ExportedMail } from './mboxMessage';
 import type { OutputFile } from './outputFile';
 
-async function readMail(context: ExportContext, output: ExportOutput, message: MailMessage): Promise<ExportedMail | null> {
+async function readMail(
+  context: ExportContext,
+  output: ExportOutput,
+  message: MailMessage,
+): Promise<ExportedMail | null> {
   const { mail, blobs, members } = context;
   const body = await readOrOmit(output, mail.bodies.read(message.id));
   if (body === null) return null;
@@ -15,12 +19,15 @@ async function readMail(context: ExportContext, output: ExportOutput, message: M
   }
   // A draft has no sender until it is sent.
   const fromAddr = message.fromAddr || (message.draft && members.get(message.ownerId)?.email) || '';
-  return { message: { ...message, fromAddr }, body, attachments, labelNames: [] };
+  const labelNames = message.labelIds.flatMap((labelId) => mail.labels.get(labelId)?.name ?? []);
+  return { message: { ...message, fromAddr }, body, attachments, labelNames };
 }
 
 /** Oldest first, so that an import meets each thread's root before its replies. Holds one message at a time. */
 export async function exportMail(context: ExportContext, output: ExportOutput): Promise<void> {
-  const messages = context.mail.messages.getAll().sort((first, second) => first.receivedAt - second.receivedAt);
+  const messages = context.mail.messages
+    .getAll()
+    .sort((first, second) => first.receivedAt - second.receivedAt);
   const createMbox = (): OutputFile => output.createFile('Mail.mbox', 'application/mbox');
   let mbox = createMbox();
   for (const [index, message] of messages.entries()) {

@@ -9,7 +9,9 @@ import { createZipWriter } from './zipWriter';
 /** The editor marks a checklist item with an attribute that browsers ignore and the sanitizer removes. */
 function drawCheckboxes(bodyHtml: string): string {
   return bodyHtml.replace(/<ul data-type="checkbox">[^]*?<\/ul>/g, (list) =>
-    list.replace(/<li([^>]*)>/g, (_tag, attributes: string) => (attributes.includes('checked') ? '<li>☑ ' : '<li>☐ ')),
+    list.replace(/<li([^>]*)>/g, (_tag, attributes: string) =>
+      attributes.includes('checked') ? '<li>☑ ' : '<li>☐ ',
+    ),
   );
 }
 

@@ -1,6 +1,6 @@
 import { encodeUtf8 } from '@waxwing/core/encoding';
-import type { MailAttachment, MailBody, MailFolder, MailMessage } from '@waxwing/core/mail/schema';
-import { EXPORT_STATE_HEADER, type ExportState } from '@waxwing/core/transfer/exportState';
+import type { MailAttachment, MailBody, MailMessage } from '@waxwing/core/mail/schema';
+import { EXPORT_STATE_HEADER, exportStateSchema, type ExportState } from '@waxwing/core/transfer/exportState';
 import {
   createLeafPart,
   createMultipart,
@@ -15,7 +15,7 @@ import {
   type MimePart,
 } from './mime';
 
-const GMAIL_FOLDER_NAMES: Record<MailFolder, string> = {
+const GMAIL_FOLDER_NAMES: Record<ExportState['folder'], string> = {
   inbox: 'Inbox',
   sent: 'Sent',
   drafts: 'Drafts',
@@ -56,15 +56,23 @@ function createCalendarPart({ method, text }: NonNullable<MailBody['calendar']>)
   return createLeafPart({ 'Content-Type': contentType }, encodeUtf8(text));
 }
 
-function buildStateHeaders({ message, labelNames }: ExportedMail, attachments: ExportedAttachment[]): Headers {
-  const { id, ownerId, folder, status, receivedAt, read, starred } = message;
+function buildStateHeaders(
+  { message, labelNames }: ExportedMail,
+  attachments: ExportedAttachment[],
+): Headers {
+  const { id, ownerId, threadId, status, receivedAt, read, starred } = message;
+  // Snoozed mail is exported as being in the inbox.
+  const folder = exportStateSchema.shape.folder.catch('inbox').parse(message.folder);
   const state: ExportState = {
     fingerprint: id.replace(`${ownerId}_`, ''),
+    threadId,
     folder,
     isSent: status === 'sent',
     receivedAt,
     labelNames,
-    attachedMessageIndexes: attachments.flatMap(({ mime }, index) => (mime === 'message/rfc822' ? index : [])),
+    attachedMessageIndexes: attachments.flatMap(({ mime }, index) =>
+      mime === 'message/rfc822' ? index : [],
+    ),
   };
   const gmailLabels = [
     GMAIL_FOLDER_NAMES[folder],
@@ -93,7 +101,9 @@ function buildMessageHeaders({ message, body: { references, replyTo, unsubscribe
     'Message-ID': providerMessageId && formatBracketed(providerMessageId),
     'In-Reply-To': foldItems(references.slice(-1).map(formatBracketed)),
     References: foldItems(references.map(formatBracketed)),
-    'List-Unsubscribe': formatAddresses([unsubscribe?.webUrl, unsubscribe?.mailtoUrl].flatMap((url) => url ?? [])),
+    'List-Unsubscribe': formatAddresses(
+      [unsubscribe?.webUrl, unsubscribe?.mailtoUrl].flatMap((url) => url ?? []),
+    ),
     'List-Unsubscribe-Post': unsubscribe?.isOneClick ? 'List-Unsubscribe=One-Click' : undefined,
     'MIME-Version': '1.0',
   };
@@ -115,6 +125,10 @@ export function serializeMboxMessage(mail: ExportedMail): string {
     ...(calendar ? [createCalendarPart(calendar)] : []),
     ...files.map(createAttachmentPart),
   ]);
-  const headers = { ...buildStateHeaders(mail, [...images, ...files]), ...buildMessageHeaders(mail), ...root.headers };
+  const headers = {
+    ...buildStateHeaders(mail, [...images, ...files]),
+    ...buildMessageHeaders(mail),
+    ...root.headers,
+  };
   return `${formatSeparator(mail.message.receivedAt)}\n${formatEntity(headers, root.body)}\n\n`;
 }

@@ -75,7 +75,9 @@ export function createLeafPart(headers: Headers, content: Uint8Array): MimePart 
 export function createMultipart(subtype: string, first: MimePart, others: readonly MimePart[]): MimePart {
   if (others.length === 0) return first;
   const boundary = `=_${subtype}`;
-  const sections = [first, ...others].map(({ headers, body }) => `--${boundary}${EOL}${formatEntity(headers, body)}${EOL}`);
+  const sections = [first, ...others].map(
+    ({ headers, body }) => `--${boundary}${EOL}${formatEntity(headers, body)}${EOL}`,
+  );
   return {
     headers: { 'Content-Type': `multipart/${subtype}; boundary="${boundary}"` },
     body: `${sections.join('')}--${boundary}--`,

@@ -22,7 +22,12 @@ export function createOutputFile(fileSystem: FileSystem, file: Omit<LocalFile, '
     try {
       await fileSystem.appendBytes(file.uri, concatBytes(buffered.splice(0)));
     } catch (cause) {
-      throw new AppError('device-storage-failed', `Appending at offset ${flushedBytes} failed`, {}, { cause });
+      throw new AppError(
+        'device-storage-failed',
+        `Appending at offset ${flushedBytes} failed`,
+        {},
+        { cause },
+      );
     }
     flushedBytes = sizeBytes;
   }
