@@ -114,6 +114,20 @@ describe('changing the passphrase', () => {
     });
   });
 
+  it('works after a pending device has used up its attempts', async () => {
+    const phone = await createMember();
+    const { client } = await startNewDevice(phone);
+    for (let attemptCount = 0; attemptCount < limits.passphraseAttemptsPerHour; attemptCount++) {
+      await expect(client.restoreKeys('not the passphrase')).rejects.toMatchObject({
+        code: 'passphrase-incorrect',
+      });
+    }
+
+    const changing = phone.client.credentials.changePassphrase(TEST_PASSPHRASE, NEW_PASSPHRASE);
+
+    await expect(changing).resolves.toBeUndefined();
+  });
+
   it('leaves only the new one working, even when the response is lost', async () => {
     const phone = await createMember();
     loseNextResponse(phone, 'setPassphrase');

@@ -8,8 +8,18 @@ import { hashText, matchesHash } from './accounts';
 import { sendSystemMail } from './systemMail';
 
 const codeRateLimits: RateLimit[] = [
-  { name: 'loginCodesPerHour', maxCount: limits.loginCodesPerHour, windowMs: HOUR_MS },
-  { name: 'loginCodesPerDay', maxCount: limits.loginCodesPerDay, windowMs: DAY_MS },
+  {
+    name: 'loginCodesPerHour',
+    maxCount: limits.loginCodesPerHour,
+    windowMs: HOUR_MS,
+    errorCode: 'code-limit-reached',
+  },
+  {
+    name: 'loginCodesPerDay',
+    maxCount: limits.loginCodesPerDay,
+    windowMs: DAY_MS,
+    errorCode: 'code-limit-reached',
+  },
 ];
 
 const actionsByPurpose = {
@@ -43,26 +53,9 @@ function getCodeReference(firestore: Firestore, { purpose, loginEmail }: CodeTar
   return firestore.collection('loginCodes').doc(hashText(`${purpose} ${loginEmail}`));
 }
 
-/** As `consumeRateLimit`, with an error code that tells the user which limit they reached. */
-export async function consumeNamedLimit(
-  services: ServerServices,
-  limit: RateLimit,
-  subject: string,
-  errorCode: ErrorCode,
-): Promise<void> {
-  try {
-    await consumeRateLimit(services, limit, subject);
-  } catch (error) {
-    const isLimited = error instanceof AppError && error.code === 'rate-limited';
-    throw isLimited ? new AppError(errorCode, error.message, error.details) : error;
-  }
-}
-
 /** Replaces the target's earlier code. */
 export async function issueCode(services: ServerServices, target: CodeTarget): Promise<string> {
-  for (const limit of codeRateLimits) {
-    await consumeNamedLimit(services, limit, target.loginEmail, 'code-limit-reached');
-  }
+  for (const limit of codeRateLimits) await consumeRateLimit(services, limit, target.loginEmail);
   const code = String(randomInt(10 ** limits.loginCodeLength)).padStart(limits.loginCodeLength, '0');
   const stored: StoredCode = {
     codeHash: hashText(code),

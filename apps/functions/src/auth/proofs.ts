@@ -2,28 +2,38 @@ import type { DeviceProof } from '@waxwing/core/auth/operations';
 import { AppError } from '@waxwing/core/errors';
 import { HOUR_MS, limits } from '@waxwing/core/limits';
 import type { Transaction } from 'firebase-admin/firestore';
+import { consumeRateLimit, type RateLimit } from '../dispatch/rateLimit';
 import { loadAccount, matchesHash, type Account, type StoredLock } from './accounts';
 import type { CallerContext } from './callerContext';
-import { consumeNamedLimit } from './loginCodes';
+import { getDeviceReference } from './devices';
 
 type Proof = Pick<DeviceProof, 'secret' | 'verifier'>;
 
-const passphraseLimit = {
+const passphraseLimit: RateLimit = {
   name: 'passphraseAttempts',
   maxCount: limits.passphraseAttemptsPerHour,
   windowMs: HOUR_MS,
+  errorCode: 'passphrase-attempts-exceeded',
 };
+
+/**
+ * Pending and verified devices have separate counts. Otherwise whoever reads the login address could
+ * use up the attempts that a verified device needs to change that address.
+ */
+async function countPassphraseAttempt({ services, caller }: CallerContext): Promise<void> {
+  const device = await getDeviceReference(services.firestore, caller.deviceId).get();
+  await consumeRateLimit(services, passphraseLimit, `${caller.memberId} ${device.get('status') as string}`);
+}
 
 /** Runs `applyChange` in a transaction in which the proof matched the caller's passphrase or recovery code. */
 export async function runWithProof<Result>(
-  { services, caller }: CallerContext,
+  context: CallerContext,
   { secret, verifier }: Proof,
   applyChange: (transaction: Transaction, account: Account, lock: StoredLock) => Promise<Result>,
 ): Promise<Result> {
+  const { services, caller } = context;
   // Counted before the check, so that parallel guesses cannot pass the limit.
-  if (secret === 'passphrase') {
-    await consumeNamedLimit(services, passphraseLimit, caller.memberId, 'passphrase-attempts-exceeded');
-  }
+  if (secret === 'passphrase') await countPassphraseAttempt(context);
   return services.firestore.runTransaction(async (transaction) => {
     const account = await loadAccount(services.firestore, caller.memberId, transaction);
     const lock = secret === 'passphrase' ? account.passphraseLock : account.recoveryLock;

@@ -1,20 +1,22 @@
 import { createHash } from 'node:crypto';
-import { AppError } from '@waxwing/core/errors';
+import { AppError, type ErrorCode } from '@waxwing/core/errors';
 import type { ServerServices } from '../services/serverServices';
 
 export interface RateLimit {
   name: string;
   maxCount: number;
   windowMs: number;
+  /** Tells the user which limit they reached. The default is `rate-limited`. */
+  errorCode?: ErrorCode;
 }
 
 /**
- * Counts `count` uses by `subject` in a sliding window, or throws `rate-limited` and counts none.
+ * Counts `count` uses by `subject` in a sliding window, or throws `errorCode` and counts none.
  * The transaction makes the limit hold under parallel requests.
  */
 export async function consumeRateLimit(
   { firestore, clock }: ServerServices,
-  { name, maxCount, windowMs }: RateLimit,
+  { name, maxCount, windowMs, errorCode = 'rate-limited' }: RateLimit,
   subject: string,
   count = 1,
 ): Promise<void> {
@@ -24,7 +26,7 @@ export async function consumeRateLimit(
     const storedTimes = ((await transaction.get(reference)).get('usedAt') ?? []) as number[];
     const usedAt = storedTimes.filter((time) => time > now - windowMs);
     if (usedAt.length + count > maxCount) {
-      throw new AppError('rate-limited', `Rate limit ${name} exceeds maxCount ${maxCount}`, { limit: name });
+      throw new AppError(errorCode, `Rate limit ${name} exceeds maxCount ${maxCount}`, { limit: name });
     }
     transaction.set(reference, {
       usedAt: [...usedAt, ...Array<number>(count).fill(now)],

@@ -1,12 +1,12 @@
-import { AppError, hasErrorCode } from '@waxwing/core/errors';
 import { HOUR_MS, limits } from '@waxwing/core/limits';
-import { consumeRateLimit } from '../../dispatch/rateLimit';
+import { consumeRateLimit, type RateLimit } from '../../dispatch/rateLimit';
 import type { ServerServices } from '../../services/serverServices';
 
-const OUTSIDE_LIMIT = {
+const OUTSIDE_LIMIT: RateLimit = {
   name: 'outsideRecipients',
   maxCount: limits.outsideRecipientsPerHour,
   windowMs: HOUR_MS,
+  errorCode: 'mail-hourly-limit',
 };
 
 /** Throws `mail-hourly-limit`. */
@@ -15,10 +15,5 @@ export async function countOutsideRecipients(
   memberId: string,
   recipientCount: number,
 ): Promise<void> {
-  if (recipientCount === 0) return;
-  try {
-    await consumeRateLimit(services, OUTSIDE_LIMIT, memberId, recipientCount);
-  } catch (error) {
-    throw hasErrorCode(error, 'rate-limited') ? new AppError('mail-hourly-limit', error.message) : error;
-  }
+  if (recipientCount > 0) await consumeRateLimit(services, OUTSIDE_LIMIT, memberId, recipientCount);
 }
