@@ -11,11 +11,12 @@ import {
 } from '@waxwing/dev/testing/mail';
 import { startTestBackend, type TestBackend } from '@waxwing/dev/testing/testBackend';
 import type { MemberDevice } from '@waxwing/dev/testing/testDevice';
-import { createTestWorkspace } from '@waxwing/dev/testing/testWorkspace';
+import { addMember, createTestWorkspace } from '@waxwing/dev/testing/testWorkspace';
 import { waitUntil } from '@waxwing/dev/testing/waitUntil';
 import type { CapturedMail } from '@waxwing/dev/smtp/smtpSink';
+import { resumeOverdueDeliveries } from '@waxwing/functions/mail/outbound/deliveryJob';
 import { authenticate, type DNSResolver } from 'mailauth';
-import { afterAll, afterEach, beforeAll, describe, expect, it } from 'vitest';
+import { afterAll, afterEach, beforeAll, describe, expect, it, vi } from 'vitest';
 
 const AMIR = 'amir@northwind.example';
 
@@ -203,6 +204,31 @@ describe('undo and scheduled send', () => {
     await backend.advanceTime(UNDO_SEND_MS);
 
     expect([countBefore, getRelayed('Held').length]).toEqual([0, 1]);
+  });
+
+  it('sends nothing for a removed member whose cleanup has not run', async () => {
+    const device = await addMember(maya, 'Leaving Member');
+    await device.session.mail.outbox.send(await writeDraft(device, { to: [AMIR], subject: 'After leaving' }));
+    await device.waitUntilReplayed();
+    await backend.firestore.doc(`members/${device.account.memberId}`).update({ status: 'removed' });
+
+    await backend.advanceTime(UNDO_SEND_MS);
+
+    expect(getRelayed('After leaving')).toEqual([]);
+  });
+
+  it('resumes a message whose job was lost', async () => {
+    const scheduleJob = vi.spyOn(backend.services.jobScheduler, 'scheduleJob').mockResolvedValue();
+    await maya.session.mail.outbox.send(await writeDraft(maya, { to: [AMIR], subject: 'Resumed' }), {
+      sendAt: 0,
+    });
+    await maya.waitUntilReplayed();
+    scheduleJob.mockRestore();
+    await backend.advanceTime(MINUTE_MS);
+
+    await resumeOverdueDeliveries(backend.services);
+
+    expect((await waitForRelayed('Resumed')).parsed.subject).toBe('Resumed');
   });
 
   it('gives the whole draft back and sends nothing after a cancel', async () => {

@@ -1,14 +1,17 @@
 import type { ServerFeature } from '../feature';
 import { eraseDocuments, iterateDocuments } from '../sync/documents';
 import { cancelMail } from './outbound/cancelMail';
-import { deliverOutgoingMailJob } from './outbound/deliveryJob';
+import { deliverOutgoingMailJob, resumeOverdueDeliveries } from './outbound/deliveryJob';
 
 export const mailFeature: ServerFeature = {
   collections: ['mailMessages', 'mailBodies', 'mailImageSenders', 'mailLabels'],
   jobs: [deliverOutgoingMailJob],
 
-  purgeExpiredData: ({ firestore, clock }) =>
-    eraseDocuments(firestore.collection('mailOutbox').where('expiresAt', '<', clock.now())),
+  async purgeExpiredData(services) {
+    const { firestore, clock } = services;
+    await eraseDocuments(firestore.collection('mailOutbox').where('expiresAt', '<', clock.now()));
+    await resumeOverdueDeliveries(services);
+  },
 
   // Scheduled mail must not leave in the name of someone who has left.
   async removeMember(services, { memberId }) {

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { releaseBlobHolder } from '../../blobs/holders';
 import { defineJob, type SchedulableJob } from '../../jobs/job';
 import type { ServerServices } from '../../services/serverServices';
-import { buildUpdate, parseRecord } from '../../sync/documents';
+import { buildUpdate, iterateDocuments, parseRecord } from '../../sync/documents';
 import { buildBodyDocument, buildSummaryFields, getBodyReference, getMessageReference } from '../mailbox';
 import { deliverToMembers, relayToOutside } from './deliverToRecipients';
 import { endEntry, getOutboxReference, parseActiveEntry, type OutboxEntry } from './outbox';
@@ -24,6 +24,15 @@ async function readSendersCopy(
   if (messageId === null) return null;
   const snapshot = await transaction.get(getMessageReference(firestore, messageId));
   return parseRecord(snapshot, mailDocumentSchema) && snapshot;
+}
+
+/** A removal takes effect here at once, although its cleanup job may run much later. */
+async function isSenderRemoved(
+  { firestore }: ServerServices,
+  transaction: Transaction,
+  { ownerId }: OutboxEntry,
+): Promise<boolean> {
+  return (await transaction.get(firestore.doc(`members/${ownerId}`))).get('status') === 'removed';
 }
 
 /** From here on the message cannot be cancelled, so its draft gives way to what is sent. */
@@ -55,8 +64,8 @@ function claimAttempt(services: ServerServices, outboxId: string): Promise<Outbo
 
     if (entry.attemptCount === 0 && entry.messageId !== null) {
       const sendersCopy = await readSendersCopy(services, transaction, entry);
-      // Deleting a message before it leaves cancels it.
-      if (sendersCopy === null) {
+      // Deleting a message before it leaves cancels it, and so does removing its sender.
+      if (sendersCopy === null || (await isSenderRemoved(services, transaction, entry))) {
         endEntry(transaction, snapshot, clock.now());
         return null;
       }
@@ -120,3 +129,11 @@ export const deliverOutgoingMailJob: SchedulableJob<{ outboxId: string }> = defi
     if (dueAt !== null) await deliverOutgoingMailJob.schedule(services, { outboxId }, dueAt);
   },
 );
+
+/** Covers a crash between queueing a message and scheduling its job, and a job that ran out of retries. */
+export async function resumeOverdueDeliveries(services: ServerServices): Promise<void> {
+  const overdue = services.firestore.collection('mailOutbox').where('dueAt', '<', services.clock.now());
+  for await (const { id } of iterateDocuments(overdue)) {
+    await deliverOutgoingMailJob.schedule(services, { outboxId: id });
+  }
+}
