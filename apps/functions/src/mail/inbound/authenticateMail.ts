@@ -56,6 +56,12 @@ export async function authenticateMail(
   if (checkedDomain !== domainToASCII(getAddressDomain(displayedAddress))) return FAILED;
   if (result !== 'pass') return NO_POLICY;
 
-  const isAlignedByBoth = Boolean(dmarc.alignment?.spf.result && dmarc.alignment.dkim.result);
-  return { authVerdict: isAlignedByBoth ? 'pass' : 'none', isAuthenticated: true, isRejectedByPolicy: false };
+  const isSpfAligned = Boolean(dmarc.alignment?.spf.result);
+  // A signature with an `l=` tag stays valid when someone else appends text to the body.
+  const isDkimAligned = Boolean(dmarc.alignment?.dkim.result && !dmarc.alignment.dkim.underSized);
+  return {
+    authVerdict: isSpfAligned && isDkimAligned ? 'pass' : 'none',
+    isAuthenticated: isSpfAligned || isDkimAligned,
+    isRejectedByPolicy: false,
+  };
 }

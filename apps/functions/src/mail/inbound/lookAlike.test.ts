@@ -31,6 +31,7 @@ describe('findPhishWarning', () => {
     ['with accents and an invisible character', 'Dána Whit\u200bfield'],
     ['with swapped letters', 'Dana Whitfeild'],
     ['with a title', 'Dana Whitfield (CEO)'],
+    ['with a title after a comma', 'Dana Whitfield, CEO'],
   ])('flags a member’s name %s at another domain', (_variant, fromName) => {
     expect(findWarning({ fromName })).toMatchObject({
       kind: 'name',

@@ -27,10 +27,12 @@ const ADDRESS_IN_NAME = /[^\s<>()"',;:@]+@[^\s<>()"',;:@]+\.\p{L}{2,}/u;
 /** Below this length, swapping two letters often gives another real name. */
 const MIN_SWAPPED_NAME_LENGTH = 8;
 
-/** The keys of a display name with and without additions such as `(CEO)`, `- Finance` or an address. */
+/** The keys of a display name with and without additions such as `(CEO)`, `, CEO`, `- Finance` or an address. */
 export function getSenderNameKeys(fromName: string): string[] {
   const bareName = fromName.replace(ADDRESS_IN_NAME, '').replace(/[([].*|\s[-–|]\s.*/, '');
-  return [...new Set([getNameKey(fromName), getNameKey(bareName)])].filter(Boolean);
+  // A single word before a comma is a surname, and the rest is not a title.
+  const untitledName = /^([^,\s]+ [^,]+),/.exec(bareName)?.[1] ?? bareName;
+  return [...new Set([fromName, bareName, untitledName].map(getNameKey))].filter(Boolean);
 }
 
 function hasSwappedLetters(first: string, second: string): boolean {
