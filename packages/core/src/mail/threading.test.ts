@@ -6,6 +6,10 @@ describe('threading', () => {
     expect(parseMessageIds('<a@x>\r\n <b@x> (a comment)')).toEqual(['a@x', 'b@x']);
   });
 
+  it('skips an overlong id without brackets', () => {
+    expect(parseMessageIds(`${'a@'.repeat(500_000)}< b@x`)).toEqual(['b@x']);
+  });
+
   it('keeps the root and the newest ids of a long chain', () => {
     const references = trimReferences(Array.from({ length: 200 }, (_, index) => `${index}@x`));
 

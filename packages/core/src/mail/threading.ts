@@ -6,9 +6,10 @@ export const MAX_MESSAGE_ID_LENGTH = 250;
 /** Returns the ids in a Message-ID, In-Reply-To or References header, without angle brackets. */
 export function parseMessageIds(header: string): string[] {
   const bracketedIds = Array.from(header.matchAll(/<([^<>\s]+)>/g), ([, id = '']) => id);
-  const ids =
-    bracketedIds.length > 0 ? bracketedIds : header.split(/\s+/).filter((id) => /^[^<>]+@[^<>]+$/.test(id));
-  return ids.filter((id) => id.length <= MAX_MESSAGE_ID_LENGTH);
+  const isWithinLimit = (id: string): boolean => id.length <= MAX_MESSAGE_ID_LENGTH;
+  if (bracketedIds.length > 0) return bracketedIds.filter(isWithinLimit);
+  // The length comes first, because the pattern takes quadratic time.
+  return header.split(/\s+/).filter((id) => isWithinLimit(id) && /^[^<>]+@[^<>]+$/.test(id));
 }
 
 /** Oldest first. A long chain keeps its root, which names the thread, and its newest ids. */

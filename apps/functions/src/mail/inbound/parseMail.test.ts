@@ -27,6 +27,24 @@ describe('parseMail', () => {
     ]);
   });
 
+  it('shows the text when the HTML alternative is empty', async () => {
+    const raw = buildMessage(
+      ['Content-Type: multipart/alternative; boundary=b'],
+      '--b\r\nContent-Type: text/plain\r\n\r\nThe code is 42\r\n--b\r\nContent-Type: text/html\r\n\r\n<html> </html>\r\n--b--',
+    );
+
+    expect((await parseMail(raw)).body.bodyHtml).toContain('The code is 42');
+  });
+
+  it('lists a PDF that the body refers to as an image', async () => {
+    const raw = buildMessage(
+      ['Content-Type: multipart/related; boundary=b'],
+      '--b\r\nContent-Type: text/html\r\n\r\n<img src="cid:scan">\r\n--b\r\nContent-Type: application/pdf\r\nContent-ID: <scan>\r\n\r\nA\r\n--b--',
+    );
+
+    expect((await parseMail(raw)).attachments).toMatchObject([{ mime: 'application/pdf', contentId: null }]);
+  });
+
   it('refuses more than 1,000 parts', async () => {
     await expect(parseMail(buildMultipart(1001))).rejects.toMatchObject({ status: 413 });
   });

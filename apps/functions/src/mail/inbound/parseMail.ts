@@ -20,6 +20,8 @@ const MAX_CALENDAR_BYTES = 1 * MB;
 const MAX_BODY_LENGTH = 5 * MB;
 const LIMIT_ERROR_CODES = ['EMAXPARTCOUNT', 'EMAXNESTINGDEPTH'];
 const CALENDAR_MIME_TYPES = ['text/calendar', 'application/ics'];
+/** What a web view can show as an image. It detects the format of `application/octet-stream` itself. */
+const INLINE_MIME_TYPE = /^(image\/(png|x-png|p?jpe?g|gif|webp|bmp|svg\+xml)|application\/octet-stream)$/;
 const UNREADABLE_NOTICE = 'This message could not be shown. The original is attached.';
 
 export interface ParsedAttachment {
@@ -81,8 +83,9 @@ function getContent({ content }: Attachment): Uint8Array {
   return typeof content === 'string' ? Buffer.from(content) : new Uint8Array(content);
 }
 
-function renderBody({ html, text = '' }: Email): string {
-  if (html !== undefined) return sanitizeMailHtml(html.slice(0, MAX_BODY_LENGTH));
+function renderBody({ html = '', text = '' }: Email): string {
+  const sanitizedHtml = sanitizeMailHtml(html.slice(0, MAX_BODY_LENGTH));
+  if (sanitizedHtml !== '') return sanitizedHtml;
   return text.trim() === '' ? '' : convertTextToHtml(text.slice(0, MAX_BODY_LENGTH));
 }
 
@@ -145,7 +148,8 @@ function parseAttachments({ attachments }: Email, bodyHtml: string): ParsedAttac
         mime: /^[\w.+-]{1,60}\/[\w.+-]{1,120}$/.test(attachment.mimeType)
           ? attachment.mimeType
           : 'application/octet-stream',
-        contentId: shownContentIds.has(contentId) ? contentId : null,
+        contentId:
+          shownContentIds.has(contentId) && INLINE_MIME_TYPE.test(attachment.mimeType) ? contentId : null,
         content: getContent(attachment),
       };
     });
