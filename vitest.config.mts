@@ -22,7 +22,14 @@ export default defineConfig({
           testTimeout: 30_000,
         },
       },
-      { test: { name: 'emulator', include: ['**/*.emulator.test.ts'], ...serverTestOptions } },
+      {
+        test: {
+          name: 'emulator',
+          include: ['**/*.emulator.test.ts'],
+          setupFiles: 'dev/testing/reduceScryptCost.ts',
+          ...serverTestOptions,
+        },
+      },
       { test: { name: 'deploy', include: ['**/*.deploy.test.ts'], ...serverTestOptions } },
     ],
   },

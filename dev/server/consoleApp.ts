@@ -1,9 +1,9 @@
-import express, { type Express } from 'express';
+import express, { type Express, type Response } from 'express';
 import { z } from 'zod';
 
 import type { DnsZone } from '../fakes/dnsZone';
 import type { DeliverMail } from '../smtp/outsideSender';
-import { findLoginCodes, type SmtpSink } from '../smtp/smtpSink';
+import { findLoginCodes, type CapturedMail, type SmtpSink } from '../smtp/smtpSink';
 import { renderDnsPage, renderInboundPage, renderSentMailPage } from './consolePages';
 import { handleServiceCall, type SharedServices } from './sharedServices';
 
@@ -29,6 +29,11 @@ interface ConsoleOptions {
   defaultRecipient: string;
 }
 
+function sendRawMessage(response: Response, message: CapturedMail | undefined): void {
+  if (message) response.type('text/plain').send(message.raw);
+  else response.sendStatus(404);
+}
+
 /** The developer's view of the outside world: sent mail, a mail sender and the DNS zone. */
 export function createConsoleApp(options: ConsoleOptions): Express {
   const { smtpSink, dns, deliverMail, sharedServices, defaultRecipient } = options;
@@ -36,11 +41,13 @@ export function createConsoleApp(options: ConsoleOptions): Express {
 
   app.get('/', (_request, response) => response.send(renderSentMailPage(smtpSink.messages)));
 
-  app.get('/messages/:messageIndex', (request, response) => {
-    const message = smtpSink.messages[Number(request.params.messageIndex)];
-    if (message) response.type('text/plain').send(message.raw);
-    else response.sendStatus(404);
-  });
+  app.get('/messages/:messageIndex', (request, response) =>
+    sendRawMessage(response, smtpSink.messages[Number(request.params.messageIndex)]),
+  );
+
+  app.get('/latest-message/:address', (request, response) =>
+    sendRawMessage(response, smtpSink.getMessagesTo(request.params.address).at(-1)),
+  );
 
   app.get('/login-codes/:address', (request, response) =>
     response.json(findLoginCodes(smtpSink, request.params.address)),

@@ -7,6 +7,7 @@ import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vites
 
 import { closeServer, listenOnPort, LOOPBACK_HOST } from '../support/ports';
 import { findFreeDevPorts, startDevStack, type DevStack } from '../testing/devStack';
+import { sendMail, waitForMail } from '../testing/mail';
 import { createTestWorkspace, startPendingDevice } from '../testing/testWorkspace';
 
 const START_TIMEOUT_MS = 480_000;
@@ -37,6 +38,23 @@ describe('npm run dev', { timeout: START_TIMEOUT_MS }, () => {
     const { devices } = await createTestWorkspace(stack, { subdomain: 'birch', members: ['Noor Haddad'] });
 
     expect(devices[0].account.email).toBe('noor@birch.waxwing.example');
+  });
+
+  it('sends the reply to a message received over SMTP with a DKIM signature', async () => {
+    const [member] = (await createTestWorkspace(stack)).devices;
+    const customer = {
+      from: 'amir@khan.example',
+      to: member.account.email,
+      subject: 'Lunch',
+      text: 'Thursday?',
+    };
+    await fetch(`${stack.consoleUrl}/inbound`, { method: 'POST', body: new URLSearchParams(customer) });
+    const { fromAddr } = await waitForMail(member, 'Lunch');
+
+    await sendMail(member, { to: [fromAddr], subject: 'Re: Lunch', bodyHtml: '<p>Thursday works.</p>' });
+
+    const messageUrl = `${stack.consoleUrl}/latest-message/${encodeURIComponent(customer.from)}`;
+    expect(await (await fetch(messageUrl)).text()).toMatch(/^DKIM-Signature:[^]*Thursday works\./m);
   });
 
   it('keeps its data across a restart', async () => {
