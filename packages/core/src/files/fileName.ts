@@ -5,7 +5,7 @@ const MAX_FILE_SYSTEM_NAME_BYTES = 200;
 const MAX_EXTENSION_LENGTH = 10;
 
 /** `extension` includes its dot, and is empty when there is none. */
-function splitExtension(name: string): { stem: string; extension: string } {
+export function splitExtension(name: string): { stem: string; extension: string } {
   const dotIndex = name.lastIndexOf('.');
   const hasExtension = dotIndex > 0 && name.length - dotIndex - 1 <= MAX_EXTENSION_LENGTH;
   return hasExtension

@@ -9,7 +9,7 @@ const UTF8_BOM = [0xef, 0xbb, 0xbf];
 const WHITESPACE_BYTES = [0x09, 0x0a, 0x0d, 0x20];
 const MIN_KNOWN_HEADER_COUNT = 2;
 const KNOWN_HEADER =
-  /^(from|to|date|subject|message-id|received|return-path|mime-version|content-type)[ \t]*:/gim;
+  /(^|\n)(from|to|date|subject|message-id|received|return-path|mime-version|content-type)[ \t]*:/gi;
 
 /** True when `text` starts with a header block that has at least two of the usual mail headers. */
 export function hasMailHeaders(text: string): boolean {

@@ -45,6 +45,7 @@ describe('readMailFile', () => {
     ['nothing', ''],
     ['a vCard', 'BEGIN:VCARD\nFN:Amir\nEND:VCARD\n'],
     ['a letter', 'From the desk of Amir\n\nDear Maya\n'],
+    ['lines that end in a bare CR', raw.replaceAll('\r\n', '\r')],
     ['a zip archive', 'PK\u0003\u0004'],
   ])('refuses a file that holds %s', async (_title, text) => {
     await expect(readEntries(text)).rejects.toMatchObject({ code: 'import-not-mail' });
