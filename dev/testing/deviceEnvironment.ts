@@ -37,6 +37,8 @@ export interface DeviceEnvironment {
   /** Cuts every connection. With `isReported: false` the system still reports a network. */
   goOffline(options?: { isReported?: boolean }): void;
   goOnline(): void;
+  /** See `TcpProxy.loseResponse`. `Infinity` cancels it. */
+  loseFirestoreResponse(passedChunkCount: number): void;
   /** Writes a file as if the user had picked it. */
   createLocalFile(name: string, content: string | Uint8Array, mime?: string): Promise<LocalFile>;
   dispose(): Promise<void>;
@@ -103,6 +105,7 @@ export async function createDeviceEnvironment(
       setProxiesConnected(true);
       network.setConnected(true);
     },
+    loseFirestoreResponse: proxies.firestore.loseResponse,
     async createLocalFile(fileName, content, mime = 'application/octet-stream') {
       const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
       const uri = fileSystem.getUri('cache', 'picked', randomUUID());

@@ -1,5 +1,5 @@
 import net from 'node:net';
-import { PassThrough, pipeline, type Transform } from 'node:stream';
+import { PassThrough, pipeline, Transform } from 'node:stream';
 
 import { closeServer, listenOnPort, LOOPBACK_HOST } from '../support/ports';
 
@@ -7,6 +7,8 @@ export interface TcpProxy {
   port: number;
   /** While false, open connections are reset and new ones are closed at once. */
   setConnected(isConnected: boolean): void;
+  /** Passes `passedChunkCount` more chunks of responses, then resets the connection instead of the next. */
+  loseResponse(passedChunkCount: number): void;
   stop(): Promise<void>;
 }
 
@@ -17,6 +19,17 @@ export async function startTcpProxy(
 ): Promise<TcpProxy> {
   const clientSockets = new Set<net.Socket>();
   let isAccepting = true;
+  let chunkCountBeforeLoss = Infinity;
+
+  function createLossFilter(): Transform {
+    return new Transform({
+      transform(chunk, _encoding, callback) {
+        if (chunkCountBeforeLoss-- > 0) return callback(null, chunk);
+        chunkCountBeforeLoss = Infinity;
+        callback(new Error('Simulated loss of a response'));
+      },
+    });
+  }
 
   function setConnected(isConnected: boolean): void {
     isAccepting = isConnected;
@@ -35,12 +48,13 @@ export async function startTcpProxy(
       if (error) for (const socket of [clientSocket, targetSocket]) socket.destroy();
     };
     pipeline(clientSocket, targetSocket, closeOnError);
-    pipeline(targetSocket, createResponseFilter(), clientSocket, closeOnError);
+    pipeline(targetSocket, createResponseFilter(), createLossFilter(), clientSocket, closeOnError);
   });
 
   return {
     port: await listenOnPort(server),
     setConnected,
+    loseResponse: (passedChunkCount) => void (chunkCountBeforeLoss = passedChunkCount),
     stop() {
       setConnected(false);
       return closeServer(server);

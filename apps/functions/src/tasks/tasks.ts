@@ -1,5 +1,5 @@
 import { AppError } from '@waxwing/core/errors';
-import { createFieldTimes, mergeFields } from '@waxwing/core/sync/mergeFields';
+import { createFieldTimes, isInFuture, mergeFields } from '@waxwing/core/sync/mergeFields';
 import type { createTaskInputSchema, updateTaskInputSchema } from '@waxwing/core/tasks/operations';
 import {
   createPersonalList,
@@ -58,6 +58,10 @@ async function loadEditableTask(
   return list && { snapshot, task, list };
 }
 
+function clampEditTime(editedAt: number, now: number): number {
+  return isInFuture(editedAt, now) ? now : editedAt;
+}
+
 function canBeAssigned(assigneeId: string | null, list: TaskList): boolean {
   return assigneeId === null || list.readerIds.includes(assigneeId);
 }
@@ -82,7 +86,7 @@ export async function createTask(
       ownerId: list.ownerId,
       readerIds: list.readerIds,
     };
-    transaction.create(reference, buildDocument(ownership, fields, Math.min(editedAt, clock.now())));
+    transaction.create(reference, buildDocument(ownership, fields, clampEditTime(editedAt, clock.now())));
   });
 }
 
@@ -92,8 +96,7 @@ export async function updateTask(
   { taskId, fields, editedAt }: z.output<typeof updateTaskInputSchema>,
 ): Promise<void> {
   const { firestore, clock } = context.services;
-  // An edit time in the future would win against every later edit.
-  const fieldTimes = createFieldTimes(fields, Math.min(editedAt, clock.now()));
+  const fieldTimes = createFieldTimes(fields, clampEditTime(editedAt, clock.now()));
   await firestore.runTransaction(async (transaction) => {
     const current = await loadEditableTask(context, transaction, taskId);
     const merged = current && mergeFields<Task>(getMetadata(current.snapshot), { fields, fieldTimes });

@@ -2,6 +2,12 @@ import { AppError, type ErrorCode } from '@waxwing/core/errors';
 import { FirebaseError } from 'firebase/app';
 
 const errorCodesByFirebaseCode: Record<string, ErrorCode> = {
+  // Firestore's transient codes. As `internal` they would make the sync skip a document for good.
+  aborted: 'offline',
+  cancelled: 'offline',
+  internal: 'offline',
+  'resource-exhausted': 'offline',
+  unknown: 'offline',
   unavailable: 'offline',
   'deadline-exceeded': 'offline',
   'auth/network-request-failed': 'offline',

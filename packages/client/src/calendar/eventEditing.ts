@@ -12,7 +12,7 @@ import type { MessageSource } from '@waxwing/core/messageSource';
 import { z } from 'zod';
 import type { SessionContext } from '../sessionContext';
 import type { Collection } from '../sync/collection';
-import { mutationSchema, type Change } from '../sync/mutation';
+import type { Change } from '../sync/mutation';
 
 export interface EventEditing {
   /** Resolves with the event's id. */
@@ -45,8 +45,8 @@ export function createEventEditing(
   // One mutation holds the write and the invitations, so that a crash cannot keep one and lose the other.
   const enqueuePublication = sync.defineAction(
     'calendar.saveAndPublish',
-    z.object({ changes: mutationSchema.shape.changes }),
-    async ({ changes }) => {
+    z.null(),
+    async (_payload, changes) => {
       await sync.writeChanges(changes);
       for (const { id } of changes) await api.callOperation('publishEvent', { eventId: id });
     },
@@ -56,7 +56,7 @@ export function createEventEditing(
     const [first] = changes;
     if (first === undefined) return;
     if (versions.some(sendsInvitations))
-      await enqueuePublication({ changes }, { description: first.description, changes });
+      await enqueuePublication(null, { description: first.description, changes });
     else await sync.commit(changes);
   }
 

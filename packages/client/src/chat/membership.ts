@@ -85,8 +85,8 @@ export function createMembership(context: SessionContext): Membership {
 
   async function loadConversation(conversationId: string): Promise<Conversation> {
     await Promise.all([
-      conversations.waitUntilSynced(),
-      groupEvents.waitUntilSynced(),
+      conversations.requireSynced(),
+      groupEvents.requireSynced(),
       pins.records.waitUntilLoaded(),
     ]);
     const conversation = conversations.getConfirmed(conversationId);

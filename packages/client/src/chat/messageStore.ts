@@ -10,6 +10,7 @@ import {
   type Envelope,
   type MessageContent,
 } from '@waxwing/core/chat/schema';
+import type { FieldTimes } from '@waxwing/core/sync/document';
 import { serverTimestamp } from 'firebase/firestore';
 import type { Collection } from '../sync/collection';
 import type { RecordWrite } from '../sync/collectionDefinition';
@@ -40,6 +41,23 @@ export function getReactionKey(conversationId: string, messageId: string): strin
 
 function isLaterEdit(received: MessageContent, held: MessageContent): boolean {
   return (received.editedAt ?? 0) > (held.editedAt ?? 0);
+}
+
+/** A deletion is final, also against a later edit from another device. */
+function resolveEdit(change: Change, current: ChatMessage, currentTimes: FieldTimes): Change[] {
+  const editTime = change.fieldTimes.content;
+  if (editTime === undefined || current.content?.isDeleted) return [];
+  const content = messageContentSchema.parse(change.fields.content);
+  // Readers order the versions by `editedAt`, so the version that the server keeps must have the highest.
+  const editedAt = Math.max(content.editedAt ?? 0, (current.content?.editedAt ?? 0) + 1);
+  const winningTime = Math.max(editTime, (currentTimes.content ?? 0) + 1);
+  return [
+    {
+      ...change,
+      fields: { content: { ...content, editedAt } },
+      fieldTimes: { content: content.isDeleted ? winningTime : editTime },
+    },
+  ];
 }
 
 /** Keeps a conversation's sends in order, and behind the changes to its members. */
@@ -90,10 +108,9 @@ export function createMessageStore(context: ChatContext, membership: Membership)
       );
       return encodeEnvelope('chatMessage', write);
     },
-    resolveChange(change, current) {
+    resolveChange(change, current, currentTimes) {
       if (current === null) return [addressToCurrentMembers(change)];
-      // A deletion is final, also against a later edit from another device.
-      return current.content?.isDeleted ? [] : [change];
+      return resolveEdit(change, current, currentTimes);
     },
   });
 

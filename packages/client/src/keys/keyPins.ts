@@ -63,7 +63,7 @@ export function createKeyPins(
 
   async function ensurePin(memberId: string): Promise<KeyPin> {
     await records.waitUntilLoaded();
-    if (!getPin(memberId)) await Promise.all([records.waitUntilSynced(), publicKeys.waitUntilSynced()]);
+    if (!getPin(memberId)) await Promise.all([records.requireSynced(), publicKeys.requireSynced()]);
     if (!getPin(memberId)) {
       const keyId = members.get(memberId)?.keyId ?? (await members.fetch(memberId))?.keyId;
       if (keyId) await records.create(createPinFields(memberId, keyId), { id: getPinId(memberId) });

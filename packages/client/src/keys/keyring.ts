@@ -65,7 +65,7 @@ export function createKeyring(ownKeys: OwnKeys, sync: SyncEngine, directory: Dir
   async function getReaderKey(memberId: string): Promise<PublicKey> {
     if (memberId === ownKeys.memberId) return keyWrapper;
     // A key that changed while the device was offline must be known before the queue replays.
-    await members.waitUntilSynced();
+    await members.requireSynced();
     const { keyId } = await pins.ensurePin(memberId);
     if (pins.getKeyStatus(memberId) === 'changed') {
       throw new AppError('key-changed', `The key of memberId ${memberId} is not the pinned keyId ${keyId}`, {

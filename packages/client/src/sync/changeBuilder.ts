@@ -54,7 +54,7 @@ export function createChangeBuilder<Item extends SyncedRecord>(
     const record = { ...base, ...fields };
     const editedFields = getEditedFields(record, fields);
     // An edit is later than the version it was made on, however the two devices' clocks differ.
-    const editedAt = Math.max(connection.getEditTime(), base.updatedAt + 1);
+    const editedAt = connection.getEditTime(base.updatedAt);
     return {
       kind,
       collection: definition.name,

@@ -1,4 +1,4 @@
-import { hasErrorCode } from '@waxwing/core/errors';
+import { AppError, hasErrorCode } from '@waxwing/core/errors';
 import type { RecordFields, SyncedRecord } from '@waxwing/core/sync/document';
 import { doc, getDocFromServer } from 'firebase/firestore';
 import type { StoreApi } from 'zustand/vanilla';
@@ -33,6 +33,8 @@ export interface Collection<Item extends SyncedRecord> extends RecordSource<Item
   waitUntilLoaded(): Promise<void>;
   /** Resolves when the device holds everything that the server has, which needs a connection. */
   waitUntilSynced(): Promise<void>;
+  /** As `waitUntilSynced`, but rejects with `offline` when syncing stops: a replay must not wait for that. */
+  requireSynced(): Promise<void>;
 }
 
 /** A collection as the sync engine sees it. */
@@ -65,7 +67,7 @@ export function createCollection<Item extends SyncedRecord>(
   queue: MutationQueue,
   definition: CollectionDefinition<Item>,
 ): ManagedCollection<Item> {
-  const { services, storage, identity } = context;
+  const { services, storage, identity, connection } = context;
   const { setRecords, ...records } = createRecordMap<Item>();
   const confirmed = createConfirmedRecords({
     definition,
@@ -113,6 +115,20 @@ export function createCollection<Item extends SyncedRecord>(
     return confirmed.get(id);
   }
 
+  function requireSynced(): Promise<void> {
+    return new Promise((resolve, reject) => {
+      const unsubscribers = [sync.status.subscribe(settle), connection.store.subscribe(settle)];
+      function settle(): void {
+        const { isComplete, isCurrent, errorCode } = sync.status.getState();
+        if (isComplete && isCurrent) resolve();
+        else if (errorCode === null && connection.store.getState().status !== 'offline') return;
+        else reject(new AppError('offline', `${definition.name} is not synced; errorCode is ${errorCode}`));
+        for (const unsubscribe of unsubscribers) unsubscribe();
+      }
+      settle();
+    });
+  }
+
   const collection: Collection<Item> = {
     ...records,
     ...builder,
@@ -140,6 +156,7 @@ export function createCollection<Item extends SyncedRecord>(
     retrySync: sync.restart,
     getBackfillPosition: sync.getBackfillPosition,
     waitUntilLoaded,
+    requireSynced,
     waitUntilSynced: () => waitForState(sync.status, ({ isComplete, isCurrent }) => isComplete && isCurrent),
   };
 

@@ -112,7 +112,7 @@ export function createCollectionSync<Item extends SyncedRecord>(
   async function prepareCursor(now: number): Promise<number> {
     if (progress && now - progress.cursor < MAX_CURSOR_AGE_MS) return progress.cursor;
     // The tombstones that this device has missed may be purged by now.
-    await discardStoredRecords();
+    if (!definition.isAppendOnly) await discardStoredRecords();
     await saveProgress({ cursor: now, backfillPosition: 'start' });
     return now;
   }
@@ -128,6 +128,8 @@ export function createCollectionSync<Item extends SyncedRecord>(
       .filter((change) => change.type !== 'removed' && !change.doc.metadata.hasPendingWrites)
       .flatMap((change) => toStoredDocument(change.doc) ?? []);
     await confirmed.applyDocuments(documents);
+    // The SDK reports a dropped stream as a snapshot from its cache.
+    if (snapshot.metadata.fromCache && status.getState().isCurrent) status.setState({ isCurrent: false });
     if (snapshot.metadata.fromCache || progress === null || signal.aborted) return;
 
     failureCount = 0;
@@ -181,7 +183,8 @@ export function createCollectionSync<Item extends SyncedRecord>(
   async function synchronize(signal: AbortSignal): Promise<void> {
     await runExclusively(loadStoredRecords);
     if (signal.aborted || !connection.isOnline()) return;
-    const now = connection.getServerTime();
+    // A cursor from a device clock that ran ahead would skip changes for good.
+    const now = connection.getConnectedAt();
     const cursor = await runExclusively(prepareCursor, now);
     if (signal.aborted) return;
     listenForChanges(cursor, now, signal);

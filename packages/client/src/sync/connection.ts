@@ -1,5 +1,6 @@
 import { hasErrorCode } from '@waxwing/core/errors';
 import { SECOND_MS } from '@waxwing/core/limits';
+import { isInFuture } from '@waxwing/core/sync/mergeFields';
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Api } from '../api/api';
@@ -20,10 +21,10 @@ export interface Connection {
   isOnline(): boolean;
   /** The device clock, corrected by the offset measured at the last connection. */
   getServerTime(): number;
-  /** As `getServerTime`, and later than every earlier result since the offset was measured. */
-  getEditTime(): number;
-  /** Goes offline after a request got no response, and reconnects with backoff. */
-  reportUnreachable(): void;
+  /** What the server's own clock read at the last connection. No change of the device clock affects it. */
+  getConnectedAt(): number;
+  /** As `getServerTime`, but later than `previousEditTime` and than every earlier result. */
+  getEditTime(previousEditTime?: number): number;
   /** Checks the server now and measures the clock offset again. Never rejects. */
   connect(): Promise<void>;
   start(): Promise<void>;
@@ -34,6 +35,7 @@ export function createConnection(services: ClientServices, api: Api, storage: En
   const { clock, firestore, logger, network } = services;
   const store = createStore<ConnectionState>(() => ({ status: 'connecting' }));
   let clockOffsetMs = 0;
+  let connectedAt = 0;
   let lastEditTime = 0;
   let hasNetwork = false;
   let isFirestoreDisabled = false;
@@ -57,15 +59,23 @@ export function createConnection(services: ClientServices, api: Api, storage: En
   async function measureClockOffset(): Promise<void> {
     const requestedAt = clock.now();
     const { serverTime } = await api.callOperation('getServerTime', {});
+    connectedAt = serverTime;
+    if (isInFuture(lastEditTime, serverTime)) lastEditTime = 0;
     // The server read its clock at some moment of the round trip, so an offset within it is noise.
     const minOffsetMs = serverTime - clock.now();
     const maxOffsetMs = serverTime - requestedAt;
     if (clockOffsetMs >= minOffsetMs && clockOffsetMs <= maxOffsetMs) return;
     clockOffsetMs = minOffsetMs;
-    lastEditTime = 0;
     storage
       .write(CLOCK_OFFSET_KEY, clockOffsetMs)
       .catch((error: unknown) => logger.logError('Saving the clock offset failed', error));
+  }
+
+  function disableFirestore(): void {
+    isFirestoreDisabled = true;
+    disableNetwork(firestore).catch((error: unknown) =>
+      logger.logError('Disabling the network failed', error),
+    );
   }
 
   // On an enabled instance, enableNetwork opens a second Listen stream, and every listener goes silent.
@@ -78,6 +88,8 @@ export function createConnection(services: ClientServices, api: Api, storage: En
   async function connect(): Promise<void> {
     if (!hasNetwork) return;
     clearTimeout(retryTimer);
+    // Enabling the network again resets Firestore's own backoff, which reaches a minute.
+    if (store.getState().status === 'offline') disableFirestore();
     try {
       await enableFirestore();
       await measureClockOffset();
@@ -95,19 +107,16 @@ export function createConnection(services: ClientServices, api: Api, storage: En
     failureCount = 0;
     if (isConnected) return void connect();
     reportUnreachable();
-    isFirestoreDisabled = true;
-    // Enabling the network again resets Firestore's own backoff, which reaches a minute.
-    disableNetwork(firestore).catch((error: unknown) =>
-      logger.logError('Disabling the network failed', error),
-    );
+    disableFirestore();
   }
 
   return {
     store,
     isOnline: () => store.getState().status === 'online',
     getServerTime,
-    getEditTime: () => (lastEditTime = Math.max(getServerTime(), lastEditTime + 1)),
-    reportUnreachable,
+    getConnectedAt: () => connectedAt,
+    getEditTime: (previousEditTime = 0) =>
+      (lastEditTime = Math.max(getServerTime(), lastEditTime + 1, previousEditTime + 1)),
     connect,
     async start() {
       clockOffsetMs = (await storage.read<number>(CLOCK_OFFSET_KEY)) ?? 0;
@@ -118,9 +127,7 @@ export function createConnection(services: ClientServices, api: Api, storage: En
       hasNetwork = false;
       reportUnreachable();
       // Sign-in uses the same Firestore instance after this session.
-      enableFirestore().catch((error: unknown) =>
-        logger.logError('Enabling the network failed', error),
-      );
+      enableFirestore().catch((error: unknown) => logger.logError('Enabling the network failed', error));
     },
   };
 }

@@ -1,4 +1,4 @@
-import { hasErrorCode } from '@waxwing/core/errors';
+import { AppError, hasErrorCode } from '@waxwing/core/errors';
 import { SECOND_MS } from '@waxwing/core/limits';
 import {
   createDocumentMetadata,
@@ -10,7 +10,6 @@ import {
   doc,
   runTransaction,
   serverTimestamp,
-  writeBatch,
   type DocumentReference,
   type Transaction,
 } from 'firebase/firestore';
@@ -28,8 +27,8 @@ import { applyChange, type Change } from './mutation';
 import type { SyncContext } from './syncContext';
 
 const WRITE_TIMEOUT_MS = 30 * SECOND_MS;
-/** Covers the error of the measured clock offset. */
-const FUTURE_TOLERANCE_MS = 5 * SECOND_MS;
+/** With the default of 5 attempts, an unreachable server is noticed only after about 10 s. */
+const TRANSACTION_OPTIONS = { maxAttempts: 3 };
 
 type Definition = CollectionDefinition<SyncedRecord>;
 
@@ -50,6 +49,8 @@ interface PlannedWrite extends WriteResult {
   write: { method: 'set' | 'update'; data: Record<string, unknown> } | null;
 }
 
+type WritePlanner = (transaction: Transaction) => Promise<PlannedWrite[]>;
+
 /** Writes changes to distinct documents atomically. Writing them a second time changes nothing. */
 export type WriteChanges = (changes: readonly Change[]) => Promise<WriteResult[]>;
 
@@ -57,18 +58,8 @@ export function createDocumentWriter(
   { services, identity, connection }: SyncContext,
   getDefinition: (collection: string) => Definition,
 ): WriteChanges {
-  const { firestore } = services;
+  const { auth, firestore } = services;
   const getReference = (collection: string, id: string): DocumentReference => doc(firestore, collection, id);
-
-  function clampEditTimes(change: Change): Change {
-    const now = connection.getEditTime();
-    const clamp = (time: number): number => (time > now + FUTURE_TOLERANCE_MS ? now : time);
-    const fieldTimes = Object.entries(change.fieldTimes).map(([name, time]): [string, number] => [
-      name,
-      clamp(time),
-    ]);
-    return { ...change, editedAt: clamp(change.editedAt), fieldTimes: Object.fromEntries(fieldTimes) };
-  }
 
   async function encodeFields(collection: string, write: RecordWrite<SyncedRecord>): Promise<object> {
     return (await getDefinition(collection).encode?.(write)) ?? write.changedFields;
@@ -154,46 +145,64 @@ export function createDocumentWriter(
     return [planNoWrite(change, current), ...plans];
   }
 
-  function writeInTransaction(changes: readonly Change[]): Promise<WriteResult[]> {
-    return runTransaction(firestore, async (transaction) => {
-      const plans = (
-        await Promise.all(changes.map((change) => planInTransaction(transaction, change)))
-      ).flat();
-      for (const { collection, version, write } of plans) {
-        if (write?.method === 'set') transaction.set(getReference(collection, version.id), write.data);
-        if (write?.method === 'update') transaction.update(getReference(collection, version.id), write.data);
-      }
-      return plans;
-    });
+  // Unlike a batch, a transaction never waits in the SDK's own queue, from which it could not be withdrawn.
+  function commitPlans(planWrites: WritePlanner, signal: AbortSignal): Promise<WriteResult[]> {
+    function assertActive(): void {
+      if (signal.aborted || !connection.isOnline())
+        throw new AppError('offline', 'The write timed out or the connection ended before its commit');
+    }
+
+    return callFirebase(
+      runTransaction(
+        firestore,
+        async (transaction) => {
+          assertActive();
+          await refreshIdToken();
+          const plans = await planWrites(transaction);
+          await refreshIdToken();
+          assertActive();
+          for (const { collection, version, write } of plans) {
+            if (write?.method === 'set') transaction.set(getReference(collection, version.id), write.data);
+            if (write?.method === 'update')
+              transaction.update(getReference(collection, version.id), write.data);
+          }
+          return plans;
+        },
+        TRANSACTION_OPTIONS,
+      ),
+    );
   }
 
-  /** Saves the transaction's read. The rules refuse revision 1 over an existing document. */
-  async function writeAsNewDocuments(changes: readonly Change[]): Promise<WriteResult[]> {
-    const plans = await Promise.all(
-      changes.map((change) => planCreate(change, { stored: null, record: null })),
-    );
-    const batch = writeBatch(firestore);
-    for (const { collection, version, write } of plans) {
-      if (write) batch.set(getReference(collection, version.id), write.data);
-    }
-    await batch.commit();
-    return plans;
+  // When the SDK's own refresh of an expired token fails inside a transaction, that transaction never settles.
+  async function refreshIdToken(): Promise<void> {
+    if (auth.currentUser) await callFirebase(auth.currentUser.getIdToken());
   }
 
   function isCreation({ kind, fieldTimes }: Change): boolean {
     return kind === 'put' && Object.keys(fieldTimes).length === 0;
   }
 
-  async function writeChanges(changes: readonly Change[]): Promise<WriteResult[]> {
+  async function writeChanges(changes: readonly Change[], signal: AbortSignal): Promise<WriteResult[]> {
+    const planAsNewDocuments: WritePlanner = () =>
+      Promise.all(changes.map((change) => planCreate(change, { stored: null, record: null })));
+    const planAgainstServer: WritePlanner = async (transaction) =>
+      (await Promise.all(changes.map((change) => planInTransaction(transaction, change)))).flat();
+
+    // A creation saves the read: the rules refuse revision 1 over an existing document.
     if (changes.every(isCreation)) {
       try {
-        return await callFirebase(writeAsNewDocuments(changes));
+        return await commitPlans(planAsNewDocuments, signal);
       } catch (error) {
         if (!hasErrorCode(error, 'no-access')) throw error;
       }
     }
-    return callFirebase(writeInTransaction(changes));
+    return commitPlans(planAgainstServer, signal);
   }
 
-  return (changes) => applyTimeout(writeChanges(changes.map(clampEditTimes)), WRITE_TIMEOUT_MS);
+  return (changes) => {
+    const attempt = new AbortController();
+    return applyTimeout(writeChanges(changes, attempt.signal), WRITE_TIMEOUT_MS).finally(() =>
+      attempt.abort(),
+    );
+  };
 }

@@ -1,4 +1,5 @@
 import type { SyncedRecord } from '@waxwing/core/sync/document';
+import { isInFuture } from '@waxwing/core/sync/mergeFields';
 import { z } from 'zod';
 
 export const MUTATION_FORMAT_VERSION = 1;
@@ -62,6 +63,15 @@ export function applyChange<Item extends SyncedRecord>(
     readerIds: change.readerIds,
     updatedAt: change.editedAt,
   } as Item;
+}
+
+/** Replaces each of the change's times that is in the future with `editedAt`. */
+export function replaceFutureTimes(change: Change, serverTime: number, editedAt: number): Change {
+  const correctTime = (time: number): number => (isInFuture(time, serverTime) ? editedAt : time);
+  const fieldTimes = Object.entries(change.fieldTimes).map(
+    ([name, time]) => [name, correctTime(time)] as const,
+  );
+  return { ...change, editedAt: correctTime(change.editedAt), fieldTimes: Object.fromEntries(fieldTimes) };
 }
 
 function getSoleEdit({ action, changes }: Mutation): Change | undefined {

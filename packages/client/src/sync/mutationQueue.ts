@@ -31,6 +31,8 @@ export interface MutationQueue {
   getPendingChanges(collection: string, id: string): readonly Change[];
   /** Returns the mutation's current content, which stays unchanged until `release`. */
   claim(mutationId: string): Promise<Mutation | undefined>;
+  /** Stores other changes for the claimed mutation, which keeps its position. */
+  replaceChanges(mutation: Mutation, changes: Change[]): Promise<void>;
   release(mutationId: string, outcome: 'replayed' | 'failed'): Promise<void>;
   /** Resolves with false when the mutation is being replayed or already was. */
   discard(mutationId: string): Promise<boolean>;
@@ -50,21 +52,31 @@ export function createMutationQueue(
     return changesByRecordKey.get(getRecordKey(collection, id)) ?? [];
   }
 
-  function publish(removed: Mutation | undefined, added: readonly Mutation[]): void {
-    const removedChanges = removed?.changes ?? [];
+  function publishAdded(added: readonly Mutation[]): void {
     const addedChanges = added.flatMap((mutation) => mutation.changes);
-    for (const change of removedChanges) {
-      const remaining = getPendingChanges(change.collection, change.id).filter((other) => other !== change);
-      if (remaining.length > 0) changesByRecordKey.set(getRecordKey(change.collection, change.id), remaining);
-      else changesByRecordKey.delete(getRecordKey(change.collection, change.id));
-    }
     for (const change of addedChanges) {
       const { collection, id } = change;
       changesByRecordKey.set(getRecordKey(collection, id), [...getPendingChanges(collection, id), change]);
     }
     store.setState(({ mutations }) => ({
-      mutations: [...mutations.filter((mutation) => mutation !== removed), ...added],
-      affectedChanges: [...removedChanges, ...addedChanges],
+      mutations: [...mutations, ...added],
+      affectedChanges: addedChanges,
+    }));
+  }
+
+  /** A replacement changes the same records as `previous`, in the same order. */
+  function publishReplaced(previous: Mutation, replacement: Mutation | undefined): void {
+    for (const [changeIndex, change] of previous.changes.entries()) {
+      const recordKey = getRecordKey(change.collection, change.id);
+      const pendingChanges = getPendingChanges(change.collection, change.id).flatMap((other) =>
+        other === change ? (replacement?.changes[changeIndex] ?? []) : other,
+      );
+      if (pendingChanges.length > 0) changesByRecordKey.set(recordKey, pendingChanges);
+      else changesByRecordKey.delete(recordKey);
+    }
+    store.setState(({ mutations }) => ({
+      mutations: mutations.flatMap((other) => (other === previous ? (replacement ?? []) : other)),
+      affectedChanges: previous.changes,
     }));
   }
 
@@ -82,7 +94,8 @@ export function createMutationQueue(
       setEntry(id, previous);
       throw error;
     }
-    publish(previous, mutation ? [mutation] : []);
+    if (previous) publishReplaced(previous, mutation);
+    else if (mutation) publishAdded([mutation]);
   }
 
   async function enqueue(request: MutationRequest): Promise<string> {
@@ -114,10 +127,7 @@ export function createMutationQueue(
       await segments.load();
       const mutations = segments.getIds().flatMap((id) => segments.get(id) ?? []);
       for (const mutation of mutations) mutationSchema.parse(mutation);
-      publish(
-        undefined,
-        mutations.sort((first, second) => first.sequence - second.sequence),
-      );
+      publishAdded(mutations.sort((first, second) => first.sequence - second.sequence));
     },
     enqueue: (request) => runExclusively(enqueue, request),
     claim: (mutationId) =>
@@ -125,6 +135,8 @@ export function createMutationQueue(
         claimedId = mutationId;
         return segments.get(mutationId);
       }),
+    replaceChanges: (mutation, changes) =>
+      runExclusively(replaceMutation, mutation.id, { ...mutation, changes }),
     release: (mutationId, outcome) =>
       runExclusively(async () => {
         claimedId = undefined;

@@ -47,7 +47,10 @@ export function createReplayer({ queue, connection, logger, executeMutation }: R
   let wakeTimer: ReturnType<typeof setTimeout> | undefined;
 
   function getDueTime(mutation: Mutation): number {
-    return Math.max(mutation.notBefore, store.getState().failures[mutation.id]?.retryAt ?? 0);
+    const { retryAt = 0, failureCount = 0 } = store.getState().failures[mutation.id] ?? {};
+    // More than the whole backoff remains only when the clock was set back since the failure.
+    const isClockSetBack = retryAt > connection.getServerTime() + getBackoffMs(failureCount);
+    return Math.max(mutation.notBefore, isClockSetBack ? 0 : retryAt);
   }
 
   /** Returns the first mutation that is due, or else the unblocked one that is due soonest. */
@@ -64,8 +67,13 @@ export function createReplayer({ queue, connection, logger, executeMutation }: R
     return soonest;
   }
 
-  function recordFailure(mutationId: string, error: unknown): void {
-    if (hasErrorCode(error, 'offline', 'unauthenticated')) return connection.reportUnreachable();
+  async function recordFailure(mutationId: string, error: unknown): Promise<void> {
+    const hasNoResponse = hasErrorCode(error, 'offline', 'unauthenticated');
+    // The rules refuse an edit time in the future, and connecting measures the clock offset again.
+    if (connection.isOnline() && (hasNoResponse || hasErrorCode(error, 'no-access')))
+      await connection.connect();
+    // A mutation that times out while the server answers backs off like a refused one, so that others pass it.
+    if (hasNoResponse && !connection.isOnline()) return;
     const code = getErrorCode(error);
     if (code === 'internal') logger.logError(`Replaying mutationId ${mutationId} failed`, error);
     const { failures } = store.getState();
@@ -82,7 +90,7 @@ export function createReplayer({ queue, connection, logger, executeMutation }: R
       await queue.release(mutationId, mutation ? 'replayed' : 'failed');
     } catch (error) {
       await queue.release(mutationId, 'failed');
-      recordFailure(mutationId, error);
+      await recordFailure(mutationId, error);
     }
   }
 

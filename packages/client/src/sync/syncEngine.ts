@@ -1,10 +1,11 @@
 import { splitIntoBatches } from '@waxwing/core/arrays';
 import { revocationSchema, type Revocation, type SyncedRecord } from '@waxwing/core/sync/document';
+import { isInFuture } from '@waxwing/core/sync/mergeFields';
 import type { z } from 'zod';
 import { createCollection, type Collection, type ManagedCollection } from './collection';
 import type { CollectionDefinition } from './collectionDefinition';
 import { createDocumentWriter, type WriteResult } from './documentWriter';
-import type { Change, Mutation } from './mutation';
+import { replaceFutureTimes, type Change, type Mutation } from './mutation';
 import { createMutationQueue, type MutationQueue, type MutationRequest } from './mutationQueue';
 import { createReplayer, type Replayer } from './replayer';
 import type { SyncContext } from './syncContext';
@@ -23,11 +24,12 @@ export interface SyncEngine {
   /**
    * Defines queued work that is not a write to one's own document, such as a server operation.
    * `run` can run more than once. When it throws, the mutation stays queued and retries with backoff.
+   * It takes edit times from `changes`, never from its payload: only those are corrected for a wrong clock.
    */
   defineAction<Payload>(
     name: string,
     payloadSchema: z.ZodType<Payload>,
-    run: (payload: Payload) => Promise<unknown>,
+    run: (payload: Payload, changes: readonly Change[]) => Promise<unknown>,
   ): EnqueueAction<Payload>;
   /** Queues changes to distinct records. Each batch of 100 is written atomically. */
   commit(changes: readonly Change[]): Promise<void>;
@@ -55,7 +57,7 @@ function groupByCollection<Entry extends { collection: string }>(
 export function createSyncEngine(context: SyncContext): SyncEngine {
   const { services, storage, connection } = context;
   const collections = new Map<string, ManagedCollection<SyncedRecord>>();
-  const actions = new Map<string, (payload: unknown) => Promise<unknown>>();
+  const actions = new Map<string, (payload: unknown, changes: readonly Change[]) => Promise<unknown>>();
   const queue = createMutationQueue(services, storage);
   const replayer = createReplayer({ queue, connection, logger: services.logger, executeMutation });
   const writeDocuments = createDocumentWriter(context, (name) => getCollection(name).definition);
@@ -85,12 +87,26 @@ export function createSyncEngine(context: SyncContext): SyncEngine {
     await applyResults(await writeDocuments(changes));
   }
 
+  /** An edit from the future counts as made now. That is stored first, so a repeated replay is no later edit. */
+  async function correctEditTimes(mutation: Mutation): Promise<Change[]> {
+    const serverTime = connection.getServerTime();
+    if (!mutation.changes.some(({ editedAt }) => isInFuture(editedAt, serverTime))) return mutation.changes;
+    const changes = mutation.changes.map((change) => {
+      const confirmedAt = getCollection(change.collection).collection.getConfirmed(change.id)?.updatedAt ?? 0;
+      return replaceFutureTimes(change, serverTime, Math.max(serverTime, confirmedAt + 1));
+    });
+    await queue.replaceChanges(mutation, changes);
+    return changes;
+  }
+
   // The server's result is stored before the mutation leaves the queue, so a record never flickers back.
-  async function executeMutation({ action, changes }: Mutation): Promise<void> {
+  async function executeMutation(mutation: Mutation): Promise<void> {
+    const { action } = mutation;
+    const changes = await correctEditTimes(mutation);
     if (action === null) return writeChanges(changes);
     const run = actions.get(action.name);
     if (run === undefined) throw new Error(`No action is named ${action.name}`);
-    await run(action.payload);
+    await run(action.payload, changes);
     await Promise.all(changes.map(({ collection, id }) => getCollection(collection).collection.fetch(id)));
   }
 
@@ -124,7 +140,7 @@ export function createSyncEngine(context: SyncContext): SyncEngine {
   return {
     addCollection,
     defineAction(name, payloadSchema, run) {
-      actions.set(name, (payload) => run(payloadSchema.parse(payload)));
+      actions.set(name, (payload, changes) => run(payloadSchema.parse(payload), changes));
       return (payload, options) => queue.enqueue({ changes: [], ...options, action: { name, payload } });
     },
     async commit(changes) {

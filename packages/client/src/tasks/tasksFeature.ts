@@ -70,11 +70,15 @@ export function createTasksFeature({ sync, api, identity, connection }: SessionC
   });
   const taskIndex = createTaskIndex(records);
 
-  const enqueueCreateTask = sync.defineAction('createTask', createTaskInputSchema, (input) =>
-    api.callOperation('createTask', input),
+  const enqueueCreateTask = sync.defineAction(
+    'createTask',
+    createTaskInputSchema.omit({ editedAt: true }),
+    (input, [change]) => api.callOperation('createTask', { ...input, editedAt: change?.editedAt ?? 0 }),
   );
-  const enqueueUpdateTask = sync.defineAction('updateTask', updateTaskInputSchema, (input) =>
-    api.callOperation('updateTask', input),
+  const enqueueUpdateTask = sync.defineAction(
+    'updateTask',
+    updateTaskInputSchema.omit({ editedAt: true }),
+    (input, [change]) => api.callOperation('updateTask', { ...input, editedAt: change?.editedAt ?? 0 }),
   );
   const enqueueDeleteTask = sync.defineAction('deleteTask', deleteTaskInputSchema, (input) =>
     api.callOperation('deleteTask', input),
@@ -134,10 +138,7 @@ export function createTasksFeature({ sync, api, identity, connection }: SessionC
       });
       assertCanBeAssigned(fields.assigneeId, requireList(fields.listId));
       const change = records.buildCreate(fields);
-      await enqueueCreateTask(
-        { taskId: change.id, fields, editedAt: change.editedAt },
-        toActionOptions(change),
-      );
+      await enqueueCreateTask({ taskId: change.id, fields }, toActionOptions(change));
       return change.id;
     },
     async updateTask(taskId, editedFields) {
@@ -147,10 +148,7 @@ export function createTasksFeature({ sync, api, identity, connection }: SessionC
       if (Object.keys(fields).length === 0) return;
       const change = records.buildUpdate(taskId, fields);
       if (isOwnTask(task) && fields.listId === undefined) return sync.commit([change]);
-      await enqueueUpdateTask(
-        { taskId, fields: change.fields, editedAt: change.editedAt },
-        toActionOptions(change),
-      );
+      await enqueueUpdateTask({ taskId, fields: change.fields }, toActionOptions(change));
     },
     async deleteTask(taskId) {
       if (isOwnTask(requireTask(taskId))) return records.remove(taskId);

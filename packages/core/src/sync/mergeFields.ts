@@ -1,4 +1,8 @@
+import { SECOND_MS } from '../limits';
 import type { DocumentMetadata, FieldTimes } from './document';
+
+/** Covers the error of a device's measured clock offset. */
+const FUTURE_TOLERANCE_MS = 5 * SECOND_MS;
 
 export interface FieldEdit<Fields> {
   fields: Partial<Fields>;
@@ -8,6 +12,11 @@ export interface FieldEdit<Fields> {
 export interface MergeResult<Fields> {
   winningFields: Partial<Fields>;
   metadata: Pick<DocumentMetadata, 'fieldTimes' | 'updatedAt'>;
+}
+
+/** Such a time came from a wrong clock, and would win against every later edit. */
+export function isInFuture(editedAt: number, serverTime: number): boolean {
+  return editedAt > serverTime + FUTURE_TOLERANCE_MS;
 }
 
 export function createFieldTimes(fields: object, editedAt: number): FieldTimes {

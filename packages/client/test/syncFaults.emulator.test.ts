@@ -1,0 +1,197 @@
+import { DAY_MS, HOUR_MS } from '@waxwing/core/limits';
+import { getOccurrence } from '@waxwing/core/calendar/occurrences';
+import { buildEventForm } from '@waxwing/dev/testing/calendar';
+import { getChatId, receiveMessage, sendText } from '@waxwing/dev/testing/chatBuilders';
+import { buildContactFields } from '@waxwing/dev/testing/contacts';
+import { endFaults } from '@waxwing/dev/testing/convergence/faults';
+import { writeDraft } from '@waxwing/dev/testing/mail';
+import { startTestBackend } from '@waxwing/dev/testing/testBackend';
+import { addDevice, createTestWorkspace } from '@waxwing/dev/testing/testWorkspace';
+import { waitUntil } from '@waxwing/dev/testing/waitUntil';
+import { afterAll, afterEach, describe, expect, it } from 'vitest';
+
+const backend = await startTestBackend();
+afterAll(() => backend.stop());
+
+const workspace = await createTestWorkspace(backend, { members: ['Maya Okafor', 'Dana Whitfield'] });
+const [phone, dana] = workspace.devices;
+const tablet = await addDevice(phone);
+const conversationId = getChatId(phone, dana);
+
+const getContacts = (device) => device.session.contacts.records;
+const getQueue = (device) => device.session.sync.queue.store.getState().mutations;
+const getFailures = (device) => Object.values(device.session.sync.replayer.store.getState().failures);
+const readDocument = async (documentPath) => (await backend.firestore.doc(documentPath).get()).data();
+
+afterEach(async () => {
+  for (const device of [phone, tablet]) {
+    device.clock.offsetMs = 0;
+    device.keyValueStore.shouldFail = () => false;
+    endFaults(device);
+    await device.session.connection.connect();
+    await device.waitUntilReplayed();
+  }
+});
+
+async function createSyncedContact() {
+  const id = await getContacts(phone).create(buildContactFields());
+  await phone.waitUntilReplayed();
+  await waitUntil(() => getContacts(tablet).get(id));
+  return id;
+}
+
+describe('a device clock that is set hours ahead', () => {
+  it('does not keep an edit queued while the device stays online', async () => {
+    const id = await createSyncedContact();
+    phone.clock.offsetMs = 5 * HOUR_MS;
+
+    await getContacts(phone).update(id, { company: 'Alder' });
+
+    await expect.poll(() => readDocument(`contacts/${id}`)).toMatchObject({ company: 'Alder' });
+  });
+
+  it('does not keep an edit queued after the clock is set right again', async () => {
+    const id = await createSyncedContact();
+    phone.goOffline();
+    phone.clock.offsetMs = 5 * HOUR_MS;
+    await getContacts(phone).update(id, { company: 'Alder' });
+    phone.clock.offsetMs = 0;
+
+    phone.goOnline();
+
+    await expect.poll(() => readDocument(`contacts/${id}`)).toMatchObject({ company: 'Alder' });
+  });
+
+  it("does not make the device skip other devices' changes", async () => {
+    const id = await createSyncedContact();
+    phone.clock.offsetMs = 5 * HOUR_MS;
+    getContacts(phone).retrySync();
+    await getContacts(phone).waitUntilSynced();
+    await phone.restart();
+
+    await getContacts(tablet).update(id, { company: 'Alder' });
+
+    await expect.poll(() => getContacts(phone).get(id)?.company).toBe('Alder');
+  });
+
+  it('does not let a repeated replay undo a later edit', async () => {
+    const id = await createSyncedContact();
+    phone.goOffline();
+    phone.clock.offsetMs = 5 * HOUR_MS;
+    await getContacts(phone).update(id, { company: 'Earlier' });
+    phone.keyValueStore.shouldFail = (operation, key) =>
+      operation === 'write' && key.includes('records/contacts');
+    phone.goOnline();
+    await waitUntil(() => getContacts(tablet).get(id).company === 'Earlier');
+    await getContacts(tablet).update(id, { company: 'Later' });
+    await tablet.waitUntilReplayed();
+
+    phone.keyValueStore.shouldFail = () => false;
+    await phone.waitUntilReplayed();
+
+    expect((await readDocument(`contacts/${id}`)).company).toBe('Later');
+  });
+
+  it('does not hide a later edit of a chat message from its readers', async () => {
+    const messageId = await sendText(phone, conversationId, 'Original');
+    await receiveMessage(tablet, messageId);
+    tablet.goOffline();
+    phone.goOffline();
+    phone.clock.offsetMs = 5 * HOUR_MS;
+    await phone.session.chat.editMessage(messageId, 'Earlier');
+    phone.goOnline();
+    await waitUntil(() => dana.session.chat.messages.get(messageId)?.content.text === 'Earlier');
+    tablet.clock.offsetMs = 2000;
+    await tablet.session.chat.editMessage(messageId, 'Later');
+
+    tablet.goOnline();
+
+    await expect.poll(() => dana.session.chat.messages.get(messageId).content.text).toBe('Later');
+  });
+});
+
+it('restores a deleted event on a device whose clock was set back', async () => {
+  const { calendar } = phone.session;
+  const event = calendar.events.get(await calendar.createEvent(buildEventForm()));
+  await phone.waitUntilReplayed();
+  await tablet.restart();
+  await waitUntil(() => tablet.session.calendar.events.get(event.id));
+  tablet.goOffline();
+  tablet.clock.offsetMs = -5 * HOUR_MS;
+  await tablet.session.calendar.deleteEvent(getOccurrence(event, event.startAt), 'all');
+  await tablet.session.calendar.restoreEvent(event);
+
+  tablet.goOnline();
+  await tablet.waitUntilReplayed();
+
+  expect((await readDocument(`events/${event.id}`)).deletedAt).toBeNull();
+});
+
+it('deletes a chat message although another device edited it later', async () => {
+  const messageId = await sendText(phone, conversationId, 'Original');
+  await receiveMessage(tablet, messageId);
+  phone.goOffline();
+  await phone.session.chat.deleteMessage(messageId);
+  tablet.clock.offsetMs = 2000;
+  await tablet.session.chat.editMessage(messageId, 'Edited');
+  await tablet.waitUntilReplayed();
+
+  phone.goOnline();
+
+  await expect.poll(() => dana.session.chat.messages.get(messageId)?.content.isDeleted).toBe(true);
+});
+
+it('replays other changes past one that always times out', async () => {
+  phone.fetch = async (input, init) =>
+    init.body.includes('createTask') ? new Response(null, { status: 504 }) : fetch(input, init);
+  await phone.session.tasks.createTask({ title: 'Book the venue' });
+
+  const id = await getContacts(phone).create(buildContactFields({ name: 'Amir' }));
+
+  await expect.poll(() => readDocument(`contacts/${id}`)).toMatchObject({ name: 'Amir' });
+  expect(getFailures(phone)).toMatchObject([{ code: 'offline' }]);
+});
+
+it('never sends a creation that was discarded after its first attempt', async () => {
+  phone.goOffline({ isReported: false });
+  const discardedId = await getContacts(phone).create(buildContactFields());
+  await waitUntil(() => phone.session.sync.queue.discard(getQueue(phone)[0].id));
+
+  phone.goOnline();
+  await createSyncedContact();
+
+  expect(await readDocument(`contacts/${discardedId}`)).toBeUndefined();
+});
+
+it("undoes offline a send whose replay could not get the members' current keys", async () => {
+  const draft = await writeDraft(phone, { to: [dana.account.email], subject: 'Too soon' });
+  phone.keyValueStore.shouldFail = (operation, key) =>
+    operation === 'write' && key.includes('records/members');
+  await dana.session.settings.setDisplayName('Dana W.');
+  await waitUntil(() => phone.session.members.status.getState().errorCode);
+  await phone.session.mail.outbox.send(draft);
+  await waitUntil(() => phone.session.mail.messages.getConfirmed(draft.id));
+  phone.goOffline();
+
+  await phone.session.mail.outbox.cancel(draft.id);
+
+  expect(phone.session.mail.messages.get(draft.id).status).toBe('draft');
+});
+
+it('keeps a key pin that the server dropped, also in a full resync', async () => {
+  await sendText(phone, conversationId, 'Hello');
+  await phone.waitUntilReplayed();
+  const pin = phone.session.keyring.pins.getPin(dana.account.memberId);
+  phone.goOffline();
+  await phone.session.storage.write('progress/keyPins', {
+    cursor: Date.now() - 91 * DAY_MS,
+    backfillPosition: 'complete',
+  });
+  await backend.firestore.doc(`keyPins/${pin.id}`).delete();
+  await phone.restart();
+
+  phone.goOnline();
+  await phone.session.keyring.pins.records.waitUntilSynced();
+
+  expect(phone.session.keyring.pins.records.getConfirmed(pin.id)?.keyId).toBe(pin.keyId);
+});
