@@ -2,10 +2,6 @@
       return ['to', 'cc', 'bcc', 'subject', 'receivedAt', 'cipherBody', 'wrappedKeys'];
     }
 
-    function isLabelIdList(value) {
-      return isList(value, 100) && value.join('').size() <= 20000;
-    }
-
     function isTimeOrNull(value) {
       return value == null || value is number;
     }
@@ -35,7 +31,7 @@
       allow update: if isOwnersUpdate(['folder', 'read', 'starred', 'labelIds', 'snoozedUntil'])
         && resource.data.status != 'draft'
         && request.resource.data.folder in ['inbox', 'snoozed', 'sent', 'archive', 'spam', 'trash']
-        && isLabelIdList(request.resource.data.get('labelIds', []))
+        && isList(request.resource.data.get('labelIds', []), 200)
         && isTimeOrNull(request.resource.data.get('snoozedUntil', null))
         && request.resource.data.read is bool && request.resource.data.starred is bool;
     }

@@ -9,6 +9,15 @@ export const emailAddressSchema = z
   .regex(z.regexes.html5Email, 'Enter a valid email address')
   .regex(/@.+\./, 'Enter a valid email address');
 
+export function getLocalPart(address: string): string {
+  return address.replace(/@[^@]*$/, '');
+}
+
+/** `maya+news@alder.example` becomes `maya@alder.example`. */
+export function removeAddressTag(address: string): string {
+  return address.replace(/^([^+@]+)\+[^@]*@/, '$1@');
+}
+
 export function getAddressDomain(address: string): string {
   return address.slice(address.lastIndexOf('@') + 1).toLowerCase();
 }

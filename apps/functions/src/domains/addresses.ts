@@ -1,11 +1,12 @@
 import { removeDuplicates } from '@waxwing/core/arrays';
 import { getAddressDomain } from '@waxwing/core/emailAddress';
 import { AppError } from '@waxwing/core/errors';
+import { mailAliasSchema, type MailAlias } from '@waxwing/core/mail/aliases';
 import type { MailAddressRoute, Workspace } from '@waxwing/core/workspace/schema';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import type { MemberReference } from '../feature';
 import type { ServerServices } from '../services/serverServices';
-import { buildUpdate } from '../sync/documents';
+import { buildUpdate, iterateDocuments, parseRecord } from '../sync/documents';
 import { getAddressReference, loadMembers, loadWorkspace } from '../workspace/members';
 
 /** A member receives at the default subdomain and at the current mail domain. */
@@ -80,12 +81,26 @@ async function moveMemberAddress(
   });
 }
 
-/** Gives each member an address at the workspace's mail domain. Their earlier routes stay. */
+/** Copies an alias's route at the default subdomain, which every alias has, to the mail domain. */
+async function moveAlias(firestore: Firestore, alias: MailAlias, workspace: Workspace): Promise<void> {
+  const address = `${alias.localPart}@${workspace.mailDomain}`;
+  const target = getAddressReference(firestore, address);
+  await firestore.runTransaction(async (transaction) => {
+    const source = await transaction.get(
+      getAddressReference(firestore, `${alias.localPart}@${workspace.defaultMailDomain}`),
+    );
+    if (source.get('aliasId') !== alias.id || (await transaction.get(target)).exists) return;
+    transaction.create(target, { ...source.data(), address });
+  });
+}
+
+/** Gives each member and alias an address at the workspace's mail domain. Their earlier routes stay. */
 export async function moveAddressesToMailDomain(
   services: ServerServices,
   workspaceId: string,
 ): Promise<void> {
-  const { mailDomain } = await loadWorkspace(services.firestore, workspaceId);
+  const workspace = await loadWorkspace(services.firestore, workspaceId);
+  const { mailDomain } = workspace;
   const members = await loadMembers(services.firestore, workspaceId);
   const moves = members
     .filter(({ email, status }) => status !== 'removed' && getAddressDomain(email) !== mailDomain)
@@ -93,4 +108,9 @@ export async function moveAddressesToMailDomain(
       moveMemberAddress(services, { memberId: id, workspaceId }, email.replace(/@.*$/, `@${mailDomain}`)),
     );
   await Promise.all(moves);
+  const aliases = services.firestore.collection('mailAliases').where('workspaceId', '==', workspaceId);
+  for await (const snapshot of iterateDocuments(aliases)) {
+    const alias = parseRecord(snapshot, mailAliasSchema);
+    if (alias) await moveAlias(services.firestore, alias, workspace);
+  }
 }

@@ -1,11 +1,22 @@
 import type { ServerFeature } from '../feature';
 import { eraseDocuments, iterateDocuments } from '../sync/documents';
+import { removeMemberFromAliases } from './organizing/aliases';
+import { endSnoozesJob } from './organizing/snooze';
 import { cancelMail } from './outbound/cancelMail';
 import { deliverOutgoingMailJob, resumeOverdueDeliveries } from './outbound/deliveryJob';
 
 export const mailFeature: ServerFeature = {
-  collections: ['mailMessages', 'mailBodies', 'mailImageSenders', 'mailLabels'],
-  jobs: [deliverOutgoingMailJob],
+  collections: [
+    'mailMessages',
+    'mailBodies',
+    'mailImageSenders',
+    'mailLabels',
+    'mailRules',
+    'mailBlocks',
+    'mailAutoReplies',
+    'mailAliases',
+  ],
+  jobs: [deliverOutgoingMailJob, endSnoozesJob],
 
   async purgeExpiredData(services) {
     const { firestore, clock } = services;
@@ -13,8 +24,10 @@ export const mailFeature: ServerFeature = {
     await resumeOverdueDeliveries(services);
   },
 
-  // Scheduled mail must not leave in the name of someone who has left.
-  async removeMember(services, { memberId }) {
+  async removeMember(services, member) {
+    const { memberId } = member;
+    await removeMemberFromAliases(services, member);
+    // Scheduled mail must not leave in the name of someone who has left.
     const messages = services.firestore.collection('mailMessages').where('ownerId', '==', memberId);
     for await (const { id } of iterateDocuments(messages.where('status', '==', 'queued'))) {
       await cancelMail(services, memberId, id);

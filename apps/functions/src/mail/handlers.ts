@@ -5,6 +5,8 @@ import type { OperationContext, OperationHandlers } from '../feature';
 import { buildTombstone, buildUpdate, iterateDocuments, parseRecord } from '../sync/documents';
 import { checkSender } from './inbound/checkSender';
 import { getBodyReference, getMessageReference } from './mailbox';
+import { deleteMailAlias, saveMailAlias } from './organizing/aliases';
+import { endSnoozes } from './organizing/snooze';
 import { cancelMail } from './outbound/cancelMail';
 import { sendMail } from './outbound/sendMail';
 
@@ -38,6 +40,21 @@ export const mailHandlers: OperationHandlers<typeof mailOperations> = {
     if (messageIds.length === 0) return {};
     for (const path of await tombstoneMessages(context, messageIds))
       await releaseBlobHolder(context.services, path);
+    return {};
+  },
+
+  async endSnoozes({ services, caller }, { endAt }) {
+    await endSnoozes(services, caller.memberId, endAt);
+    return {};
+  },
+
+  async saveMailAlias(context, { aliasId, alias }) {
+    await saveMailAlias(context, aliasId, alias);
+    return {};
+  },
+
+  async deleteMailAlias(context, { aliasId }) {
+    await deleteMailAlias(context, aliasId);
     return {};
   },
 

@@ -1,4 +1,5 @@
 import type { PublicKey } from '@waxwing/core/crypto/keyPair';
+import { removeAddressTag } from '@waxwing/core/emailAddress';
 import { decodeBase64 } from '@waxwing/core/encoding';
 import { AppError } from '@waxwing/core/errors';
 import {
@@ -49,10 +50,11 @@ export function getAddressReference(firestore: Firestore, address: string): Docu
   return firestore.collection('mailAddresses').doc(encodeURIComponent(address));
 }
 
+/** `address` may have a `+tag`. */
 export async function loadAddressRoute(
   firestore: Firestore,
   address: string,
 ): Promise<MailAddressRoute | null> {
-  const snapshot = await getAddressReference(firestore, address).get();
+  const snapshot = await getAddressReference(firestore, removeAddressTag(address)).get();
   return snapshot.exists ? (snapshot.data() as MailAddressRoute) : null;
 }

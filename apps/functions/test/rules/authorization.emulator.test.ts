@@ -63,7 +63,15 @@ beforeAll(async () => {
   const [admin, member] = [maya.session.identity, dana.session.identity];
   targetWorkspaceId = workspaceId;
   outsiderIdentity = outsider.session.identity;
+  const aliasId = randomUUID();
+  await maya.session.mail.aliases.save(aliasId, {
+    kind: 'alias',
+    localPart: 'info',
+    groupName: '',
+    memberIds: [member.memberId],
+  });
   target = {
+    aliasId,
     ...(await createSharedContent(maya, dana)),
     memberId: member.memberId,
     deviceId: member.deviceId,

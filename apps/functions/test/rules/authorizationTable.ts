@@ -15,6 +15,7 @@ export interface Target extends SharedContent {
   /** The pending device that asked to reset the keys of `memberId`. */
   resetDeviceId: string;
   mailId: string;
+  aliasId: string;
 }
 
 interface AuthorizationRow<Name extends OperationName = OperationName> {
@@ -145,6 +146,16 @@ const rows: { [Name in OperationName]?: Row<Name> } = {
   ],
   cancelMail: ['member', 'ok', ({ mailId }) => ({ messageId: mailId })],
   deleteMail: ['member', 'ok', ({ mailId }) => ({ messageIds: [mailId] })],
+  endSnoozes: ['member', 'ok', () => ({ endAt: 0 })],
+  saveMailAlias: [
+    'admin',
+    'not-found',
+    ({ aliasId, memberId }) => ({
+      aliasId,
+      alias: { kind: 'alias', localPart: 'info', groupName: '', memberIds: [memberId] },
+    }),
+  ],
+  deleteMailAlias: ['admin', 'not-found', ({ aliasId }) => ({ aliasId })],
   recheckMailSender: ['member', 'ok', () => ({ address: 'amir@outside.example' })],
 
   registerPushToken: ['member', 'ok', () => ({ token: 'outsider-token' })],

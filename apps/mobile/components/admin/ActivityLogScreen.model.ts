@@ -21,12 +21,15 @@ const sentencesByKind: Record<AuditEvent['kind'], SentenceBuilder> = {
   'domain-proven': (actor, subject) => `${actor} verified the domain ${subject}`,
   'domain-selected': (actor, subject) => `${actor} set the mail domain to ${subject}`,
   'domain-lost': (_actor, subject) => `Another workspace proved that it owns ${subject}`,
+  'address-added': (actor, subject) => `${actor} added the address ${subject}`,
+  'address-changed': (actor, subject) => `${actor} changed the address ${subject}`,
+  'address-deleted': (actor, subject) => `${actor} deleted the address ${subject}`,
 };
 
 export function describeAuditEvent(
   { kind, actorId, subject }: AuditEvent,
   getMemberName: (memberId: string) => string | undefined,
 ): string {
-  const subjectName = kind.startsWith('domain-') ? subject : (getMemberName(subject) ?? 'a member');
+  const subjectName = /^(domain|address)-/.test(kind) ? subject : (getMemberName(subject) ?? 'a member');
   return sentencesByKind[kind](getMemberName(actorId ?? '') ?? 'Someone', subjectName);
 }

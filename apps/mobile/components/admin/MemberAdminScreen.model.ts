@@ -5,7 +5,7 @@ export function buildRemovalConfirmation({ displayName, email }: Member): Confir
   return {
     title: `Remove ${displayName}?`,
     message: [
-      `They are signed out everywhere at once, and ${email} stops receiving mail.`,
+      `They are signed out everywhere at once, and ${email} stops receiving mail until you give it to someone in Aliases and groups.`,
       'Their mail, notes and unshared files become unreadable for good, even to admins.',
       'Files and task lists that they shared pass to someone who has them.',
     ].join('\n\n'),

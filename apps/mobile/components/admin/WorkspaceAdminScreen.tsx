@@ -1,4 +1,5 @@
 import { Card, CardRow, EmptyState, Header, Screen, ScrollScreen, Section } from '@waxwing/ui';
+import AtSign from 'lucide-react-native/icons/at-sign';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
@@ -22,7 +23,10 @@ function MembersSection(): ReactElement {
   const members = useMembers();
   const isSolo = members.length === 1;
   return (
-    <Section title="Members" footer={isSolo ? 'It is just you for now. Invite people whenever you are ready.' : undefined}>
+    <Section
+      title="Members"
+      footer={isSolo ? 'It is just you for now. Invite people whenever you are ready.' : undefined}
+    >
       <Card>
         {members.slice(0, MAX_LISTED_MEMBER_COUNT).map((member) => (
           <CardRow
@@ -35,7 +39,12 @@ function MembersSection(): ReactElement {
           />
         ))}
         {members.length > MAX_LISTED_MEMBER_COUNT && (
-          <CardRow icon={Users} label={`All ${members.length} members`} hasChevron onPress={() => navigate('Members')} />
+          <CardRow
+            icon={Users}
+            label={`All ${members.length} members`}
+            hasChevron
+            onPress={() => navigate('Members')}
+          />
         )}
         <CardRow icon={UserPlus} label="Invite by email" onPress={() => navigate('InviteMember')} />
       </Card>
@@ -49,13 +58,33 @@ function AdminSections(): ReactElement {
   const storageSummary = useStorageSummary();
   return (
     <>
-      {accounts.map(({ memberId, keyReset }) => keyReset && <KeyResetRequest key={memberId} memberId={memberId} keyReset={keyReset} />)}
+      {accounts.map(
+        ({ memberId, keyReset }) =>
+          keyReset && <KeyResetRequest key={memberId} memberId={memberId} keyReset={keyReset} />,
+      )}
       <MembersSection />
       <DomainSection />
       <Section title="Workspace">
         <Card>
-          <CardRow icon={HardDrive} label="Storage" value={storageSummary} hasChevron onPress={() => navigate('WorkspaceStorage')} />
-          <CardRow icon={ScrollText} label="Activity log" hasChevron onPress={() => navigate('ActivityLog')} />
+          <CardRow
+            icon={AtSign}
+            label="Aliases and groups"
+            hasChevron
+            onPress={() => navigate('MailAliases')}
+          />
+          <CardRow
+            icon={HardDrive}
+            label="Storage"
+            value={storageSummary}
+            hasChevron
+            onPress={() => navigate('WorkspaceStorage')}
+          />
+          <CardRow
+            icon={ScrollText}
+            label="Activity log"
+            hasChevron
+            onPress={() => navigate('ActivityLog')}
+          />
         </Card>
       </Section>
     </>
@@ -67,7 +96,11 @@ export function WorkspaceAdminScreen({ navigation }: ScreenProps<'WorkspaceAdmin
   if (useCurrentMember()?.role === 'member') {
     return (
       <Screen header={header}>
-        <EmptyState icon={ShieldOff} title="For admins only" message="Ask an admin if you need something changed." />
+        <EmptyState
+          icon={ShieldOff}
+          title="For admins only"
+          message="Ask an admin if you need something changed."
+        />
       </Screen>
     );
   }

@@ -7,6 +7,7 @@ import { RefreshControl, StyleSheet } from 'react-native';
 import { useSession } from '../../hooks/useSession';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { ListState } from '../shared/ListState';
+import { AutoReplyNotice } from './autoReply/AutoReplyNotice';
 import { EmptyFolder } from './list/EmptyFolder';
 import { FolderNotice } from './list/FolderNotice';
 import { MailListHeader } from './list/MailListHeader';
@@ -23,7 +24,7 @@ export function MailTab(): ReactElement {
   const { colors } = useTheme();
   const navigation = useAppNavigation();
   const list = useMailList();
-  const { folder, filter, threads, today } = list;
+  const { filter, threads, today } = list;
   const { selectedIds, isSelecting, toggleId } = list.selection;
 
   const renderRow = useCallback(
@@ -45,6 +46,7 @@ export function MailTab(): ReactElement {
         <FilterChips options={FILTER_OPTIONS} value={filter} onChange={list.setFilter} />
       )}
       <FolderNotice list={list} />
+      {list.folder === 'inbox' && <AutoReplyNotice />}
       <ListState
         collection={mail.messages}
         isEmpty={threads.length === 0}
@@ -52,7 +54,7 @@ export function MailTab(): ReactElement {
         hasAvatars
       >
         <FlashList
-          key={`${folder}/${filter}`}
+          key={list.listKey}
           data={threads}
           keyExtractor={getThreadKey}
           renderItem={renderRow}

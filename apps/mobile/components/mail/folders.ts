@@ -1,6 +1,8 @@
 import type { MoveTarget } from '@waxwing/client/mail/mailActions';
-import { MAIL_FOLDERS, type MailFolder } from '@waxwing/core/mail/schema';
+import type { MailScope } from '@waxwing/client/mail/threadIndex';
+import type { MailFolder } from '@waxwing/core/mail/schema';
 import type { IconComponent } from '@waxwing/ui';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Archive from 'lucide-react-native/icons/archive';
 import File from 'lucide-react-native/icons/file';
 import Inbox from 'lucide-react-native/icons/inbox';
@@ -10,6 +12,7 @@ import Trash from 'lucide-react-native/icons/trash-2';
 
 export const FOLDERS: Record<MailFolder, { label: string; icon: IconComponent }> = {
   inbox: { label: 'Inbox', icon: Inbox },
+  snoozed: { label: 'Snoozed', icon: AlarmClock },
   sent: { label: 'Sent', icon: Send },
   drafts: { label: 'Drafts', icon: File },
   archive: { label: 'Archive', icon: Archive },
@@ -17,8 +20,10 @@ export const FOLDERS: Record<MailFolder, { label: string; icon: IconComponent }>
   trash: { label: 'Trash', icon: Trash },
 };
 
-export function getMoveTargets(folder: MailFolder): MoveTarget[] {
+const MOVE_TARGETS: MoveTarget[] = ['inbox', 'archive', 'spam', 'trash'];
+
+export function getMoveTargets(folder: MailScope): MoveTarget[] {
   if (folder === 'drafts') return [];
   if (folder === 'sent') return ['archive', 'trash'];
-  return MAIL_FOLDERS.filter((target): target is MoveTarget => ![folder, 'sent', 'drafts'].includes(target));
+  return MOVE_TARGETS.filter((target) => target !== folder);
 }

@@ -1,5 +1,5 @@
 import type { MoveTarget, ThreadSelection } from '@waxwing/client/mail/mailActions';
-import type { MailFolder } from '@waxwing/core/mail/schema';
+import type { MailScope } from '@waxwing/client/mail/threadIndex';
 import { useDialogs, useToast, type IconComponent, type SheetAction } from '@waxwing/ui';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import Mail from 'lucide-react-native/icons/mail';
@@ -10,6 +10,7 @@ import StarOff from 'lucide-react-native/icons/star-off';
 import { useMemo } from 'react';
 import { useRunAction } from '../../hooks/useRunAction';
 import { useSession } from '../../hooks/useSession';
+import { useBlockOffer } from './blocks/useBlockOffer';
 import { FOLDERS, getMoveTargets } from './folders';
 
 export type ThreadAction = SheetAction & { icon: IconComponent };
@@ -31,8 +32,14 @@ export interface ThreadActions {
 /** `onDone` runs once the threads have left the folder or were marked as unread. */
 type GetThreadActions = (selection: ThreadSelection, onDone?: () => void) => ThreadActions;
 
-function isDeletionPermanent(folder: MailFolder): boolean {
+function isDeletionPermanent(folder: MailScope): boolean {
   return folder === 'trash' || folder === 'spam' || folder === 'drafts';
+}
+
+function describeUnmoved(folder: MailScope, target: MoveTarget): string {
+  return folder === 'labelled'
+    ? `There is nothing here to move to ${FOLDERS[target].label}.`
+    : 'A message that is waiting to be sent cannot be moved.';
 }
 
 /** The same actions serve a swipe, a selection and an open thread. */
@@ -41,6 +48,7 @@ export function useThreadActions(): GetThreadActions {
   const dialogs = useDialogs();
   const toast = useToast();
   const runAction = useRunAction();
+  const offerBlock = useBlockOffer();
 
   return useMemo<GetThreadActions>(
     () => (selection, onDone) => {
@@ -49,8 +57,9 @@ export function useThreadActions(): GetThreadActions {
       function moveTo(target: MoveTarget): void {
         runAction(async () => {
           const { movedCount, undo } = await mail.moveThreads(selection, target);
-          if (movedCount === 0) return toast.show('A message that is waiting to be sent cannot be moved.');
+          if (movedCount === 0) return toast.show(describeUnmoved(folder, target));
           onDone?.();
+          if (target === 'spam' && offerBlock(threadIds, () => runAction(undo))) return;
           toast.show({ message: `Moved to ${FOLDERS[target].label}`, onUndo: () => runAction(undo) });
         });
       }
@@ -81,8 +90,10 @@ export function useThreadActions(): GetThreadActions {
         onPress: () => moveTo(target),
       });
       const notSpam = { ...getMoveAction('inbox', 'Not spam'), icon: ShieldCheck };
-      const filings: Record<MailFolder, ThreadAction | undefined> = {
+      const filings: Record<MailScope, ThreadAction | undefined> = {
         inbox: getMoveAction('archive'),
+        snoozed: getMoveAction('inbox', 'Unsnooze'),
+        labelled: getMoveAction('archive'),
         sent: getMoveAction('archive'),
         drafts: undefined,
         archive: getMoveAction('inbox', 'Move to Inbox'),
@@ -131,6 +142,6 @@ export function useThreadActions(): GetThreadActions {
         getMenuActions,
       };
     },
-    [mail, dialogs, toast, runAction],
+    [mail, dialogs, toast, runAction, offerBlock],
   );
 }

@@ -17,7 +17,6 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import PackageOpen from 'lucide-react-native/icons/package-open';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import Signature from 'lucide-react-native/icons/signature';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
@@ -29,6 +28,7 @@ import { useThemePreference } from '../../hooks/useThemePreference';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { MemberAvatar } from '../shared/MemberAvatar';
+import { MailSection } from './MailSection';
 import { NotificationsSection } from './NotificationsSection';
 import { OwnKeyResetBanner, SecuritySection } from './SecuritySection';
 import { buildSignOutConfirmation, formatFontScale } from './SettingsScreen.model';
@@ -96,24 +96,6 @@ function AppearanceSection(): ReactElement {
   );
 }
 
-function MailSection(): ReactElement {
-  const { navigate } = useAppNavigation();
-  const hasSignature = useStore(useSession().settings.store, ({ signature }) => signature !== '');
-  return (
-    <Section title="Mail">
-      <Card>
-        <CardRow
-          icon={Signature}
-          label="Signature"
-          value={hasSignature ? 'On' : 'None'}
-          hasChevron
-          onPress={() => navigate('Signature')}
-        />
-      </Card>
-    </Section>
-  );
-}
-
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const client = useClient();
   const dialogs = useDialogs();
@@ -134,8 +116,18 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
       <SecuritySection />
       <Section title="Your data">
         <Card>
-<CardRow icon={Download} label="Import mail" hasChevron onPress={() => navigation.navigate('ImportMail')} />
-<CardRow icon={PackageOpen} label="Export my data" hasChevron onPress={() => navigation.navigate('ExportData')} />
+          <CardRow
+            icon={Download}
+            label="Import mail"
+            hasChevron
+            onPress={() => navigation.navigate('ImportMail')}
+          />
+          <CardRow
+            icon={PackageOpen}
+            label="Export my data"
+            hasChevron
+            onPress={() => navigation.navigate('ExportData')}
+          />
           <CardRow
             icon={Download}
             label="Import mail"

@@ -19,7 +19,7 @@ import type { BodyStore } from './bodyStore';
 import type { MailContext } from './mailContext';
 import { convertEditorHtml } from './outgoingBody';
 import type { Recipients } from './recipients';
-import { getQuoteHeading, getReplyRecipients, type ReplyKind } from './replyFields';
+import { getQuoteHeading, getReplyAddress, getReplyRecipients, type ReplyKind } from './replyFields';
 
 const MAX_DRAFT_BYTES = 500 * KB;
 
@@ -69,6 +69,7 @@ export function createDrafts(
     return {
       id: `${identity.memberId}_${threadId}`,
       threadId,
+      fromAddr: '',
       to: fields.to ?? [],
       cc: fields.cc ?? [],
       bcc: fields.bcc ?? [],
@@ -90,6 +91,7 @@ export function createDrafts(
   async function createReply(messageId: string, kind: ReplyKind, dateText: string): Promise<Draft> {
     const original = await requireMessage(messageId);
     const body = await bodies.read(messageId);
+    await recipients.waitUntilLoaded();
     const isForward = kind === 'forward';
     const subject = isForward ? getForwardSubject(original.subject) : getReplySubject(original.subject);
     const copies = (isForward ? body.attachments : []).map(async (attachment) => ({
@@ -97,7 +99,8 @@ export function createDrafts(
       blob: await blobs.reencrypt(attachment.blob),
     }));
     return {
-      ...(await create({ subject, ...getReplyRecipients(original, body, kind, recipients.isOwnAddress) })),
+      ...(await create({ subject, ...getReplyRecipients(original, body, kind, recipients.canSendAs) })),
+      fromAddr: getReplyAddress(original, recipients.canSendAs),
       threadId: original.threadId,
       attachments: await Promise.all(copies),
       references: trimReferences([...body.references, original.providerMessageId].filter(Boolean)),

@@ -4,13 +4,13 @@ import type { MailFolder, MailMessage } from '@waxwing/core/mail/schema';
 import { z } from 'zod';
 import type { Collection } from '../sync/collection';
 import type { MailContext } from './mailContext';
-import { getListKey, getShownMessages, type ThreadIndex } from './threadIndex';
+import { getListKey, getShownMessages, isInScope, type MailScope, type ThreadIndex } from './threadIndex';
 
 export type MoveTarget = Extract<MailFolder, 'inbox' | 'archive' | 'spam' | 'trash'>;
 
 /** Threads as one folder lists them. */
 export interface ThreadSelection {
-  folder: MailFolder;
+  folder: MailScope;
   threadIds: readonly string[];
 }
 
@@ -26,13 +26,14 @@ export interface MailActions {
   /** Marking as unread affects only the newest message of each thread. */
   setThreadsRead(selection: ThreadSelection, read: boolean): Promise<void>;
   setThreadsStarred(selection: ThreadSelection, starred: boolean): Promise<void>;
+  setThreadsLabel(selection: ThreadSelection, labelId: string, isApplied: boolean): Promise<void>;
   /** Deletes the threads' messages in that folder for good. */
   deleteThreads(selection: ThreadSelection): Promise<void>;
   deleteMessages(messageIds: readonly string[]): Promise<void>;
   emptyFolder(folder: 'trash' | 'spam'): Promise<void>;
 }
 
-type Flags = Partial<Pick<MailMessage, 'folder' | 'read' | 'starred'>>;
+type Flags = Partial<Pick<MailMessage, 'folder' | 'read' | 'starred' | 'labelIds'>>;
 
 /** One's own messages return to Sent, and are never spam. */
 function getDestination({ status, folder }: MailMessage, target: MoveTarget): MailFolder {
@@ -61,7 +62,7 @@ export function createMailActions(
       const thread = messagesByThread.getGroup(threadId);
       return scope === 'shown'
         ? getShownMessages(thread, folder)
-        : thread.filter((message) => message.folder === folder);
+        : thread.filter((message) => isInScope(message, folder));
     });
   }
 
@@ -99,7 +100,11 @@ export function createMailActions(
     async moveThreads(selection, target) {
       // Trash takes the whole conversation. Archiving leaves one's own replies in Sent.
       const threads = await getThreads(selection, target === 'trash' ? 'shown' : 'folder');
-      const moved = threads.flat().filter((message) => getDestination(message, target) !== message.folder);
+      const staysInSent = ({ folder }: MailMessage): boolean =>
+        selection.folder === 'labelled' && folder === 'sent' && target !== 'trash';
+      const moved = threads
+        .flat()
+        .filter((message) => getDestination(message, target) !== message.folder && !staysInSent(message));
       await updateMessages(moved, (message) => ({ folder: getDestination(message, target) }));
       return { movedCount: moved.length, undo: () => updateMessages(moved, ({ folder }) => ({ folder })) };
     },
@@ -120,6 +125,15 @@ export function createMailActions(
         candidates.filter((message) => message.starred !== starred),
         () => ({ starred }),
       );
+    },
+
+    async setThreadsLabel(selection, labelId, isApplied) {
+      const targets = (await getThreads(selection, 'shown'))
+        .flat()
+        .filter(({ status, labelIds }) => status !== 'draft' && labelIds.includes(labelId) !== isApplied);
+      await updateMessages(targets, ({ labelIds }) => ({
+        labelIds: isApplied ? [...labelIds, labelId] : labelIds.filter((id) => id !== labelId),
+      }));
     },
 
     async emptyFolder(folder) {

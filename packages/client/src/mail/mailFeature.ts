@@ -1,5 +1,4 @@
 import { SECOND_MS } from '@waxwing/core/limits';
-import type { MailLabel } from '@waxwing/core/mail/labels';
 import type { MailMessage } from '@waxwing/core/mail/schema';
 import { applyTimeout, waitForState } from '../async';
 import type { Collection } from '../sync/collection';
@@ -10,21 +9,30 @@ import { createMailActions, type MailActions } from './mailActions';
 import type { MailContext } from './mailContext';
 import { createMailIndexes, type MailIndexes } from './mailIndexes';
 import { createMessageCollection } from './messageCollection';
-import { createLabelCollection } from './organizing/labels';
+import { createAliases, type Aliases } from './organizing/aliases';
+import { createAutoReplies, type AutoReplies } from './organizing/autoReplies';
+import { createBlocks, type Blocks } from './organizing/blocks';
+import { createLabels, type Labels } from './organizing/labels';
+import { createRules, type Rules } from './organizing/rules';
+import { createSnooze, type Snooze } from './organizing/snooze';
 import { createOutbox, type Outbox } from './outbox';
 import { createRecipients, type Recipients } from './recipients';
 import { createSenders, type Senders } from './senders';
 
 const REFRESH_TIMEOUT_MS = 15 * SECOND_MS;
 
-export interface MailFeature extends MailIndexes, MailActions {
+export interface MailFeature extends MailIndexes, MailActions, Snooze {
   messages: Collection<MailMessage>;
   bodies: Omit<BodyStore, 'remove'>;
   drafts: Drafts;
   outbox: Outbox;
   recipients: Recipients;
   senders: Senders;
-  labels: Collection<MailLabel>;
+  aliases: Aliases;
+  labels: Labels;
+  rules: Rules;
+  blocks: Blocks;
+  autoReplies: AutoReplies;
   /** Reconnects, and resolves once the device has every change. Offline it resolves at once. */
   refresh(): Promise<void>;
 }
@@ -34,18 +42,25 @@ export function createMailFeature(context: MailContext): MailFeature {
   const messages = createMessageCollection(context);
   const indexes = createMailIndexes(context, messages);
   const bodies = createBodyStore(context, messages);
-  const recipients = createRecipients(context);
+  const aliases = createAliases(context);
+  const rules = createRules(context, messages, indexes);
+  const recipients = createRecipients(context, aliases);
   const drafts = createDrafts(context, messages, bodies, recipients);
   startBodyPrefetch(context, messages, bodies);
 
   return {
     ...indexes,
     ...createMailActions(context, messages, indexes),
+    ...createSnooze(context, messages, indexes),
     messages,
     bodies,
     drafts,
     recipients,
-    labels: createLabelCollection(context),
+    aliases,
+    rules,
+    labels: createLabels(context, rules),
+    blocks: createBlocks(context),
+    autoReplies: createAutoReplies(context),
     outbox: createOutbox(context, { messages, bodies, drafts, recipients }),
     senders: createSenders(context, messages),
     async refresh() {

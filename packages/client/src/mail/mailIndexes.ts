@@ -12,7 +12,7 @@ const SNAPSHOT_THREAD_COUNT = 20;
 const SNAPSHOT_MESSAGES_PER_THREAD = 10;
 const SNAPSHOT_DELAY_MS = SECOND_MS;
 
-/** Unread threads. Drafts are never unread, so that folder counts all of its threads. */
+/** Unread threads. Drafts and Snoozed hold what is still to do, so they count all of theirs. */
 type FolderCounts = Record<MailFolder, number>;
 
 /** What the first screen shows at a cold start, while the collection is still loading. */
@@ -38,7 +38,8 @@ export function createMailIndexes(
 
   function countThreads(): FolderCounts {
     const getCount = (folder: MailFolder): number =>
-      lists.getGroup(getListKey(folder, folder === 'drafts' ? 'all' : 'unread')).length;
+      lists.getGroup(getListKey(folder, folder === 'drafts' || folder === 'snoozed' ? 'all' : 'unread'))
+        .length;
     return Object.fromEntries(MAIL_FOLDERS.map((folder) => [folder, getCount(folder)])) as FolderCounts;
   }
 

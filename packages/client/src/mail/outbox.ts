@@ -127,13 +127,13 @@ export function createOutbox(
     sendAt: number | null,
   ): Promise<void> {
     const body = await bodies.read(messageId);
-    await members.waitUntilLoaded();
-    const memberIds = addresses.map((address) => recipients.resolve(address).memberId);
-    const hasOutsideRecipients = memberIds.includes(null);
+    await recipients.waitUntilLoaded();
+    const resolved = addresses.map(recipients.resolve);
     const message = messages.get(messageId);
     // A retry to members alone does not make private what outside recipients have already received.
     const isEndToEndEncrypted =
-      !hasOutsideRecipients && (message?.status !== 'failed' || message.isEndToEndEncrypted);
+      resolved.every(({ memberId }) => memberId !== null) &&
+      (message?.status !== 'failed' || message.isEndToEndEncrypted);
     const request: SendRequest = {
       messageId,
       sendId: services.crypto.createId(),
@@ -142,15 +142,15 @@ export function createOutbox(
       summary: { ...summarizeBody(body), isEndToEndEncrypted },
       body: await toStoredBody(body),
       attachmentBlobs: body.attachments.map(({ blob }) => blob),
-      memberIds: memberIds.filter((memberId) => memberId !== null),
-      hasOutsideRecipients,
+      memberIds: resolved.flatMap(({ readerIds }) => readerIds),
+      hasOutsideRecipients: resolved.some(({ readerIds }) => readerIds.length === 0),
     };
-    const { email: fromAddr = '', displayName: fromName = '' } = members.get(identity.memberId) ?? {};
+    const fromAddr = envelope.fromAddr || (members.get(identity.memberId)?.email ?? '');
     const change = messages.buildUpdate(messageId, {
       status: 'queued',
       folder: 'sent',
       fromAddr,
-      fromName,
+      fromName: recipients.getSenderName(fromAddr),
       sendAt,
       failedRecipients: [],
     });
@@ -192,6 +192,12 @@ export function createOutbox(
     send: (draft, { sendAt = connection.getServerTime() + UNDO_SEND_MS } = {}) =>
       runOnce(draft.id, 'draft', async () => {
         const envelope = parseEnvelope(draft);
+        await recipients.waitUntilLoaded();
+        if (envelope.fromAddr !== '' && !recipients.canSendAs(envelope.fromAddr))
+          throw new AppError(
+            'mail-sender-not-allowed',
+            `fromAddr of messageId ${draft.id} is not the member's`,
+          );
         assertAttachmentsFit(getTotalBytes(draft.attachments));
         if (sendAt > connection.getServerTime() + limits.scheduledSendMs) {
           throw new AppError('mail-schedule-too-far', `sendAt ${sendAt} is more than 30 days ahead`);

@@ -24,6 +24,15 @@ export function getReplyRecipients(
   return to.length + cc.length > 0 ? { to, cc } : { to: removeDuplicates(primary), cc: [] };
 }
 
+/** The user's address that was written to, or that they wrote from. Empty for their main address. */
+export function getReplyAddress(
+  { status, fromAddr, deliveredTo, to, cc }: Original & Pick<MailMessage, 'deliveredTo'>,
+  canSendAs: (address: string) => boolean,
+): string {
+  const candidates = status === 'received' ? [deliveredTo, ...to, ...cc] : [fromAddr];
+  return candidates.find(canSendAs) ?? '';
+}
+
 export function getQuoteHeading(
   { fromAddr, fromName, to, cc, subject }: Original,
   kind: ReplyKind,

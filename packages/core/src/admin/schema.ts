@@ -30,10 +30,13 @@ export const auditEventSchema = z.object({
     'domain-proven',
     'domain-selected',
     'domain-lost',
+    'address-added',
+    'address-changed',
+    'address-deleted',
   ]),
   /** Null when nobody in the workspace acted. */
   actorId: z.string().nullable(),
-  /** A member id, or a domain for the `domain-` kinds. */
+  /** A member id. For the `domain-` and `address-` kinds, the domain or the address. */
   subject: z.string(),
 });
 

@@ -25,6 +25,7 @@ export function getRecipientEntries({ entries, text }: RecipientFieldValue): str
 
 export const composeFormSchema = z
   .object({
+    fromAddr: z.string(),
     to: recipientFieldSchema,
     cc: recipientFieldSchema,
     bcc: recipientFieldSchema,

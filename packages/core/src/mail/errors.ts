@@ -7,5 +7,8 @@ export const mailErrorMessages = {
   'mail-hourly-limit': 'You can write to 500 outside recipients per hour. This message will be sent later.',
   'mail-recipient-unavailable': 'A recipient is no longer in your workspace.',
   'mail-schedule-too-far': 'Choose a time within the next 30 days.',
+  'mail-sender-not-allowed': 'You can no longer send from that address. Choose another.',
+  'mail-label-exists': 'You already have a label with that name.',
+  'mail-too-many-rules': 'You can have up to 200 rules. Delete one first.',
   'mail-unsubscribe-failed': 'The sender did not accept the request. Try again later.',
 };

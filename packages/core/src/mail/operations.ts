@@ -4,6 +4,7 @@ import { emailAddressSchema } from '../emailAddress';
 import { idSchema } from '../ids';
 import { KB, limits } from '../limits';
 import type { OperationContracts } from '../operationContract';
+import { aliasFormSchema } from './aliases';
 import { toHeaderText } from './headerText';
 import { MAX_MESSAGE_ID_LENGTH, MAX_REFERENCE_COUNT } from './threading';
 
@@ -12,6 +13,8 @@ export const MAX_DELETED_MESSAGE_COUNT = 100;
 const addressesSchema = z.array(emailAddressSchema).max(limits.recipientsPerMessage);
 
 export const mailEnvelopeSchema = z.object({
+  /** An address at which the caller receives mail. Empty for their main address. */
+  fromAddr: z.union([z.literal(''), emailAddressSchema]).default(''),
   to: addressesSchema,
   cc: addressesSchema,
   bcc: addressesSchema,
@@ -27,7 +30,7 @@ export const mailEnvelopeSchema = z.object({
 });
 
 export const mailOperations = {
-  /** Queues a draft, or a failed message for those who did not receive it. The sender is the caller. */
+  /** Queues a draft, or a failed message for those who did not receive it. */
   sendMail: {
     access: 'member',
     input: z.object({
@@ -63,6 +66,15 @@ export const mailOperations = {
     input: z.object({ address: z.string().max(320) }),
     output: z.object({}),
   },
+  /** At `endAt`, or at once if that has passed, returns the caller's snoozed mail that is due to the inbox. */
+  endSnoozes: { access: 'member', input: z.object({ endAt: z.number() }), output: z.object({}) },
+  /** Creates or replaces an alias or a group address. */
+  saveMailAlias: {
+    access: 'admin',
+    input: z.object({ aliasId: z.uuid(), alias: aliasFormSchema }),
+    output: z.object({}),
+  },
+  deleteMailAlias: { access: 'admin', input: z.object({ aliasId: idSchema }), output: z.object({}) },
 } satisfies OperationContracts;
 
 export type MailEnvelope = z.output<typeof mailEnvelopeSchema>;

@@ -4,7 +4,7 @@ import { blobReferenceSchema } from '../crypto/blob';
 import { KB, SECOND_MS } from '../limits';
 import { recordSchema } from '../sync/document';
 
-export const MAIL_FOLDERS = ['inbox', 'sent', 'drafts', 'archive', 'spam', 'trash'] as const;
+export const MAIL_FOLDERS = ['inbox', 'snoozed', 'sent', 'drafts', 'archive', 'spam', 'trash'] as const;
 export const UNDO_SEND_MS = 10 * SECOND_MS;
 /** Of JSON. With its encoding and 100 wrapped keys, this much fits in a Firestore document. */
 export const MAX_INLINE_BODY_BYTES = 512 * KB;
@@ -47,6 +47,8 @@ export const mailBodySchema = z.object({
 export const storedBodySchema = z.union([mailBodySchema, z.object({ bodyBlob: blobReferenceSchema })]);
 
 const draftContentSchema = z.object({
+  /** The address to send as. Empty for the member's main address. */
+  fromAddr: z.string().default(''),
   bodyHtml: z.string(),
   attachments: z.array(mailAttachmentSchema),
   references: z.array(z.string()),

@@ -41,7 +41,12 @@ export const deviceSchema = z.object({
 export interface MailAddressRoute {
   address: string;
   workspaceId: string;
+  /** They receive its mail, and may send as it. */
   memberIds: string[];
+  /** The entry of `mailAliases` that it belongs to. A member's main address has none. */
+  aliasId?: string;
+  /** Only on a group address: the sender's name in mail from it. */
+  groupName?: string;
 }
 
 export type Workspace = z.infer<typeof workspaceSchema>;

@@ -22,6 +22,8 @@ export interface SheetAction {
 interface SheetRowProps
   extends SheetAction, Pick<TouchableProps, 'role' | 'aria-checked' | 'aria-label' | 'onLongPress'> {
   leading?: ReactNode;
+  /** A state mark at the end. */
+  trailing?: ReactNode;
   /** Text at the end, such as a count. */
   detail?: string;
   isSelected?: boolean;
@@ -32,6 +34,7 @@ export function SheetRow({
   label,
   icon,
   leading,
+  trailing,
   description,
   detail,
   isDestructive,
@@ -55,6 +58,7 @@ export function SheetRow({
       <TextSlot color={isSelected ? 'textPrimary' : 'textTertiary'} weight={weight}>
         {detail}
       </TextSlot>
+      {trailing}
       {isSelected && detail === undefined && <Icon icon={Check} size={20} />}
     </Touchable>
   );

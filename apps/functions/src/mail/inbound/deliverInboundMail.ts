@@ -1,9 +1,12 @@
+import { hasSenderWarning } from '@waxwing/core/mail/schema';
 import type { Firestore } from 'firebase-admin/firestore';
 import { getUsedBytes } from '../../blobs/storageUsage';
 import { applyReceivedCalendar } from '../../calendar/receivedCalendar';
 import type { ServerServices } from '../../services/serverServices';
 import { loadPublicKey, loadWorkspace } from '../../workspace/members';
+import { autoReplyToOutsider } from '../autoReply/replyToOutsider';
 import type { InboundEnvelope } from '../inboundProtocol';
+import { chooseFiling, SPAM_FILING } from '../organizing/chooseFiling';
 import { authenticateMail, type MailAuthentication } from './authenticateMail';
 import { checkSender } from './checkSender';
 import { InboundRefusal } from './inboundRefusal';
@@ -12,11 +15,13 @@ import { parseMail, type ParsedMail } from './parseMail';
 import type { RecipientRoute } from './routeRecipient';
 
 const MAX_QUOTA_RATIO = 1.1;
+/** The score from which Rspamd itself marks a message as spam. */
+const MIN_SPAM_SCORE = 6;
 
 interface CheckedMail {
   parsed: ParsedMail;
   authentication: MailAuthentication;
-  recipientAddress: string;
+  envelope: InboundEnvelope;
 }
 
 async function assertWithinQuota(firestore: Firestore, workspaceId: string): Promise<void> {
@@ -31,7 +36,7 @@ async function assertWithinQuota(firestore: Firestore, workspaceId: string): Pro
 async function deliverToMailbox(
   services: ServerServices,
   mailbox: Mailbox,
-  { parsed, authentication, recipientAddress }: CheckedMail,
+  { parsed, authentication, envelope }: CheckedMail,
 ): Promise<void> {
   const { authVerdict, isAuthenticated, isRejectedByPolicy } = authentication;
   const { fromAddr, fromName } = parsed;
@@ -40,20 +45,40 @@ async function deliverToMailbox(
     fromName,
     isAuthenticated,
   });
-  const folder = isRejectedByPolicy ? 'spam' : 'inbox';
-  await ingestMail(services, mailbox, parsed, {
-    fields: { folder, authVerdict, isAuthenticated, phishFlag: phishWarning !== null, phishWarning },
+  const deliveredTo = envelope.recipient.trim().toLowerCase();
+  const filing =
+    isRejectedByPolicy || (envelope.spamScore ?? 0) >= MIN_SPAM_SCORE
+      ? SPAM_FILING
+      : await chooseFiling(
+          services.firestore,
+          mailbox.memberId,
+          { ...parsed, deliveredTo },
+          { isFromMember: false },
+        );
+  const verdicts = { authVerdict, isAuthenticated, phishFlag: phishWarning !== null, phishWarning };
+  const { isNew } = await ingestMail(services, mailbox, parsed, {
+    fields: { ...filing, ...verdicts, deliveredTo },
     isLive: true,
   });
+
+  const isFlagged = hasSenderWarning(verdicts) || filing.folder === 'spam';
+  if (isNew && !isFlagged) {
+    await autoReplyToOutsider(services, mailbox, {
+      parsed,
+      deliveredTo,
+      envelopeSender: envelope.sender,
+      folder: filing.folder,
+    });
+  }
   if (parsed.body.calendar === null) return;
   await applyReceivedCalendar(services, {
     memberId: mailbox.memberId,
     workspaceId: mailbox.workspaceId,
-    recipientAddress,
+    recipientAddress: deliveredTo,
     fromAddr,
     calendarText: parsed.body.calendar.text,
     isAuthenticated: authVerdict === 'pass',
-    isFlagged: authVerdict === 'fail' || phishWarning !== null,
+    isFlagged,
   });
 }
 
@@ -68,7 +93,7 @@ export async function deliverInboundMail(
   await assertWithinQuota(firestore, workspaceId);
   const parsed = await parseMail(raw);
   const authentication = await authenticateMail(services, raw, envelope, parsed.fromAddr);
-  const mail = { parsed, authentication, recipientAddress: envelope.recipient.trim().toLowerCase() };
+  const mail = { parsed, authentication, envelope };
 
   let hasMemberWithoutKeys = false;
   for (const member of members) {

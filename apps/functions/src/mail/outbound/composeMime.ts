@@ -13,6 +13,8 @@ import type { OutboxEntry } from './outbox';
 
 type ReadEntryBlob = (blob: BlobReference) => Promise<Buffer>;
 
+const AUTO_REPLY_HEADERS = { 'Auto-Submitted': 'auto-replied', 'X-Auto-Response-Suppress': 'All' };
+
 const PLAIN_TEXT_OPTIONS = {
   wordwrap: false as const,
   selectors: [
@@ -63,6 +65,7 @@ export async function composeMime(services: ServerServices, entry: OutboxEntry):
     messageId: `<${providerMessageId}>`,
     inReplyTo: bracketedReferences.at(-1),
     references: bracketedReferences,
+    headers: entry.isAutoReply ? AUTO_REPLY_HEADERS : undefined,
     date: new Date(services.clock.now()),
     text: convert(bodyHtml, PLAIN_TEXT_OPTIONS) || ' ',
     html: bodyHtml,

@@ -1,8 +1,10 @@
 import type { FailedRecipient } from '@waxwing/core/mail/schema';
 import type { ServerServices } from '../../services/serverServices';
 import { loadMember } from '../../workspace/members';
+import { autoReplyToMember } from '../autoReply/replyToMember';
 import { hashText, storeMessage } from '../mailbox';
 import { notifyNewMail } from '../notifyNewMail';
+import { chooseFiling } from '../organizing/chooseFiling';
 import { composeMime } from './composeMime';
 import type { OutboxEntry } from './outbox';
 import { signMime } from './signMime';
@@ -11,7 +13,7 @@ import { signMime } from './signMime';
 async function storeMembersCopy(
   services: ServerServices,
   entry: OutboxEntry,
-  memberId: string,
+  { memberId, address: deliveredTo }: OutboxEntry['memberRecipients'][number],
 ): Promise<boolean> {
   const { workspaceId, mail, blobIds } = entry;
   const { references, ...headers } = entry.headers;
@@ -19,6 +21,12 @@ async function storeMembersCopy(
   if (member.status !== 'active' || member.keyId !== mail.body.wrappedKeys[memberId]?.readerKeyId)
     return false;
 
+  const filing = await chooseFiling(
+    services.firestore,
+    memberId,
+    { ...headers, deliveredTo },
+    { isFromMember: true },
+  );
   const isNew = await storeMessage(
     services,
     { memberId, workspaceId },
@@ -29,22 +37,21 @@ async function storeMembersCopy(
       blobIds,
       fields: {
         ...headers,
+        ...filing,
+        deliveredTo,
         bcc: [],
-        folder: 'inbox',
         status: 'received',
         receivedAt: services.clock.now(),
         read: false,
-        starred: false,
         authVerdict: 'pass',
         isAuthenticated: true,
         phishFlag: false,
         phishWarning: null,
-        deliveredTo: '',
-        labelIds: [],
       },
     },
   );
-  if (isNew) await notifyNewMail(services, memberId);
+  if (isNew && filing.folder === 'inbox') await notifyNewMail(services, memberId);
+  if (isNew) await autoReplyToMember(services, entry, memberId, { deliveredTo, folder: filing.folder });
   return true;
 }
 
@@ -56,7 +63,8 @@ export async function deliverToMembers(
   const failures: FailedRecipient[] = [];
   for (const { address, memberId } of entry.memberRecipients) {
     try {
-      if (!(await storeMembersCopy(services, entry, memberId))) failures.push({ address, isPermanent: true });
+      if (!(await storeMembersCopy(services, entry, { address, memberId })))
+        failures.push({ address, isPermanent: true });
     } catch (error) {
       services.logger.logError(`Storing a copy for memberId ${memberId} failed`, error);
       failures.push({ address, isPermanent: false });
@@ -75,7 +83,8 @@ export async function relayToOutside(
   try {
     const raw = await signMime(services, headers.fromAddr, await composeMime(services, entry));
     const { refused } = await services.mailTransport.sendMessage({
-      from: headers.fromAddr,
+      // RFC 3834: with an empty envelope sender, nothing answers or bounces to an automatic reply.
+      from: entry.isAutoReply ? '' : headers.fromAddr,
       to: outsideRecipients,
       raw,
     });

@@ -27,6 +27,7 @@ export interface OutboxEntry {
   dueAt: number;
   attemptCount: number;
   headers: OutgoingHeaders;
+  isAutoReply: boolean;
   mail: EncryptedMail;
   /** Base64. Null when no recipient is outside the workspace. */
   bodyKey: string | null;

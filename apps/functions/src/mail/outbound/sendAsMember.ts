@@ -19,10 +19,12 @@ export interface MemberMail {
   subject: string;
   text: string;
   icalEvent?: { method: string; content: string };
+  /** Marks it as an automatic reply to the last of `references`. */
+  autoReply?: { references: string[] };
 }
 
 async function buildEntry(itemId: string, mailToSend: MemberMail, now: number): Promise<OutboxEntry> {
-  const { workspaceId, member, to, subject, text, icalEvent } = mailToSend;
+  const { workspaceId, member, to, subject, text, icalEvent, autoReply } = mailToSend;
   const body = createMailBody({
     bodyHtml: convertTextToHtml(text),
     calendar: icalEvent ? { method: icalEvent.method, text: icalEvent.content } : null,
@@ -42,8 +44,9 @@ async function buildEntry(itemId: string, mailToSend: MemberMail, now: number): 
       cc: [],
       subject,
       providerMessageId: `${itemId}@${getAddressDomain(member.email)}`,
-      references: [],
+      references: autoReply?.references ?? [],
     },
+    isAutoReply: autoReply !== undefined,
     mail,
     bodyKey: encodeBase64(bodyKey),
     blobIds: [],

@@ -14,6 +14,7 @@ import { getMessageReference } from '../mailbox';
 import { deliverOutgoingMailJob } from './deliveryJob';
 import { getOutboxReference, parseActiveEntry, type OutboxEntry } from './outbox';
 import { countOutsideRecipients } from './outsideLimit';
+import { resolveSender } from './resolveSender';
 
 type Recipients = Pick<OutboxEntry, 'memberRecipients' | 'outsideRecipients'>;
 
@@ -44,7 +45,10 @@ function getAddresses(message: MailDocument, { envelope }: SendMailInput): strin
   return addresses;
 }
 
-/** An address counts as a member's only when the device encrypted to everyone behind it. */
+/**
+ * An address counts as a member's when the device encrypted to everyone behind it. Without `bodyKey` some
+ * of them suffice: the others joined the group after the message was written.
+ */
 async function routeAddresses(
   { services, caller }: OperationContext,
   addresses: string[],
@@ -56,8 +60,10 @@ async function routeAddresses(
     const route = routes[addressIndex];
     const isEncryptedTo = (memberId: string): boolean =>
       memberId in input.body.wrappedKeys && memberId in input.summary.wrappedKeys;
-    if (route?.workspaceId === caller.workspaceId && route.members.every(({ id }) => isEncryptedTo(id))) {
-      recipients.memberRecipients.push(...route.members.map(({ id }) => ({ address, memberId: id })));
+    const members = route?.workspaceId === caller.workspaceId ? route.members : [];
+    const readers = members.filter(({ id }) => isEncryptedTo(id));
+    if (readers.length > 0 && (readers.length === members.length || input.bodyKey === null)) {
+      recipients.memberRecipients.push(...readers.map(({ id }) => ({ address, memberId: id })));
     } else if (input.bodyKey !== null) {
       recipients.outsideRecipients.push(address);
     } else {
@@ -107,7 +113,7 @@ async function buildEntry(
   await assertBlobsFit(context, messageId, bodyBlobIds);
   const recipients = await routeAddresses(context, getAddresses(message, input), input);
 
-  const { email: fromAddr, displayName: fromName } = caller.member;
+  const { fromAddr, fromName } = await resolveSender(context, input.envelope.fromAddr);
   // A retry keeps the Message-ID, so that a recipient's server can recognize a duplicate.
   const providerMessageId = message.providerMessageId || `${sendId}@${getAddressDomain(fromAddr)}`;
   return {
@@ -118,6 +124,7 @@ async function buildEntry(
     dueAt: Math.max(sendAt, services.clock.now()),
     attemptCount: 0,
     headers: { fromAddr, fromName, to, cc, subject, providerMessageId, references },
+    isAutoReply: false,
     mail: { itemId: sendId, authorId: caller.memberId, summary, body },
     bodyKey: recipients.outsideRecipients.length > 0 ? input.bodyKey : null,
     blobIds: removeDuplicates([...attachmentBlobIds, ...bodyBlobIds]),

@@ -14,6 +14,7 @@ import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
+import { useMember } from '../../../hooks/useDirectory';
 import { useRunAction } from '../../../hooks/useRunAction';
 import { useSession } from '../../../hooks/useSession';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
@@ -21,8 +22,9 @@ import { useAttachFromFiles } from '../../blobs/useAttachFromFiles';
 import type { RichTextController } from '../../shared/RichTextEditor';
 import { RichTextToolbar } from '../../shared/RichTextToolbar';
 import { useFilePicker } from '../../shared/useFilePicker';
+import { FutureTimeSheet } from '../FutureTimeSheet';
+import { getScheduleOptions } from '../timeOptions.model';
 import { describeEncryption } from './compose.model';
-import { ScheduleSheet } from './ScheduleSheet';
 import type { Compose } from './useCompose';
 
 const FORMATS = ['bold', 'italic', 'unorderedList'] as const;
@@ -36,12 +38,12 @@ function ComposeStatus({ compose: { form, saveStatusText } }: { compose: Compose
     .filter(isValidAddress);
   const recipients = addresses.map(mail.recipients.resolve);
   const encryption = describeEncryption(recipients);
-  const changedKeyIndex = useStore(keyring.pins.records.store, () =>
-    recipients.findIndex(
-      ({ memberId }) => memberId !== null && keyring.pins.getKeyStatus(memberId) === 'changed',
-    ),
+  const memberId = useStore(keyring.pins.records.store, () =>
+    recipients
+      .flatMap(({ readerIds }) => readerIds)
+      .find((id) => keyring.pins.getKeyStatus(id) === 'changed'),
   );
-  const { name, memberId } = recipients[changedKeyIndex] ?? {};
+  const name = useMember(memberId)?.displayName;
   const color = encryption?.isEndToEnd ? 'success' : 'textSecondary';
 
   return (
@@ -147,10 +149,14 @@ export function ComposeFooter({
           />
         </Row>
       </Row>
-      <ScheduleSheet
+      <FutureTimeSheet
+        title="Schedule send"
+        fieldLabel="Send on"
+        confirmLabel="Schedule"
+        getOptions={getScheduleOptions}
         visible={isScheduling}
         onClose={() => setIsScheduling(false)}
-        onSchedule={compose.send}
+        onChoose={compose.send}
       />
       {picker}
     </>

@@ -32,6 +32,7 @@ import { RichTextEditor, useRichTextController } from '../../shared/RichTextEdit
 import { getSenderName } from '../message.model';
 import { getComposeTitle } from './compose.model';
 import { ComposeFooter } from './ComposeFooter';
+import { FromField } from './FromField';
 import { RecipientField } from './RecipientField';
 import { useCompose } from './useCompose';
 
@@ -72,6 +73,7 @@ function DraftEditor({ draft, onClose }: { draft: Draft; onClose: () => void }):
       footer={<ComposeFooter compose={compose} editor={editor} />}
     >
       <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="interactive">
+        <FromField control={control} initialAddress={draft.fromAddr} />
         <RecipientField
           form={compose.form}
           name="to"

@@ -7,16 +7,10 @@ import {
   type RecipientFieldValue,
 } from '@waxwing/core/mail/composeForm';
 import { getHtmlText } from '@waxwing/core/mail/mailHtml';
-import { addDays } from 'date-fns/addDays';
-import { nextMonday } from 'date-fns/nextMonday';
-import { setHours } from 'date-fns/setHours';
-import { startOfDay } from 'date-fns/startOfDay';
 
-const MORNING_HOUR = 8;
-const AFTERNOON_HOUR = 13;
-
-export function toComposeForm({ to, cc, bcc, subject, bodyHtml, attachments }: Draft): ComposeForm {
+export function toComposeForm({ fromAddr, to, cc, bcc, subject, bodyHtml, attachments }: Draft): ComposeForm {
   return {
+    fromAddr,
     to: { entries: to, text: '' },
     cc: { entries: cc, text: '' },
     bcc: { entries: bcc, text: '' },
@@ -62,7 +56,7 @@ export function getComposeTitle({ quote }: Draft): string {
 
 /** Null until there is a recipient. */
 export function describeEncryption(
-  recipients: readonly Recipient[],
+  recipients: readonly Pick<Recipient, 'memberId'>[],
 ): { isEndToEnd: boolean; text: string } | null {
   if (recipients.length === 0) return null;
   const isEndToEnd = recipients.every(({ memberId }) => memberId !== null);
@@ -70,16 +64,4 @@ export function describeEncryption(
     isEndToEnd,
     text: isEndToEnd ? 'Text and files end-to-end encrypted' : 'Not end-to-end encrypted',
   };
-}
-
-export function getScheduleOptions(now: number): { label: string; sendAt: number }[] {
-  const tomorrow = startOfDay(addDays(now, 1));
-  const options = [
-    { label: 'Tomorrow morning', sendAt: setHours(tomorrow, MORNING_HOUR).getTime() },
-    { label: 'Tomorrow afternoon', sendAt: setHours(tomorrow, AFTERNOON_HOUR).getTime() },
-  ];
-  return [
-    ...options,
-    { label: 'Next Monday', sendAt: setHours(nextMonday(tomorrow), MORNING_HOUR).getTime() },
-  ];
 }

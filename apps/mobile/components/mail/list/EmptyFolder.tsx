@@ -1,5 +1,6 @@
 import { EmptyState, useToast, type ButtonAction } from '@waxwing/ui';
 import Copy from 'lucide-react-native/icons/copy';
+import TagIcon from 'lucide-react-native/icons/tag';
 import type { ReactElement } from 'react';
 import { useCurrentMember } from '../../../hooks/useDirectory';
 import { useRunAction } from '../../../hooks/useRunAction';
@@ -26,7 +27,7 @@ export function EmptyFolder({ list: { folder, filter, setFilter } }: { list: Mai
 
   return (
     <EmptyState
-      icon={FOLDERS[folder].icon}
+      icon={folder === 'labelled' ? TagIcon : FOLDERS[folder].icon}
       title="No messages"
       message={getEmptyMessage(folder, filter, ownAddress)}
       action={getAction()}

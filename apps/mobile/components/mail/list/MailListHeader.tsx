@@ -1,39 +1,25 @@
-import { MAIL_FOLDERS } from '@waxwing/core/mail/schema';
-import { IconButton, OptionSheet, SelectionHeader, useDialogs } from '@waxwing/ui';
+import { IconButton, SelectionHeader, useDialogs } from '@waxwing/ui';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState, type ReactElement } from 'react';
-import { useStore } from 'zustand';
-import { useFormatters } from '../../../hooks/useFormatters';
-import { useSession } from '../../../hooks/useSession';
 import { HomeHeader } from '../../shared/HomeHeader';
 import { FOLDERS } from '../folders';
+import { useOrganizeSheets } from '../useOrganizeSheets';
 import { useThreadActions } from '../useThreadActions';
+import { FolderSheet } from './FolderSheet';
 import type { MailList } from './useMailList';
 
-function FolderHeader({ list: { folder, setFolder } }: { list: MailList }): ReactElement {
-  const counts = useStore(useSession().mail.counts);
-  const { formatNumber } = useFormatters();
+function FolderHeader({ list }: { list: MailList }): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { label } = FOLDERS[folder];
+  const title = list.folder === 'labelled' ? (list.label?.name ?? '') : FOLDERS[list.folder].label;
   return (
     <>
       <HomeHeader
-        title={label}
-        titleLabel={`${label}, choose folder`}
+        title={title}
+        titleLabel={`${title}, choose folder`}
         onTitlePress={() => setIsSheetOpen(true)}
       />
-      <OptionSheet
-        visible={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
-        options={MAIL_FOLDERS.map((value) => ({
-          value,
-          ...FOLDERS[value],
-          detail: formatNumber(counts[value]),
-        }))}
-        value={folder}
-        onChange={setFolder}
-      />
+      <FolderSheet list={list} visible={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
     </>
   );
 }
@@ -41,14 +27,14 @@ function FolderHeader({ list: { folder, setFolder } }: { list: MailList }): Reac
 function SelectedThreadsHeader({ list: { folder, threads, selection } }: { list: MailList }): ReactElement {
   const dialogs = useDialogs();
   const { selectedIds, selectIds, clearSelection } = selection;
-  const { filing, deletion, getMenuActions } = useThreadActions()(
-    { folder, threadIds: [...selectedIds] },
-    clearSelection,
-  );
+  const threadSelection = { folder, threadIds: [...selectedIds] };
+  const { filing, deletion, getMenuActions } = useThreadActions()(threadSelection, clearSelection);
+  const organize = useOrganizeSheets(threadSelection, clearSelection);
 
   function showMenu(): void {
     const selectedThreads = threads.filter(({ threadId }) => selectedIds.has(threadId));
     dialogs.showActions([
+      ...organize.menuActions,
       ...getMenuActions({
         isUnread: selectedThreads.some(({ isUnread }) => isUnread),
         isStarred: selectedThreads.every(({ isStarred }) => isStarred),
@@ -62,17 +48,20 @@ function SelectedThreadsHeader({ list: { folder, threads, selection } }: { list:
   }
 
   return (
-    <SelectionHeader
-      selectedCount={selectedIds.size}
-      onClose={clearSelection}
-      actions={
-        <>
-          {filing && <IconButton {...filing} />}
-          <IconButton {...deletion} />
-          <IconButton icon={Ellipsis} label="More actions" onPress={showMenu} />
-        </>
-      }
-    />
+    <>
+      <SelectionHeader
+        selectedCount={selectedIds.size}
+        onClose={clearSelection}
+        actions={
+          <>
+            {filing && <IconButton {...filing} />}
+            <IconButton {...deletion} />
+            <IconButton icon={Ellipsis} label="More actions" onPress={showMenu} />
+          </>
+        }
+      />
+      {organize.sheets}
+    </>
   );
 }
 

@@ -1,4 +1,5 @@
 import type { MailThread } from '@waxwing/client/mail/threadIndex';
+import type { MailLabel } from '@waxwing/core/mail/labels';
 import {
   createStyles,
   Icon,
@@ -24,6 +25,9 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { useServices } from '../../../hooks/useServices';
 import { useSession } from '../../../hooks/useSession';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { FOLDERS } from '../folders';
+import { LabelTag } from '../labels/LabelMarks';
+import { useLabels } from '../labels/useLabels';
 import { SenderAvatar } from '../SenderAvatar';
 import { useThreadActions } from '../useThreadActions';
 import { getRowContent, type RowContent, type RowTag } from './mailList.model';
@@ -32,11 +36,20 @@ const TAG_APPEARANCES: Record<RowTag['kind'], { icon: IconComponent; tone: Tone;
   warning: { icon: TriangleAlert, tone: 'danger' },
   failed: { icon: TriangleAlert, tone: 'danger' },
   queued: { icon: Clock, tone: 'warning' },
+  snoozed: { icon: FOLDERS.snoozed.icon, tone: 'warning' },
   draft: { icon: Pencil, tone: 'neutral' },
   attachment: { icon: Paperclip, tone: 'neutral', isTruncated: true },
 };
 
-function RowText({ thread, content }: { thread: MailThread; content: RowContent }): ReactElement {
+const MAX_SHOWN_LABEL_COUNT = 3;
+
+interface RowTextProps {
+  thread: MailThread;
+  content: RowContent;
+  labels: readonly MailLabel[];
+}
+
+function RowText({ thread, content, labels }: RowTextProps): ReactElement {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const { isUnread, isStarred, messageCount } = thread;
@@ -73,11 +86,17 @@ function RowText({ thread, content }: { thread: MailThread; content: RowContent 
           {content.snippet}
         </Text>
       )}
-      {content.tags.length > 0 && (
+      {content.tags.length + labels.length > 0 && (
         <Row gap="xs" wrap style={styles.tags}>
           {content.tags.map(({ kind, label }) => (
             <Tag key={kind} label={label} {...TAG_APPEARANCES[kind]} />
           ))}
+          {labels.slice(0, MAX_SHOWN_LABEL_COUNT).map((label) => (
+            <LabelTag key={label.id} label={label} />
+          ))}
+          {labels.length > MAX_SHOWN_LABEL_COUNT && (
+            <Tag label={`+${labels.length - MAX_SHOWN_LABEL_COUNT}`} />
+          )}
         </Row>
       )}
     </Stack>
@@ -106,15 +125,20 @@ export const ThreadRow = memo(function ThreadRow({
   const navigation = useAppNavigation();
   const { threadId, folder, latest, isUnread, hasWarning } = thread;
   const { filing, deletion } = useThreadActions()({ folder, threadIds: [threadId] });
-  const content = getRowContent(thread, {
-    ...useFormatters(),
-    getName: (address) => mail.recipients.resolve(address).name,
-  });
+  const labels = useLabels(thread.labelIds);
+  const content = getRowContent(
+    thread,
+    labels.map(({ name }) => name),
+    {
+      ...useFormatters(),
+      getName: (address) => mail.recipients.resolve(address).name,
+    },
+  );
 
   function openThread(): void {
     const drafts = mail.messagesByThread.getGroup(threadId).filter(({ status }) => status === 'draft');
     if (folder === 'drafts' && drafts.length === 1) navigation.navigate('Compose', { draftId: latest.id });
-    else navigation.navigate('MailThread', { threadId, folder });
+    else navigation.navigate('MailThread', { threadId, folder: folder === 'labelled' ? undefined : folder });
   }
 
   return (
@@ -138,7 +162,7 @@ export const ThreadRow = memo(function ThreadRow({
         {(!isLargeText || isSelected) && (
           <SenderAvatar name={content.avatarName} hasWarning={hasWarning} isSelected={isSelected} />
         )}
-        <RowText thread={thread} content={content} />
+        <RowText thread={thread} content={content} labels={labels} />
       </Touchable>
     </SwipeableRow>
   );

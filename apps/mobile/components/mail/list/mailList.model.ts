@@ -1,5 +1,4 @@
-import type { MailFilter, MailThread } from '@waxwing/client/mail/threadIndex';
-import type { MailFolder } from '@waxwing/core/mail/schema';
+import type { MailFilter, MailScope, MailThread } from '@waxwing/client/mail/threadIndex';
 import {
   getRecipientNames,
   getScheduledTime,
@@ -18,7 +17,7 @@ export const FILTER_OPTIONS: { value: MailFilter; label: string }[] = [
 ];
 
 export interface RowTag {
-  kind: 'warning' | 'failed' | 'queued' | 'draft' | 'attachment';
+  kind: 'warning' | 'failed' | 'queued' | 'snoozed' | 'draft' | 'attachment';
   label: string;
 }
 
@@ -39,7 +38,7 @@ interface RowFormatters {
 }
 
 function getTags(thread: MailThread, { formatDateTime }: RowFormatters): RowTag[] {
-  const { hasWarning, unsent, hasDraft, folder, firstAttachmentName } = thread;
+  const { latest, hasWarning, unsent, hasDraft, folder, firstAttachmentName } = thread;
   const tags: RowTag[] = [];
   if (hasWarning) tags.push({ kind: 'warning', label: SENDER_WARNING_TITLE });
   if (unsent?.status === 'failed') tags.push({ kind: 'failed', label: NOT_SENT_LABEL });
@@ -50,6 +49,10 @@ function getTags(thread: MailThread, { formatDateTime }: RowFormatters): RowTag[
       label: scheduledTime === null ? 'Queued' : `Scheduled: ${formatDateTime(scheduledTime)}`,
     });
   }
+  if (latest.folder === 'snoozed' && latest.snoozedUntil !== null)
+    tags.push({ kind: 'snoozed', label: `Snoozed: ${formatDateTime(latest.snoozedUntil)}` });
+  if (folder === 'inbox' && latest.snoozeEndedAt !== null && !latest.read)
+    tags.push({ kind: 'snoozed', label: 'Back from snooze' });
   if (hasDraft && folder !== 'drafts') tags.push({ kind: 'draft', label: 'Draft' });
   // A suspicious message does not get to advertise its attachment.
   if (firstAttachmentName !== null && !hasWarning)
@@ -57,7 +60,11 @@ function getTags(thread: MailThread, { formatDateTime }: RowFormatters): RowTag[
   return tags;
 }
 
-export function getRowContent(thread: MailThread, formatters: RowFormatters): RowContent {
+export function getRowContent(
+  thread: MailThread,
+  labelNames: string[],
+  formatters: RowFormatters,
+): RowContent {
   const { latest, isUnread, isStarred, messageCount } = thread;
   const isOwn = latest.status !== 'received';
   const recipientNames = getRecipientNames(latest, formatters.getName);
@@ -73,6 +80,7 @@ export function getRowContent(thread: MailThread, formatters: RowFormatters): Ro
     subject,
     messageCount > 1 && `${messageCount} messages`,
     isStarred && 'Starred',
+    ...labelNames,
     time,
     latest.snippet,
   ];
@@ -88,7 +96,7 @@ export function getRowContent(thread: MailThread, formatters: RowFormatters): Ro
 }
 
 export function getEmptyMessage(
-  folder: MailFolder,
+  folder: MailScope,
   filter: MailFilter,
   ownAddress: string | undefined,
 ): string {
@@ -97,10 +105,12 @@ export function getEmptyMessage(
   if (filter === 'attachments') return 'Nothing here has an attachment.';
   return {
     inbox: `Mail sent to ${ownAddress ?? 'you'} arrives here.`,
+    snoozed: 'Mail that you snooze waits here until its time.',
+    labelled: 'Mail that you or your rules give this label shows here.',
     sent: 'Mail that you send is kept here.',
     drafts: 'Mail that you have not finished waits here.',
     archive: 'Swipe a message to the left to keep it here.',
-    spam: 'Forged mail, and mail that you mark as spam, goes here.',
+    spam: 'Junk, forged mail and mail from blocked senders goes here.',
     trash: 'Deleted mail stays here until you empty Trash.',
   }[folder];
 }

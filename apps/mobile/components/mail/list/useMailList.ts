@@ -1,15 +1,31 @@
-import { getListKey, type MailFilter, type MailThread } from '@waxwing/client/mail/threadIndex';
+import {
+  getLabelListKey,
+  getListKey,
+  type MailFilter,
+  type MailScope,
+  type MailThread,
+} from '@waxwing/client/mail/threadIndex';
+import type { MailLabel } from '@waxwing/core/mail/labels';
 import type { MailFolder } from '@waxwing/core/mail/schema';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 import { useNow } from '../../../hooks/useNow';
-import { useGroup } from '../../../hooks/useRecords';
+import { useGroup, useRecord } from '../../../hooks/useRecords';
 import { usePendingAction } from '../../../hooks/useRunAction';
 import { useSession } from '../../../hooks/useSession';
 import { useSelection, type Selection } from '../../shared/useSelection';
 
-export interface MailList {
+interface MailView {
   folder: MailFolder;
+  /** Shown in place of the folder, for as long as the label exists. */
+  labelId: string | null;
+  filter: MailFilter;
+}
+
+export interface MailList {
+  folder: MailScope;
+  label: MailLabel | undefined;
+  listKey: string;
   filter: MailFilter;
   threads: readonly MailThread[];
   isFolderEmpty: boolean;
@@ -19,34 +35,39 @@ export interface MailList {
   selection: Selection;
   isRefreshing: boolean;
   setFolder(folder: MailFolder): void;
+  setLabel(labelId: string): void;
   setFilter(filter: MailFilter): void;
   refresh(): void;
 }
 
 export function useMailList(): MailList {
   const { mail } = useSession();
-  const [{ folder, filter }, setView] = useState<{ folder: MailFolder; filter: MailFilter }>({
-    folder: 'inbox',
-    filter: 'all',
-  });
+  const [view, setView] = useState<MailView>({ folder: 'inbox', labelId: null, filter: 'all' });
+  const label = useRecord(mail.labels, view.labelId);
   const selection = useSelection();
   const { runAction, isPending } = usePendingAction();
+  const getKey = (filter: MailFilter): string =>
+    label ? getLabelListKey(label.id, filter) : getListKey(view.folder, filter);
+  const listKey = getKey(view.filter);
 
-  function showView(nextFolder: MailFolder, nextFilter: MailFilter): void {
+  function showView(nextView: MailView): void {
     selection.clearSelection();
-    setView({ folder: nextFolder, filter: nextFilter });
+    setView(nextView);
   }
 
   return {
-    folder,
-    filter,
+    folder: label ? 'labelled' : view.folder,
+    label,
+    listKey,
+    filter: view.filter,
     selection,
-    threads: useGroup(mail.lists, getListKey(folder, filter)),
-    isFolderEmpty: useStore(mail.lists.store, ({ groups }) => !groups.has(getListKey(folder, 'all'))),
+    threads: useGroup(mail.lists, listKey),
+    isFolderEmpty: useStore(mail.lists.store, ({ groups }) => !groups.has(getKey('all'))),
     today: new Date(useNow()).toDateString(),
     isRefreshing: isPending,
-    setFolder: (nextFolder) => showView(nextFolder, 'all'),
-    setFilter: (nextFilter) => showView(folder, nextFilter),
+    setFolder: (folder) => showView({ folder, labelId: null, filter: 'all' }),
+    setLabel: (labelId) => showView({ folder: 'inbox', labelId, filter: 'all' }),
+    setFilter: (filter) => showView({ ...view, filter }),
     refresh: () => runAction(mail.refresh),
   };
 }

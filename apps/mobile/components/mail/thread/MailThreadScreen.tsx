@@ -24,9 +24,12 @@ import { useSession } from '../../../hooks/useSession';
 import type { ScreenProps } from '../../../navigation/types';
 import { ListState } from '../../shared/ListState';
 import { getSubjectText } from '../message.model';
+import { QuickRuleButton } from '../rules/QuickRuleButton';
+import { useOrganizeSheets } from '../useOrganizeSheets';
 import { useThreadActions, type ThreadAction } from '../useThreadActions';
 import { MessageCard } from './MessageCard';
 import { chooseFolder } from './thread.model';
+import { ThreadTags } from './ThreadTags';
 import { useMailThread, useShownMessages } from './useMailThread';
 import { useMessageActions } from './useMessageActions';
 
@@ -86,6 +89,8 @@ function ThreadView({ folder, messages, newest, messageId, onBack }: ThreadViewP
   );
   const { filing, deletion, getMenuActions } = useThreadActions()({ folder, threadIds: [threadId] }, onBack);
   const { replyActions, showMenu } = useMessageActions(newest);
+  const organize = useOrganizeSheets({ folder, threadIds: [threadId] }, onBack);
+  const lastReceived = messages.filter(({ status }) => status === 'received').at(-1);
   const isStarred = messages.some(({ starred }) => starred);
   const hasSeveralMessages = messages.length > 1;
 
@@ -105,12 +110,13 @@ function ThreadView({ folder, messages, newest, messageId, onBack }: ThreadViewP
 
   const actions = (
     <>
+      {lastReceived && folder !== 'spam' && <QuickRuleButton message={lastReceived} />}
       {filing && <IconButton {...filing} />}
       <IconButton {...deletion} />
       <IconButton
         icon={Ellipsis}
         label="More actions"
-        onPress={() => showMenu(getMenuActions({ isUnread: false, isStarred }))}
+        onPress={() => showMenu([...organize.menuActions, ...getMenuActions({ isUnread: false, isStarred })])}
       />
     </>
   );
@@ -133,6 +139,7 @@ function ThreadView({ folder, messages, newest, messageId, onBack }: ThreadViewP
               </Text>
               {isStarred && <Icon icon={Star} size={18} color="warning" label="Starred" isFilled isInline />}
             </Row>
+            <ThreadTags messages={messages} onEditLabels={organize.openLabels} />
             {foldedCount > 0 && (
               <Button
                 variant="secondary"
@@ -144,6 +151,7 @@ function ThreadView({ folder, messages, newest, messageId, onBack }: ThreadViewP
           </Stack>
         }
       />
+      {organize.sheets}
     </Screen>
   );
 }

@@ -31,6 +31,7 @@ import { useSession } from '../../../hooks/useSession';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { InvitationCard } from '../../calendar/InvitationCard';
 import { getRecipientNames, getSenderName, NOT_SENT_LABEL, SENDER_WARNING_TITLE } from '../message.model';
+import { BlockedSenderBanner } from '../blocks/BlockedSenderBanner';
 import { SenderAvatar } from '../SenderAvatar';
 import { useThreadActions } from '../useThreadActions';
 import { AuthorKeyBanner, DeliveryBanner } from './DeliveryBanner';
@@ -185,6 +186,7 @@ function ExpandedMessage({ message, onToggle, onLeave }: MessageCardProps): Reac
   return (
     <Stack gap="md" paddingX="gutter" paddingY="md">
       {hasSenderWarning(message) && <SenderWarningBanner message={message} onMarkAsSpam={markAsSpam} />}
+      <BlockedSenderBanner message={message} />
       <AuthorKeyBanner message={message} />
       <DeliveryBanner message={message} />
       <MessageHeader message={message} onToggle={onToggle} />

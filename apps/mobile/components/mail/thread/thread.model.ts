@@ -15,7 +15,7 @@ const MIN_FOLDED_COUNT = 3;
 /** The folder whose view of the thread opens, when the route names none. */
 export function chooseFolder(messages: readonly MailMessage[], messageId: string | undefined): MailFolder {
   const target = messages.find(({ id }) => id === messageId);
-  const preferredFolders: MailFolder[] = ['inbox', 'archive', 'sent', 'drafts', 'spam', 'trash'];
+  const preferredFolders: MailFolder[] = ['inbox', 'snoozed', 'archive', 'sent', 'drafts', 'spam', 'trash'];
   return (
     target?.folder ??
     preferredFolders.find((folder) => messages.some((message) => message.folder === folder)) ??

@@ -3,42 +3,55 @@ import { HOUR_MS, limits } from '@waxwing/core/limits';
 import { Button, Sheet, SheetRow, Stack } from '@waxwing/ui';
 import { startOfHour } from 'date-fns/startOfHour';
 import { useState, type ReactElement } from 'react';
-import { useFormatters } from '../../../hooks/useFormatters';
-import { useNow } from '../../../hooks/useNow';
-import { DateTimeField } from '../../shared/DateTimeField';
-import { getScheduleOptions } from './compose.model';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useNow } from '../../hooks/useNow';
+import { DateTimeField } from '../shared/DateTimeField';
+import type { TimeOption } from './timeOptions.model';
 
-interface ScheduleSheetProps {
+interface FutureTimeSheetProps {
   visible: boolean;
+  title: string;
+  fieldLabel: string;
+  confirmLabel: string;
+  getOptions: (now: number) => TimeOption[];
   onClose: () => void;
-  onSchedule: (sendAt: number) => void;
+  onChoose: (time: number) => void;
 }
 
-export function ScheduleSheet({ visible, onClose, onSchedule }: ScheduleSheetProps): ReactElement {
+/** Asks for a time within the next 30 days. */
+export function FutureTimeSheet({
+  visible,
+  title,
+  fieldLabel,
+  confirmLabel,
+  getOptions,
+  onClose,
+  onChoose,
+}: FutureTimeSheetProps): ReactElement {
   const now = useNow();
   const { formatDateTime } = useFormatters();
   const [customTime, setCustomTime] = useState(() => startOfHour(now).getTime() + 2 * HOUR_MS);
   const latestTime = now + limits.scheduledSendMs;
   const isInRange = customTime > now && customTime <= latestTime;
 
-  function schedule(sendAt: number): void {
+  function chooseTime(time: number): void {
     onClose();
-    onSchedule(sendAt);
+    onChoose(time);
   }
 
   return (
-    <Sheet visible={visible} onClose={onClose} title="Schedule send" isPadded={false}>
-      {getScheduleOptions(now).map(({ label, sendAt }) => (
+    <Sheet visible={visible} onClose={onClose} title={title} isPadded={false}>
+      {getOptions(now).map(({ label, time }) => (
         <SheetRow
           key={label}
           label={label}
-          description={formatDateTime(sendAt)}
-          onPress={() => schedule(sendAt)}
+          description={formatDateTime(time)}
+          onPress={() => chooseTime(time)}
         />
       ))}
       <Stack gap="md" paddingX="gutter" paddingY="md">
         <DateTimeField
-          label="Send on"
+          label={fieldLabel}
           mode="datetime"
           value={customTime}
           onChange={setCustomTime}
@@ -46,7 +59,7 @@ export function ScheduleSheet({ visible, onClose, onSchedule }: ScheduleSheetPro
           maximum={latestTime}
           error={isInRange ? undefined : getMessageForCode('mail-schedule-too-far')}
         />
-        <Button label="Schedule" isDisabled={!isInRange} onPress={() => schedule(customTime)} />
+        <Button label={confirmLabel} isDisabled={!isInRange} onPress={() => chooseTime(customTime)} />
       </Stack>
     </Sheet>
   );

@@ -1,0 +1,37 @@
+import { emailAddressSchema } from '@waxwing/core/emailAddress';
+import type { MailFolder } from '@waxwing/core/mail/schema';
+import type { MemberReference } from '../../feature';
+import type { ServerServices } from '../../services/serverServices';
+import type { ParsedMail } from '../inbound/parseMail';
+import { sendMailAsMember } from '../outbound/sendAsMember';
+import { isAutomaticMail } from './isAutomaticMail';
+import { sendAutoReply } from './sendAutoReply';
+
+interface InboundMessage {
+  parsed: ParsedMail;
+  envelopeSender: string;
+  deliveredTo: string;
+  folder: MailFolder;
+}
+
+/** RFC 3834, section 4: the reply goes to the envelope's sender, never to From or Reply-To. */
+export async function autoReplyToOutsider(
+  services: ServerServices,
+  recipient: MemberReference,
+  { parsed, envelopeSender, deliveredTo, folder }: InboundMessage,
+): Promise<void> {
+  const senderAddress = envelopeSender.trim();
+  if (isAutomaticMail(senderAddress, parsed) || !emailAddressSchema.safeParse(senderAddress).success) return;
+  const message = { ...parsed, references: parsed.body.references, senderAddress, deliveredTo, folder };
+  await sendAutoReply(services, recipient, message, ({ fromAddr, fromName, subject, text, references }) =>
+    sendMailAsMember(services, {
+      id: `autoReply/${parsed.fingerprint}`,
+      workspaceId: recipient.workspaceId,
+      member: { id: recipient.memberId, email: fromAddr, displayName: fromName },
+      to: [senderAddress],
+      subject,
+      text,
+      autoReply: { references },
+    }),
+  );
+}

@@ -1,0 +1,29 @@
+import { getLocalPart } from '@waxwing/core/emailAddress';
+import type { MailAlias } from '@waxwing/core/mail/aliases';
+import type { Member } from '@waxwing/core/workspace/schema';
+
+export type AliasWithAddress = MailAlias & { address: string };
+
+const MAX_NAMED_MEMBER_COUNT = 3;
+
+export function describeMembers(names: readonly string[]): string {
+  const shownNames = names.slice(0, MAX_NAMED_MEMBER_COUNT).join(', ');
+  const otherCount = names.length - MAX_NAMED_MEMBER_COUNT;
+  return otherCount > 0 ? `${shownNames} and ${otherCount} more` : shownNames;
+}
+
+/** One removed member for each address that reaches nobody now. */
+export function findUnassignedMembers(members: readonly Member[], aliases: readonly MailAlias[]): Member[] {
+  const usedLocalParts = new Set([
+    ...members.filter(({ status }) => status !== 'removed').map(({ email }) => getLocalPart(email)),
+    ...aliases.map(({ localPart }) => localPart),
+  ]);
+  // A deleted account has no address left, and a cancelled invitation never used its own.
+  const formerMembers = members.filter(
+    ({ status, email, keyId }) => status === 'removed' && email !== '' && keyId !== null,
+  );
+  const membersByLocalPart = new Map(formerMembers.map((member) => [getLocalPart(member.email), member]));
+  return [...membersByLocalPart]
+    .filter(([localPart]) => !usedLocalParts.has(localPart))
+    .map(([, member]) => member);
+}

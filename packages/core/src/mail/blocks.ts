@@ -1,0 +1,13 @@
+import { z } from 'zod';
+import { recordSchema } from '../sync/document';
+import { getMatchingPatterns, isDomainPattern } from './addressPattern';
+
+/** `mailBlocks/{id}`: mail from this address or domain goes to Spam. */
+export const mailBlockSchema = recordSchema.extend({ sender: z.string() });
+
+export type MailBlock = z.infer<typeof mailBlockSchema>;
+
+/** A blocked domain spares colleagues: the default subdomains of all workspaces share one parent. */
+export function getBlockingPatterns(fromAddr: string, isFromMember: boolean): string[] {
+  return getMatchingPatterns(fromAddr).filter((pattern) => !isFromMember || !isDomainPattern(pattern));
+}
