@@ -1,15 +1,19 @@
-import { Banner, Card, CardRow, Header, ScrollScreen, Section, Text } from '@waxwing/ui';
+import { Banner, Button, Card, CardRow, Header, ScrollScreen, Section, Text } from '@waxwing/ui';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Server from 'lucide-react-native/icons/server';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useRecords } from '../../hooks/useRecords';
 import { useSession } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/types';
 import { ImportCard } from './ImportCard';
 import { useFileImport } from './useFileImport';
 
+/** Each chosen .eml file is an import of its own, so there can be hundreds. */
+const PAGE_SIZE = 20;
+
 export function ImportMailScreen({ navigation }: ScreenProps<'ImportMail'>): ReactElement {
   const { chooseFiles, refusedFiles } = useFileImport();
+  const [shownCount, setShownCount] = useState(PAGE_SIZE);
   const imports = [...useRecords(useSession().transfer.imports)].sort(
     (first, second) => second.startedAt - first.startedAt,
   );
@@ -45,9 +49,17 @@ export function ImportMailScreen({ navigation }: ScreenProps<'ImportMail'>): Rea
           title="Last 30 days"
           footer="Keep Waxwing open while a file uploads. After that the import carries on without it."
         >
-          {imports.map((mailImport) => (
+          {imports.slice(0, shownCount).map((mailImport) => (
             <ImportCard key={mailImport.id} mailImport={mailImport} />
           ))}
+          {imports.length > shownCount && (
+            <Button
+              label="Show earlier imports"
+              variant="secondary"
+              size="medium"
+              onPress={() => setShownCount(shownCount + PAGE_SIZE)}
+            />
+          )}
         </Section>
       )}
     </ScrollScreen>

@@ -7,7 +7,7 @@ import { connectToAccount } from './connectToAccount';
 
 export interface ImapCursor {
   path: string;
-  /** When the folder's value differs, its uids were reassigned and it is read from the start. */
+  /** When the folder's value differs, its uids were reassigned and it is read from the start. Empty if it did not open. */
   uidValidity: string;
   lastUid: number;
   /** Over all folders, for the progress. */
@@ -69,6 +69,8 @@ export async function* readImapAccount(
       const folderName = getFolderName(folder);
       const opened = await connection.openFolder(path);
       if (opened === null) {
+        const isReported = start?.path === path && start.uidValidity === '';
+        if (isReported) continue;
         yield {
           item: { reason: 'folder-unreadable', description: folderName },
           cursor: { path, uidValidity: '', lastUid: 0, processedCount },
