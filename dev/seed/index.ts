@@ -7,6 +7,7 @@ import type { Company } from './company';
 import { seedContacts } from './contacts';
 import { seedFiles } from './files';
 import { seedMail } from './mail';
+import { seedMailOrganizing } from './mailOrganizing';
 import { seedNotes } from './notes';
 import { seedTasks } from './tasks';
 
@@ -14,6 +15,7 @@ import { seedTasks } from './tasks';
 const seedsByFeature = {
   contacts: seedContacts,
   mail: seedMail,
+  mailOrganizing: seedMailOrganizing,
   chat: seedChat,
   calendar: seedCalendar,
   notes: seedNotes,

@@ -10,7 +10,8 @@ const SECTIONS = [
       Chat: 'Messages, reactions and attachments',
       Notes: 'Titles and text',
       Files: 'Names and contents',
-      'Mail within your workspace': 'Text and attachments, when every recipient is a member',
+      'Mail within your workspace':
+        'Text and attachments, when every recipient is a member and none is a group address',
     },
   },
   {
@@ -24,7 +25,7 @@ const SECTIONS = [
     title: 'What the server can see',
     footer: 'It needs these to deliver, sync and search, and to warn you about impostors.',
     rows: {
-      Mail: 'Addresses, subjects, times and folders',
+      Mail: 'Addresses, subjects, times, folders, labels, rules, blocked senders and your auto-reply',
       Chat: 'Who is in a chat, group names, times and read ticks',
       'Notes and files': 'When they changed, their size, how folders nest and who they are shared with',
       'Calendar, contacts and tasks': 'Everything in them',
@@ -33,7 +34,9 @@ const SECTIONS = [
   },
   {
     title: 'What your admin can see',
-    rows: { 'Your account': 'Your name, addresses, devices and how much storage you use, but none of your content' },
+    rows: {
+      'Your account': 'Your name, addresses, devices and how much storage you use, but none of your content',
+    },
   },
 ];
 
@@ -41,7 +44,8 @@ export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>): ReactElem
   return (
     <ScrollScreen header={<Header title="What is encrypted" onBack={navigation.goBack} />}>
       <Text color="textSecondary">
-        Your passphrase never leaves your device, and your synced data is encrypted on it too. There are no analytics and no tracking.
+        Your passphrase never leaves your device, and your synced data is encrypted on it too. There are no
+        analytics and no tracking.
       </Text>
       {SECTIONS.map(({ title, footer, rows }) => (
         <Section key={title} title={title} footer={footer}>

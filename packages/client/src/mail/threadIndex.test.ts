@@ -59,6 +59,38 @@ describe('createThreadIndex', () => {
     expect(getList('inbox/all')[0]).toBe(other);
   });
 
+  it('lists a label’s threads across folders, without Trash', () => {
+    const { put, getList } = createMailbox();
+
+    put(
+      { id: 'a', threadId: 'inbox', receivedAt: 1, labelIds: ['tax'] },
+      { id: 'b', threadId: 'archived', receivedAt: 2, labelIds: ['tax'], folder: 'archive' },
+      { id: 'c', threadId: 'deleted', labelIds: ['tax'], folder: 'trash' },
+    );
+
+    expect(getList('label/tax/all').map(({ threadId }) => threadId)).toEqual(['archived', 'inbox']);
+  });
+
+  it('takes a thread out of a label’s list with its last labelled message', () => {
+    const { put, getList } = createMailbox();
+    put({ id: 'a', labelIds: ['tax'] }, { id: 'b' });
+
+    put({ id: 'a', labelIds: [] });
+
+    expect(getList('label/tax/all')).toEqual([]);
+  });
+
+  it('lists a thread that returned from snooze by that time', () => {
+    const { put, getList } = createMailbox();
+
+    put(
+      { id: 'a', threadId: 'returned', receivedAt: 1, snoozeEndedAt: 3 },
+      { id: 'b', threadId: 'new', receivedAt: 2 },
+    );
+
+    expect(getList('inbox/all').map(({ threadId }) => threadId)).toEqual(['returned', 'new']);
+  });
+
   it('warns of a forged message anywhere in the thread', () => {
     const { put, getList } = createMailbox();
 

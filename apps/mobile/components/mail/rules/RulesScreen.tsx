@@ -1,5 +1,5 @@
 import type { MailRule } from '@waxwing/core/mail/rules';
-import { IconTile, ListRow } from '@waxwing/ui';
+import { IconTile, ListRow, Text } from '@waxwing/ui';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import Star from 'lucide-react-native/icons/star';
 import TagIcon from 'lucide-react-native/icons/tag';
@@ -16,8 +16,12 @@ function RuleRow({ rule, onPress }: { rule: MailRule; onPress: () => void }): Re
   const inboxIcon = label ? TagIcon : Star;
   return (
     <ListRow
-      title={describeConditions(rule)}
-      subtitle={describeActions(rule, label?.name)}
+      title={<Text>{describeConditions(rule)}</Text>}
+      subtitle={
+        <Text variant="secondary" color="textTertiary">
+          {describeActions(rule, label?.name)}
+        </Text>
+      }
       leading={
         <IconTile
           icon={rule.destination === 'inbox' ? inboxIcon : FOLDERS[rule.destination].icon}
