@@ -258,7 +258,7 @@ describe('undo and scheduled send', () => {
     const { id } = await sendMail(maya, { to: [AMIR], subject: 'Gone' });
 
     await expect(maya.session.mail.outbox.cancel(id)).rejects.toMatchObject({
-      code: 'mail-too-late-to-cancel',
+      code: 'mail-already-sent',
     });
   });
 

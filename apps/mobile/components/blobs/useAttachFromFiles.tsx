@@ -1,17 +1,24 @@
 import type { FileEntry } from '@waxwing/client/files/fileTree';
 import type { Attachment } from '@waxwing/core/blobs/schema';
 import { useState, type ReactElement } from 'react';
-import { useRunAction } from '../../hooks/useRunAction';
+import { usePendingAction } from '../../hooks/useRunAction';
 import { useSession } from '../../hooks/useSession';
 import { FilePickerSheet } from '../files/FilePickerSheet';
+
+export interface FilesAttacher {
+  openPicker: () => void;
+  picker: ReactElement;
+  /** A file was picked, and `onAttach` has not finished with it yet. */
+  isPending: boolean;
+}
 
 /** Render `picker`. `onAttach` receives a copy that is already uploading under a new key. */
 export function useAttachFromFiles(
   onAttach: (attachments: Attachment[]) => unknown,
   { maxBytes }: { maxBytes: number },
-): { openPicker: () => void; picker: ReactElement } {
+): FilesAttacher {
   const { files } = useSession();
-  const runAction = useRunAction();
+  const { runAction, isPending } = usePendingAction();
   const [isOpen, setIsOpen] = useState(false);
 
   function attachFile({ id }: FileEntry): void {
@@ -20,6 +27,7 @@ export function useAttachFromFiles(
   }
 
   return {
+    isPending,
     openPicker: () => setIsOpen(true),
     picker: (
       <FilePickerSheet

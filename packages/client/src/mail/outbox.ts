@@ -50,7 +50,7 @@ export interface Outbox {
    * the undo period, so it leaves even if the app is closed.
    */
   send(draft: Draft, options?: { sendAt?: number }): Promise<void>;
-  /** Turns a queued message back into a draft. Throws `mail-too-late-to-cancel`. */
+  /** Turns a queued message back into a draft. Throws `mail-already-sent`. */
   cancel(messageId: string): Promise<void>;
   /** Sends a failed message to those who did not receive it. */
   retry(messageId: string): Promise<void>;
@@ -173,7 +173,7 @@ export function createOutbox(
     if (mutation === undefined) {
       const { isDraft } = await api.callOperation('cancelMail', { messageId });
       await messages.fetch(messageId);
-      if (!isDraft) throw new AppError('mail-too-late-to-cancel', `messageId ${messageId} has left`);
+      if (!isDraft) throw new AppError('mail-already-sent', `messageId ${messageId} has left`);
     } else if (await sync.queue.discard(mutation.id)) {
       // The request may have arrived although its response did not.
       await enqueueCancel(messageId, {

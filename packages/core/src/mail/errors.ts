@@ -1,5 +1,5 @@
 export const mailErrorMessages = {
-  'mail-too-late-to-cancel': 'This message has already been sent.',
+  'mail-already-sent': 'This message has already been sent.',
   'mail-attachments-too-large': 'Attachments can be up to 25 MB in total.',
   'mail-draft-too-long': 'This message is too long. Attach the text as a file instead.',
   'mail-too-many-recipients': 'A message can have up to 100 recipients.',

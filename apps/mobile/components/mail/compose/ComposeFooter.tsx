@@ -1,6 +1,4 @@
 import { getMessageForCode } from '@waxwing/core/errors';
-import { limits } from '@waxwing/core/limits';
-import { getTotalBytes } from '@waxwing/core/mail/body';
 import { getRecipientEntries, isValidAddress, RECIPIENT_FIELD_NAMES } from '@waxwing/core/mail/composeForm';
 import { Banner, createStyles, Icon, IconButton, Row, spacing, Stack, Text } from '@waxwing/ui';
 import Clock from 'lucide-react-native/icons/clock';
@@ -13,12 +11,11 @@ import Paperclip from 'lucide-react-native/icons/paperclip';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
-import { useStore } from 'zustand';
 import { useMember } from '../../../hooks/useDirectory';
 import { useRunAction } from '../../../hooks/useRunAction';
 import { useSession } from '../../../hooks/useSession';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { useAttachFromFiles } from '../../blobs/useAttachFromFiles';
+import { useChangedKeyMemberId } from '../../chat/useKeyStatus';
 import type { RichTextController } from '../../shared/RichTextEditor';
 import { RichTextToolbar } from '../../shared/RichTextToolbar';
 import { useFilePicker } from '../../shared/useFilePicker';
@@ -31,18 +28,14 @@ const FORMATS = ['bold', 'italic', 'unorderedList'] as const;
 
 function ComposeStatus({ compose: { form, saveStatusText } }: { compose: Compose }): ReactElement {
   const styles = useStyles();
-  const { mail, keyring } = useSession();
+  const { mail } = useSession();
   const navigation = useAppNavigation();
   const addresses = useWatch({ control: form.control, name: RECIPIENT_FIELD_NAMES })
     .flatMap(getRecipientEntries)
     .filter(isValidAddress);
   const recipients = addresses.map(mail.recipients.resolve);
   const encryption = describeEncryption(recipients);
-  const memberId = useStore(keyring.pins.records.store, () =>
-    recipients
-      .flatMap(({ readerIds }) => readerIds)
-      .find((id) => keyring.pins.getKeyStatus(id) === 'changed'),
-  );
+  const memberId = useChangedKeyMemberId(recipients.flatMap(({ readerIds }) => readerIds));
   const name = useMember(memberId)?.displayName;
   const color = encryption?.isEndToEnd ? 'success' : 'textSecondary';
 
@@ -90,10 +83,7 @@ export function ComposeFooter({
   const runAction = useRunAction();
   const { pickFiles, showAttachSheet } = useFilePicker();
   const [isScheduling, setIsScheduling] = useState(false);
-  const attachments = useWatch({ control: compose.form.control, name: 'attachments' });
-  const { openPicker, picker } = useAttachFromFiles(compose.attachUploads, {
-    maxBytes: limits.attachmentBytesPerMessage - getTotalBytes(attachments),
-  });
+  const { openPicker, picker } = compose.filesAttacher;
 
   async function attachPhotos(): Promise<void> {
     const files = await pickFiles('photos', { allowsMultiple: true });

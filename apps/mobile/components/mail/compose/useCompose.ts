@@ -1,17 +1,21 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { StackActions } from '@react-navigation/native';
 import type { Draft } from '@waxwing/client/mail/drafts';
 import type { LocalFile } from '@waxwing/client/services';
-import type { Attachment } from '@waxwing/core/blobs/schema';
+import { AppError } from '@waxwing/core/errors';
+import { limits } from '@waxwing/core/limits';
+import { getTotalBytes } from '@waxwing/core/mail/body';
 import { composeFormSchema, type ComposeForm } from '@waxwing/core/mail/composeForm';
 import { UNDO_SEND_MS, type MailAttachment } from '@waxwing/core/mail/schema';
 import { useToast } from '@waxwing/ui';
 import { useCallback, useState } from 'react';
-import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { usePendingAction, useRunAction } from '../../../hooks/useRunAction';
 import { useSession } from '../../../hooks/useSession';
 import { navigationRef } from '../../../navigation/navigationRef';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useAttachFromFiles, type FilesAttacher } from '../../blobs/useAttachFromFiles';
 import { applyComposeForm, toComposeForm } from './compose.model';
 import { useDraftAutosave } from './useDraftAutosave';
 
@@ -24,7 +28,7 @@ export interface Compose {
   /** Without `sendAt` the message leaves after the undo period. */
   send(sendAt?: number): void;
   attachFiles(files: LocalFile[]): Promise<void>;
-  attachUploads(attachments: Attachment[]): Promise<void>;
+  filesAttacher: FilesAttacher;
   removeAttachment(attachment: MailAttachment): void;
 }
 
@@ -43,13 +47,14 @@ export function useCompose(initialDraft: Draft): Compose {
     reValidateMode: 'onSubmit',
   });
   const { getValues, setValue } = form;
+  const attachments = useWatch({ control: form.control, name: 'attachments' });
   const getDraft = useCallback(() => applyComposeForm(initialDraft, getValues()), [initialDraft, getValues]);
   const autosave = useDraftAutosave(initialDraft, getDraft);
 
-  // This screen has closed by the time Undo is pressed.
+  // This screen has closed by the time Undo is pressed, and another Compose may be open.
   async function undoSend(): Promise<void> {
     await mail.outbox.cancel(initialDraft.id);
-    navigationRef.navigate('Compose', { draftId: initialDraft.id });
+    navigationRef.dispatch(StackActions.push('Compose', { draftId: initialDraft.id }));
   }
 
   function describeSend(sendAt: number | undefined): string {
@@ -60,6 +65,10 @@ export function useCompose(initialDraft: Draft): Compose {
   }
 
   async function sendDraft(sendAt: number | undefined): Promise<void> {
+    // The outbox ignores a message that another device has sent, which would drop the edits made here.
+    const status = mail.messages.get(initialDraft.id)?.status ?? 'draft';
+    if (status !== 'draft')
+      throw new AppError('mail-already-sent', `messageId ${initialDraft.id} has status ${status}`);
     await autosave.finishWith(() => mail.outbox.send(getDraft(), { sendAt }));
     navigation.goBack();
     toast.show({
@@ -70,16 +79,21 @@ export function useCompose(initialDraft: Draft): Compose {
   }
 
   // Saving at once ties each upload to the draft, in case the app is closed.
-  function addAttachments(attachments: MailAttachment[]): Promise<void> {
-    setValue('attachments', [...getValues('attachments'), ...attachments]);
+  function addAttachments(added: MailAttachment[]): Promise<void> {
+    setValue('attachments', [...getValues('attachments'), ...added]);
     return autosave.save();
   }
+
+  const filesAttacher = useAttachFromFiles(
+    (copies) => addAttachments(copies.map((copy) => ({ ...copy, contentId: null }))),
+    { maxBytes: limits.attachmentBytesPerMessage - getTotalBytes(attachments) },
+  );
 
   return {
     form,
     saveStatusText: autosave.statusText,
     isSending: sending.isPending,
-    isAttaching,
+    isAttaching: isAttaching || filesAttacher.isPending,
     send: (sendAt) => sending.runAction(() => form.handleSubmit(() => sendDraft(sendAt))()),
 
     async attachFiles(files) {
@@ -89,8 +103,7 @@ export function useCompose(initialDraft: Draft): Compose {
       );
     },
 
-    attachUploads: (attachments) =>
-      addAttachments(attachments.map((attachment) => ({ ...attachment, contentId: null }))),
+    filesAttacher,
 
     removeAttachment(attachment) {
       setValue(
