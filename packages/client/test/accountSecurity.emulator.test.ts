@@ -291,6 +291,17 @@ describe('a key reset', () => {
     expect(await isReady(device)).toBe(true);
   });
 
+  it('sends a push to the member’s signed-in device', async () => {
+    const phone = await createMember();
+    await phone.session.chat.push.requestPermission();
+    const device = backend.firestore.doc(`devices/${phone.session.identity.deviceId}`);
+    const token = await waitUntil(async () => (await device.get()).get('pushToken') as string | null);
+
+    await requestReset(phone);
+
+    expect(backend.push.pushes.at(-1)).toMatchObject({ token, payload: { title: 'New message' } });
+  });
+
   it('notifies the member and the admins, and never proceeds without approval', async () => {
     const { maya, dana } = await createTeam();
 

@@ -4,6 +4,7 @@ import { DAY_MS, limits } from '@waxwing/core/limits';
 import type { Transaction } from 'firebase-admin/firestore';
 import { writeAuditEntry } from '../admin/auditLog';
 import { consumeRateLimit } from '../dispatch/rateLimit';
+import { createPushService } from '../push/pushService';
 import { loadMember, loadMembers } from '../workspace/members';
 import { loadAccount, updateAccount, type Account } from './accounts';
 import type { CallerContext } from './callerContext';
@@ -62,6 +63,8 @@ export async function requestKeyReset(context: CallerContext): Promise<void> {
   const event = { kind: 'key-reset-requested', memberId, deviceId, deviceName } as const;
   for (const recipientId of [memberId, ...otherAdminIds]) {
     await announceSecurityEvent(services, await loadAccount(firestore, recipientId), event);
+    // Whoever asked can read the login address and delete the mail, and the app may stay closed for days.
+    await createPushService(services).send(recipientId, { title: 'New message' });
   }
 }
 
