@@ -60,8 +60,13 @@ export function getForeignReplyAddresses(
   );
 }
 
-export function hasSeveralRecipients({ to, cc }: Pick<MailMessage, 'to' | 'cc'>): boolean {
-  return to.length + cc.length > 1;
+/** Whether to offer Reply all. A mailing list is often a message's only recipient. */
+export function hasOtherRecipients(
+  { status, to, cc }: Pick<MailMessage, 'status' | 'to' | 'cc'>,
+  isOwnAddress: (address: string) => boolean,
+): boolean {
+  if (status !== 'received') return to.length + cc.length > 1;
+  return [...to, ...cc].some((address) => !isOwnAddress(address));
 }
 
 export function describeFailedRecipients({

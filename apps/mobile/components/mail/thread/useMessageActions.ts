@@ -21,7 +21,7 @@ import { useSession } from '../../../hooks/useSession';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { getSenderName } from '../message.model';
 import type { ThreadAction } from '../useThreadActions';
-import { getForeignReplyAddresses, hasSeveralRecipients, isSenderTrustworthy } from './thread.model';
+import { getForeignReplyAddresses, hasOtherRecipients, isSenderTrustworthy } from './thread.model';
 
 export interface MessageActions {
   replyActions: ThreadAction[];
@@ -160,7 +160,9 @@ export function useMessageActions(message: MailMessage): MessageActions {
   return {
     replyActions: [
       getReplyAction('Reply', Reply, 'reply'),
-      ...(hasSeveralRecipients(message) ? [getReplyAction('Reply all', ReplyAll, 'replyAll')] : []),
+      ...(hasOtherRecipients(message, mail.recipients.canSendAs)
+        ? [getReplyAction('Reply all', ReplyAll, 'replyAll')]
+        : []),
       getReplyAction('Forward', Forward, 'forward'),
     ],
     showMenu: (firstActions) => runAction(() => showMenu(firstActions)),
