@@ -50,6 +50,7 @@ test('a member creates a group and sends it a photo', async ({ backend, openApp 
   const [maya, dana] = (await createTestWorkspace(backend, { members })).devices;
   const { page } = await openApp(maya);
   await page.getByRole('tab', { name: 'Chat' }).click();
+  await page.getByRole('button', { name: 'New chat' }).click();
   await page.getByRole('button', { name: 'New group' }).click();
   await page.getByLabel('Group name').fill('Launch team');
   await page.getByRole('button', { name: 'Add people' }).click();

@@ -86,6 +86,8 @@ export function startPreview(): void {
     network: browserNetwork,
     clock: systemClock,
     logger: { logError: (message, error) => console.error(message, error) },
+    setSystemTheme: (theme) =>
+      document.body.style.setProperty('--color-scheme', theme === 'system' ? 'light dark' : theme),
     useLocale: useDeviceLocale,
     HtmlView: IframeHtmlView,
     DateTimePicker: InputDateTimePicker,

@@ -22,6 +22,10 @@
       textarea {
         field-sizing: content;
       }
+      /* Not on the root: an iframe whose scheme differs from its parent's gets an opaque background. */
+      input {
+        color-scheme: var(--color-scheme);
+      }
       * {
         scrollbar-width: none;
       }

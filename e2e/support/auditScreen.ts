@@ -15,7 +15,7 @@ const GEOMETRIES = [
 ];
 
 /** Resolves once no control or text has moved or changed its colour for a few frames. */
-function waitUntilSettled(page: Page): Promise<void> {
+export function waitUntilSettled(page: Page): Promise<void> {
   return page.evaluate(async () => {
     const STABLE_FRAME_COUNT = 4;
     const MAX_FRAME_COUNT = 120;

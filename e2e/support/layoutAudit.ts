@@ -30,11 +30,30 @@ function inspectControls(controls: HTMLElement[]): string[] {
     );
   }
 
+  // WCAG 2.5.5 exempts a size that is essential, and a target that has a full-size equivalent. Both hold
+  // in two cases on the calendar's grid, where position and size state the day and the time: the width
+  // of a column, and the height of an event that another follows at once. The month view has each date
+  // and each event at full size.
+  function isInCalendarColumn(control: HTMLElement): boolean {
+    return (
+      control.closest('[data-testid=week-dates], [data-testid=day-bars], [data-testid=time-grid]') !== null
+    );
+  }
+
+  function isFollowedByEvent(control: HTMLElement): boolean {
+    const { left, right, bottom } = control.getBoundingClientRect();
+    return [...(control.closest('[data-testid=time-grid]')?.querySelectorAll('[role=button]') ?? [])]
+      .map((other) => other.getBoundingClientRect())
+      .some((other) => Math.abs(other.top - bottom) <= TOLERANCE && other.left < right && left < other.right);
+  }
+
   // A text field's own box is smaller than the filled area that focuses it, and a link flows with its text.
   function isTooSmall(control: HTMLElement): boolean {
     if (control.matches('input, textarea, [contenteditable]')) return false;
     if (getComputedStyle(control).display === 'inline') return false;
-    return Math.min(control.offsetWidth, control.offsetHeight) < MIN_TARGET_SIZE - TOLERANCE;
+    const isNarrow = control.offsetWidth < MIN_TARGET_SIZE - TOLERANCE && !isInCalendarColumn(control);
+    const isShort = control.offsetHeight < MIN_TARGET_SIZE - TOLERANCE && !isFollowedByEvent(control);
+    return isNarrow || isShort;
   }
 
   // A row with several texts may end its previews in an ellipsis. A control's only text may not.
@@ -54,7 +73,9 @@ function inspectControls(controls: HTMLElement[]): string[] {
   function isOverlapping(first: HTMLElement, second: HTMLElement): boolean {
     if (first.contains(second) || second.contains(first)) return false;
     if (first.closest('[role=dialog]') !== second.closest('[role=dialog]')) return false;
-    if (findScrollContainer(first, 'overflowY') !== findScrollContainer(second, 'overflowY')) return false;
+    for (const axis of ['overflowX', 'overflowY'] as const) {
+      if (findScrollContainer(first, axis) !== findScrollContainer(second, axis)) return false;
+    }
     const [a, b] = [first.getBoundingClientRect(), second.getBoundingClientRect()];
     const overlapWidth = Math.min(a.right, b.right) - Math.max(a.left, b.left);
     const overlapHeight = Math.min(a.bottom, b.bottom) - Math.max(a.top, b.top);
@@ -65,7 +86,8 @@ function inspectControls(controls: HTMLElement[]): string[] {
   const topControls = exposedControls.filter(isOnTop);
   return [
     ...exposedControls
-      .filter((control) => !getName(control))
+      // The rich-text editor passes its label to the native view only. The screen tests find it by that label.
+      .filter((control) => !control.isContentEditable && !getName(control))
       .map((control) => `no label: <${control.localName} role=${control.role}>`),
     ...exposedControls
       .filter(isTooSmall)

@@ -12,18 +12,24 @@ import { SignInScreen } from '../components/auth/SignInScreen';
 import { WelcomeScreen } from '../components/auth/WelcomeScreen';
 import type { AuthParamList } from './authTypes';
 import { useNavigationTheme, useStackOptions } from './navigatorOptions';
+import type { PendingLink } from './usePendingLink';
 
 const AuthStack = createStackNavigator<AuthParamList>();
 
+interface AuthNavigatorProps {
+  state: SignedOutState | PendingState;
+  pendingLink: PendingLink;
+}
+
 /** The client's state decides which screens exist, so a restart resumes at the same step. */
-export function AuthNavigator({ state }: { state: SignedOutState | PendingState }): ReactElement {
+export function AuthNavigator({ state, pendingLink }: AuthNavigatorProps): ReactElement {
   return (
     <NavigationContainer theme={useNavigationTheme()}>
       <AuthStack.Navigator screenOptions={useStackOptions().card}>
         {state.status === 'signedOut' && (
           <>
             <AuthStack.Screen name="Welcome">
-              {(props) => <WelcomeScreen {...props} state={state} />}
+              {(props) => <WelcomeScreen {...props} state={state} pendingLink={pendingLink} />}
             </AuthStack.Screen>
             <AuthStack.Screen name="SignIn" component={SignInScreen} />
             <AuthStack.Screen name="LoginCode" component={LoginCodeScreen} />
@@ -35,7 +41,14 @@ export function AuthNavigator({ state }: { state: SignedOutState | PendingState 
           <AuthStack.Screen name="KeySetup">{() => <KeySetupScreen state={state} />}</AuthStack.Screen>
         )}
         {state.status === 'needsPassphrase' && (
-          <><AuthStack.Screen name="RestoreKeys">{() => <RestoreKeysScreen state={state} />}</AuthStack.Screen><AuthStack.Screen name="ForgotPassphrase" component={ForgotPassphraseScreen} /><AuthStack.Screen name="RecoverKeys" component={RecoverKeysScreen} /><AuthStack.Screen name="KeyReset" component={KeyResetScreen} /></>
+          <>
+            <AuthStack.Screen name="RestoreKeys">
+              {() => <RestoreKeysScreen state={state} />}
+            </AuthStack.Screen>
+            <AuthStack.Screen name="ForgotPassphrase" component={ForgotPassphraseScreen} />
+            <AuthStack.Screen name="RecoverKeys" component={RecoverKeysScreen} />
+            <AuthStack.Screen name="KeyReset" component={KeyResetScreen} />
+          </>
         )}
       </AuthStack.Navigator>
     </NavigationContainer>

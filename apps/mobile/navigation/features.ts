@@ -11,7 +11,7 @@ import { tasksRoutes } from './routes/tasks';
 import { transferRoutes } from './routes/transfer';
 import type { FeatureRoutes, RouteName, ScreenDefinition } from './types';
 
-export const features: Record<string, FeatureRoutes> = {
+export const features: Record<string, FeatureRoutes<never>> = {
   mail: mailRoutes,
   chat: chatRoutes,
   calendar: calendarRoutes,

@@ -12,7 +12,6 @@ function getActionForPath(path: string): NavigationAction | undefined {
   const screens = Object.fromEntries(
     featureScreens.flatMap(([name, screen]) => (screen.path ? [[name, screen.path]] : [])),
   );
-  if (Object.keys(screens).length === 0) return undefined;
   const route = getStateFromPath(path, { screens })?.routes[0];
   return route && StackActions.push(route.name, route.params);
 }

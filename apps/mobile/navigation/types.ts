@@ -47,8 +47,8 @@ export interface ScreenDefinition<Name extends RouteName> {
 }
 
 /** What a feature adds to the signed-in app. */
-export interface FeatureRoutes<Name extends RouteName = RouteName> {
-  screens: { [ScreenName in Name]?: ScreenDefinition<ScreenName> };
+export interface FeatureRoutes<Name extends RouteName> {
+  screens: { [ScreenName in Name]: ScreenDefinition<ScreenName> };
   /** A hook that runs for as long as the session does, and may navigate. */
   useSessionEffects?: () => void;
   /** Rendered above every screen. */

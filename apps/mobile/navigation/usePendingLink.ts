@@ -6,7 +6,7 @@ export interface PendingLink {
   clear: () => void;
 }
 
-/** Holds the latest URL that opened the app until a signed-in navigator has shown it. */
+/** Holds the latest URL that opened the app until a navigator has shown it. */
 export function usePendingLink(): PendingLink {
   const { links } = useServices();
   const [url, setUrl] = useState<string | null>(null);

@@ -49,7 +49,7 @@ function AccountRouter(): ReactElement {
         />
       );
     default:
-      return <SignedOutApp state={state} />;
+      return <SignedOutApp state={state} pendingLink={pendingLink} />;
   }
 }
 

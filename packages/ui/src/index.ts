@@ -13,7 +13,7 @@ export { Logo } from './content/Logo';
 export { SwipeableRow, type SwipeAction } from './content/SwipeableRow';
 export { CountBadge, Tag } from './content/Tag';
 export { Button } from './controls/Button';
-export { Chip, ChipRow, FilterChips, RemovableChip, type Option } from './controls/Chip';
+export { Chip, FilterChips, RemovableChip, type Option } from './controls/Chip';
 export { FloatingButton } from './controls/FloatingButton';
 export { IconButton } from './controls/IconButton';
 export { SegmentedControl } from './controls/SegmentedControl';

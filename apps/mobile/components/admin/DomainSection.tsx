@@ -104,11 +104,11 @@ function MxInstruction({ record, status }: { record: CheckedRecord; status: Doma
         actions={[{ label: 'Show the MX record anyway', onPress: () => setIsRevealed(true) }]}
       >
         <MemberNames
-          title={`Must first change their sign-in email, or their codes to ${status.domain} will not reach them:`}
+          title={`These people get their sign-in codes at ${status.domain}, and must change their sign-in email first:`}
           memberIds={status.memberIdsWithLoginOnDomain}
         />
         <MemberNames
-          title="Have no keys yet, so their mail will wait until they join:"
+          title="These people have not joined yet, so their mail waits until they do:"
           memberIds={status.memberIdsWithoutKeys}
         />
       </Banner>

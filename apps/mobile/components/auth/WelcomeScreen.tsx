@@ -18,6 +18,8 @@ import Lock from 'lucide-react-native/icons/lock';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import type { AuthScreenProps } from '../../navigation/authTypes';
+import type { PendingLink } from '../../navigation/usePendingLink';
+import { useSignInLink } from './useSignInLink';
 
 const HIGHLIGHTS = [
   { icon: Lock, text: 'Encrypted chat, notes and files' },
@@ -33,7 +35,9 @@ const SIGN_OUT_MESSAGES = {
 export function WelcomeScreen({
   navigation,
   state,
-}: AuthScreenProps<'Welcome'> & { state: SignedOutState }): ReactElement {
+  pendingLink,
+}: AuthScreenProps<'Welcome'> & { state: SignedOutState; pendingLink: PendingLink }): ReactElement {
+  useSignInLink(pendingLink, navigation);
   const isFocused = useIsFocused();
   const isUnderStatusBar = useScreenInsets().top > 0;
   return (

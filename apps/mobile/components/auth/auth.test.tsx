@@ -185,7 +185,30 @@ describe('Key Setup', () => {
   });
 });
 
+describe('Forgot passphrase', () => {
+  it.each([
+    { option: /^Use your recovery code/, expectedText: 'Unlock' },
+    { option: /^Reset keys/, expectedText: /^You get new keys/ },
+  ])('opens $option', async ({ option, expectedText }) => {
+    await renderInState({ status: 'needsPassphrase', ...PENDING_ACCOUNT });
+    await pressButton('I forgot my passphrase');
+
+    await userEvent.press(screen.getByRole('button', { name: option }));
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+});
+
 describe('Start-up', () => {
+  it("fills in the address from an invitation's link", async () => {
+    const { services, device } = createTestServices();
+    await renderApp(services, createTestClient(SIGNED_OUT));
+
+    await act(async () => device.openLink('waxwing://sign-in?loginEmail=lena%2Bwork%40moreau.example'));
+
+    expect(screen.getByLabelText('Sign-in email')).toHaveDisplayValue('lena+work@moreau.example');
+  });
+
   it('starts again on Retry after a failure', async () => {
     const client = await renderInState({ status: 'failed', errorCode: 'internal' });
 

@@ -11,6 +11,7 @@ import {
   spacing,
   Spinner,
   Stack,
+  useIsLargeText,
   type Option,
 } from '@waxwing/ui';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
@@ -42,13 +43,15 @@ const VIEW_OPTIONS: Option<CalendarView>[] = [
 function InvitationsChip(): ReactElement | null {
   const navigation = useAppNavigation();
   const invitationCount = useUnansweredInvitations().length;
+  const isLargeText = useIsLargeText();
   if (invitationCount === 0) return null;
+  const label = formatCount(invitationCount, 'invitation');
   return (
     <Chip
       icon={Inbox}
       tone="accent"
-      label={String(invitationCount)}
-      aria-label={formatCount(invitationCount, 'invitation')}
+      label={isLargeText ? String(invitationCount) : label}
+      aria-label={label}
       onPress={() => navigation.navigate('Invitations')}
     />
   );

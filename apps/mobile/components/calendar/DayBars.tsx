@@ -9,7 +9,7 @@ import { useCalendarItems } from './useCalendarItems';
 
 /** Leaves most of the screen to the time grid. */
 const MAX_HEIGHT = 140;
-const ROW_HEIGHTS = { day: sizes.touchTarget + spacing.xxs, week: 30 };
+const ROW_HEIGHT = sizes.touchTarget + spacing.xxs;
 
 interface DayBarsProps {
   range: DayRange;
@@ -29,7 +29,7 @@ export function DayBars({ range, textScale, onShowAll }: DayBarsProps): ReactEle
   const bars = layoutDayBars(entries, range);
 
   const dayCount = range.lastDay - range.firstDay + 1;
-  const rowHeight = ROW_HEIGHTS[dayCount === 1 ? 'day' : 'week'] * textScale;
+  const rowHeight = ROW_HEIGHT * textScale;
   const maxRowCount = Math.floor(MAX_HEIGHT / rowHeight);
   const shownBars = bars.filter(({ rowIndex }) => rowIndex < maxRowCount);
   const firstHiddenBar = bars.find(({ rowIndex }) => rowIndex >= maxRowCount);

@@ -11,7 +11,7 @@ import {
 } from '@waxwing/ui';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
 import { getBlockDetail, getItemLabel, isInactive, type CalendarItem } from './calendarItem.model';
 import { useOpenItem } from './useCalendarItems';
@@ -22,6 +22,8 @@ const VERTICAL_PADDING = 3;
 
 interface ItemBlockProps extends CalendarItem {
   height: number;
+  /** Of the touch target, which can reach below a short block. */
+  targetHeight?: number;
   /** In the week view. */
   isNarrow: boolean;
 }
@@ -29,6 +31,7 @@ interface ItemBlockProps extends CalendarItem {
 /** An event in the time grid or above it. It shows as many whole lines as its height allows. */
 export const ItemBlock = memo(function ItemBlock({
   height,
+  targetHeight = height,
   isNarrow,
   ...item
 }: ItemBlockProps): ReactElement {
@@ -60,45 +63,52 @@ export const ItemBlock = memo(function ItemBlock({
     <Touchable
       aria-label={getItemLabel(item, formatters)}
       onPress={() => openItem(item)}
-      style={[
-        styles.block,
-        isNarrow && styles.narrow,
-        lineCount === 1 && styles.singleLine,
-        frame,
-        { height },
-      ]}
+      style={[styles.target, { height: targetHeight }]}
     >
-      {isNarrow && lineCount > 1 ? (
-        // A column is narrower than many words, and a word that is cut off reads better than one that is split.
-        item.title
-          .split(/\s+/)
-          .slice(0, lineCount)
-          .map((word, index) => (
-            <Text key={index} {...textProps} numberOfLines={1} style={styles.word}>
-              {word}
+      <View
+        style={[
+          styles.block,
+          isNarrow && styles.narrow,
+          lineCount === 1 && styles.singleLine,
+          frame,
+          { height },
+        ]}
+      >
+        {isNarrow && lineCount > 1 ? (
+          // A column is narrower than many words, and a word that is cut off reads better than one that is split.
+          item.title
+            .split(/\s+/)
+            .slice(0, lineCount)
+            .map((word, index) => (
+              <Text key={index} {...textProps} numberOfLines={1} style={styles.word}>
+                {word}
+              </Text>
+            ))
+        ) : (
+          <Row gap={6} style={styles.line}>
+            {isTask && !isNarrow && <Icon icon={CircleCheck} size={14} isInline />}
+            <Text
+              {...textProps}
+              numberOfLines={hasDetail ? lineCount - 1 : 1}
+              style={isNarrow && styles.word}
+            >
+              {item.title}
             </Text>
-          ))
-      ) : (
-        <Row gap={6} style={styles.line}>
-          {isTask && !isNarrow && <Icon icon={CircleCheck} size={14} isInline />}
-          <Text {...textProps} numberOfLines={hasDetail ? lineCount - 1 : 1} style={isNarrow && styles.word}>
-            {item.title}
+          </Row>
+        )}
+        {hasDetail && (
+          <Text variant="caption" weight="medium" tint={tint} numberOfLines={1} style={styles.line}>
+            {getBlockDetail(item, formatters)}
           </Text>
-        </Row>
-      )}
-      {hasDetail && (
-        <Text variant="caption" weight="medium" tint={tint} numberOfLines={1} style={styles.line}>
-          {getBlockDetail(item, formatters)}
-        </Text>
-      )}
+        )}
+      </View>
     </Touchable>
   );
 });
 
 const styles = StyleSheet.create({
+  target: { minWidth: 0, minHeight: 0 },
   block: {
-    minWidth: 0,
-    minHeight: 0,
     paddingHorizontal: spacing.sm + 1,
     paddingVertical: VERTICAL_PADDING,
     borderWidth: 1,

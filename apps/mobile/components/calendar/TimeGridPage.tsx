@@ -1,12 +1,13 @@
 import { getDay, listDays, type DayRange } from '@waxwing/core/calendar/days';
 import {
   getMinuteOfDay,
+  getNextStartMinute,
   groupByDay,
   isDayBar,
   layoutTimedBlocks,
   MINUTES_PER_DAY,
 } from '@waxwing/core/calendar/layout';
-import { createStyles, radii, Row, spacing } from '@waxwing/ui';
+import { createStyles, radii, Row, sizes, spacing } from '@waxwing/ui';
 import { memo, useRef, useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -88,25 +89,31 @@ function DayColumn({
   return (
     <View style={[styles.column, isNarrow ? styles.weekColumn : styles.dayColumn]}>
       <FreeSlots day={day} minuteHeight={minuteHeight} />
-      {blocks.map(({ item, startMinute, endMinute, columnIndex, columnSpan, columnCount }) => (
-        <View
-          key={item.id}
-          style={[
-            styles.block,
-            {
-              top: startMinute * minuteHeight + spacing.xxs,
-              left: `${(columnIndex / columnCount) * 100}%`,
-              width: `${(columnSpan / columnCount) * 100}%`,
-            },
-          ]}
-        >
-          <ItemBlock
-            {...item}
-            height={(endMinute - startMinute) * minuteHeight - spacing.xxs}
-            isNarrow={isNarrow}
-          />
-        </View>
-      ))}
+      {blocks.map((block) => {
+        const { item, startMinute, endMinute, columnIndex, columnSpan, columnCount } = block;
+        const height = (endMinute - startMinute) * minuteHeight - spacing.xxs;
+        const availableHeight = (getNextStartMinute(block, blocks) - startMinute) * minuteHeight;
+        return (
+          <View
+            key={item.id}
+            style={[
+              styles.block,
+              {
+                top: startMinute * minuteHeight + spacing.xxs,
+                left: `${(columnIndex / columnCount) * 100}%`,
+                width: `${(columnSpan / columnCount) * 100}%`,
+              },
+            ]}
+          >
+            <ItemBlock
+              {...item}
+              height={height}
+              targetHeight={Math.max(height, Math.min(sizes.touchTarget, availableHeight))}
+              isNarrow={isNarrow}
+            />
+          </View>
+        );
+      })}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ConversationFilter } from '@waxwing/client/chat/summaries';
-import { EmptyState, FilterChips, FloatingButton, IconButton, Screen, sizes } from '@waxwing/ui';
+import { EmptyState, FilterChips, FloatingButton, ListRow, Screen, sizes } from '@waxwing/ui';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Plus from 'lucide-react-native/icons/plus';
@@ -13,6 +13,7 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { HomeHeader } from '../shared/HomeHeader';
 import { ListState } from '../shared/ListState';
 import { MemberPicker } from '../shared/MemberPicker';
+import { ConversationAvatar } from './ConversationAvatar';
 import { ConversationRow } from './ConversationRow';
 
 const FILTERS: { value: ConversationFilter; label: string }[] = [
@@ -29,6 +30,7 @@ export function ChatTab(): ReactElement {
   const summaries = useGroup(chat.summariesByFilter, filter);
 
   function openNewGroup(): void {
+    setIsPickerVisible(false);
     navigation.navigate('NewGroup');
   }
 
@@ -54,14 +56,7 @@ export function ChatTab(): ReactElement {
   };
 
   return (
-    <Screen
-      header={
-        <HomeHeader
-          title="Chat"
-          actions={<IconButton icon={Users} label="New group" onPress={openNewGroup} />}
-        />
-      }
-    >
+    <Screen header={<HomeHeader title="Chat" />}>
       <FilterChips options={FILTERS} value={filter} onChange={setFilter} />
       <ListState
         collection={chat.messages}
@@ -83,7 +78,13 @@ export function ChatTab(): ReactElement {
         title="New chat"
         onConfirm={([memberId]) => memberId && navigation.navigate('Conversation', { memberId })}
         onClose={() => setIsPickerVisible(false)}
-      />
+      >
+        <ListRow
+          title="New group"
+          leading={<ConversationAvatar peerId={null} title="New group" />}
+          onPress={openNewGroup}
+        />
+      </MemberPicker>
     </Screen>
   );
 }

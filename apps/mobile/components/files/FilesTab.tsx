@@ -9,6 +9,7 @@ import { useState, type ReactElement } from 'react';
 import { useGroup } from '../../hooks/useRecords';
 import { useSession } from '../../hooks/useSession';
 import { HomeHeader } from '../shared/HomeHeader';
+import { useAndroidBack } from '../shared/useAndroidBack';
 import { useSelection } from '../shared/useSelection';
 import { FileListScreen } from './FileListScreen';
 import { QuotaCard } from './QuotaCard';
@@ -22,7 +23,7 @@ const VIEW_OPTIONS: { value: View; label: string }[] = [
   { value: 'own', label: 'My files' },
   { value: 'shared', label: 'Shared with me' },
   { value: 'trash', label: 'Trash' },
-  { value: 'offline', label: 'Available offline' },
+  { value: 'offline', label: 'Offline' },
 ];
 
 const EMPTY_STATES = {
@@ -52,6 +53,7 @@ export function FilesTab(): ReactElement {
   const actions = useFileActions();
   const addToFolder = useAddToFolder(null);
   const isOwnView = view === 'own';
+  useAndroidBack(!isOwnView && !selection.isSelecting, () => setView('own'));
 
   function changeView(nextView: View): void {
     selection.clearSelection();
@@ -75,7 +77,7 @@ export function FilesTab(): ReactElement {
                 tone="neutral"
                 icon={Trash}
                 message="Kept for 30 days"
-                actions={[{ label: 'Empty trash', onPress: () => actions.confirmDeletion(entries) }]}
+                actions={[{ label: 'Empty Trash', onPress: () => actions.confirmDeletion(entries) }]}
               />
             </Stack>
           )}

@@ -127,7 +127,7 @@ export function NoteForm({ noteId, note }: NoteFormProps): ReactElement {
         <Row gap="xs">
           <Icon icon={Lock} size={12} color="textTertiary" isInline />
           <Text variant="caption" color="textTertiary" style={styles.status}>
-            {note ? `Saved ${formatDateTime(note.editedAt)}` : 'Only you can read this'}
+            {note ? `Saved · ${formatDateTime(note.editedAt)}` : 'Only you can read this'}
           </Text>
         </Row>
       </Stack>

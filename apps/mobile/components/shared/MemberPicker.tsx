@@ -2,9 +2,10 @@ import { FlashList } from '@shopify/flash-list';
 import type { Member } from '@waxwing/core/workspace/schema';
 import { Avatar, Button, CheckMark, EmptyState, ListRow, SearchField, Sheet, Stack } from '@waxwing/ui';
 import Users from 'lucide-react-native/icons/users';
-import { useState, type ReactElement } from 'react';
-import { useMembers } from '../../hooks/useDirectory';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useCurrentMember, useMembers } from '../../hooks/useDirectory';
 import { useSession } from '../../hooks/useSession';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
 
 interface MemberPickerProps {
   visible: boolean;
@@ -18,6 +19,8 @@ interface MemberPickerProps {
   /** Called after `onClose`. */
   onConfirm: (memberIds: string[]) => void;
   onClose: () => void;
+  /** Rows above the members, shown while the search field is empty. */
+  children?: ReactNode;
 }
 
 function matchesQuery({ displayName, email }: Member, query: string): boolean {
@@ -32,8 +35,11 @@ function MemberList({
   confirmLabel = 'Done',
   onConfirm,
   onClose,
+  children,
 }: MemberPickerProps): ReactElement {
   const { memberId: currentMemberId } = useSession().identity;
+  const navigation = useAppNavigation();
+  const isAdmin = useCurrentMember()?.role === 'admin';
   const [query, setQuery] = useState('');
   const [selectedIds, setSelectedIds] = useState(() => [...initialMemberIds]);
   const candidates = useMembers().filter(
@@ -44,6 +50,11 @@ function MemberList({
   function confirmSelection(memberIds: string[]): void {
     onClose();
     onConfirm(memberIds);
+  }
+
+  function inviteMember(): void {
+    onClose();
+    navigation.navigate('InviteMember');
   }
 
   function toggleMember(id: string): void {
@@ -73,7 +84,12 @@ function MemberList({
       <EmptyState
         icon={Users}
         title="Nobody to choose"
-        message="An admin can invite more people to the workspace."
+        message={
+          isAdmin
+            ? 'Invite a colleague to your workspace.'
+            : 'An admin can invite more people to the workspace.'
+        }
+        action={isAdmin ? { label: 'Invite by email', onPress: inviteMember } : undefined}
       />
     );
   }
@@ -82,6 +98,7 @@ function MemberList({
       <Stack paddingX="gutter">
         <SearchField placeholder="Search people" value={query} onChangeText={setQuery} />
       </Stack>
+      {query === '' && children}
       {matches.length === 0 ? (
         <EmptyState icon={Users} title="No matches" message="Try another name or address." />
       ) : (

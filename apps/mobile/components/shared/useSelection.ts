@@ -1,7 +1,6 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { BackHandler } from 'react-native';
 import { useServices } from '../../hooks/useServices';
+import { useAndroidBack } from './useAndroidBack';
 
 const NO_IDS: ReadonlySet<string> = new Set();
 
@@ -34,16 +33,7 @@ export function useSelection(): Selection {
     [haptics],
   );
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!isSelecting) return undefined;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        clearSelection();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isSelecting, clearSelection]),
-  );
+  useAndroidBack(isSelecting, clearSelection);
 
   return { selectedIds, isSelecting, toggleId, selectIds, clearSelection };
 }

@@ -54,7 +54,9 @@ function isOverlapping(first: TimedBlock<unknown>, second: TimedBlock<unknown>):
 function spanFreeColumns(columns: TimedBlock<unknown>[][]): void {
   for (const block of columns.flat()) {
     const laterColumns = columns.slice(block.columnIndex + 1);
-    const occupiedIndex = laterColumns.findIndex((column) => column.some((other) => isOverlapping(block, other)));
+    const occupiedIndex = laterColumns.findIndex((column) =>
+      column.some((other) => isOverlapping(block, other)),
+    );
     block.columnSpan = 1 + (occupiedIndex === -1 ? laterColumns.length : occupiedIndex);
     block.columnCount = columns.length;
   }
@@ -69,7 +71,10 @@ export function layoutTimedBlocks<Item extends EventTimes>(
 ): TimedBlock<Item>[] {
   const blocks = items
     .map((item): TimedBlock<Item> => {
-      const startMinute = Math.min(getMinuteOfDay(item.startAt, day, timeZone), MINUTES_PER_DAY - minDurationMinutes);
+      const startMinute = Math.min(
+        getMinuteOfDay(item.startAt, day, timeZone),
+        MINUTES_PER_DAY - minDurationMinutes,
+      );
       const endMinute = Math.max(getMinuteOfDay(item.endAt, day, timeZone), startMinute + minDurationMinutes);
       return { item, startMinute, endMinute, columnIndex: 0, columnSpan: 1, columnCount: 1 };
     })
@@ -77,7 +82,8 @@ export function layoutTimedBlocks<Item extends EventTimes>(
 
   let columns: TimedBlock<Item>[][] = [];
   for (const block of blocks) {
-    const isFree = (column: TimedBlock<Item>[]): boolean => (column.at(-1)?.endMinute ?? 0) <= block.startMinute;
+    const isFree = (column: TimedBlock<Item>[]): boolean =>
+      (column.at(-1)?.endMinute ?? 0) <= block.startMinute;
     if (columns.every(isFree)) {
       spanFreeColumns(columns);
       columns = [];
@@ -90,8 +96,29 @@ export function layoutTimedBlocks<Item extends EventTimes>(
   return blocks;
 }
 
+/** The start of the nearest block below `block`, or the end of the day. */
+export function getNextStartMinute(
+  block: TimedBlock<unknown>,
+  blocks: readonly TimedBlock<unknown>[],
+): number {
+  const getLeftEdge = ({ columnIndex, columnCount }: TimedBlock<unknown>): number =>
+    columnIndex / columnCount;
+  const getRightEdge = ({ columnIndex, columnSpan, columnCount }: TimedBlock<unknown>): number =>
+    (columnIndex + columnSpan) / columnCount;
+  const blocksBelow = blocks.filter(
+    (other) =>
+      other.startMinute >= block.endMinute &&
+      getLeftEdge(other) < getRightEdge(block) &&
+      getLeftEdge(block) < getRightEdge(other),
+  );
+  return Math.min(MINUTES_PER_DAY, ...blocksBelow.map(({ startMinute }) => startMinute));
+}
+
 /** Gives each bar the first row that is free on all of its days. */
-export function layoutDayBars<Item>(entries: readonly (DayRange & { item: Item })[], range: DayRange): DayBar<Item>[] {
+export function layoutDayBars<Item>(
+  entries: readonly (DayRange & { item: Item })[],
+  range: DayRange,
+): DayBar<Item>[] {
   const lastDayByRow: number[] = [];
   return entries
     .map(({ item, firstDay, lastDay }) => ({

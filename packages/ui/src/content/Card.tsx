@@ -11,6 +11,8 @@ import { useIsLargeText } from '../theme/typography';
 import { OptionalTouchable, TextSlot } from './ListRow';
 
 const CARD_PADDING = 16;
+/** A count or `On` fits beside the label at every text size. */
+const MAX_INLINE_VALUE_LENGTH = 3;
 
 interface CardProps {
   /** Pads free-form content instead of dividing rows. */
@@ -68,12 +70,14 @@ export function CardRow({
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const color = isDestructive ? 'danger' : 'textPrimary';
+  const areDetailsBelow =
+    isLargeText && (Boolean(trailing) || (value ?? '').length > MAX_INLINE_VALUE_LENGTH);
   const details = (
     <>
       <TextSlot
         color="textTertiary"
-        align={isLargeText ? undefined : 'right'}
-        style={!isLargeText && styles.value}
+        align={areDetailsBelow ? undefined : 'right'}
+        style={!areDetailsBelow && styles.value}
       >
         {value}
       </TextSlot>
@@ -94,9 +98,9 @@ export function CardRow({
           <TextSlot variant="secondary" color="textTertiary">
             {description}
           </TextSlot>
-          {isLargeText && details}
+          {areDetailsBelow && details}
         </Stack>
-        {!isLargeText && details}
+        {!areDetailsBelow && details}
         {indicator}
         {hasChevron && <Icon icon={ChevronRight} size={18} color="textTertiary" isInline />}
       </OptionalTouchable>
@@ -168,7 +172,7 @@ const useStyles = createStyles(({ colors }) => ({
   },
   beforeAction: { paddingEnd: spacing.xxs },
   action: { paddingEnd: spacing.xs },
-  value: { maxWidth: '55%' },
+  value: { maxWidth: '55%', flexShrink: 0 },
   listTitle: {
     minHeight: 44,
     alignContent: 'center',

@@ -4,6 +4,7 @@ import { getToneColorName, Icon, type IconComponent } from '../base/Icon';
 import { Text } from '../base/Text';
 import { createStyles, useColorPair } from '../theme/ThemeProvider';
 import { radii, spacing, type TintName, type Tone } from '../theme/tokens';
+import { useTextStyle } from '../theme/typography';
 
 interface TagProps {
   label: string;
@@ -39,6 +40,7 @@ export function Tag({ label, tone = 'neutral', tint, icon, isTruncated, style }:
 }
 
 const MAX_DISPLAYED_COUNT = 99;
+const COUNT_PADDING = 6;
 
 /** Renders nothing for a count of 0. */
 export function CountBadge({
@@ -51,9 +53,10 @@ export function CountBadge({
   maxScale?: number;
 }): ReactElement | null {
   const styles = useStyles();
+  const size = useTextStyle('micro', maxScale).lineHeight + COUNT_PADDING;
   if (count <= 0) return null;
   return (
-    <View style={[styles.count, isMuted && styles.muted]}>
+    <View style={[styles.count, { minWidth: size, height: size }, isMuted && styles.muted]}>
       <Text variant="micro" weight="semibold" color="textInverse" maxScale={maxScale} numberOfLines={1}>
         {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
       </Text>
@@ -73,11 +76,9 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: 18,
   },
   count: {
-    minWidth: 20,
-    minHeight: 20,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 6,
+    paddingHorizontal: COUNT_PADDING,
     borderRadius: radii.pill,
     backgroundColor: colors.textPrimary,
   },

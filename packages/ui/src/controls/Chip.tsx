@@ -1,6 +1,14 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type Role } from 'react-native';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type LayoutRectangle,
+  type Role,
+} from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { getToneColorName, Icon, type IconComponent } from '../base/Icon';
 import { Text } from '../base/Text';
 import { Touchable } from '../base/Touchable';
@@ -84,41 +92,52 @@ export function RemovableChip({ onRemove, ...content }: RemovableChipProps): Rea
   return <Chip {...content} trailingIcon={X} aria-label={`Remove ${content.label}`} onPress={onRemove} />;
 }
 
-/** Scrolls horizontally and brings its own gutter. */
-export function ChipRow({ children }: { children: ReactNode }): ReactElement {
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-      contentContainerStyle={styles.row}
-    >
-      {children}
-    </ScrollView>
-  );
-}
-
 export interface SingleChoiceProps<Value> {
   options: readonly Option<Value>[];
   value: Value;
   onChange: (value: Value) => void;
 }
 
+/** Scrolls horizontally, brings its own gutter, and keeps the selected chip in view. */
 export function FilterChips<Value>({ options, value, onChange }: SingleChoiceProps<Value>): ReactElement {
+  const scrollRef = useRef<ScrollView>(null);
+  const [layouts, setLayouts] = useState<Record<string, LayoutRectangle>>({});
+  const { width: windowWidth } = useWindowDimensions();
+  const isAnimated = !useReducedMotion();
+  const selectedLayout = layouts[String(value)];
+
+  useEffect(() => {
+    if (!selectedLayout) return;
+    const centeredOffset = selectedLayout.x + (selectedLayout.width - windowWidth) / 2;
+    scrollRef.current?.scrollTo({ x: Math.max(centeredOffset, 0), animated: isAnimated });
+  }, [selectedLayout, windowWidth, isAnimated]);
+
   return (
-    <ChipRow>
+    <ScrollView
+      ref={scrollRef}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.row}
+    >
       {options.map((option) => (
-        <Chip
+        <View
           key={String(option.value)}
-          role="radio"
-          label={option.label}
-          icon={option.icon}
-          isSelected={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
+          onLayout={({ nativeEvent: { layout } }) =>
+            setLayouts((previousLayouts) => ({ ...previousLayouts, [String(option.value)]: layout }))
+          }
+        >
+          <Chip
+            role="radio"
+            label={option.label}
+            icon={option.icon}
+            isSelected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        </View>
       ))}
-    </ChipRow>
+    </ScrollView>
   );
 }
 

@@ -49,7 +49,15 @@ export function ProgressBar({
       aria-valuenow={percent}
       style={styles.track}
     >
-      <View style={{ width: `${percent}%`, height, borderRadius: radii.pill, backgroundColor }} />
+      <View
+        style={{
+          width: `${percent}%`,
+          minWidth: progress > 0 ? height : 0,
+          height,
+          borderRadius: radii.pill,
+          backgroundColor,
+        }}
+      />
     </View>
   );
 }

@@ -142,6 +142,7 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.xxs,
+    paddingVertical: spacing.xs,
   },
   withoutLeading: { paddingStart: 10 },
   customContent: { paddingStart: spacing.xxs, paddingEnd: spacing.sm },

@@ -7,6 +7,7 @@ import { Row, Stack } from '../base/layout';
 import { Text } from '../base/Text';
 import { useAnnouncement } from '../feedback/useAnnouncement';
 import { useTheme } from '../theme/ThemeProvider';
+import { MAX_HEADER_SCALE } from '../theme/typography';
 import { HasTopBarContext } from './insets';
 
 const OFFLINE_MESSAGE = 'Offline — changes will sync';
@@ -35,8 +36,8 @@ export function OfflineFrame({
             paddingY={7}
             style={{ backgroundColor: colors.warningSurface }}
           >
-            <Icon icon={CloudOff} size={16} color="warning" isInline />
-            <Text variant="footnote" weight="medium" color="warning">
+            <Icon icon={CloudOff} size={16} color="warning" />
+            <Text variant="footnote" weight="medium" color="warning" maxScale={MAX_HEADER_SCALE}>
               {OFFLINE_MESSAGE}
             </Text>
           </Row>

@@ -105,7 +105,7 @@ export function BubbleContent({
               accessibilityHint="Opens the message actions"
               onPress={onShowMenu}
               onLongPress={onShowMenu}
-              style={styles.text}
+              style={[styles.text, replyToId !== null && styles.reply]}
             >
               <LinkedText text={text} isOwn={isOwn} />
             </Touchable>
@@ -121,6 +121,7 @@ const useStyles = createStyles(({ colors }) => ({
   ownBubble: { backgroundColor: colors.textPrimary },
   placeholder: { backgroundColor: colors.background, borderWidth: 1, borderColor: colors.border },
   text: { justifyContent: 'center', paddingHorizontal: 14, paddingVertical: spacing.sm + spacing.xxs },
-  quote: { paddingBottom: 0, marginBottom: -spacing.xs },
+  quote: { paddingBottom: 0 },
+  reply: { paddingTop: 6 },
   link: { textDecorationLine: 'underline' },
 }));

@@ -13,19 +13,19 @@ import { MessageTick, useSendError } from '../MessageTick';
 import { useMemberNames } from '../useMemberNames';
 import { useReactions } from './useReactions';
 
+const TIME_HEIGHT = 20;
+
 function ReactionChips({
-  message,
+  reactions: { counts, ownEmoji },
   isOwn,
   onPress,
 }: {
-  message: ChatMessage;
+  reactions: ReturnType<typeof useReactions>;
   isOwn: boolean;
   onPress: () => void;
-}): ReactElement | null {
+}): ReactElement {
   const styles = useStyles();
   const { getName } = useMemberNames();
-  const { counts, ownEmoji } = useReactions(message);
-  if (counts.length === 0) return null;
   const label = counts
     .map(({ emoji, senderIds }) => `${emoji} from ${joinNames(senderIds.map(getName))}`)
     .join('; ');
@@ -61,16 +61,18 @@ export function MessageFooter({ message, isOwn, isRunEnd, onShowMenu }: MessageF
     () => content === null || membership.isSenderVerified(message),
   );
   const hasContent = content?.isDeleted === false;
+  const reactions = useReactions(message);
+  const hasReactions = hasContent && reactions.counts.length > 0;
   const isEdited = hasContent && content.editedAt !== null;
   const align = isOwn ? 'flex-end' : 'flex-start';
 
   return (
     <Stack align={align}>
-      {hasContent && <ReactionChips message={message} isOwn={isOwn} onPress={onShowMenu} />}
+      {hasReactions && <ReactionChips reactions={reactions} isOwn={isOwn} onPress={onShowMenu} />}
       {!isVerified && (
         <Tag label="Sender not verified" icon={ShieldAlert} tone="warning" style={styles.meta} />
       )}
-      {(isRunEnd || isEdited || sendError) && (
+      {(isRunEnd || isEdited || hasReactions || sendError) && (
         <Row gap="xs" style={styles.meta}>
           <Text variant="caption" color={sendError ? 'danger' : 'textTertiary'}>
             {sendError
@@ -85,18 +87,24 @@ export function MessageFooter({ message, isOwn, isRunEnd, onShowMenu }: MessageF
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  meta: { paddingHorizontal: spacing.xs, paddingTop: spacing.xxs, paddingBottom: spacing.xxs },
-  // The touch target overlaps its neighbours, so that the chips sit on the bubble's edge.
+  meta: {
+    paddingHorizontal: spacing.xs,
+    paddingTop: spacing.xxs,
+    paddingBottom: spacing.xxs,
+    pointerEvents: 'none',
+  },
+  // The touch target reaches over the time below it, which is therefore always shown with reactions.
   reactions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
-    marginTop: -15,
-    marginBottom: -9,
+    alignItems: 'flex-start',
+    paddingBottom: TIME_HEIGHT,
+    marginBottom: -TIME_HEIGHT,
     paddingHorizontal: spacing.sm,
   },
   ownReactions: { justifyContent: 'flex-end' },
   reaction: {
+    marginTop: -spacing.xs,
     paddingHorizontal: 7,
     paddingVertical: 1,
     borderWidth: 2,

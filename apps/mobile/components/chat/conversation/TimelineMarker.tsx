@@ -44,5 +44,5 @@ export function TimelineMarker({ row }: { row: Exclude<TimelineRow, MessageRow> 
 const useStyles = createStyles(({ colors }) => ({
   divider: { paddingHorizontal: spacing.gutter, paddingTop: spacing.md, paddingBottom: spacing.sm },
   line: { flex: 1, height: 1, backgroundColor: colors.border },
-  notice: { alignItems: 'center', paddingHorizontal: spacing.xl, paddingVertical: spacing.xs },
+  notice: { alignItems: 'center', paddingHorizontal: spacing.xl, paddingVertical: spacing.sm },
 }));

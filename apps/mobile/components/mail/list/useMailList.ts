@@ -13,6 +13,7 @@ import { useNow } from '../../../hooks/useNow';
 import { useGroup, useRecord } from '../../../hooks/useRecords';
 import { usePendingAction } from '../../../hooks/useRunAction';
 import { useSession } from '../../../hooks/useSession';
+import { useAndroidBack } from '../../shared/useAndroidBack';
 import { useSelection, type Selection } from '../../shared/useSelection';
 
 interface MailView {
@@ -21,6 +22,8 @@ interface MailView {
   labelId: string | null;
   filter: MailFilter;
 }
+
+const INBOX_VIEW: MailView = { folder: 'inbox', labelId: null, filter: 'all' };
 
 export interface MailList {
   folder: MailScope;
@@ -42,13 +45,15 @@ export interface MailList {
 
 export function useMailList(): MailList {
   const { mail } = useSession();
-  const [view, setView] = useState<MailView>({ folder: 'inbox', labelId: null, filter: 'all' });
+  const [view, setView] = useState(INBOX_VIEW);
   const label = useRecord(mail.labels, view.labelId);
   const selection = useSelection();
   const { runAction, isPending } = usePendingAction();
   const getKey = (filter: MailFilter): string =>
     label ? getLabelListKey(label.id, filter) : getListKey(view.folder, filter);
   const listKey = getKey(view.filter);
+  const isInbox = view.folder === 'inbox' && label === undefined;
+  useAndroidBack(!isInbox && !selection.isSelecting, () => setView(INBOX_VIEW));
 
   function showView(nextView: MailView): void {
     selection.clearSelection();

@@ -1,0 +1,17 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler } from 'react-native';
+
+/** While `isEnabled` and the screen is focused, Android's back button calls `onBack` instead of navigating. */
+export function useAndroidBack(isEnabled: boolean, onBack: () => void): void {
+  const isActive = useIsFocused() && isEnabled;
+  const handleBack = useEffectEvent(onBack);
+  useEffect(() => {
+    if (!isActive) return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      handleBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isActive]);
+}

@@ -1,0 +1,126 @@
+import { act, screen, userEvent } from '@testing-library/react-native';
+import type { LocalFile } from '@waxwing/client/services';
+import { getDirectConversationId } from '@waxwing/core/chat/conversationId';
+import { encodeUtf8 } from '@waxwing/core/encoding';
+import { createTestApp, type TestApp } from '@waxwing/dev/testing/screens/testApp';
+import { BackHandler } from 'react-native';
+import type { RootParamList, RouteName } from './types';
+
+type RouteCase = {
+  [Name in RouteName]: {
+    name: Name;
+    buildParams?: (app: TestApp) => RootParamList[Name] | Promise<RootParamList[Name]>;
+    expectedText: string | RegExp;
+  };
+}[RouteName];
+
+const VCARD = 'BEGIN:VCARD\r\nVERSION:3.0\r\nFN:Ingrid Larsen\r\nEND:VCARD\r\n';
+const ICALENDAR =
+  'BEGIN:VCALENDAR\r\nVERSION:2.0\r\nBEGIN:VEVENT\r\nUID:1\r\nSUMMARY:Site visit\r\nDTSTART:20300107T090000Z\r\nEND:VEVENT\r\nEND:VCALENDAR\r\n';
+
+async function createLocalFile({ services: { fileSystem } }: TestApp, text: string): Promise<LocalFile> {
+  const uri = fileSystem.getUri('cache', 'import.txt');
+  await fileSystem.appendBytes(uri, encodeUtf8(text));
+  return { uri, name: 'import.txt', mime: 'text/plain', sizeBytes: text.length };
+}
+
+/** The routes that no feature's own screen tests open. The app is offline and has no records. */
+const ROUTE_CASES: RouteCase[] = [
+  { name: 'Members', expectedText: 'Priya Raman' },
+  { name: 'MailDomain', buildParams: () => ({ domain: 'alder.waxwing.test' }), expectedText: 'Mail domain' },
+  { name: 'WorkspaceStorage', expectedText: /Waxwing cannot be reached/ },
+  { name: 'ActivityLog', expectedText: /Waxwing cannot be reached/ },
+  { name: 'Invitations', expectedText: 'No invitations' },
+  {
+    name: 'CalendarImport',
+    buildParams: async (app) => ({ file: await createLocalFile(app, ICALENDAR) }),
+    expectedText: 'Site visit',
+  },
+  {
+    name: 'ConversationInfo',
+    buildParams: () => ({ conversationId: getDirectConversationId('maya', 'dana') }),
+    expectedText: 'Mute notifications',
+  },
+  { name: 'NewGroup', expectedText: 'Create group' },
+  { name: 'SafetyNumber', buildParams: () => ({ memberId: 'dana' }), expectedText: 'You and Dana Whitfield' },
+  {
+    name: 'ContactImport',
+    buildParams: async (app) => ({ file: await createLocalFile(app, VCARD) }),
+    expectedText: '1 contact to import',
+  },
+  {
+    name: 'FileFolder',
+    buildParams: async ({ session }) => ({ folderId: await session.files.createFolder('Launch') }),
+    expectedText: 'This folder is empty',
+  },
+  { name: 'FileViewer', buildParams: () => ({ fileId: 'unshared' }), expectedText: 'No access' },
+  {
+    name: 'FileSharing',
+    buildParams: async ({ session }) => ({ fileId: await session.files.createFolder('Launch') }),
+    expectedText: 'Maya Okafor (you)',
+  },
+  { name: 'TextSize', expectedText: 'Preview at 100%' },
+  { name: 'Signature', expectedText: 'Save' },
+  { name: 'Devices', expectedText: /Waxwing cannot be reached/ },
+  { name: 'ResetPassphrase', expectedText: 'Set a new passphrase' },
+  { name: 'LoginAddress', expectedText: 'Change sign-in email' },
+  { name: 'Privacy', expectedText: 'What is encrypted' },
+  { name: 'DeleteAccount', expectedText: 'What is erased' },
+  { name: 'Tasks', expectedText: 'New list' },
+];
+
+it.each(ROUTE_CASES)('$name shows its content', async ({ name, buildParams, expectedText }) => {
+  const app = await createTestApp();
+
+  await app.renderScreen(name, await buildParams?.(app));
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+describe("Android's back button", () => {
+  let listeners: Parameters<typeof BackHandler.addEventListener>[1][] = [];
+
+  beforeEach(() => {
+    jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_eventName, listener) => {
+      listeners = [listener, ...listeners];
+      return { remove: () => void (listeners = listeners.filter((other) => other !== listener)) };
+    });
+  });
+
+  /** As on Android, the latest listener comes first and can consume the press. */
+  async function pressBack(): Promise<void> {
+    await act(
+      async () => void listeners.some((listener) => listener({ type: 'hardwareBackPress', timeStamp: 0 })),
+    );
+  }
+
+  it('ends a selection', async () => {
+    const app = await createTestApp();
+    await app.session.files.createFolder('Launch');
+    await app.renderScreen('Home', { screen: 'Files' });
+    await userEvent.longPress(screen.getByText('Launch'));
+
+    await pressBack();
+
+    expect(screen.getByRole('button', { name: 'Add to Files' })).toBeOnTheScreen();
+  });
+
+  it('leads from a mail folder to Inbox', async () => {
+    await (await createTestApp()).renderScreen('Home', { screen: 'Mail' });
+    await userEvent.press(screen.getByRole('button', { name: 'Inbox, choose folder' }));
+    await userEvent.press(screen.getByRole('radio', { name: /^Sent/ }));
+
+    await pressBack();
+
+    expect(screen.getByRole('button', { name: 'Inbox, choose folder' })).toBeOnTheScreen();
+  });
+
+  it('leads from Trash to My files', async () => {
+    await (await createTestApp()).renderScreen('Home', { screen: 'Files' });
+    await userEvent.press(screen.getByRole('radio', { name: 'Trash' }));
+
+    await pressBack();
+
+    expect(screen.getByRole('radio', { name: 'My files' })).toBeChecked();
+  });
+});
