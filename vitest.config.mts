@@ -18,7 +18,7 @@ export default defineConfig({
         test: {
           name: 'unit',
           include: ['**/*.test.ts'],
-          exclude: [...exclude, '**/*.emulator.test.ts', '**/*.deploy.test.ts'],
+          exclude: [...exclude, '**/*.emulator.test.ts', '**/*.deploy.test.ts', '**/*.limits.test.ts'],
           testTimeout: 30_000,
         },
       },
@@ -31,6 +31,16 @@ export default defineConfig({
         },
       },
       { test: { name: 'deploy', include: ['**/*.deploy.test.ts'], ...serverTestOptions } },
+      {
+        test: {
+          name: 'limits',
+          include: ['**/*.limits.test.ts'],
+          // The client and the functions share this heap in the test's own process.
+          execArgv: ['--max-old-space-size=768'],
+          ...serverTestOptions,
+          testTimeout: 180_000,
+        },
+      },
     ],
   },
 });

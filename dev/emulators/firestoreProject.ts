@@ -6,12 +6,13 @@ import { repositoryRoot } from '../support/paths';
 import { LOOPBACK_HOST } from '../support/ports';
 import { DEMO_PROJECT_ID } from './project';
 
-export function readFirestoreRules(): string {
-  const rulesDirectory = path.join(repositoryRoot, 'rules');
-  const fragments = readdirSync(rulesDirectory)
-    .filter((fileName) => fileName.endsWith('.rules'))
-    .sort()
-    .map((fileName) => readFileSync(path.join(rulesDirectory, fileName), 'utf8'));
+const rulesDirectory = path.join(repositoryRoot, 'rules');
+
+export function readRulesFragment(fileName: string): string {
+  return readFileSync(path.join(rulesDirectory, fileName), 'utf8');
+}
+
+export function joinRulesFragments(fragments: readonly string[]): string {
   return [
     "rules_version = '2';",
     'service cloud.firestore {',
@@ -20,6 +21,11 @@ export function readFirestoreRules(): string {
     '}',
     '}',
   ].join('\n');
+}
+
+export function readFirestoreRules(): string {
+  const fileNames = readdirSync(rulesDirectory).filter((fileName) => fileName.endsWith('.rules'));
+  return joinRulesFragments(fileNames.sort().map(readRulesFragment));
 }
 
 export function createUniqueProjectId(): string {
@@ -41,10 +47,14 @@ async function callEmulatorApi(
   }
 }
 
-export function loadFirestoreRules(firestorePort: number, projectId: string): Promise<void> {
+export function loadFirestoreRules(
+  firestorePort: number,
+  projectId: string,
+  content = readFirestoreRules(),
+): Promise<void> {
   return callEmulatorApi(firestorePort, `${projectId}:securityRules`, {
     method: 'PUT',
-    body: JSON.stringify({ rules: { files: [{ content: readFirestoreRules() }] } }),
+    body: JSON.stringify({ rules: { files: [{ content }] } }),
   });
 }
 

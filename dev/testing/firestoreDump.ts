@@ -1,7 +1,7 @@
 import type { DocumentData, Firestore } from 'firebase-admin/firestore';
 
 /** Every document by path, the audit logs included. */
-async function dumpFirestore(firestore: Firestore): Promise<Record<string, DocumentData>> {
+export async function dumpFirestore(firestore: Firestore): Promise<Record<string, DocumentData>> {
   const queries = [...(await firestore.listCollections()), firestore.collectionGroup('auditLog')];
   const results = await Promise.all(queries.map((query) => query.get()));
   return Object.fromEntries(

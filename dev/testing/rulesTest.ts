@@ -9,7 +9,8 @@ import {
   type Firestore,
 } from 'firebase/firestore';
 
-import { createUniqueProjectId, readFirestoreRules } from '../emulators/firestoreProject';
+import { createUniqueProjectId, loadFirestoreRules, readFirestoreRules } from '../emulators/firestoreProject';
+import { getTestEmulatorPorts } from '../emulators/testEmulators';
 
 export const WORKSPACE_ID = 'workspace-1';
 export const OTHER_WORKSPACE_ID = 'workspace-2';
@@ -44,6 +45,7 @@ export interface RulesTest {
   callers: Record<CallerName, Firestore>;
   /** Writes past the rules, as the server does. */
   seedDocument(documentPath: string, data: DocumentData): Promise<void>;
+  replaceRules(content: string): Promise<void>;
   stop(): Promise<void>;
 }
 
@@ -93,6 +95,8 @@ export async function startRulesTest(): Promise<RulesTest> {
   return {
     callers: callers as RulesTest['callers'],
     seedDocument,
+    replaceRules: (content) =>
+      loadFirestoreRules(getTestEmulatorPorts().firestore, environment.projectId, content),
     async stop() {
       await environment.clearFirestore();
       await environment.cleanup();

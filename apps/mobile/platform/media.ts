@@ -1,23 +1,43 @@
-import type { LocalFile } from '@waxwing/client/services';
+import { PICKED_DIRECTORY_NAME, type LocalFile } from '@waxwing/client/services';
+import { limits } from '@waxwing/core/limits';
 import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync, UIImagePickerPreferredAssetRepresentationMode } from 'expo-image-picker';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import type { AppServices, PickerService, PickResult, Thumbnail } from '../services';
 import { fileSystem, removePath } from './fileSystem';
 
 const THUMBNAIL_QUALITY = 0.7;
 
-/** The size comes from the copy on disk: a provider's own figure can be missing or stale. */
-function toLocalFile(uri: string, name: string | null | undefined, mime: string | undefined): LocalFile {
-  const file = new File(uri);
-  return { uri, name: name ?? file.name, mime: mime ?? 'application/octet-stream', sizeBytes: file.size };
+/**
+ * Moves a picker's plaintext copy to the temporary directory, so that it cannot outlast the process. Only a
+ * large file may: its upload encrypts it in the background, also after a restart, and then deletes it.
+ */
+async function adoptCopy(
+  uri: string,
+  name: string | null | undefined,
+  mime: string | undefined,
+): Promise<LocalFile> {
+  const copy = new File(uri);
+  // The size comes from the copy on disk: a provider's own figure can be missing or stale.
+  const { size: sizeBytes, name: copyName, extension } = copy;
+  const directory = sizeBytes > limits.attachmentBytesPerMessage ? 'cache' : 'temporary';
+  const destination = new File(fileSystem.getUri(directory, PICKED_DIRECTORY_NAME, randomUUID() + extension));
+  destination.parentDirectory.create({ intermediates: true, idempotent: true });
+  await copy.move(destination);
+  return {
+    uri: destination.uri,
+    name: name ?? copyName,
+    mime: mime ?? 'application/octet-stream',
+    sizeBytes,
+  };
 }
 
 /** The system's pickers normally need no permission. Where one is refused, the error's code says so. */
-async function runPicker(pickFiles: () => Promise<LocalFile[] | undefined>): Promise<PickResult> {
+async function runPicker(pickFiles: () => Promise<LocalFile[] | null>): Promise<PickResult> {
   try {
     const files = await pickFiles();
     return files ? { status: 'picked', files } : { status: 'cancelled' };
@@ -34,9 +54,10 @@ export const pickers: PickerService = {
       const { assets } = await getDocumentAsync({
         multiple: allowsMultiple,
         type: mimeTypes,
-        copyToCacheDirectory: true,
+        // iOS always hands over a copy, which the module would leave behind after copying it again.
+        copyToCacheDirectory: Platform.OS === 'android',
       });
-      return assets?.map(({ uri, name, mimeType }) => toLocalFile(uri, name, mimeType));
+      return assets && Promise.all(assets.map(({ uri, name, mimeType }) => adoptCopy(uri, name, mimeType)));
     }),
   pickPhotos: ({ allowsMultiple = false }) =>
     runPicker(async () => {
@@ -46,7 +67,9 @@ export const pickers: PickerService = {
         // JPEG instead of HEIC, which many recipients cannot open.
         preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
       });
-      return assets?.map(({ uri, fileName, mimeType }) => toLocalFile(uri, fileName, mimeType));
+      return (
+        assets && Promise.all(assets.map(({ uri, fileName, mimeType }) => adoptCopy(uri, fileName, mimeType)))
+      );
     }),
 };
 

@@ -24,6 +24,9 @@ export interface NetworkMonitor {
 /** `documents` persists. The system may empty `cache`. `temporary` is emptied at each start. */
 export type FileDirectory = 'documents' | 'cache' | 'temporary';
 
+/** Under `cache` or `temporary`, it holds the pickers' plaintext copies, which are the app's to delete. */
+export const PICKED_DIRECTORY_NAME = 'picked';
+
 export interface FileSystem {
   /** Percent-encodes each segment. Touches no file. */
   getUri(directory: FileDirectory, ...pathSegments: string[]): string;

@@ -18,7 +18,7 @@ interface CalendarImport {
 
 /** Leaving the screen cancels whichever step is running. */
 export function useCalendarImport(file: LocalFile): CalendarImport {
-  const { calendar } = useSession();
+  const { calendar, blobs } = useSession();
   const navigation = useAppNavigation();
   const toast = useToast();
   const { runAction, isPending } = usePendingAction();
@@ -28,7 +28,10 @@ export function useCalendarImport(file: LocalFile): CalendarImport {
 
   const preview = useQuery({
     queryKey: ['calendarImport', file.uri],
-    queryFn: ({ signal }) => calendar.previewImport(file, { signal, onProgress: setProgress }),
+    queryFn: ({ signal }) =>
+      calendar
+        .previewImport(file, { signal, onProgress: setProgress })
+        .finally(() => blobs.discardPickedFiles([file])),
     networkMode: 'always',
     staleTime: Infinity,
     gcTime: 0,

@@ -19,7 +19,7 @@ interface ContactImport {
 
 /** Reads `file` at once. Leaving the screen cancels the step in progress. */
 export function useContactImport(file: LocalFile): ContactImport {
-  const { contacts } = useSession();
+  const { contacts, blobs } = useSession();
   const { logger } = useServices();
   const [state, setState] = useState<ImportState>({ step: 'reading', progress: 0 });
   const controllerRef = useRef<AbortController>(null);
@@ -45,10 +45,10 @@ export function useContactImport(file: LocalFile): ContactImport {
   useEffect(() => {
     runStep('reading', async (options) => ({
       step: 'preview',
-      preview: await contacts.previewImport(file, options),
+      preview: await contacts.previewImport(file, options).finally(() => blobs.discardPickedFiles([file])),
     }));
     return () => controllerRef.current?.abort();
-  }, [contacts, file, runStep]);
+  }, [contacts, blobs, file, runStep]);
 
   function importContacts(preview: ImportPreview): void {
     setState({ step: 'importing', progress: 0 });

@@ -4,26 +4,36 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import Image from 'lucide-react-native/icons/image';
 import { useRunAction } from '../../hooks/useRunAction';
 import { useServices } from '../../hooks/useServices';
+import { useSession } from '../../hooks/useSession';
 import type { PickOptions } from '../../services';
 
 type PickSource = 'files' | 'photos';
 
-interface AttachSheetOptions extends PickOptions {
-  title?: string;
+interface HandledPickOptions extends PickOptions {
   onPicked: (files: LocalFile[]) => Promise<unknown> | void;
+}
+
+interface AttachSheetOptions extends HandledPickOptions {
+  title?: string;
   /** Listed after the device's sources. */
   extraActions?: readonly SheetAction[];
 }
 
 interface FilePicker {
-  /** Resolves with no files when the user cancels, or after explaining a denied permission. */
+  /**
+   * Resolves with no files when the user cancels, or after explaining a denied permission. The caller passes
+   * the files to `blobs.discardPickedFiles` once it has read them.
+   */
   pickFiles: (source: PickSource, options?: PickOptions) => Promise<LocalFile[]>;
+  /** Picks any number of files, and deletes their plaintext copies however `onPicked` ends. */
+  pickAndHandleFiles: (source: PickSource, options: HandledPickOptions) => Promise<void>;
   /** Asks for the source first, and shows a failure of `onPicked` in a toast. */
   showAttachSheet: (options: AttachSheetOptions) => void;
 }
 
 export function useFilePicker(): FilePicker {
   const { pickers, links } = useServices();
+  const { blobs } = useSession();
   const dialogs = useDialogs();
   const runAction = useRunAction();
 
@@ -43,17 +53,20 @@ export function useFilePicker(): FilePicker {
     return result.status === 'picked' ? result.files : [];
   }
 
-  function showAttachSheet({
-    title = 'Attach',
-    onPicked,
-    extraActions = [],
-    ...options
-  }: AttachSheetOptions): void {
-    const attachFrom = (source: PickSource): void =>
-      runAction(async () => {
-        const files = await pickFiles(source, { allowsMultiple: true, ...options });
-        if (files.length > 0) await onPicked(files);
-      });
+  async function pickAndHandleFiles(
+    source: PickSource,
+    { onPicked, ...options }: HandledPickOptions,
+  ): Promise<void> {
+    const files = await pickFiles(source, { allowsMultiple: true, ...options });
+    try {
+      if (files.length > 0) await onPicked(files);
+    } finally {
+      await blobs.discardPickedFiles(files);
+    }
+  }
+
+  function showAttachSheet({ title = 'Attach', extraActions = [], ...options }: AttachSheetOptions): void {
+    const attachFrom = (source: PickSource): void => runAction(() => pickAndHandleFiles(source, options));
     dialogs.showActions(
       [
         { label: 'Choose file', icon: FileUp, onPress: () => attachFrom('files') },
@@ -64,5 +77,5 @@ export function useFilePicker(): FilePicker {
     );
   }
 
-  return { pickFiles, showAttachSheet };
+  return { pickFiles, pickAndHandleFiles, showAttachSheet };
 }

@@ -29,14 +29,13 @@ function describeRefusal(error: unknown): string {
 
 export function useFileImport(): FileImport {
   const { transfer, services } = useSession();
-  const { pickFiles } = useFilePicker();
+  const { pickAndHandleFiles } = useFilePicker();
   const dialogs = useDialogs();
   const runAction = useRunAction();
   const [refusedFiles, setRefusedFiles] = useState<RefusedFile[]>([]);
 
   /** Without `folderName`, each file's name is its folder's. */
-  async function importFiles(folderName?: string): Promise<void> {
-    const files = await pickFiles('files', { allowsMultiple: true });
+  async function importFiles(files: LocalFile[], folderName?: string): Promise<void> {
     setRefusedFiles([]);
     for (const file of files) {
       try {
@@ -50,7 +49,8 @@ export function useFileImport(): FileImport {
   }
 
   function chooseFiles(): void {
-    const importInto = (folderName?: string) => (): void => runAction(() => importFiles(folderName));
+    const importInto = (folderName?: string) => (): void =>
+      runAction(() => pickAndHandleFiles('files', { onPicked: (files) => importFiles(files, folderName) }));
     dialogs.showActions(
       [
         { label: 'Inbox', icon: Inbox, onPress: importInto('Inbox') },

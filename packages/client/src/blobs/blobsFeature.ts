@@ -3,7 +3,7 @@ import type { BlobReference } from '@waxwing/core/crypto/blob';
 import { AppError, hasErrorCode } from '@waxwing/core/errors';
 import { limits } from '@waxwing/core/limits';
 import { z } from 'zod';
-import type { LocalFile } from '../services';
+import { PICKED_DIRECTORY_NAME, type LocalFile } from '../services';
 import type { SessionContext } from '../sessionContext';
 import type { Collection } from '../sync/collection';
 import type { RecordSource } from '../sync/recordMap';
@@ -23,6 +23,8 @@ export interface BlobsFeature extends Omit<Downloads, 'readChunk'> {
    * encrypted or refused. Throws `file-too-large`, `file-unreadable` or `storage-full`.
    */
   uploadFile(file: LocalFile): Promise<Attachment>;
+  /** Deletes the pickers' plaintext copies, except those that an upload still has to encrypt. */
+  discardPickedFiles(files: readonly LocalFile[]): Promise<void>;
   uploadBytes(bytes: Uint8Array): Promise<BlobReference>;
   /**
    * Queues a copy under a new id and key. The source must stay readable until the copy has uploaded. Throws
@@ -127,6 +129,11 @@ export function createBlobsFeature(context: SessionContext): BlobsFeature {
   usage.subscribe(restartUploadsThatFit);
   workspaces.subscribe(restartUploadsThatFit);
   context.onErase(chunks.removeAll);
+  context.onErase(async () => {
+    const { fileSystem } = services;
+    await fileSystem.remove(fileSystem.getUri('cache', PICKED_DIRECTORY_NAME));
+    await fileSystem.remove(fileSystem.getUri('temporary'));
+  });
 
   return {
     usage,
@@ -145,6 +152,11 @@ export function createBlobsFeature(context: SessionContext): BlobsFeature {
       } catch (error) {
         await removePickerCopy(services.fileSystem, uri);
         throw error;
+      }
+    },
+    async discardPickedFiles(files) {
+      for (const { uri } of files) {
+        if (!queue.isSource(uri)) await removePickerCopy(services.fileSystem, uri);
       }
     },
     async uploadBytes(bytes) {

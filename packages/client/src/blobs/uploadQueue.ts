@@ -52,6 +52,8 @@ export interface UploadQueue {
   addFile(file: Pick<LocalFile, 'uri' | 'sizeBytes'>): Promise<BlobReference>;
   addBytes(bytes: Uint8Array): Promise<BlobReference>;
   addBlob(source: BlobReference): Promise<BlobReference>;
+  /** True while an upload has yet to encrypt the file. */
+  isSource(uri: string): boolean;
   restart(blobId: string): void;
   waitForRun(blobId: string): Promise<void>;
   cancel(blobId: string): Promise<void>;
@@ -248,6 +250,7 @@ export function createUploadQueue(
     addBytes: (bytes) => addJob(createBlobReference(crypto, bytes.length), null, createBytesReader(bytes)),
     addBlob: (source) =>
       addJob(createBlobReference(crypto, source.sizeBytes), { kind: 'blob', blob: source }),
+    isSource: (uri) => jobs.getAll().some(({ source }) => source?.kind === 'file' && source.uri === uri),
     restart: startUpload,
     waitForRun: async (blobId) => runs.get(blobId)?.completion,
     cancel,

@@ -8,7 +8,7 @@ import {
 import type { CryptoProvider } from '@waxwing/core/crypto/cryptoProvider';
 import { AppError } from '@waxwing/core/errors';
 import type { Api } from '../api/api';
-import type { FileSystem } from '../services';
+import { PICKED_DIRECTORY_NAME, type FileSystem } from '../services';
 import { assertNotCancelled } from './cancellation';
 import type { TransferOptions } from './downloads';
 import { createHttpBlobStore } from './httpBlobStore';
@@ -35,9 +35,10 @@ export function createFileReader(fileSystem: FileSystem, uri: string, sizeBytes:
   };
 }
 
-/** Pickers hand over a plaintext copy in the cache directory. A file anywhere else is not the app's to delete. */
+/** Pickers hand over a plaintext copy in the cache or temporary directory. A file anywhere else is not the app's to delete. */
 export async function removePickerCopy(fileSystem: FileSystem, uri: string): Promise<void> {
-  if (uri.startsWith(fileSystem.getUri('cache'))) await fileSystem.remove(uri);
+  const directoryUris = [fileSystem.getUri('cache'), fileSystem.getUri('temporary', PICKED_DIRECTORY_NAME)];
+  if (directoryUris.some((directoryUri) => uri.startsWith(directoryUri))) await fileSystem.remove(uri);
 }
 
 export function createBytesReader(bytes: Uint8Array): ChunkReader {

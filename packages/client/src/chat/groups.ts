@@ -95,13 +95,13 @@ export function createGroups(context: SessionContext, membership: Membership): G
 
   async function changeGroup(conversationId: string, uncheckedChange: GroupChange): Promise<void> {
     const parsed = groupChangeSchema.safeParse(uncheckedChange);
-    if (!parsed.success)
-      throw new AppError('invalid-input', `Invalid change for conversationId ${conversationId}`);
-    const change = parsed.data;
+    const change = parsed.data ?? uncheckedChange;
     const group = applyGroupChange(conversations.get(conversationId) ?? EMPTY_GROUP, change);
     if (group.memberIds.length > limits.groupMemberCount) {
       throw new AppError('group-full', `memberCount ${group.memberIds.length} exceeds the group limit`);
     }
+    if (!parsed.success)
+      throw new AppError('invalid-input', `Invalid change for conversationId ${conversationId}`);
     const optimisticChange =
       change.kind === 'created'
         ? conversations.buildCreate({ ...group, kind: 'group', eventCount: 1 }, { id: conversationId })

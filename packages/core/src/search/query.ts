@@ -2,11 +2,17 @@ import { z } from 'zod';
 import { splitIntoTokens } from './tokens';
 
 export const MAX_QUERY_LENGTH = 200;
+const MAX_TOKEN_LENGTH = 1000;
 
 /** Tokens that must follow each other. With `isPrefix`, the last one can be the start of a longer token. */
 const phraseSchema = z.object({
   tokens: z
-    .array(z.string().regex(/^[a-z0-9\u0080-\uffff]{1,1000}$/))
+    .array(
+      z
+        .string()
+        .regex(/^[a-z0-9\u0080-\uffff]+$/)
+        .max(MAX_TOKEN_LENGTH),
+    )
     .min(1)
     .max(MAX_QUERY_LENGTH),
   isPrefix: z.boolean(),
@@ -45,7 +51,10 @@ function parseDate(text: string): number | null {
 }
 
 function addPhrase(phrases: Phrase[], text: string, isPrefix: boolean): void {
-  const tokens = splitIntoTokens(text);
+  // Folding can expand one character into many.
+  const tokens = splitIntoTokens(text)
+    .slice(0, MAX_QUERY_LENGTH)
+    .map((token) => token.slice(0, MAX_TOKEN_LENGTH));
   if (tokens.length > 0) phrases.push({ tokens, isPrefix });
 }
 

@@ -81,13 +81,12 @@ export function ComposeFooter({
 }): ReactElement {
   const styles = useStyles();
   const runAction = useRunAction();
-  const { pickFiles, showAttachSheet } = useFilePicker();
+  const { pickAndHandleFiles, showAttachSheet } = useFilePicker();
   const [isScheduling, setIsScheduling] = useState(false);
   const { openPicker, picker } = compose.filesAttacher;
 
-  async function attachPhotos(): Promise<void> {
-    const files = await pickFiles('photos', { allowsMultiple: true });
-    if (files.length > 0) await compose.attachFiles(files);
+  function attachPhotos(): Promise<void> {
+    return pickAndHandleFiles('photos', { onPicked: compose.attachFiles });
   }
 
   function openSchedule(): void {

@@ -1,0 +1,230 @@
+import { randomUUID } from 'node:crypto';
+import { truncate } from 'node:fs/promises';
+import { fileURLToPath } from 'node:url';
+import { gzipSync } from 'node:zlib';
+
+import { createHttpBlobStore } from '@waxwing/client/blobs/httpBlobStore';
+import { CHUNK_OVERHEAD_BYTES } from '@waxwing/core/crypto/blob';
+import { KB, limits, MB, MINUTE_MS } from '@waxwing/core/limits';
+import { devServerConfig } from '@waxwing/dev/fakes/serverConfig';
+import { getChatId, sendText } from '@waxwing/dev/testing/chatBuilders';
+import { writeDraft } from '@waxwing/dev/testing/mail';
+import { addUsedBytes, loadUsedBytes } from '@waxwing/dev/testing/storage';
+import { startTestBackend } from '@waxwing/dev/testing/testBackend';
+import { createTestWorkspace } from '@waxwing/dev/testing/testWorkspace';
+import { afterAll, describe, expect, it } from 'vitest';
+
+const backend = await startTestBackend();
+afterAll(() => backend.stop());
+
+const workspace = await createTestWorkspace(backend, { members: ['Maya Okafor', 'Dana Whitfield'] });
+const [maya, dana] = workspace.devices;
+const { api, blobs, calendar, chat, connection, contacts, mail, notes } = maya.session;
+
+const buildList = (count, buildItem) => Array.from({ length: count }, (_, index) => buildItem(index));
+
+/** Sparse, so that a size of 20 GB needs neither memory nor disk. */
+async function createSparseFile(sizeBytes) {
+  const file = await maya.createLocalFile('Large.bin', '');
+  await truncate(fileURLToPath(file.uri), sizeBytes);
+  return { ...file, sizeBytes };
+}
+
+async function sendDraft(fields, sendAt = 0) {
+  await mail.outbox.send(await writeDraft(maya, { to: [dana.account.email], ...fields }), { sendAt });
+  await maya.waitUntilReplayed();
+}
+
+async function postInbound(gzippedParts) {
+  const query = new URLSearchParams({
+    sender: '',
+    recipient: maya.account.email,
+    clientIp: '127.0.0.1',
+    helo: 'mx.example',
+  });
+  const response = await fetch(`${backend.functionsUrl}/receiveMail?${query}`, {
+    method: 'POST',
+    headers: {
+      Authorization: `Bearer ${devServerConfig.inboundMailSecret}`,
+      'Content-Type': 'application/gzip',
+    },
+    body: Buffer.concat(gzippedParts),
+  });
+  if (!response.ok) throw Object.assign(new Error(await response.text()), { code: response.status });
+}
+
+const buildHead = (contentType) =>
+  `From: amir@khan.example\r\nSubject: ${randomUUID()}\r\nContent-Type: ${contentType}\r\n`;
+
+function postMultipart(body) {
+  return postInbound([gzipSync(`${buildHead('multipart/mixed; boundary=b0')}\r\n${body}`)]);
+}
+
+function postLargeMessage(sizeBytes) {
+  const head = `${buildHead('application/octet-stream')}Content-Transfer-Encoding: base64\r\n\r\n`;
+  const line = `${'A'.repeat(76)}\r\n`;
+  const block = line.repeat(1000);
+  const gzippedBlock = gzipSync(block);
+  return postInbound([
+    gzipSync(head),
+    ...buildList(Math.floor((sizeBytes - KB) / block.length), () => gzippedBlock),
+  ]);
+}
+
+async function previewImport(feature, sizeBytes, buildText) {
+  // The size alone refuses a file, so a large one needs no content.
+  const file =
+    sizeBytes > limits.importFileBytes
+      ? await createSparseFile(sizeBytes)
+      : await maya.createLocalFile('Import', buildText());
+  await feature.previewImport(file);
+}
+
+function buildVCards(count, noteLength = 0) {
+  return buildList(
+    count,
+    (index) => `BEGIN:VCARD\nVERSION:3.0\nFN:P${index}\nNOTE:${'n'.repeat(noteLength)}\nEND:VCARD\n`,
+  ).join('');
+}
+
+function buildCalendar(count, descriptionLength = 0) {
+  const buildEvent = (index) =>
+    `BEGIN:VEVENT\nUID:${index}\nDTSTART:20300107T090000Z\nDESCRIPTION:${'n'.repeat(descriptionLength)}\nEND:VEVENT\n`;
+  return `BEGIN:VCALENDAR\nVERSION:2.0\n${buildList(count, buildEvent).join('')}END:VCALENDAR\n`;
+}
+
+const reserveBlob = (sizeBytes, blobId = randomUUID()) =>
+  api.callOperation('reserveBlob', { blobId, sizeBytes, replacedBlobId: null });
+
+const CASES = [
+  {
+    name: 'attachment bytes',
+    limit: limits.attachmentBytesPerMessage,
+    code: 'mail-attachments-too-large',
+    attempt: async (sizeBytes) =>
+      sendDraft({
+        attachments: await mail.drafts.uploadAttachments({ attachments: [] }, [
+          await createSparseFile(sizeBytes),
+        ]),
+      }),
+  },
+  { name: 'inbound message bytes', limit: limits.inboundMessageBytes, code: 413, attempt: postLargeMessage },
+  {
+    name: 'inbound parts',
+    limit: limits.inboundPartCount,
+    code: 413,
+    attempt: (count) => postMultipart(`${'--b0\r\n\r\nHello\r\n'.repeat(count - 1)}--b0--\r\n`),
+  },
+  {
+    name: 'inbound part depth',
+    limit: limits.inboundPartDepth,
+    code: 413,
+    attempt: (depth) =>
+      postMultipart(
+        buildList(
+          depth - 1,
+          (level) => `--b${level}\r\nContent-Type: multipart/mixed; boundary=b${level + 1}\r\n\r\n`,
+        ).join(''),
+      ),
+  },
+  {
+    name: 'recipients',
+    limit: limits.recipientsPerMessage,
+    code: 'mail-too-many-recipients',
+    attempt: (count) => sendDraft({ to: buildList(count, (index) => `person${index}@outside.example`) }),
+  },
+  {
+    name: 'scheduled send delay',
+    limit: limits.scheduledSendMs,
+    code: 'mail-schedule-too-far',
+    attempt: (delayMs) => sendDraft({}, connection.getServerTime() + delayMs - MINUTE_MS),
+  },
+  {
+    name: 'file bytes',
+    limit: limits.fileBytes,
+    code: 'file-too-large',
+    // Encrypting 2 GB is the upload benchmark's job.
+    attempt: async (sizeBytes) =>
+      sizeBytes > limits.fileBytes
+        ? blobs.uploadFile(await createSparseFile(sizeBytes))
+        : reserveBlob(sizeBytes),
+  },
+  {
+    name: 'chat message length',
+    limit: limits.chatMessageLength,
+    code: 'chat-message-too-long',
+    attempt: (length) => sendText(maya, getChatId(maya, dana), '語'.repeat(length)),
+  },
+  {
+    name: 'note bytes',
+    limit: limits.noteBytes,
+    code: 'note-too-large',
+    async attempt(sizeBytes) {
+      await notes.saveText(randomUUID(), { title: '', bodyHtml: 'n'.repeat(sizeBytes - 10) }, {});
+      await maya.waitUntilReplayed();
+    },
+  },
+  {
+    name: 'contact import bytes',
+    limit: limits.importFileBytes,
+    code: 'contact-file-too-large',
+    attempt: (sizeBytes) =>
+      previewImport(contacts, sizeBytes, () => buildVCards(Math.floor(sizeBytes / 5060), 5000)),
+  },
+  {
+    name: 'contact import records',
+    limit: limits.importRecordCount,
+    code: 'contact-file-too-large',
+    attempt: (count) => previewImport(contacts, 0, () => buildVCards(count)),
+  },
+  {
+    name: 'calendar import bytes',
+    limit: limits.importFileBytes,
+    code: 'calendar-file-too-large',
+    attempt: (sizeBytes) =>
+      previewImport(calendar, sizeBytes, () => buildCalendar(Math.floor(sizeBytes / 5080), 5000)),
+  },
+  {
+    name: 'calendar import records',
+    limit: limits.importRecordCount,
+    code: 'calendar-file-too-large',
+    attempt: (count) => previewImport(calendar, 0, () => buildCalendar(count)),
+  },
+];
+
+describe.each(CASES)('$name', ({ limit, code, attempt }) => {
+  it('are accepted just under the limit', () =>
+    expect(attempt(limit - 1).then(() => 'accepted')).resolves.toBe('accepted'));
+
+  it('are refused at ten times the limit', () => expect(attempt(limit * 10)).rejects.toMatchObject({ code }));
+});
+
+describe('a chunk', () => {
+  async function putFirstChunk(byteCount) {
+    const blobId = randomUUID();
+    await reserveBlob(10 * limits.chunkBytes, blobId);
+    await createHttpBlobStore(api).putChunk(blobId, 0, new Uint8Array(byteCount + CHUNK_OVERHEAD_BYTES));
+    return backend.blobStore.blobs.has(blobId);
+  }
+
+  it('is stored at the limit', async () => expect(await putFirstChunk(limits.chunkBytes)).toBe(true));
+
+  // Ten times the limit exceeds the platform's 32 MB, and never reaches the function.
+  it('is refused at three times the limit', () =>
+    expect(putFirstChunk(3 * limits.chunkBytes)).rejects.toMatchObject({ code: 'invalid-input' }));
+});
+
+it('refuses a group of ten times the member limit', async () => {
+  const memberIds = buildList(10 * limits.groupMemberCount, () => randomUUID());
+
+  await expect(chat.createGroup({ title: 'Everyone', memberIds })).rejects.toMatchObject({
+    code: 'group-full',
+  });
+});
+
+it('accepts the last free megabyte of the quota, and refuses ten', async () => {
+  await addUsedBytes(backend, maya, limits.defaultQuotaBytes - MB - (await loadUsedBytes(backend, maya)));
+
+  await expect(reserveBlob(10 * MB)).rejects.toMatchObject({ code: 'storage-full' });
+  await expect(reserveBlob(MB)).resolves.toEqual({ nextChunkIndex: 0 });
+});
