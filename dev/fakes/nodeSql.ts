@@ -5,8 +5,10 @@ import { createWasmSqlService } from './wasmSql';
 
 let sqlite: Promise<Sqlite3Static> | undefined;
 
+export function loadNodeSqlite(): Promise<Sqlite3Static> {
+  return (sqlite ??= import('@sqlite.org/sqlite-wasm').then((module) => module.default()));
+}
+
 export function createNodeSqlService(): SqlService {
-  return createWasmSqlService(
-    () => (sqlite ??= import('@sqlite.org/sqlite-wasm').then((module) => module.default())),
-  );
+  return createWasmSqlService(loadNodeSqlite);
 }

@@ -7,8 +7,7 @@ function toBindings(parameters: SqlValue[] = []): SqlValue[] | undefined {
 }
 
 /** In-memory SQLite with FTS5. A database outlives `close`, as a file would. */
-export function createWasmSqlService(loadSqlite: () => Promise<Sqlite3Static>): SqlService {
-  const databases = new Map<string, Database>();
+export function createWasmSqlService(loadSqlite: () => Promise<Sqlite3Static>, databases = new Map<string, Database>()): SqlService {
   return {
     async openDatabase(name) {
       const sqlite = await loadSqlite();

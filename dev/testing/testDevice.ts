@@ -34,7 +34,7 @@ export interface MemberDevice extends TestDevice {
   account: TestAccount;
 }
 
-function getSession(client: Client): Session {
+export function getSession(client: Client): Session {
   const state = client.store.getState();
   if (state.status !== 'signedIn') throw new Error(`The client has status ${state.status}, not signedIn`);
   return state.session;

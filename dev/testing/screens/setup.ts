@@ -19,15 +19,11 @@ jest.mock('react-native-reanimated', () => ({
 }));
 
 // Where Buffer exists, the library takes Expo's UTF-8-only TextDecoder for Node's. Hermes has no Buffer.
-jest.mock('@exodus/bytes/encoding.js', () => {
-  const nodeBuffer = globalThis.Buffer;
-  Object.assign(globalThis, { Buffer: undefined });
-  try {
-    return jest.requireActual('@exodus/bytes/encoding.js');
-  } finally {
-    Object.assign(globalThis, { Buffer: nodeBuffer });
-  }
-});
+// It detects the engine once, for all of its modules.
+const nodeBuffer = globalThis.Buffer;
+Object.assign(globalThis, { Buffer: undefined });
+jest.requireActual('@exodus/bytes/encoding.js');
+Object.assign(globalThis, { Buffer: nodeBuffer });
 
 // FlashList's own jestSetup refers to an export that version 2.0 does not have.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {

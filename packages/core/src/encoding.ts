@@ -1,11 +1,10 @@
-export { fromByteArray as encodeBase64, toByteArray as decodeBase64 } from 'base64-js';
+// Expo's TextDecoder and most base64 packages loop over every byte in JavaScript. This library uses what
+// each engine has natively, which matters without a JIT: every stored record passes through here.
+export { fromBase64 as decodeBase64, toBase64 as encodeBase64 } from '@exodus/bytes/base64.js';
+export { utf8toStringLoose as decodeUtf8 } from '@exodus/bytes/utf8.js';
 
 export function encodeUtf8(text: string): Uint8Array {
   return new TextEncoder().encode(text);
-}
-
-export function decodeUtf8(bytes: Uint8Array): string {
-  return new TextDecoder().decode(bytes);
 }
 
 export function encodeHex(bytes: Uint8Array): string {

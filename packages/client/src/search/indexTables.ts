@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@waxwing/core/limits';
 import { foldForSearch } from '@waxwing/core/search/tokens';
-import type { SqlDatabase } from '../services';
+import type { SqlDatabase, SqlValue } from '../services';
 import { SEARCH_KINDS, type SearchDocument, type SearchKind } from './searchDocument';
 
 /** Increase it when the tables, the folding or the indexed fields change. The index then rebuilds. */
@@ -41,12 +41,18 @@ export function createTables(database: SqlDatabase): Promise<void> {
       CREATE TABLE ${kind}_texts (rowid INTEGER PRIMARY KEY, text TEXT NOT NULL);
       CREATE VIRTUAL TABLE ${kind}_tokens USING fts5(
         title, text, keywords, sender, recipients,
-        content = '', contentless_delete = 1, tokenize = 'ascii', prefix = '1 2 3'
+        content = '', contentless_delete = 1, tokenize = 'ascii', prefix = '1 2 3 4'
       );`,
   );
   return database.execute(
     `BEGIN; ${statements.join('')} PRAGMA user_version = ${INDEX_FORMAT_VERSION}; COMMIT;`,
   );
+}
+
+/** One JSON value crosses from SQLite to JavaScript much faster than many rows do. */
+async function queryJson<Value>(database: SqlDatabase, sql: string, parameters: SqlValue[]): Promise<Value> {
+  const [row] = await database.query<{ json: string }>(`SELECT (${sql}) AS json`, parameters);
+  return JSON.parse(row?.json ?? '') as Value;
 }
 
 /** Pages through the stored versions, in rowid order. The first page is after rowid -1. */
@@ -55,9 +61,11 @@ export function readVersions(
   kind: SearchKind,
   afterRowid: number,
   limit: number,
-): Promise<{ rowid: number; id: string; version: string }[]> {
-  return database.query(
-    `SELECT rowid, id, version FROM ${kind}_entries WHERE rowid > ? ORDER BY rowid LIMIT ?`,
+): Promise<[rowid: number, id: string, version: string][]> {
+  return queryJson(
+    database,
+    `SELECT json_group_array(json_array(rowid, id, version) ORDER BY rowid)
+     FROM (SELECT rowid, id, version FROM ${kind}_entries WHERE rowid > ? ORDER BY rowid LIMIT ?)`,
     [afterRowid, limit],
   );
 }
@@ -127,7 +135,7 @@ export async function replaceEntries(
 }
 
 /** The rowids of up to `limit` matches of each kind, newest first. */
-export async function findRowids(
+export function findRowids(
   database: SqlDatabase,
   { matchExpression, startAt, endAt }: IndexQuery,
   limit: number,
@@ -141,21 +149,16 @@ export async function findRowids(
     return `'${kind}', (SELECT json_group_array(rowid ORDER BY rowid DESC) FROM (
       SELECT rowid FROM ${source} WHERE ${conditions} ORDER BY rowid DESC LIMIT ?1))`;
   });
-  const [row] = await database.query<{ rowids: string }>(
-    `SELECT json_object(${columns.join(', ')}) AS rowids`,
-    matchExpression === '' ? [limit] : [limit, matchExpression],
-  );
-  return JSON.parse(row?.rowids ?? '') as Record<SearchKind, number[]>;
+  const parameters = matchExpression === '' ? [limit] : [limit, matchExpression];
+  return queryJson(database, `json_object(${columns.join(', ')})`, parameters);
 }
 
-export function readHits(
-  database: SqlDatabase,
-  kind: SearchKind,
-  rowids: readonly number[],
-): Promise<SearchHit[]> {
-  return database.query(
-    `SELECT id, text FROM ${kind}_entries AS entry JOIN ${kind}_texts AS texts ON texts.rowid = entry.rowid
-     WHERE entry.rowid IN (SELECT value FROM json_each(?)) ORDER BY entry.rowid DESC`,
+export function readHits(database: SqlDatabase, kind: SearchKind, rowids: readonly number[]): Promise<SearchHit[]> {
+  return queryJson(
+    database,
+    `SELECT json_group_array(json_object('id', id, 'text', text) ORDER BY entry.rowid DESC)
+     FROM ${kind}_entries AS entry JOIN ${kind}_texts AS texts ON texts.rowid = entry.rowid
+     WHERE entry.rowid IN (SELECT value FROM json_each(?))`,
     [JSON.stringify(rowids)],
   );
 }

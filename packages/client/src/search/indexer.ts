@@ -91,11 +91,11 @@ export function startIndexer(context: SessionContext, sources: Record<SearchKind
     for (let afterRowid: number | undefined = -1; afterRowid !== undefined;) {
       const cursor: number = afterRowid;
       const rows = await runOnIndex((database) => readVersions(database, kind, cursor, VERSION_PAGE_SIZE));
-      for (const { id, version } of rows) {
+      for (const [, id, version] of rows) {
         storedIds.add(id);
         if (source.getVersion(id) !== version) pendingIds.add(id);
       }
-      afterRowid = rows[VERSION_PAGE_SIZE - 1]?.rowid;
+      afterRowid = rows[VERSION_PAGE_SIZE - 1]?.[0];
       if (afterRowid !== undefined) await yieldToEventLoop();
     }
     for (const ids of splitIntoBatches(source.getIds(), VERSION_PAGE_SIZE)) {

@@ -7,9 +7,13 @@ import type { EncryptedStorage } from './encryptedStorage';
 /** In JSON characters. Small, because an edit rewrites its whole segment. */
 const SEGMENT_LENGTH = 48 * KB;
 
+/** Each report of loaded ids updates indexes and screens, so segments read within this time share one. */
+const LOAD_SLICE_MS = 5;
+
 type StoredSegment<Value> = [id: string, length: number, value: Value][];
 
 interface Segment<Value> {
+  index: number;
   entries: Map<string, { length: number; value: Value }>;
   length: number;
   isDirty: boolean;
@@ -17,8 +21,8 @@ interface Segment<Value> {
 
 /** A map in memory that persists in segments. Call `load` once before anything else. */
 export interface SegmentStore<Value> {
-  /** Reads the newest segment first, and reports the ids of each. */
-  load(onSegmentLoaded?: (ids: string[]) => void): Promise<void>;
+  /** Reports the ids in slices as they load, the newest records first. */
+  load(onIdsLoaded?: (ids: string[]) => void): Promise<void>;
   get(id: string): Value | undefined;
   getIds(): string[];
   set(id: string, value: Value): void;
@@ -27,8 +31,14 @@ export interface SegmentStore<Value> {
   flush(): Promise<void>;
 }
 
-function createSegment<Value>(): Segment<Value> {
-  return { entries: new Map(), length: 0, isDirty: true };
+function createSegment<Value>(index: number): Segment<Value> {
+  return { index, entries: new Map(), length: 0, isDirty: true };
+}
+
+/** The newest records are at both ends: a first sync stores newest first, and later changes are appended. */
+function orderFromBothEnds<Value>(segments: readonly Segment<Value>[]): Segment<Value>[] {
+  const getRank = ({ index }: Segment<Value>): number => Math.min(index + 0.5, segments.length - 1 - index);
+  return [...segments].sort((first, second) => getRank(first) - getRank(second));
 }
 
 function hasRoom(segment: Segment<unknown>, length: number, maxLength: number): boolean {
@@ -52,26 +62,37 @@ export function createSegmentStore<Value>(storage: EncryptedStorage, name: strin
     segmentsById.set(id, segment);
   }
 
-  async function loadSegment(segment: Segment<Value>, segmentIndex: number): Promise<void> {
-    const stored = await storage.read<StoredSegment<Value>>(`${name}/${segmentIndex}`);
+  async function loadSegment(segment: Segment<Value>): Promise<void> {
+    const stored = await storage.read<StoredSegment<Value>>(`${name}/${segment.index}`);
     if (stored === null)
-      throw new AppError('decryption-failed', `segmentIndex ${segmentIndex} of ${name} is missing`);
-    // A crash while an entry moved leaves an outdated copy in the older segment.
-    const currentEntries = stored.filter(([id]) => !segmentsById.has(id));
-    for (const [id, length, value] of currentEntries) insertEntry(segment, id, length, value);
-    segment.isDirty = currentEntries.length < stored.length;
+      throw new AppError('decryption-failed', `segmentIndex ${segment.index} of ${name} is missing`);
+    for (const [id, length, value] of stored) {
+      // A crash while an entry moved leaves an outdated copy in the earlier segment.
+      const otherSegment = segmentsById.get(id);
+      if (otherSegment && otherSegment.index > segment.index) continue;
+      if (otherSegment) deleteEntry(id);
+      insertEntry(segment, id, length, value);
+    }
+    segment.isDirty = segment.entries.size < stored.length;
   }
 
-  async function load(onSegmentLoaded?: (ids: string[]) => void): Promise<void> {
+  async function load(onIdsLoaded?: (ids: string[]) => void): Promise<void> {
     segmentsById.clear();
     segments.length = 0;
     storedSegmentCount = (await storage.read<number>(countKey)) ?? 0;
-    segments.push(...Array.from({ length: storedSegmentCount }, createSegment<Value>));
-    for (const [segmentIndex, segment] of [...segments.entries()].reverse()) {
-      await loadSegment(segment, segmentIndex);
-      onSegmentLoaded?.([...segment.entries.keys()]);
-      if (segmentIndex > 0) await yieldToEventLoop();
+    while (segments.length < storedSegmentCount) segments.push(createSegment(segments.length));
+    const loadedIds: string[] = [];
+    let sliceEndAt = Date.now() + LOAD_SLICE_MS;
+    for (const segment of orderFromBothEnds(segments)) {
+      if (Date.now() > sliceEndAt) {
+        onIdsLoaded?.(loadedIds.splice(0));
+        await yieldToEventLoop();
+        sliceEndAt = Date.now() + LOAD_SLICE_MS;
+      }
+      await loadSegment(segment);
+      loadedIds.push(...segment.entries.keys());
     }
+    onIdsLoaded?.(loadedIds);
   }
 
   function deleteEntry(id: string): void {
@@ -88,7 +109,7 @@ export function createSegmentStore<Value>(storage: EncryptedStorage, name: strin
     if (previousSegment && hasRoom(previousSegment, length, 2 * SEGMENT_LENGTH)) return previousSegment;
     const lastSegment = segments.at(-1);
     if (lastSegment && hasRoom(lastSegment, length, SEGMENT_LENGTH)) return lastSegment;
-    const newSegment = createSegment<Value>();
+    const newSegment = createSegment<Value>(segments.length);
     segments.push(newSegment);
     return newSegment;
   }

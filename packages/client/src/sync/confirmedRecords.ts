@@ -6,6 +6,7 @@ import { yieldToEventLoop } from '../async';
 import type { EncryptedStorage } from '../storage/encryptedStorage';
 import { createSegmentStore } from '../storage/segmentStore';
 import { decodeDocument, type CollectionDefinition, type StoredDocument } from './collectionDefinition';
+import { shareEqualValues } from './shareEqualValues';
 
 const DECODE_BATCH_SIZE = 25;
 
@@ -65,7 +66,14 @@ export function createConfirmedRecords<Item extends SyncedRecord>(
   }
 
   function applyInMemory(versions: readonly RecordVersion<Item>[]): void {
+    shareEqualValues(versions.flatMap(({ record }) => record ?? []));
     onChange(versions.filter(applyVersion).map(({ id }) => id));
+  }
+
+  function publishLoaded(ids: string[]): void {
+    // With the ids in front, a record's own id becomes the string that the maps hold as its key.
+    shareEqualValues([ids, ...ids.flatMap((id) => segments.get(id)?.record ?? [])]);
+    onChange(ids);
   }
 
   async function decodeVersion(document: StoredDocument): Promise<RecordVersion<Item>[]> {
@@ -91,7 +99,7 @@ export function createConfirmedRecords<Item extends SyncedRecord>(
   }
 
   return {
-    load: () => segments.load(onChange),
+    load: () => segments.load(publishLoaded),
     get: (id) => segments.get(id)?.record ?? undefined,
     applyVersions(versions) {
       applyInMemory(versions);

@@ -29,45 +29,67 @@ export function createGroupIndex<Item extends { id: string }>(
   const store = createStore<GroupIndexState<Item>>(() => ({ groups, changedKeys: [] }));
   const getGroup = (key: string): readonly Item[] => groups.get(key) ?? EMPTY_GROUP;
 
-  function isBefore(first: Item, second: Item): boolean {
-    const order = compare(first, second);
-    return order === 0 ? first.id < second.id : order < 0;
+  function compareWithIds(first: Item, second: Item): number {
+    return compare(first, second) || Number(first.id > second.id) - Number(first.id < second.id);
   }
 
-  function findIndex(group: readonly Item[], record: Item): number {
-    let low = 0;
+  /** The first index from `startIndex` on whose item is not before `record`. */
+  function findIndex(group: readonly Item[], record: Item, startIndex = 0): number {
+    let low = startIndex;
     let high = group.length;
-    while (low < high) {
-      const middle = (low + high) >>> 1;
-      if (isBefore(group[middle] as Item, record)) low = middle + 1;
-      else high = middle;
+    // The first probe is at the start, where all but the first of a run of neighbours belong.
+    for (let probe = low; low < high; probe = (low + high) >>> 1) {
+      if (compareWithIds(group[probe] as Item, record) < 0) low = probe + 1;
+      else high = probe;
     }
     return low;
   }
 
+  function removeRecords(group: readonly Item[], removed: readonly Item[]): readonly Item[] {
+    if (removed.length === 0) return group;
+    const remaining = group.slice();
+    for (const record of removed) remaining.splice(findIndex(remaining, record), 1);
+    return remaining;
+  }
+
+  /** Joins runs of old and of new records, so that a batch copies the group once, not once per record. */
+  function insertRecords(group: readonly Item[], added: Item[]): readonly Item[] {
+    if (added.length === 0) return group;
+    let addedRun: Item[] = [];
+    const runs = [addedRun];
+    let copiedCount = 0;
+    for (const record of added.sort(compareWithIds)) {
+      const index = findIndex(group, record, copiedCount);
+      if (index > copiedCount) {
+        addedRun = [];
+        runs.push(group.slice(copiedCount, index), addedRun);
+        copiedCount = index;
+      }
+      addedRun.push(record);
+    }
+    return ([] as Item[]).concat(...runs, group.slice(copiedCount));
+  }
+
   function applyChanges(changes: readonly RecordChange<Item>[]): void {
-    const changedGroups = new Map<string, Item[]>();
-    function getChangedGroup(key: string): Item[] {
-      const group = changedGroups.get(key) ?? getGroup(key).slice();
-      changedGroups.set(key, group);
-      return group;
+    const edits = new Map<string, { removed: Item[]; added: Item[] }>();
+    function addEdits(record: Item, kind: 'removed' | 'added'): void {
+      for (const key of getKeys(record)) {
+        const edit = edits.get(key) ?? { removed: [], added: [] };
+        edit[kind].push(record);
+        edits.set(key, edit);
+      }
     }
 
     for (const { previous, current } of changes) {
-      if (previous) {
-        for (const group of getKeys(previous).map(getChangedGroup))
-          group.splice(findIndex(group, previous), 1);
-      }
-      if (current) {
-        for (const group of getKeys(current).map(getChangedGroup))
-          group.splice(findIndex(group, current), 0, current);
-      }
+      if (previous) addEdits(previous, 'removed');
+      if (current) addEdits(current, 'added');
     }
-    for (const [key, group] of changedGroups) {
+    for (const [key, { removed, added }] of edits) {
+      const group = insertRecords(removeRecords(getGroup(key), removed), added);
       if (group.length === 0) groups.delete(key);
       else groups.set(key, group);
     }
-    if (changedGroups.size > 0) store.setState({ changedKeys: [...changedGroups.keys()] });
+    if (edits.size > 0) store.setState({ changedKeys: [...edits.keys()] });
   }
 
   applyChanges(source.getAll().map((current) => ({ id: current.id, previous: undefined, current })));
