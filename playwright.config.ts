@@ -25,6 +25,7 @@ export default defineConfig({
   projects: [
     { name: 'flows', testMatch: '*.spec.ts', testIgnore: 'acceptance/**' },
     { name: 'acceptance', testMatch: 'acceptance/*.spec.ts' },
+    { name: 'timings', testDir: 'bench/screens', testMatch: '*.timings.ts', timeout: 600_000 },
     { name: 'layout', testMatch: 'screens/*.screens.ts' },
     { name: 'screenshots', testMatch: 'screens/*.screens.ts', use: { deviceScaleFactor: 2 } },
   ],

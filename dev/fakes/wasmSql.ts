@@ -7,7 +7,10 @@ function toBindings(parameters: SqlValue[] = []): SqlValue[] | undefined {
 }
 
 /** In-memory SQLite with FTS5. A database outlives `close`, as a file would. */
-export function createWasmSqlService(loadSqlite: () => Promise<Sqlite3Static>, databases = new Map<string, Database>()): SqlService {
+export function createWasmSqlService(
+  loadSqlite: () => Promise<Sqlite3Static>,
+  databases = new Map<string, Database>(),
+): SqlService {
   return {
     async openDatabase(name) {
       const sqlite = await loadSqlite();

@@ -101,6 +101,16 @@ describe('the index on the device', () => {
     expect(await countMatches(maya, 'plover from:me')).toEqual({ mail: 1, chat: 1 });
   });
 
+  it('finds a mail by a label that it gets later', async () => {
+    const { labels, messages } = maya.session.mail;
+    const { id } = await receiveMail(backend, maya, { from: OUTSIDE_SENDER, subject: 'Snipe' });
+    await waitForMatches(maya, 'snipe', { mail: 1 });
+
+    await messages.update(id, { labelIds: [await labels.create({ name: 'Waders', color: 'blue' })] });
+
+    await waitForMatches(maya, 'label:waders', { mail: 1 });
+  });
+
   it('follows the edit of a chat message', async () => {
     const messageId = await sendText(dana, getChatId(maya, dana), 'wren');
     await waitForMatches(maya, 'wren', { chat: 1 });

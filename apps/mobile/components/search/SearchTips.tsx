@@ -4,6 +4,7 @@ import CalendarArrowUp from 'lucide-react-native/icons/calendar-arrow-up';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import Quote from 'lucide-react-native/icons/quote';
 import Send from 'lucide-react-native/icons/send';
+import Tag from 'lucide-react-native/icons/tag';
 import User from 'lucide-react-native/icons/user';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -23,6 +24,7 @@ export function SearchTips({ year, onChoose }: SearchTipsProps): ReactElement {
     { icon: Paperclip, label: 'With files', example: 'has:attachment', text: 'has:attachment ' },
     { icon: CalendarArrowUp, label: 'Since a date', example: `after:${year}-01-31`, text: `after:${year}` },
     { icon: CalendarArrowDown, label: 'Before a date', example: `before:${year}`, text: `before:${year}` },
+    { icon: Tag, label: 'With a label', example: 'label:clients', text: 'label:' },
     { icon: Quote, label: 'Exact words', example: '"board meeting"', text: '"' },
   ];
   return (

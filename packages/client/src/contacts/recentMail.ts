@@ -1,11 +1,13 @@
-import { removeDuplicates } from '@waxwing/core/arrays';
+import { removeDuplicates, splitIntoBatches } from '@waxwing/core/arrays';
 import { hasSenderWarning, type MailDocument } from '@waxwing/core/mail/schema';
+import { yieldToEventLoop } from '../async';
 import { createGroupIndex, type GroupIndex } from '../sync/groupIndex';
-import type { RecordSource } from '../sync/recordMap';
+import { createRecordMap, type RecordMap, type RecordSource } from '../sync/recordMap';
 
 const RECENT_THREAD_COUNT = 3;
 /** Bounds the work for a contact whose latest threads are very long. */
 const INSPECTED_MESSAGE_COUNT = 100;
+const INDEX_SLICE_SIZE = 500;
 const HIDDEN_FOLDERS = ['drafts', 'spam', 'trash'];
 
 const indexesBySource = new WeakMap<object, GroupIndex<MailDocument>>();
@@ -17,14 +19,27 @@ function getCorrespondents(message: MailDocument): string[] {
   return status === 'received' ? [fromAddr] : removeDuplicates([...to, ...cc]);
 }
 
-/** Messages by the other party's address, oldest first. Built on first use, which keeps it out of start-up. */
+async function copyInSlices<Item>(source: RecordSource<Item>, copy: RecordMap<Item>): Promise<void> {
+  source.subscribe((changes) => copy.setRecords(changes.map(({ id, current }) => [id, current])));
+  for (const ids of splitIntoBatches([...source.store.getState().records.keys()], INDEX_SLICE_SIZE)) {
+    copy.setRecords(ids.map((id) => [id, source.get(id)]));
+    await yieldToEventLoop();
+  }
+}
+
+function createCorrespondentIndex(messages: RecordSource<MailDocument>): GroupIndex<MailDocument> {
+  const indexedMessages = createRecordMap<MailDocument>();
+  const index = createGroupIndex(indexedMessages, {
+    getKeys: getCorrespondents,
+    compare: (first, second) => first.receivedAt - second.receivedAt,
+  });
+  void copyInSlices(messages, indexedMessages);
+  return index;
+}
+
+/** Messages by the other party's address, oldest first. It fills in slices from its first use on. */
 export function getCorrespondentIndex(messages: RecordSource<MailDocument>): GroupIndex<MailDocument> {
-  const index =
-    indexesBySource.get(messages) ??
-    createGroupIndex(messages, {
-      getKeys: getCorrespondents,
-      compare: (first, second) => first.receivedAt - second.receivedAt,
-    });
+  const index = indexesBySource.get(messages) ?? createCorrespondentIndex(messages);
   indexesBySource.set(messages, index);
   return index;
 }

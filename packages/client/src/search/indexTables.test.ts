@@ -4,9 +4,12 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import type { SqlDatabase } from '../services';
 import { createTables, findRowids, readHits, replaceEntries } from './indexTables';
 import { buildMatchExpression } from './matchExpression';
-import { ATTACHMENT_TAG, getAuthorTag, type SearchDocument } from './searchDocument';
+import { ATTACHMENT_TAG, getAuthorTag, getLabelTag, type SearchDocument } from './searchDocument';
 
-const MEMBERS = [{ id: 'member-1', displayName: 'Dana Whitfield', email: 'dana@alder.example' }];
+const NAMED_RECORDS = {
+  members: [{ id: 'member-1', displayName: 'Dana Whitfield', email: 'dana@alder.example' }],
+  labels: [{ id: 'label-1', name: 'Board papers' }],
+};
 
 let database: SqlDatabase;
 beforeEach(async () => {
@@ -27,7 +30,7 @@ async function findIds(text: string): Promise<string[]> {
   const query = parseQuery(text);
   const rowids = await findRowids(
     database,
-    { ...query, matchExpression: buildMatchExpression(query, MEMBERS) },
+    { ...query, matchExpression: buildMatchExpression(query, NAMED_RECORDS) },
     50,
   );
   return (await readHits(database, 'mail', rowids.mail)).map(({ id }) => id);
@@ -86,6 +89,15 @@ describe('operators', () => {
     await indexDocuments({ written: { tags: [getAuthorTag('member-1')] }, mention: { text: 'Whitfield' } });
 
     expect(await findIds('from:whitfield')).toEqual(['written']);
+  });
+
+  it.each([
+    ['label:"board papers"', ['labelled']],
+    ['label:unknown', []],
+  ])('finds by %s the items %j', async (queryText, expectedIds) => {
+    await indexDocuments({ labelled: { tags: [getLabelTag('label-1')] }, mention: { text: 'Board papers' } });
+
+    expect(await findIds(queryText)).toEqual(expectedIds);
   });
 
   it('finds items with an attachment', async () => {

@@ -153,7 +153,11 @@ export function findRowids(
   return queryJson(database, `json_object(${columns.join(', ')})`, parameters);
 }
 
-export function readHits(database: SqlDatabase, kind: SearchKind, rowids: readonly number[]): Promise<SearchHit[]> {
+export function readHits(
+  database: SqlDatabase,
+  kind: SearchKind,
+  rowids: readonly number[],
+): Promise<SearchHit[]> {
   return queryJson(
     database,
     `SELECT json_group_array(json_object('id', id, 'text', text) ORDER BY entry.rowid DESC)

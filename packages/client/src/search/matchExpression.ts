@@ -2,9 +2,15 @@ import { createMatcher } from '@waxwing/core/search/matching';
 import type { Phrase, SearchQuery } from '@waxwing/core/search/query';
 import { splitIntoTokens } from '@waxwing/core/search/tokens';
 import type { Member } from '@waxwing/core/workspace/schema';
-import { ATTACHMENT_TAG, getAuthorTag } from './searchDocument';
+import { ATTACHMENT_TAG, getAuthorTag, getLabelTag } from './searchDocument';
 
 type Person = Pick<Member, 'id' | 'displayName' | 'email'>;
+
+/** What the names in `from:` and `label:` can refer to. */
+export interface NamedRecords {
+  members: readonly Person[];
+  labels: readonly { id: string; name: string }[];
+}
 
 /** Replaces `me` in `from:me` and `to:me` with the member's address. */
 export function resolveOwnAddress(query: SearchQuery, ownAddress: string): SearchQuery {
@@ -29,12 +35,20 @@ function buildSenderExpression(phrase: Phrase, members: readonly Person[]): stri
   return `(${[`sender:${quotePhrase(phrase)}`, ...authorTags].join(' OR ')})`;
 }
 
+function buildLabelExpression(phrase: Phrase, labels: NamedRecords['labels']): string {
+  const isMatch = createMatcher([phrase]);
+  const labelIds = labels.filter(({ name }) => isMatch(name)).map(({ id }) => id);
+  // No message has the tag of the empty id, so an unknown label matches nothing.
+  return `(${['', ...labelIds].map((id) => `"${getLabelTag(id)}"`).join(' OR ')})`;
+}
+
 /** The FTS5 expression for everything but the dates. It is empty for a query of dates alone. */
-export function buildMatchExpression(query: SearchQuery, members: readonly Person[]): string {
+export function buildMatchExpression(query: SearchQuery, { members, labels }: NamedRecords): string {
   return [
     ...query.phrases.map(quotePhrase),
     ...query.senders.map((phrase) => buildSenderExpression(phrase, members)),
     ...query.recipients.map((phrase) => `recipients:${quotePhrase(phrase)}`),
+    ...query.labels.map((phrase) => buildLabelExpression(phrase, labels)),
     ...(query.hasAttachment ? [`"${ATTACHMENT_TAG}"`] : []),
   ].join(' AND ');
 }

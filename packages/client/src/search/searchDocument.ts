@@ -30,3 +30,7 @@ export const ATTACHMENT_TAG = createTag('attachment');
 export function getAuthorTag(memberId: string): string {
   return createTag(`author${memberId}`);
 }
+
+export function getLabelTag(labelId: string): string {
+  return createTag(`label${labelId}`);
+}

@@ -38,7 +38,7 @@ export interface SearchFeature extends Pick<Indexer, 'status' | 'retry' | 'waitU
 
 export function createSearchFeature(context: SessionContext & SearchedFeatures): SearchFeature {
   const { members, identity, api } = context;
-  const { messages } = context.mail;
+  const { messages, labels } = context.mail;
   const sources = createSearchSources(context);
   const { status, retry, waitUntilCurrent, runOnIndex, indexNow } = startIndexer(context, sources);
 
@@ -47,8 +47,10 @@ export function createSearchFeature(context: SessionContext & SearchedFeatures):
   }
 
   function findOnDevice(query: SearchQuery, options: SearchOptions): Promise<ResultGroup[]> {
-    const senderCandidates = query.senders.length > 0 ? members.getAll() : [];
-    const matchExpression = buildMatchExpression(resolveQuery(query), senderCandidates);
+    const matchExpression = buildMatchExpression(resolveQuery(query), {
+      members: query.senders.length > 0 ? members.getAll() : [],
+      labels: labels.getAll(),
+    });
     return runOnIndex(async (database) => {
       const rowidLimit = Math.max(MAX_EXACT_COUNT, options.limit) + 1;
       const rowids = await findRowids(database, { ...query, matchExpression }, rowidLimit);

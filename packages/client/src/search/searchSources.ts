@@ -16,7 +16,13 @@ import type { NotesFeature } from '../notes/notesFeature';
 import type { RecordSource } from '../sync/recordMap';
 import type { TasksFeature } from '../tasks/tasksFeature';
 import type { IndexEntry } from './indexTables';
-import { ATTACHMENT_TAG, getAuthorTag, type SearchDocument, type SearchKind } from './searchDocument';
+import {
+  ATTACHMENT_TAG,
+  getAuthorTag,
+  getLabelTag,
+  type SearchDocument,
+  type SearchKind,
+} from './searchDocument';
 
 export interface SearchedFeatures {
   mail: MailFeature;
@@ -84,7 +90,7 @@ function joinTexts(texts: readonly (string | null | undefined)[]): string {
 }
 
 function buildMailDocument(message: MailMessage, body: MailBody | null): SearchDocument {
-  const { subject, fromName, fromAddr, to, cc, bcc, authorId, attachmentCount } = message;
+  const { subject, fromName, fromAddr, to, cc, bcc, authorId, attachmentCount, labelIds } = message;
   const parts = body
     ? [getHtmlText(body.bodyHtml), ...body.attachments.map(({ name }) => name)]
     : [message.snippet, message.firstAttachmentName];
@@ -94,7 +100,11 @@ function buildMailDocument(message: MailMessage, body: MailBody | null): SearchD
     text: joinTexts(parts),
     sender: `${fromName} ${fromAddr}`,
     recipients: [...to, ...cc, ...bcc].join(' '),
-    tags: [getAuthorTag(authorId), ...(attachmentCount > 0 ? [ATTACHMENT_TAG] : [])],
+    tags: [
+      getAuthorTag(authorId),
+      ...labelIds.map(getLabelTag),
+      ...(attachmentCount > 0 ? [ATTACHMENT_TAG] : []),
+    ],
     isPartial: body === null,
   };
 }
@@ -104,7 +114,8 @@ function createMailSource({ messages, bodies }: MailFeature): SearchSource {
     records: messages,
     waitUntilLoaded: messages.waitUntilLoaded,
     // Only a draft's content changes, so reading, starring and moving index nothing again.
-    getVersion: ({ receivedAt, draft, updatedAt }) => `${receivedAt}/${draft ? updatedAt : ''}`,
+    getVersion: ({ receivedAt, draft, updatedAt, labelIds }) =>
+      `${receivedAt}/${draft ? updatedAt : ''}/${labelIds.join()}`,
     buildDocument: async (message) => buildMailDocument(message, await bodies.readStored(message.id)),
   });
   return {

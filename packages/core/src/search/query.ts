@@ -34,13 +34,15 @@ export type Phrase = z.infer<typeof phraseSchema>;
 export type MetadataQuery = z.infer<typeof metadataQuerySchema>;
 
 export interface SearchQuery extends MetadataQuery {
+  labels: Phrase[];
   hasAttachment: boolean;
   /** An operator whose value could not be read, and which is ignored. */
   invalidOperator: 'has' | 'before' | 'after' | null;
 }
 
 /** Phone keyboards type curly quotes. A quote that is not closed yet extends to the end. */
-const QUERY_PART = /(?:(from|to|has|before|after):)?(?:["“”„]([^"“”„]*)(["“”„])?|([^\s"“”„]+)|(?<=:))/gi;
+const QUERY_PART =
+  /(?:(from|to|label|has|before|after):)?(?:["“”„]([^"“”„]*)(["“”„])?|([^\s"“”„]+)|(?<=:))/gi;
 const DATE = /^(\d{4})(?:[-/](\d{1,2})(?:[-/](\d{1,2}))?)?$/;
 
 /** The start of a day, month or year in the device's time zone. */
@@ -65,6 +67,7 @@ export function parseQuery(text: string): SearchQuery {
     recipients: [],
     startAt: null,
     endAt: null,
+    labels: [],
     hasAttachment: false,
     invalidOperator: null,
   };
@@ -81,12 +84,13 @@ export function parseQuery(text: string): SearchQuery {
       else query.invalidOperator = operator;
     } else if (operator === 'from') addPhrase(query.senders, value, isPrefix);
     else if (operator === 'to') addPhrase(query.recipients, value, isPrefix);
+    else if (operator === 'label') addPhrase(query.labels, value, isPrefix);
     else addPhrase(query.phrases, value, isPrefix);
   }
   return query;
 }
 
-export function isEmptyQuery({ phrases, senders, recipients, ...query }: SearchQuery): boolean {
-  const hasPhrases = [phrases, senders, recipients].some(({ length }) => length > 0);
+export function isEmptyQuery({ phrases, senders, recipients, labels, ...query }: SearchQuery): boolean {
+  const hasPhrases = [phrases, senders, recipients, labels].some(({ length }) => length > 0);
   return !hasPhrases && !query.hasAttachment && query.startAt === null && query.endAt === null;
 }
