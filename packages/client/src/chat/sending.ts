@@ -85,10 +85,10 @@ export function createSending(
     return message.content;
   }
 
-  function replaceContent(messageId: string, fields: Partial<MessageContent>): Promise<void> {
+  function buildReplacement(messageId: string, fields: Partial<MessageContent>): Change {
     const content = requireOwnContent(messageId);
     const editedAt = Math.max(connection.getEditTime(), (content.editedAt ?? 0) + 1);
-    return messages.update(messageId, { content: { ...content, ...fields, editedAt } });
+    return messages.buildUpdate(messageId, { content: { ...content, ...fields, editedAt } });
   }
 
   function findMutations(messageId: string): Mutation[] {
@@ -119,16 +119,21 @@ export function createSending(
       const content = requireOwnContent(messageId);
       const text = untrimmedText.trim();
       assertSendable({ ...content, text });
-      if (text !== content.text) await replaceContent(messageId, { text });
+      if (text !== content.text) await sync.commit([buildReplacement(messageId, { text })]);
     },
 
     async deleteMessage(messageId) {
       const { attachments } = requireOwnContent(messageId);
+      const deletion = buildReplacement(messageId, {
+        text: '',
+        attachments: [],
+        replyToId: null,
+        isDeleted: true,
+      });
       for (const { id } of findMutations(messageId).reverse()) await sync.queue.discard(id);
-      if (messages.get(messageId)) {
-        await replaceContent(messageId, { text: '', attachments: [], replyToId: null, isDeleted: true });
-        if (attachments.length > 0) await blobs.releaseBlobs(getRecordKey('chatMessages', messageId));
-      }
+      // A discarded send may have reached the server without a response. If it did not, this changes nothing.
+      await sync.commit([deletion]);
+      if (attachments.length > 0) await blobs.releaseBlobs(getRecordKey('chatMessages', messageId));
       for (const { blob } of attachments) await blobs.cancelUpload(blob.blobId);
     },
 

@@ -225,6 +225,19 @@ describe('changing a message', () => {
     expect((await backend.firestore.doc(`chatMessages/${messageId}`).get()).exists).toBe(false);
   });
 
+  it('deletes a message that the server stored although the device shows it as unsent', async () => {
+    await sendText(dana, chatId, 'hi');
+    dana.goOffline();
+    const messageId = await dana.session.chat.sendMessage(chatId, { text: 'Wrong chat' });
+    const { mutations } = dana.session.sync.queue.store.getState();
+    await danaTablet.session.sync.writeChanges(mutations.at(-1)?.changes ?? []);
+
+    await dana.session.chat.deleteMessage(messageId);
+    dana.goOnline();
+
+    await expect.poll(() => maya.session.chat.messages.get(messageId)?.content?.isDeleted).toBe(true);
+  });
+
   it("replaces a member's reaction with their next one", async () => {
     const { id } = await receiveMessage(dana, await sendText(maya, chatId, 'Shipped'));
 
