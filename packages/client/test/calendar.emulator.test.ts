@@ -201,6 +201,29 @@ describe('an outside attendee', () => {
     return (await maya.session.calendar.events.fetch(id))?.responses;
   }
 
+  async function inviteAndRemoveOrganizer(name: string, startAt: number): Promise<Person> {
+    const attendee = createOutsider();
+    const organizer = await addMember(maya, name);
+    await createEvent({ attendees: [attendee], startAt, endAt: startAt + HOUR_MS }, organizer);
+    await backend.jobs.runDueJobs();
+    await maya.session.api.callOperation('removeMember', { memberId: organizer.account.memberId });
+    return attendee;
+  }
+
+  it('gets a CANCEL when the organizer is removed', async () => {
+    const { email } = await inviteAndRemoveOrganizer('Kofi Mensah', Date.now() + DAY_MS);
+
+    await expect
+      .poll(() => readMailedMessages(email))
+      .toMatchObject([{ method: 'REQUEST' }, { method: 'CANCEL', main: { sequence: 1 } }]);
+  });
+
+  it('gets no CANCEL for a removed organizer’s past event', async () => {
+    const { email } = await inviteAndRemoveOrganizer('Lena Berg', Date.now() - DAY_MS);
+
+    expect(await readMailedMessages(email)).toMatchObject([{ method: 'REQUEST' }]);
+  });
+
   it('gets a REQUEST, an update and a CANCEL with one UID and a rising SEQUENCE', async () => {
     const attendee = createOutsider();
     const id = await createEvent({ attendees: [attendee] });

@@ -3,6 +3,7 @@ import type { ServerFeature } from '../feature';
 import type { ServerServices } from '../services/serverServices';
 import { eraseDocuments, iterateDocuments, parseRecord, updateReaders } from '../sync/documents';
 import { leaveEvent } from './attendance';
+import { cancelInvitationsJob } from './cancelInvitations';
 import { getEventReference, loadEvent } from './eventDocuments';
 
 /** Takes an event off its invited members' calendars, since nobody could change or cancel it any more. */
@@ -16,7 +17,8 @@ function withdrawEvent({ firestore, clock }: ServerServices, eventId: string): P
 
 export const calendarFeature: ServerFeature = {
   collections: ['events'],
-  async removeMember(services, { memberId }) {
+  jobs: [cancelInvitationsJob],
+  async removeMember(services, { memberId, workspaceId }) {
     const query = services.firestore.collection('events').where('readerIds', 'array-contains', memberId);
     for await (const snapshot of iterateDocuments(query)) {
       const event = parseRecord(snapshot, eventSchema);
@@ -24,6 +26,7 @@ export const calendarFeature: ServerFeature = {
       if (event.ownerId === memberId) await withdrawEvent(services, event.id);
       else await leaveEvent(services, memberId, event.id);
     }
+    await cancelInvitationsJob.schedule(services, { memberId, workspaceId });
   },
   eraseMemberData: ({ firestore }, { memberId }) =>
     eraseDocuments(firestore.collection('eventDeliveries').where('ownerId', '==', memberId)),

@@ -21,6 +21,8 @@ import {
 
 const PUBLISHED_FIELDS = ['title', 'location', 'description', 'attendees', ...SCHEDULE_FIELDS] as const;
 
+type EventOwner = Omit<Caller, 'deviceId'>;
+
 interface Audience {
   /** The attendee address of each invited member. */
   memberAddresses: Map<string, string>;
@@ -29,7 +31,7 @@ interface Audience {
 
 async function resolveAudience(
   { firestore }: ServerServices,
-  caller: Caller,
+  owner: EventOwner,
   event: EventFields | null,
 ): Promise<Audience> {
   const addresses = removeDuplicates(
@@ -39,9 +41,9 @@ async function resolveAudience(
   const audience: Audience = { memberAddresses: new Map(), outsideAddresses: [] };
   addresses.forEach((address, index) => {
     const route = routes[index];
-    const memberIds = route?.workspaceId === caller.workspaceId ? route.memberIds : [];
+    const memberIds = route?.workspaceId === owner.workspaceId ? route.memberIds : [];
     if (memberIds.length === 0) audience.outsideAddresses.push(address);
-    for (const memberId of memberIds.filter((id) => id !== caller.memberId)) {
+    for (const memberId of memberIds.filter((id) => id !== owner.memberId)) {
       audience.memberAddresses.set(memberId, address);
     }
   });
@@ -70,14 +72,14 @@ function computeAttendance(
 }
 
 function buildMails(
-  caller: Caller,
+  owner: EventOwner,
   eventId: string,
   previous: EventDelivery | null,
   next: EventDelivery,
   sequence: number,
   now: number,
 ): CalendarMail[] {
-  const organizer = { email: caller.member.email, name: caller.member.displayName };
+  const organizer = { email: owner.member.email, name: owner.member.displayName };
   const earlierAddresses = previous?.outsideAddresses ?? [];
   const removedAddresses = earlierAddresses.filter((address) => !next.outsideAddresses.includes(address));
 
@@ -125,19 +127,21 @@ function hasChanged(previous: EventFields | null, event: EventFields | null): bo
 /** Updates the invited members' access and records the mails for the others. Resolves with the unsent mails. */
 function recordPublication(
   services: ServerServices,
-  caller: Caller,
+  owner: EventOwner,
   eventId: string,
 ): Promise<CalendarMail[]> {
   const { firestore, clock } = services;
   return firestore.runTransaction(async (transaction) => {
     const { snapshot, event: record } = await loadEvent(transaction, getEventReference(firestore, eventId));
     const delivery = await loadDelivery(transaction, getDeliveryReference(firestore, eventId));
-    const event = record?.organizer === null ? eventFieldsSchema.parse(record) : null;
+    // A removed member's event is published as deleted.
+    const isOrganized = record?.organizer === null && owner.member.status !== 'removed';
+    const event = isOrganized ? eventFieldsSchema.parse(record) : null;
     const previous = delivery?.publishedEvent ?? null;
     if (!hasChanged(previous, event)) return delivery?.unsentMails ?? [];
 
     const now = clock.now();
-    const audience = await resolveAudience(services, caller, event);
+    const audience = await resolveAudience(services, owner, event);
     const sequence = previous ? previous.sequence + 1 : (event?.sequence ?? 0);
     const serverFields = event && {
       ...computeAttendance(event, previous, audience),
@@ -145,20 +149,20 @@ function recordPublication(
       stampedAt: now,
     };
     if (serverFields) {
-      const readerIds = [caller.memberId, ...Object.keys(serverFields.invitees)];
+      const readerIds = [owner.memberId, ...Object.keys(serverFields.invitees)];
       updateReaders(transaction, snapshot, { ...serverFields, readerIds }, now);
     }
 
     const keepsReplies = delivery && previous && event && !isRescheduled(previous, event);
     const next: EventDelivery = {
-      ownerId: caller.memberId,
+      ownerId: owner.memberId,
       publishedEvent: event && { ...event, ...serverFields },
       outsideAddresses: audience.outsideAddresses,
       minReplySequence: keepsReplies ? delivery.minReplySequence : sequence,
       replyStamps: keepsReplies ? delivery.replyStamps : {},
       unsentMails: delivery?.unsentMails ?? [],
     };
-    const unsentMails = [...next.unsentMails, ...buildMails(caller, eventId, delivery, next, sequence, now)];
+    const unsentMails = [...next.unsentMails, ...buildMails(owner, eventId, delivery, next, sequence, now)];
     transaction.set(getDeliveryReference(firestore, eventId), { ...next, unsentMails });
     return unsentMails;
   });
@@ -179,14 +183,18 @@ function forgetSentMails(
   });
 }
 
-export async function publishEvent(services: ServerServices, caller: Caller, eventId: string): Promise<void> {
+export async function publishEvent(
+  services: ServerServices,
+  owner: EventOwner,
+  eventId: string,
+): Promise<void> {
   // The rules make an id start with its owner's, so this also covers a document that no longer exists.
-  if (!eventId.startsWith(`${caller.memberId}_`)) {
-    throw new AppError('no-access', `memberId ${caller.memberId} does not own eventId ${eventId}`);
+  if (!eventId.startsWith(`${owner.memberId}_`)) {
+    throw new AppError('no-access', `memberId ${owner.memberId} does not own eventId ${eventId}`);
   }
-  const mails = await recordPublication(services, caller, eventId);
+  const mails = await recordPublication(services, owner, eventId);
   for (const mail of mails) {
-    await sendMailAsMember(services, { ...mail, workspaceId: caller.workspaceId, member: caller.member });
+    await sendMailAsMember(services, { ...mail, workspaceId: owner.workspaceId, member: owner.member });
   }
   await forgetSentMails(services, eventId, mails);
 }
