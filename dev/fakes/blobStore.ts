@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { access, mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
@@ -54,12 +55,16 @@ function addControls(backingStore: BlobStore): ControllableBlobStore {
   return store;
 }
 
+function createMissingChunkError(blobId: string, chunkIndex: number): AppError {
+  return new AppError('chunk-missing', `chunkIndex ${chunkIndex} of blobId ${blobId} is not stored`);
+}
+
 export function createMemoryBlobStore(): FakeBlobStore {
   const blobs: FakeBlobStore['blobs'] = new Map();
 
   async function getChunk(blobId: string, chunkIndex: number): Promise<Uint8Array> {
     const chunk = blobs.get(blobId)?.get(chunkIndex);
-    if (!chunk) throw new Error(`chunkIndex ${chunkIndex} of blobId ${blobId} is not stored`);
+    if (!chunk) throw createMissingChunkError(blobId, chunkIndex);
     return chunk;
   }
 
@@ -90,7 +95,10 @@ export function createDiskBlobStore(directory: string): ControllableBlobStore {
       for (let chunkIndex = 0; chunkIndex < chunkCount; chunkIndex++)
         await access(getChunkPath(blobId, chunkIndex));
     },
-    get: (blobId, chunkIndex) => readFile(getChunkPath(blobId, chunkIndex)),
+    async get(blobId, chunkIndex) {
+      if (!existsSync(getChunkPath(blobId, chunkIndex))) throw createMissingChunkError(blobId, chunkIndex);
+      return readFile(getChunkPath(blobId, chunkIndex));
+    },
     delete: (blobId) => rm(getBlobDirectory(blobId), { recursive: true, force: true }),
   });
 }

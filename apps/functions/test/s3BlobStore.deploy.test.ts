@@ -73,6 +73,10 @@ afterAll(async () => {
 
 describeBlobStoreContract('S3 on SeaweedFS', { getStore: () => createS3BlobStore(config) });
 
+it('reports a lost chunk as chunk-missing', async () => {
+  await expect(createS3BlobStore(config).get('lost', 0)).rejects.toMatchObject({ code: 'chunk-missing' });
+});
+
 it('is refused with a wrong secret key', async () => {
   const store = createS3BlobStore({ ...config, secretAccessKey: 'wrong' });
 

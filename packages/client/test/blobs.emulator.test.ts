@@ -295,6 +295,13 @@ describe('download', () => {
     expect(listDeviceFiles(dana, 'temporary')).toEqual([]);
   });
 
+  it('names the cause when the store has lost a chunk', async () => {
+    const { blob } = await storeHeldBlob(randomBytes(10));
+    backend.blobStore.blobs.delete(blob.blobId);
+
+    await expect(dana.session.blobs.downloadBytes(blob)).rejects.toMatchObject({ code: 'chunk-missing' });
+  });
+
   it('leaves no file when it is cancelled', async () => {
     const { blob } = await storeHeldBlob(randomBytes(limits.chunkBytes + 1));
     const controller = new AbortController();

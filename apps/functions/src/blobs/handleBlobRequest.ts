@@ -21,6 +21,7 @@ const statusesByErrorCode: Partial<Record<ErrorCode, number>> = {
   unauthenticated: 401,
   'no-access': 403,
   'not-found': 404,
+  'chunk-missing': 410,
   'storage-full': 507,
 };
 
@@ -90,7 +91,8 @@ export const handleBlobHttpRequest: HttpHandler = async (services, request, resp
     else response.sendStatus(204);
   } catch (error) {
     const code = getErrorCode(error);
-    if (code === 'internal') services.logger.logError('A blob request failed', error);
+    if (code === 'internal' || code === 'chunk-missing')
+      services.logger.logError('A blob request failed', error);
     const message = error instanceof AppError ? error.message : 'The request failed';
     response.status(statusesByErrorCode[code] ?? 500).json({ code, message });
   }

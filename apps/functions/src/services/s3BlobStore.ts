@@ -1,4 +1,5 @@
 import type { BlobStore } from '@waxwing/core/blobs/blobStore';
+import { AppError } from '@waxwing/core/errors';
 import { MINUTE_MS } from '@waxwing/core/limits';
 import { AwsClient } from 'aws4fetch';
 
@@ -25,6 +26,8 @@ export function createS3BlobStore({ bucketUrl, ...credentials }: S3Config): Blob
       signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
     });
     const content = await response.arrayBuffer();
+    if (response.status === 404 && new TextDecoder().decode(content).includes('<Code>NoSuchKey</Code>'))
+      throw new AppError('chunk-missing', `S3 has no object at path ${path}`);
     if (!response.ok) throw new Error(`S3 answered ${method} ${path} with status ${response.status}`);
     return content;
   }
