@@ -1,8 +1,7 @@
 import { encodeUtf8 } from '@waxwing/core/encoding';
 import { AppError } from '@waxwing/core/errors';
 import { limits } from '@waxwing/core/limits';
-import { createSnippet } from '@waxwing/core/mail/mailHtml';
-import { sanitizeMailHtml } from '@waxwing/core/mail/sanitizeMailHtml';
+import { getNotePreview } from '@waxwing/core/notes/noteHtml';
 import {
   getNoteTitle,
   notePrivateSchema,
@@ -15,8 +14,6 @@ import type { SessionContext } from '../sessionContext';
 import type { Collection } from '../sync/collection';
 import { createGroupIndex, type GroupIndex } from '../sync/groupIndex';
 import { resolveNoteChange } from './resolveNoteChange';
-
-const PREVIEW_SOURCE_LENGTH = 2000;
 
 export type NoteList = 'notes' | 'trash';
 export type NoteContent = Pick<Note, 'title' | 'bodyHtml'>;
@@ -78,7 +75,7 @@ export function createNotesFeature({
     const text: NoteText = {
       title,
       bodyHtml,
-      preview: createSnippet(sanitizeMailHtml(bodyHtml.slice(0, PREVIEW_SOURCE_LENGTH))),
+      preview: getNotePreview(bodyHtml),
       editedAt,
       textId: services.crypto.createId(),
       textVersion: { ...baseVersion, [identity.deviceId]: counter },

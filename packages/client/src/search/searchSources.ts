@@ -4,8 +4,8 @@ import type { CalendarEvent } from '@waxwing/core/calendar/schema';
 import { getPhoneDigits } from '@waxwing/core/contacts/matching';
 import { getContactName, type Contact } from '@waxwing/core/contacts/schema';
 import { getHtmlText } from '@waxwing/core/mail/mailHtml';
-import { sanitizeMailHtml } from '@waxwing/core/mail/sanitizeMailHtml';
 import type { MailBody, MailMessage } from '@waxwing/core/mail/schema';
+import { getNoteText } from '@waxwing/core/notes/noteHtml';
 import type { Note } from '@waxwing/core/notes/schema';
 import type { CalendarFeature } from '../calendar/calendarFeature';
 import type { ChatFeature } from '../chat/chatFeature';
@@ -165,7 +165,7 @@ function buildEventDocument(event: CalendarEvent): SearchDocument {
 }
 
 function buildNoteDocument({ editedAt, title, bodyHtml }: Note): SearchDocument {
-  return { time: editedAt, title, text: getHtmlText(sanitizeMailHtml(bodyHtml)) };
+  return { time: editedAt, title, text: getNoteText(bodyHtml) };
 }
 
 export function createSearchSources(features: SearchedFeatures): Record<SearchKind, SearchSource> {
