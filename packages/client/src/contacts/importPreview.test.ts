@@ -44,6 +44,20 @@ describe('buildImportPreview', () => {
     expect(contacts).toHaveLength(2);
   });
 
+  it('skips a nameless contact whose export has its address as the name', async () => {
+    const existing = buildContact({ name: '', company: '', emails: ['desk@example.test'] });
+
+    const { skipped } = await previewRows(['desk@example.test,desk@example.test,'], [existing]);
+
+    expect(skipped).toEqual([{ position: 2, name: 'desk@example.test', reason: 'existing' }]);
+  });
+
+  it('keeps a nameless contact that shares only a number with a company', async () => {
+    const existing = buildContact({ name: '', company: 'Harbor Legal', emails: [], phones: ['555-0100'] });
+
+    expect((await previewRows([',,555-0100'], [existing])).contacts).toHaveLength(1);
+  });
+
   it('stops when cancelled', async () => {
     await expect(previewRows(['Kofi,,'], [], AbortSignal.abort())).rejects.toMatchObject({
       code: 'cancelled',

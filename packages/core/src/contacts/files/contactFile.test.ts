@@ -132,6 +132,12 @@ describe('a vCard file', () => {
     expect(readFile(text)).toMatchObject([{ name: 'Kofi' }, { name: 'Noor' }]);
   });
 
+  it('reads joined files that each start with a byte-order mark', () => {
+    const text = ['Ana', 'Kofi'].map((name) => `\ufeff${buildCard('3.0', `FN:${name}`)}`).join('');
+
+    expect(readFile(text)).toMatchObject([{ name: 'Ana' }, { name: 'Kofi' }]);
+  });
+
   it('loses only the card that is cut off', () => {
     const text = `BEGIN:VCARD\r\nVERSION:3.0\r\nFN:Cut\r\n${buildCard('3.0', 'FN:Kofi')}`;
 
