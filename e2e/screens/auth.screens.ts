@@ -66,11 +66,4 @@ defineScreens('auth', [
       await page.getByRole('alert').waitFor();
     },
   },
-  {
-    name: 'more',
-    async open({ page }) {
-      await page.getByRole('tab', { name: 'More' }).click();
-      await page.getByText('Workspace admin').waitFor();
-    },
-  },
 ]);

@@ -67,6 +67,13 @@ const ROUTE_CASES: RouteCase[] = [
   { name: 'Privacy', expectedText: 'What is encrypted' },
   { name: 'DeleteAccount', expectedText: 'What is erased' },
   { name: 'Tasks', expectedText: 'New list' },
+  { name: 'MailAddresses', expectedText: 'You receive and send at' },
+  { name: 'MailAliases', expectedText: 'New alias' },
+  { name: 'MailAutoReply', expectedText: 'Save' },
+  { name: 'MailBlockedSenders', expectedText: 'Nobody is blocked' },
+  { name: 'MailLabels', expectedText: 'No labels' },
+  { name: 'MailLabelEditor', buildParams: () => ({}), expectedText: 'New label' },
+  { name: 'MailRules', expectedText: 'No rules' },
 ];
 
 it.each(ROUTE_CASES)('$name shows its content', async ({ name, buildParams, expectedText }) => {

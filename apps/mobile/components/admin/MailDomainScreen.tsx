@@ -35,7 +35,7 @@ export function MailDomainScreen({ navigation, route }: ScreenProps<'MailDomain'
       {...submission}
       icon={Globe}
       title="Mail domain"
-      message="Next you prove that the domain is yours with a DNS record. Then every member gets an address at it, and their earlier addresses keep receiving."
+      message="Enter a domain that you own, then prove it with a DNS record. Every member gets an address there, and their earlier addresses keep working."
       onBack={navigation.goBack}
     >
       <FormTextField
@@ -53,7 +53,12 @@ export function MailDomainScreen({ navigation, route }: ScreenProps<'MailDomain'
         <Section title="Or go back to">
           <Card>
             {otherDomains.map((domain) => (
-              <CardRow key={domain} label={domain} onPress={() => form.setValue('domain', domain, { shouldValidate: true })} />
+              <CardRow
+                key={domain}
+                icon={Globe}
+                label={domain}
+                onPress={() => form.setValue('domain', domain, { shouldValidate: true })}
+              />
             ))}
           </Card>
         </Section>

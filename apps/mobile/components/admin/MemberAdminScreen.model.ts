@@ -7,7 +7,7 @@ export function buildRemovalConfirmation({ displayName, email }: Member): Confir
     message: [
       `They are signed out everywhere at once, and ${email} stops receiving mail until you give it to someone in Aliases and groups.`,
       'Their mail, notes and unshared files become unreadable for good, even to admins.',
-      'Files and task lists that they shared pass to someone who has them.',
+      'Files and task lists that they shared pass to someone they were shared with.',
     ].join('\n\n'),
     confirmLabel: 'Remove',
     isDestructive: true,
@@ -24,7 +24,11 @@ export function buildCancellationConfirmation({ displayName, email }: Member): C
   };
 }
 
-export function buildRoleConfirmation({ displayName }: Member, role: Member['role'], isSelf: boolean): Confirmation {
+export function buildRoleConfirmation(
+  { displayName }: Member,
+  role: Member['role'],
+  isSelf: boolean,
+): Confirmation {
   if (role === 'admin') {
     const message = 'They can invite and remove members, including you, and change the mail domain.';
     return { title: `Make ${displayName} an admin?`, message, confirmLabel: 'Make admin' };

@@ -44,7 +44,7 @@ function PickerRow({
       title={file.name}
       subtitle={disabledReason ?? description}
       leading={<FileIcon file={file} />}
-      trailing={hasChevron && <Icon icon={ChevronRight} size={20} color="textTertiary" />}
+      indicator={hasChevron && <Icon icon={ChevronRight} size={20} color="textTertiary" />}
       isDisabled={disabledReason !== null}
       onPress={onPress}
     />

@@ -34,7 +34,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
       message={
         isLastMember
           ? `You are the last member, so ${workspaceName} is deleted too.`
-          : 'Files and task lists that you shared pass to someone who has them. Mail that you sent stays with its recipients.'
+          : 'Files and task lists that you shared pass to someone you shared them with. Mail that you sent stays with its recipients.'
       }
       submitLabel="Delete account"
       isDestructive

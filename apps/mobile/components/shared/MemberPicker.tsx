@@ -72,7 +72,7 @@ function MemberList({
         title={member.id === currentMemberId ? `${member.displayName} (you)` : member.displayName}
         subtitle={hasJoined ? member.email : 'Has not joined yet'}
         leading={<Avatar name={member.displayName} />}
-        trailing={(allowsMultiple || isSelected) && <CheckMark isChecked={isSelected} />}
+        indicator={(allowsMultiple || isSelected) && <CheckMark isChecked={isSelected} />}
         isDisabled={!hasJoined && !isSelected}
         onPress={() => (allowsMultiple ? toggleMember(member.id) : confirmSelection([member.id]))}
       />

@@ -64,7 +64,7 @@ function FilterCard(): ReactElement {
             label={filter === 'all' ? 'All tasks' : FILTER_LABELS[filter]}
             icon={FILTER_ICONS[filter]}
             value={isUrgent ? undefined : formatNumber(count)}
-            trailing={isUrgent && <Tag label={formatNumber(count)} tone="danger" />}
+            indicator={isUrgent && <Tag label={formatNumber(count)} tone="danger" />}
             hasChevron
             onPress={() => navigation.navigate('TaskList', { filter })}
           />

@@ -45,7 +45,7 @@ function FileRow({ file }: { file: LocalFile }): ReactElement {
       leading={<IconTile {...getFileAppearance(file)} size={36} />}
       label={file.name}
       description={formatSize(file.sizeBytes)}
-      trailing={<Icon icon={Share} color="textSecondary" />}
+      indicator={<Icon icon={Share} color="textSecondary" />}
       accessibilityHint="Saves or shares the file"
       onPress={() => runAction(() => shareFile(file))}
     />

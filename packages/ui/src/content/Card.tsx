@@ -124,8 +124,9 @@ export function SectionTitle({
   isInList,
 }: SectionTitleProps): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
-    <Row gap="sm" justify="space-between" wrap style={isInList && styles.listTitle}>
+    <Row gap="sm" justify="space-between" wrap={isLargeText} style={isInList && styles.listTitle}>
       <Text role="heading" variant="footnote" weight="semibold" color={color}>
         {title}
       </Text>

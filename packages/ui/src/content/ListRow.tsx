@@ -38,6 +38,8 @@ interface ListRowProps extends Omit<TouchableProps, 'feedback'> {
   leading?: ReactNode;
   /** Content that is not a control, such as a tag or a count. */
   trailing?: ReactNode;
+  /** A state mark that stays at the end at every text size. */
+  indicator?: ReactNode;
   /** A control at the end, rendered outside the row's own touch target. */
   action?: ReactNode;
   /** A control at the start, rendered outside the row's own touch target. */
@@ -53,6 +55,7 @@ export function ListRow({
   meta,
   leading,
   trailing,
+  indicator,
   action,
   leadingAction,
   isEmphasized,
@@ -124,6 +127,7 @@ export function ListRow({
           )}
         </Stack>
         {!isLargeText && !isTrailingUnderMeta && trailing}
+        {indicator}
       </OptionalTouchable>
       {action && <Row style={styles.action}>{action}</Row>}
     </Row>

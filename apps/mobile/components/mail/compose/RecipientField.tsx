@@ -131,7 +131,7 @@ export function RecipientField({
           title={suggestedName}
           subtitle={email}
           leading={<Avatar name={suggestedName} size={36} />}
-          trailing={
+          indicator={
             memberId !== null && <Icon icon={Lock} size={16} color="success" label="End-to-end encrypted" />
           }
           onPress={() => setValue(commitText({ entries, text: email }))}
