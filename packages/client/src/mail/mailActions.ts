@@ -33,6 +33,7 @@ export interface MailActions {
   emptyFolder(folder: 'trash' | 'spam'): Promise<void>;
 }
 
+type ThreadScope = 'folder' | 'shown';
 type Flags = Partial<Pick<MailMessage, 'folder' | 'read' | 'starred' | 'labelIds'>>;
 
 /** One's own messages return to Sent, and are never spam. */
@@ -53,17 +54,37 @@ export function createMailActions(
   );
 
   /** One list per thread: the messages in the selection's folder, or all that the opened thread shows. */
-  async function getThreads(
-    { folder, threadIds }: ThreadSelection,
-    scope: 'folder' | 'shown',
-  ): Promise<MailMessage[][]> {
-    await messages.waitUntilLoaded();
+  function getLoadedThreads({ folder, threadIds }: ThreadSelection, scope: ThreadScope): MailMessage[][] {
     return threadIds.map((threadId) => {
-      const thread = messagesByThread.getGroup(threadId);
+      const thread = messagesByThread.getGroup(threadId).filter(({ id }) => messages.get(id));
       return scope === 'shown'
         ? getShownMessages(thread, folder)
         : thread.filter((message) => isInScope(message, folder));
     });
+  }
+
+  async function getThreads(selection: ThreadSelection, scope: ThreadScope): Promise<MailMessage[][]> {
+    await messages.waitUntilLoaded();
+    return getLoadedThreads(selection, scope);
+  }
+
+  /**
+   * A large account loads for seconds after a start. The loaded messages change at once, so that the list
+   * answers, and the rest of their threads once it has loaded. Resolves with the messages as they were.
+   */
+  async function updateWholeThreads(
+    selection: ThreadSelection,
+    scope: ThreadScope,
+    needsUpdate: (message: MailMessage) => boolean,
+    getFlags: (message: MailMessage) => Flags,
+  ): Promise<MailMessage[]> {
+    const wasLoaded = messages.status.getState().isLoaded;
+    const loaded = getLoadedThreads(selection, scope).flat().filter(needsUpdate);
+    await updateMessages(loaded, getFlags);
+    if (wasLoaded) return loaded;
+    const remaining = (await getThreads(selection, scope)).flat().filter(needsUpdate);
+    await updateMessages(remaining, getFlags);
+    return [...loaded, ...remaining];
   }
 
   function updateMessages(
@@ -98,22 +119,31 @@ export function createMailActions(
     deleteThreads,
 
     async moveThreads(selection, target) {
-      // Trash takes the whole conversation. Archiving leaves one's own replies in Sent.
-      const threads = await getThreads(selection, target === 'trash' ? 'shown' : 'folder');
       const staysInSent = ({ folder }: MailMessage): boolean =>
         selection.folder === 'labelled' && folder === 'sent' && target !== 'trash';
-      const moved = threads
-        .flat()
-        .filter((message) => getDestination(message, target) !== message.folder && !staysInSent(message));
-      await updateMessages(moved, (message) => ({ folder: getDestination(message, target) }));
+      const moved = await updateWholeThreads(
+        selection,
+        // Trash takes the whole conversation. Archiving leaves one's own replies in Sent.
+        target === 'trash' ? 'shown' : 'folder',
+        (message) => getDestination(message, target) !== message.folder && !staysInSent(message),
+        (message) => ({ folder: getDestination(message, target) }),
+      );
       return { movedCount: moved.length, undo: () => updateMessages(moved, ({ folder }) => ({ folder })) };
     },
 
     async setThreadsRead(selection, read) {
-      const threads = await getThreads(selection, read ? 'shown' : 'folder');
-      const candidates = threads.flatMap((thread) => (read ? thread : thread.slice(-1)));
+      if (read) {
+        await updateWholeThreads(
+          selection,
+          'shown',
+          (message) => !message.read,
+          () => ({ read }),
+        );
+        return;
+      }
+      const newestMessages = (await getThreads(selection, 'folder')).flatMap((thread) => thread.slice(-1));
       await updateMessages(
-        candidates.filter((message) => message.read !== read),
+        newestMessages.filter((message) => message.read),
         () => ({ read }),
       );
     },

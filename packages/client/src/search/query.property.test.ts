@@ -49,7 +49,7 @@ describe('any typed query', () => {
         const query = parseQuery(text);
         const rowids = await findRowids(
           database,
-          { ...query, matchExpression: buildMatchExpression(query, MEMBERS) },
+          { ...query, matchExpression: buildMatchExpression(query, { members: MEMBERS, labels: [] }) },
           50,
         );
         expect(Object.values(rowids).flat()).toEqual([]);
