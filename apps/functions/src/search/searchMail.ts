@@ -46,10 +46,13 @@ function buildPageQuery(
   { startAt, endAt }: MetadataQuery,
   cursor: MailCursor | null,
 ): Query {
-  let query = firestore.collection('mailMessages').where('readerIds', 'array-contains', memberId);
+  let query = firestore
+    .collection('mailMessages')
+    .where('readerIds', 'array-contains', memberId)
+    .orderBy('receivedAt', 'desc')
+    .orderBy(FieldPath.documentId(), 'desc');
   if (startAt !== null) query = query.where('receivedAt', '>=', startAt);
   if (endAt !== null) query = query.where('receivedAt', '<', endAt);
-  query = query.orderBy('receivedAt', 'desc').orderBy(FieldPath.documentId(), 'desc');
   if (cursor) query = query.startAfter(cursor.receivedAt, cursor.messageId);
   return query.select(...Object.keys(metadataSchema.shape)).limit(PAGE_SIZE);
 }
