@@ -7,6 +7,7 @@ module.exports = (context) => {
     ...config,
     name: 'Waxwing Dev',
     platforms: [...config.platforms, 'web'],
+    plugins: config.plugins.filter((plugin) => !String(plugin).endsWith('withoutDevClient.js')),
     web: { output: 'single' },
     ios: { ...config.ios, bundleIdentifier: `${config.ios.bundleIdentifier}.dev` },
     android: { ...config.android, package: `${config.android.package}.dev` },

@@ -5,6 +5,26 @@ const LIGHT_BACKGROUND = '#ffffff';
 const DARK_BACKGROUND = '#0e0f10';
 const FACE_ID_PERMISSION = 'Waxwing uses Face ID to unlock the app when you turn on the app lock.';
 
+/** expo-notifications' badge library declares these at build time. The app sets no launcher badge. */
+const LAUNCHER_BADGE_PERMISSIONS = [
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
+
 /** The development project in dev/ reuses this configuration, so paths start from the project being built. */
 module.exports = ({ projectRoot }) => {
   const getPath = (filePath) => `./${path.relative(projectRoot, path.join(__dirname, filePath))}`;
@@ -56,7 +76,9 @@ module.exports = ({ projectRoot }) => {
         'READ_MEDIA_IMAGES',
         'WRITE_EXTERNAL_STORAGE',
         'SYSTEM_ALERT_WINDOW',
-      ].map((name) => `android.permission.${name}`),
+      ]
+        .map((name) => `android.permission.${name}`)
+        .concat(LAUNCHER_BADGE_PERMISSIONS),
     },
     plugins: [
       [
@@ -85,6 +107,7 @@ module.exports = ({ projectRoot }) => {
       '@react-native-community/datetimepicker',
       'react-native-quick-crypto',
       getPath('plugins/withAndroidSettings.js'),
+      getPath('plugins/withoutDevClient.js'),
     ],
   };
   return config;

@@ -11,7 +11,8 @@ import {
   readAncestors,
 } from './fileTree';
 
-const FILES_PER_TRANSACTION = 100;
+/** A file's document can take 130 KB, and one commit 10 MiB. */
+const FILES_PER_TRANSACTION = 50;
 
 /** Keeps only the readers in `allowedIds`. If one is dropped, marks the item for its owner's device to re-encrypt. */
 export function restrictReaders(

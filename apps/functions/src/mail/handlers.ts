@@ -1,3 +1,4 @@
+import { splitIntoBatches } from '@waxwing/core/arrays';
 import type { mailOperations } from '@waxwing/core/mail/operations';
 import { mailDocumentSchema } from '@waxwing/core/mail/schema';
 import { releaseBlobHolder } from '../blobs/holders';
@@ -9,6 +10,9 @@ import { deleteMailAlias, saveMailAlias } from './organizing/aliases';
 import { endSnoozes } from './organizing/snooze';
 import { cancelMail } from './outbound/cancelMail';
 import { sendMail } from './outbound/sendMail';
+
+/** Firestore counts each deleted body, of up to 700 KB, against the 10 MiB of one commit. */
+const MESSAGES_PER_TRANSACTION = 10;
 
 /** Returns the paths of the caller's messages among `messageIds`, earlier tombstones included. */
 function tombstoneMessages({ services, caller }: OperationContext, messageIds: string[]): Promise<string[]> {
@@ -37,9 +41,10 @@ export const mailHandlers: OperationHandlers<typeof mailOperations> = {
   },
 
   async deleteMail(context, { messageIds }) {
-    if (messageIds.length === 0) return {};
-    for (const path of await tombstoneMessages(context, messageIds))
-      await releaseBlobHolder(context.services, path);
+    for (const batch of splitIntoBatches(messageIds, MESSAGES_PER_TRANSACTION)) {
+      for (const path of await tombstoneMessages(context, batch))
+        await releaseBlobHolder(context.services, path);
+    }
     return {};
   },
 

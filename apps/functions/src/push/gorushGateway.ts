@@ -31,10 +31,16 @@ export function createGorushGateway({ url, apnsTopic }: GorushOptions): PushGate
     ...(username === '' ? {} : { Authorization: `Basic ${credentials}` }),
   };
 
+  // gorush passes only `android.priority` on to FCM. At normal priority a dozing phone delays the push.
   function buildNotification(token: string, platform: string, { title, ...data }: PushPayload): object {
     return platform === 'ios'
       ? { tokens: [token], platform: IOS_PLATFORM, topic: apnsTopic, message: title, sound: 'default', data }
-      : { tokens: [token], platform: ANDROID_PLATFORM, priority: 'high', data: { title, ...data } };
+      : {
+          tokens: [token],
+          platform: ANDROID_PLATFORM,
+          android: { priority: 'high' },
+          data: { title, ...data },
+        };
   }
 
   // One request per token, because gorush masks the tokens in its response by default.

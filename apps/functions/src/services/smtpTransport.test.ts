@@ -31,6 +31,13 @@ describe('the SMTP transport', () => {
     });
   });
 
+  it("reports the relay's demand for a login as temporary", async () => {
+    expect(await sendTo(['530@outside.example'])).toEqual({
+      accepted: [],
+      refused: [{ address: '530@outside.example', isPermanent: false }],
+    });
+  });
+
   it('resolves when every recipient is refused', async () => {
     expect(await sendTo(['550@outside.example'])).toEqual({
       accepted: [],

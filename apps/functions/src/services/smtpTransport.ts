@@ -13,8 +13,11 @@ interface SmtpError {
   rejectedErrors?: SmtpError[];
 }
 
+/** 530 asks for a login or TLS (RFC 4954), which the operator can fix. It says nothing about the message. */
+const AUTHENTICATION_REQUIRED_CODE = 530;
+
 function isPermanentReply({ responseCode = 0 }: SmtpError): boolean {
-  return responseCode >= 500;
+  return responseCode >= 500 && responseCode !== AUTHENTICATION_REQUIRED_CODE;
 }
 
 function toRefusals(errors: SmtpError[] = []): DeliveryResult['refused'] {

@@ -87,13 +87,9 @@ export async function* iterateDocuments(query: Query): AsyncGenerator<QueryDocum
 
 /** Removes documents without tombstones: only for data that no device still syncs. */
 export async function eraseDocuments(query: Query): Promise<void> {
-  for (
-    let page = await query.limit(PAGE_SIZE).get();
-    !page.empty;
-    page = await query.limit(PAGE_SIZE).get()
-  ) {
-    const batch = query.firestore.batch();
-    for (const snapshot of page.docs) batch.delete(snapshot.ref);
-    await batch.commit();
+  const pageQuery = query.select().limit(PAGE_SIZE);
+  for (let page = await pageQuery.get(); !page.empty; page = await pageQuery.get()) {
+    // Not a batch: Firestore counts each deleted document's size against the 10 MiB of one commit.
+    await Promise.all(page.docs.map(({ ref }) => ref.delete()));
   }
 }

@@ -115,7 +115,7 @@ describe('createGorushGateway', () => {
     expect(requests[0]?.notification).toEqual({
       tokens: ['fcm-token'],
       platform: 2,
-      priority: 'high',
+      android: { priority: 'high' },
       data: { title: 'New message', conversationId: 'c1' },
     });
   });
