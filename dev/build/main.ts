@@ -8,6 +8,7 @@ import { repositoryRoot } from '../support/paths';
 import { SetupError } from '../support/prerequisites';
 import { runScript } from '../support/runScript';
 import { bundleFunctions } from './bundleFunctions';
+import { bundleMta } from './bundleMta';
 import { findDevModules } from './devModules';
 
 const distDirectory = path.join(repositoryRoot, 'dist');
@@ -65,9 +66,15 @@ async function buildRules(): Promise<void> {
   console.log('rules: dist/firestore.rules');
 }
 
+async function buildMta(): Promise<void> {
+  await bundleMta(path.join(distDirectory, 'mta'));
+  console.log('mta: dist/mta/');
+}
+
 const buildsByTarget = new Map([
   ['rules', buildRules],
   ['functions', buildFunctions],
+  ['mta', buildMta],
   ['app', buildApp],
 ]);
 

@@ -46,6 +46,8 @@ export function createOutsideSender(inboundPort: number, dns: DnsZone): DeliverM
       host: LOOPBACK_HOST,
       port: inboundPort,
       name: 'mail.outside.example',
+      // Opportunistic TLS, as between mail servers.
+      tls: { rejectUnauthorized: false },
       dkim:
         authentication === 'pass'
           ? { domainName, keySelector: DKIM_SELECTOR, privateKey: dkimKeyPair.privateKey }

@@ -14,3 +14,9 @@ export interface InboundEnvelope {
   /** Rspamd's score, as a decimal number. It never comes from a header, which the sender could write. */
   spamScore?: number;
 }
+
+/**
+ * Set on every response of `receiveMail`. The MTA retries after one without it: the platform also answers
+ * 404, for a function that is not deployed, and another site at a mistyped URL may answer 200.
+ */
+export const VERDICT_HEADER = 'Waxwing-Verdict';

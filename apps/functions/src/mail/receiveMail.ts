@@ -10,7 +10,7 @@ import type { ServerServices } from '../services/serverServices';
 import { deliverInboundMail } from './inbound/deliverInboundMail';
 import { InboundRefusal } from './inbound/inboundRefusal';
 import { routeRecipient } from './inbound/routeRecipient';
-import type { InboundEnvelope } from './inboundProtocol';
+import { VERDICT_HEADER, type InboundEnvelope } from './inboundProtocol';
 
 const recipientSchema = z.object({ recipient: z.string().min(1).max(320) });
 const envelopeSchema: z.ZodType<InboundEnvelope> = recipientSchema.extend({
@@ -61,7 +61,7 @@ async function handleRequest(services: ServerServices, request: Request): Promis
 /** Serves the protocol of `inboundProtocol.ts`. It answers 200 only once the message is stored. */
 export const handleInboundMail: HttpHandler = async (services, request, response) => {
   const answer = (status: number, text: string): void =>
-    void response.status(status).type('text/plain').send(text);
+    void response.status(status).set(VERDICT_HEADER, '1').type('text/plain').send(text);
   if (!isAuthorized(services, request)) return answer(401, 'The bearer token is not inboundMailSecret');
   if (request.method !== 'GET' && request.method !== 'POST') return answer(405, 'Use GET or POST');
   try {
