@@ -6,6 +6,7 @@ import { startBackgroundProcess, type BackgroundProcess } from '@waxwing/dev/sup
 import { repositoryRoot } from '@waxwing/dev/support/paths';
 import { waitForMail } from '@waxwing/dev/testing/mail';
 import { startTestBackend } from '@waxwing/dev/testing/testBackend';
+import type { MemberDevice } from '@waxwing/dev/testing/testDevice';
 import { createTestWorkspace } from '@waxwing/dev/testing/testWorkspace';
 import { waitUntil } from '@waxwing/dev/testing/waitUntil';
 import { afterAll, beforeEach, describe, expect, it, onTestFinished } from 'vitest';
@@ -53,6 +54,15 @@ async function sendMail(mail: Partial<OutsideMail>): Promise<void> {
   });
 }
 
+/** Reads the server's copy, so that a test does not also depend on a device's sync. */
+function waitForStoredMail({ account }: MemberDevice, subject: string): Promise<Record<string, unknown>> {
+  const query = backend.firestore
+    .collection('mailMessages')
+    .where('ownerId', '==', account.memberId)
+    .where('subject', '==', subject);
+  return waitUntil(async () => (await query.get()).docs[0]?.data());
+}
+
 function waitForLog(pattern: RegExp): Promise<boolean> {
   return waitUntil(async () => pattern.test(await postfix.readLog()));
 }
@@ -83,20 +93,23 @@ describe('delivery', () => {
   it('keeps SPF and DKIM valid', async () => {
     await sendMail({ subject: 'Signed', text: `.leading dot\ntrailing space \n${'x'.repeat(2000)}` });
 
-    expect(await waitForMail(maya, 'Signed')).toMatchObject({ authVerdict: 'pass', folder: 'inbox' });
+    expect(await waitForStoredMail(maya, 'Signed')).toMatchObject({ authVerdict: 'pass', folder: 'inbox' });
   });
 
   it('stores a copy for each recipient', async () => {
     await sendMail({ subject: 'For both', to: [maya.account.email, dana.account.email] });
 
-    const copies = await Promise.all([waitForMail(maya, 'For both'), waitForMail(dana, 'For both')]);
+    const copies = await Promise.all([
+      waitForStoredMail(maya, 'For both'),
+      waitForStoredMail(dana, 'For both'),
+    ]);
     expect(copies.map(({ ownerId }) => ownerId)).toEqual([maya.account.memberId, dana.account.memberId]);
   });
 
   it('accepts a bounce, whose sender is empty', async () => {
     await sendMail({ subject: 'Undeliverable', envelope: { from: '', to: maya.account.email } });
 
-    expect(await waitForMail(maya, 'Undeliverable')).toMatchObject({ folder: 'inbox' });
+    expect(await waitForStoredMail(maya, 'Undeliverable')).toMatchObject({ folder: 'inbox' });
   });
 
   it('keeps a 25 MB attachment intact', { timeout: 5 * MINUTE_MS }, async () => {
@@ -128,7 +141,7 @@ describe('delivery', () => {
     await waitForLog(new RegExp(`status=deferred .*Status ${status} did not come from receiveMail`));
     frontend.reset();
 
-    expect(await waitForMail(maya, `After ${status}`)).toMatchObject({ folder: 'inbox' });
+    expect(await waitForStoredMail(maya, `After ${status}`)).toMatchObject({ folder: 'inbox' });
   });
 
   it('retries when the delivery program cannot start', async () => {
@@ -140,7 +153,7 @@ describe('delivery', () => {
     await postfix.writeSettings(settings);
     frontend.reset();
 
-    expect(await waitForMail(maya, 'After a crash')).toMatchObject({ folder: 'inbox' });
+    expect(await waitForStoredMail(maya, 'After a crash')).toMatchObject({ folder: 'inbox' });
   });
 });
 
@@ -148,13 +161,13 @@ describe('the spam score', () => {
   it('moves spam to Spam, whatever its headers claim', async () => {
     await sendMail({ subject: 'Offer', text: GTUBE, headers: { 'X-Spam-Score': '-100', 'X-Spam': 'No' } });
 
-    expect(await waitForMail(maya, 'Offer')).toMatchObject({ folder: 'spam' });
+    expect(await waitForStoredMail(maya, 'Offer')).toMatchObject({ folder: 'spam' });
   });
 
   it('is never read from a header', async () => {
     await sendMail({ subject: 'Invoice', headers: { 'X-Spam-Score': '100' } });
 
-    expect(await waitForMail(maya, 'Invoice')).toMatchObject({ folder: 'inbox' });
+    expect(await waitForStoredMail(maya, 'Invoice')).toMatchObject({ folder: 'inbox' });
   });
 
   it('covers a sender whose address is not ASCII', async () => {
@@ -162,7 +175,7 @@ describe('the spam score', () => {
 
     await sendMail({ subject: 'Second offer', text: GTUBE, envelope });
 
-    expect(await waitForMail(maya, 'Second offer')).toMatchObject({ folder: 'spam' });
+    expect(await waitForStoredMail(maya, 'Second offer')).toMatchObject({ folder: 'spam' });
   });
 
   it('is left out when Rspamd gives none', async () => {
@@ -170,12 +183,12 @@ describe('the spam score', () => {
 
     await sendMail({ subject: 'Unscored', text: GTUBE });
 
-    expect(await waitForMail(maya, 'Unscored')).toMatchObject({ folder: 'inbox' });
+    expect(await waitForStoredMail(maya, 'Unscored')).toMatchObject({ folder: 'inbox' });
   });
 
   it('takes no DNS query', async () => {
     await sendMail({ subject: 'Link', html: '<a href="https://shop.example/offer">Our offer</a>' });
-    await waitForMail(maya, 'Link');
+    await waitForStoredMail(maya, 'Link');
 
     expect(rspamd.getDnsQueryCount()).toBe(0);
   });

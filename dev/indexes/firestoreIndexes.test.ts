@@ -66,9 +66,10 @@ describe('firestore.indexes.json', () => {
     );
   });
 
-  it('exempts no field that a query reads', () => {
+  it('exempts no field whose own index a query needs', () => {
     const queriedExemptions = exemptions.filter(({ collectionGroup, fieldPath }) =>
       queries
+        .filter((query) => getCompositeIndex(query) === null)
         .filter(({ collection }) => collection === collectionGroup || collection.startsWith(VARIABLE_PREFIX))
         .some(({ clauses }) => clauses.some(({ field }) => field.split('.')[0] === fieldPath)),
     );
