@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { recordSchema } from '../sync/document';
 
-export const MAX_AUTO_REPLY_LENGTH = 2000;
+const MAX_AUTO_REPLY_LENGTH = 2000;
 
 const autoReplyShape = {
   isEnabled: z.boolean(),
