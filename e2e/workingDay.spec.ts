@@ -120,6 +120,7 @@ test('a small firm gets through a working day, starting from an empty account', 
     await expect(getBubble(page, 'That was not me.')).toBeVisible();
     await pressButton(page, 'Back');
     await pressButton(page, 'Mark as spam');
+    await chooseSheetAction(page, 'Block everyone at aider-works.example');
     await expect(getThreadRow(page, 'Wire transfer')).toBeHidden();
   });
 
