@@ -129,18 +129,6 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
             onPress={() => navigation.navigate('ExportData')}
           />
           <CardRow
-            icon={Download}
-            label="Import mail"
-            hasChevron
-            onPress={() => navigation.navigate('ImportMail')}
-          />
-          <CardRow
-            icon={PackageOpen}
-            label="Export my data"
-            hasChevron
-            onPress={() => navigation.navigate('ExportData')}
-          />
-          <CardRow
             icon={RefreshCw}
             label="Unsynced changes"
             value={unsyncedCount > 0 ? String(unsyncedCount) : 'None'}

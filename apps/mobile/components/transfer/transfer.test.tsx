@@ -34,6 +34,15 @@ async function submitAccount(errorCode: ErrorCode): Promise<void> {
 }
 
 describe('Import mail', () => {
+  it('opens from Settings', async () => {
+    const app = await createTestApp();
+    await app.renderScreen('Settings');
+
+    await userEvent.press(screen.getByRole('button', { name: 'Import mail' }));
+
+    expect(app.getCurrentRoute()?.name).toBe('ImportMail');
+  });
+
   it('shows the count of a running import', async () => {
     await renderImport({ status: 'running', importedCount: 1200, progress: 0.4 });
 
