@@ -6,7 +6,7 @@ import {
   type ReaderKeys,
 } from '@waxwing/core/crypto/item';
 import { BODY_KIND, SUMMARY_KIND, type MailSummary, type StoredBody } from '@waxwing/core/mail/schema';
-import { nodeCrypto } from '../services/nodeCrypto';
+import { generateNodeKeyPair, nodeCrypto } from '../services/nodeCrypto';
 
 /** A message's two encrypted items, which are the same in every reader's copy. */
 export interface EncryptedMail {
@@ -22,7 +22,7 @@ export async function encryptMail(
   content: { summary: MailSummary; body: StoredBody },
   readers: ReaderKeys,
 ): Promise<{ mail: EncryptedMail; bodyKey: Uint8Array }> {
-  const author = await createEphemeralAuthor(nodeCrypto);
+  const author = createEphemeralAuthor(nodeCrypto, await generateNodeKeyPair());
   const authorId = SERVER_AUTHOR_ID;
   const encrypt = (kind: string, privateFields: unknown): ReturnType<typeof encryptItem> =>
     encryptItem(nodeCrypto, author, { context: { kind, itemId, authorId }, privateFields, readers });

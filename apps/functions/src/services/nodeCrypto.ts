@@ -5,18 +5,21 @@ import {
   createPrivateKey,
   createPublicKey,
   diffieHellman,
+  generateKeyPair,
   hkdfSync,
   randomBytes,
   randomUUID,
   scrypt,
   type KeyObject,
 } from 'node:crypto';
+import { promisify } from 'node:util';
 import {
   AES_GCM_NONCE_BYTES,
   AES_GCM_TAG_BYTES,
   KEY_BYTES,
   type CryptoProvider,
 } from '@waxwing/core/crypto/cryptoProvider';
+import { deriveKeyId, type KeyPair } from '@waxwing/core/crypto/keyPair';
 
 const PKCS8_X25519_PREFIX = Buffer.from('302e020100300506032b656e04220420', 'hex');
 
@@ -68,3 +71,13 @@ export const nodeCrypto: CryptoProvider = {
       );
     }),
 };
+
+/** As core's `generateKeyPair`, without the PKCS #8 import and the key agreement that derives the public key. */
+export async function generateNodeKeyPair(): Promise<KeyPair> {
+  const { privateKey: keyObject } = await promisify(generateKeyPair)('x25519');
+  const { d = '', x = '' } = keyObject.export({ format: 'jwk' });
+  const privateKey = Buffer.from(d, 'base64url');
+  const publicKey = Buffer.from(x, 'base64url');
+  privateKeyObjects.set(privateKey, keyObject);
+  return { keyId: await deriveKeyId(nodeCrypto, publicKey), publicKey, privateKey };
+}

@@ -88,7 +88,11 @@ describe('encryptItem', () => {
   });
 
   it('publishes the key of an ephemeral author', async () => {
-    const { item } = await encryptText('hello', { bob }, await createEphemeralAuthor(crypto));
+    const { item } = await encryptText(
+      'hello',
+      { bob },
+      createEphemeralAuthor(crypto, await generateKeyPair(crypto)),
+    );
     const wrappedKey = item.wrappedKeys.bob;
     const authorPublicKey = decodeBase64(wrappedKey.ephemeralPublicKey);
 

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { concatBytes, decodeBase64, decodeUtf8, encodeBase64, encodeUtf8 } from '../encoding';
 import { AppError } from '../errors';
 import { KEY_BYTES, type CryptoProvider } from './cryptoProvider';
-import { generateKeyPair, type PublicKey } from './keyPair';
+import type { KeyPair, PublicKey } from './keyPair';
 import { createKeyWrapper, wrappedKeySchema, type KeyWrapper, type WrappedKey } from './keyWrapping';
 
 const ITEM_FORMAT_VERSION = 1;
@@ -68,9 +68,9 @@ export async function encryptItem(
   return { item: { cipherBody: encodeBase64(body), wrappedKeys }, itemKey };
 }
 
-/** Returns an author for items whose `authorId` is `SERVER_AUTHOR_ID`. Use it for one message. */
-export async function createEphemeralAuthor(crypto: CryptoProvider): Promise<KeyWrapper> {
-  const author = createKeyWrapper(crypto, await generateKeyPair(crypto));
+/** Returns an author for items whose `authorId` is `SERVER_AUTHOR_ID`. Use `keyPair` for one message. */
+export function createEphemeralAuthor(crypto: CryptoProvider, keyPair: KeyPair): KeyWrapper {
+  const author = createKeyWrapper(crypto, keyPair);
   const ephemeralPublicKey = encodeBase64(author.publicKey);
   return {
     ...author,

@@ -108,6 +108,8 @@ export function getLinks(html: string): { url: string; text: string }[] {
 }
 
 function convertLineToHtml(line: string): string {
+  // `matchAll` copies its pattern on each call, and most lines have no URL.
+  if (!line.includes('://')) return escapeHtml(line);
   let html = '';
   let offset = 0;
   for (const { 0: url, index } of line.matchAll(WEB_URL)) {

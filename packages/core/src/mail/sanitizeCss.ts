@@ -18,6 +18,10 @@ function fitWidth(declaration: string): string {
   return property.toLowerCase() === 'width' ? getFlexibleWidthCss(`${size}${unit}`) : '';
 }
 
+function isForbidden(css: string): boolean {
+  return UNSAFE_CSS.test(css) || COLOR_SCHEME_CSS.test(css);
+}
+
 function removeComments(css: string): string {
   return css.replace(/\/\*[^]*?(\*\/|$)|<!--|-->/g, ' ');
 }
@@ -27,8 +31,12 @@ function removeComments(css: string): string {
  * joins its neighbours into a new token.
  */
 export function sanitizeCss(css: string, { isWidthFitted }: { isWidthFitted: boolean }): string {
-  return removeComments(css).replace(/[^;{}]+/g, (declaration) => {
-    if (UNSAFE_CSS.test(declaration) || COLOR_SCHEME_CSS.test(declaration)) return '';
+  const uncommentedCss = removeComments(css);
+  // Most style attributes need no change, and one test of the whole text is faster than one per declaration.
+  const hasWidthToFit = isWidthFitted && /width/i.test(uncommentedCss);
+  if (!hasWidthToFit && !isForbidden(uncommentedCss)) return uncommentedCss;
+  return uncommentedCss.replace(/[^;{}]+/g, (declaration) => {
+    if (isForbidden(declaration)) return '';
     return isWidthFitted ? fitWidth(declaration) : declaration;
   });
 }
