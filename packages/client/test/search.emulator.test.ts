@@ -8,7 +8,6 @@ import type { MemberDevice } from '@waxwing/dev/testing/testDevice';
 import { createTestWorkspace, startPendingDevice } from '@waxwing/dev/testing/testWorkspace';
 import { waitUntil } from '@waxwing/dev/testing/waitUntil';
 import { createApi } from '@waxwing/client/api/api';
-import { Timestamp } from 'firebase-admin/firestore';
 import { afterAll, afterEach, describe, expect, it, vi } from 'vitest';
 
 const POLL = { timeout: 15_000 };
@@ -263,7 +262,7 @@ describe('server search', () => {
     });
     // The device's listener starts after this time, as it does for mail that the first sync has yet to reach.
     const stored = await backend.firestore.collection('mailMessages').where('subject', '==', 'Bittern').get();
-    await stored.docs[0]?.ref.update({ syncedAt: Timestamp.fromMillis(0) });
+    await stored.docs[0]?.ref.update({ syncedAt: new Date(0) });
     maya.goOnline();
     await waitUntil(() => maya.session.connection.isOnline());
 
