@@ -1,6 +1,7 @@
 import { Button, Logo, Overlay, Screen, Stack, Text } from '@waxwing/ui';
 import type { ReactElement } from 'react';
 import { BackHandler, StyleSheet } from 'react-native';
+import { useScreenCover } from '../../hooks/useIsScreenVisible';
 import { RecoveryOfferSheet } from './RecoveryOfferSheet';
 import { SecurityAlertSheet } from './SecurityAlertSheet';
 import { useAppLock } from './useAppLock';
@@ -33,6 +34,7 @@ function LockScreen({ onUnlock }: { onUnlock: (() => void) | null }): ReactEleme
 /** Above every screen: the app lock, and what the member must see about their account once it is open. */
 export function AccountGuard(): ReactElement {
   const { status, unlock } = useAppLock();
+  useScreenCover(status !== 'open');
   if (status === 'loading') {
     return (
       <Stack style={StyleSheet.absoluteFill}>
