@@ -1,7 +1,9 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { getDirectConversationId } from '@waxwing/core/chat/conversationId';
 import type { ChatMessage, MessageContent } from '@waxwing/core/chat/schema';
+import { encodeUtf8 } from '@waxwing/core/encoding';
 import { createTestApp, type TestApp } from '@waxwing/dev/testing/screens/testApp';
+import { AppState } from 'react-native';
 
 const conversationId = getDirectConversationId('maya', 'dana');
 const readerIds = ['dana', 'maya'];
@@ -99,6 +101,12 @@ describe('Conversation', () => {
     expect(await screen.findByLabelText('Sending')).toBeOnTheScreen();
   });
 
+  it('marks a message as read while it is visible', async () => {
+    const app = await openChat('dana', { text: 'hi' });
+
+    await waitFor(() => expect(app.session.chat.getUnreadCount(conversationId)).toBe(0));
+  });
+
   it('keeps a message that is too long, and names the limit', async () => {
     await openChat('dana', { text: 'hi' });
 
@@ -115,6 +123,29 @@ describe('Conversation', () => {
     await act(async () => screen.unmount());
 
     expect(app.session.chat.drafts.get(conversationId)?.text).toBe('About the venue');
+  });
+
+  it('saves the draft as soon as the app leaves the foreground', async () => {
+    const addListener = jest.mocked(AppState.addEventListener).mockClear();
+    const app = await openChat('dana', { text: 'hi' });
+    fireEvent.changeText(screen.getByLabelText('Message'), 'About the venue');
+
+    await act(async () => addListener.mock.calls.forEach(([, listener]) => listener('background')));
+
+    expect(app.session.chat.drafts.get(conversationId)?.text).toBe('About the venue');
+  });
+
+  it('attaches a file from Files', async () => {
+    const app = await createChatApp('dana', { text: 'hi' });
+    const uri = app.services.fileSystem.getUri('cache', 'Agenda.txt');
+    await app.services.fileSystem.appendBytes(uri, encodeUtf8('Agenda'));
+    await app.session.files.uploadFile({ uri, name: 'Agenda.txt', mime: 'text/plain', sizeBytes: 6 });
+    await app.renderScreen('Conversation', { conversationId });
+
+    await chooseAction('Attach', 'Attach from Files');
+    await userEvent.press(await screen.findByRole('button', { name: /Agenda\.txt/ }));
+
+    expect(await screen.findByRole('button', { name: 'Remove Agenda.txt' })).toBeOnTheScreen();
   });
 
   it('shows a placeholder for a message that cannot be decrypted', async () => {

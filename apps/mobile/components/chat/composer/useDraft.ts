@@ -1,5 +1,6 @@
 import type { ChatDraft } from '@waxwing/client/chat/drafts';
 import { useCallback, useEffect, useRef, useState } from 'react';
+import { AppState } from 'react-native';
 import { useRunAction } from '../../../hooks/useRunAction';
 import { useSession } from '../../../hooks/useSession';
 
@@ -9,7 +10,7 @@ export const EMPTY_DRAFT: ChatDraft = { text: '', attachments: [], replyToId: nu
 
 export type UpdateDraft = (getFields: (current: ChatDraft) => Partial<ChatDraft>) => void;
 
-/** The conversation's draft, saved shortly after each change and when the screen closes. */
+/** The conversation's draft, saved shortly after each change, when the screen closes and when the app leaves the foreground. */
 export function useDraft(conversationId: string): [ChatDraft, UpdateDraft] {
   const { drafts } = useSession().chat;
   const runAction = useRunAction();
@@ -24,7 +25,14 @@ export function useDraft(conversationId: string): [ChatDraft, UpdateDraft] {
     runAction(() => drafts.saveDraft(conversationId, latestRef.current));
   }, [drafts, conversationId, runAction]);
 
-  useEffect(() => savePendingDraft, [savePendingDraft]);
+  // Timers stop in the background, where the system can end the app at any time.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', savePendingDraft);
+    return () => {
+      subscription.remove();
+      savePendingDraft();
+    };
+  }, [savePendingDraft]);
 
   const updateDraft = useCallback<UpdateDraft>(
     (getFields) => {

@@ -1,0 +1,102 @@
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import type { GroupChange } from '@waxwing/core/chat/group';
+import { createTestApp, type TestApp } from '@waxwing/dev/testing/screens/testApp';
+
+const conversationId = 'maya_launch';
+
+/** The group that Maya created with Dana, in which the server lists `listedIds`. */
+async function createGroupApp(listedIds = ['maya', 'dana']): Promise<TestApp> {
+  const app = await createTestApp();
+  const { conversations, groupEvents } = app.session.chat.membership;
+  const group = { title: 'Launch', memberIds: ['maya', 'dana'] };
+  const metadata = { ownerId: 'alder', readerIds: listedIds, updatedAt: 1 };
+  await app.receiveRecords(conversations, [
+    { ...metadata, ...group, id: conversationId, kind: 'group', memberIds: listedIds, eventCount: 1 },
+  ]);
+  await app.receiveRecords(groupEvents, [
+    {
+      ...metadata,
+      id: 'maya_created',
+      conversationId,
+      senderId: 'maya',
+      clientId: 'created',
+      sentAt: 1,
+      authorKeyId: app.members.maya.keyId,
+      content: { sequence: 1, change: { kind: 'created', ...group }, group },
+    },
+  ]);
+  return app;
+}
+
+async function pressControl(role: string, name: string | RegExp): Promise<void> {
+  await userEvent.press(await screen.findByRole(role, { name }, { timeout: 5000 }));
+}
+
+async function expectQueuedChange({ session }: TestApp, change: GroupChange): Promise<void> {
+  await waitFor(() =>
+    expect(session.sync.queue.store.getState().mutations).toMatchObject([
+      { action: { name: 'changeGroup', payload: { conversationId, change } } },
+    ]),
+  );
+}
+
+describe('Group info', () => {
+  async function openGroupInfo(): Promise<TestApp> {
+    const app = await createGroupApp();
+    await app.renderScreen('ConversationInfo', { conversationId });
+    return app;
+  }
+
+  it('renames the group', async () => {
+    await openGroupInfo();
+
+    await pressControl('button', 'Rename group');
+    fireEvent.changeText(await screen.findByLabelText('Group name'), 'Press');
+    await pressControl('button', 'Save');
+
+    expect(await screen.findByText('Press')).toBeOnTheScreen();
+  });
+
+  it('adds a member', async () => {
+    const app = await openGroupInfo();
+
+    await pressControl('button', 'Add people');
+    await pressControl('checkbox', /Priya Raman/);
+    await pressControl('button', /^Add( \(?1\)?)?$/);
+
+    await expectQueuedChange(app, { kind: 'added', memberIds: ['priya'] });
+  });
+
+  it('removes a member after a confirmation', async () => {
+    const app = await openGroupInfo();
+
+    await pressControl('button', /Dana Whitfield/);
+    await pressControl('button', 'Remove from group');
+    await pressControl('button', 'Remove');
+
+    await expectQueuedChange(app, { kind: 'removed', memberIds: ['dana'] });
+  });
+
+  it('leaves the group after a confirmation', async () => {
+    const app = await openGroupInfo();
+
+    await pressControl('button', 'Leave group');
+    await pressControl('button', 'Leave');
+
+    await expectQueuedChange(app, { kind: 'removed', memberIds: ['maya'] });
+  });
+});
+
+describe('"Review who is in this group"', () => {
+  it.each([
+    ['Keep', 'confirmed'],
+    ['Remove', 'removed'],
+  ] as const)('applies "%s" to the member whom nobody added', async (label, kind) => {
+    const app = await createGroupApp(['maya', 'dana', 'priya']);
+    await app.renderScreen('Conversation', { conversationId });
+
+    await pressControl('button', label);
+
+    await expectQueuedChange(app, { kind, memberIds: ['priya'] });
+  });
+});
