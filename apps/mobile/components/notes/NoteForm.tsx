@@ -53,10 +53,11 @@ export function NoteForm({ noteId, note }: NoteFormProps): ReactElement {
   const saveErrorCode = useStore(editor.store, (state) => state.saveErrorCode);
   useUnsavedChangesGuard(saveErrorCode !== null);
 
-  // The native editor reports its own spelling of the initial HTML, which is not an edit.
-  const isBodyTouched = useRef(false);
+  // The native editor reports its own serialization of the initial HTML after each reload, which is not an edit.
+  const touchedReloadCount = useRef<number>(null);
+
   function markBodyTouched(): void {
-    isBodyTouched.current = true;
+    touchedReloadCount.current = reloadCount;
   }
 
   function trashAndClose(savedNote: Note): void {
@@ -139,7 +140,7 @@ export function NoteForm({ noteId, note }: NoteFormProps): ReactElement {
           placeholder="Start writing"
           initialHtml={editor.store.getState().bodyHtml}
           style={styles.editor}
-          onChangeHtml={(bodyHtml) => isBodyTouched.current && editor.edit({ bodyHtml })}
+          onChangeHtml={(bodyHtml) => touchedReloadCount.current === reloadCount && editor.edit({ bodyHtml })}
           onFocus={() => {
             markBodyTouched();
             editor.setFocused(true);

@@ -48,6 +48,21 @@ describe('the note editor', () => {
     await waitFor(() => expect(app.session.notes.records.get('note-1').title).toBe('Second visit'));
   });
 
+  it('does not save the editor’s own serialization of another device’s text', async () => {
+    const app = await createAppWithNote();
+    const { notes } = app.session;
+    await app.renderScreen('NoteEditor', { noteId: 'note-1' });
+    fireEvent(screen.getByLabelText('Note text'), 'focus');
+    fireEvent(screen.getByLabelText('Note text'), 'blur');
+    const remoteContent = { title: 'Site visit', bodyHtml: '<p>Roof</p>' };
+    await act(() => notes.saveText('note-1', remoteContent, { tablet: 1 }));
+
+    fireEvent.changeText(screen.getByLabelText('Note text'), '<html><p>Roof</p></html>');
+    await act(async () => screen.unmount());
+
+    expect(notes.records.get('note-1')?.bodyHtml).toBe('<p>Roof</p>');
+  });
+
   it('creates no note when nothing was typed', async () => {
     const app = await createTestApp();
     await app.renderScreen('NoteEditor');
