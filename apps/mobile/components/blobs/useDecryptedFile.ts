@@ -16,7 +16,7 @@ const INITIAL_OUTCOME: Outcome = { status: 'loading', progress: 0 };
 
 /** The plaintext exists while the component is mounted. Unmounting, or another `loadFile`, cancels and deletes it. */
 export function useDecryptedFile(loadFile: LoadFile | null): DecryptedFile {
-  const { runInBackground, services } = useSession();
+  const { connection, runInBackground, services } = useSession();
   const [attemptIndex, setAttemptIndex] = useState(0);
   const [outcome, setOutcome] = useState<Outcome>(INITIAL_OUTCOME);
 
@@ -47,6 +47,15 @@ export function useDecryptedFile(loadFile: LoadFile | null): DecryptedFile {
       runInBackground('Deleting a temporary file', async () => (await loading)?.remove());
     };
   }, [loadFile, attemptIndex, runInBackground, services]);
+
+  // A photo in a conversation has no Retry button.
+  const needsConnection = outcome.status === 'error' && outcome.errorCode === 'offline';
+  useEffect(() => {
+    if (!needsConnection) return undefined;
+    return connection.store.subscribe(({ status }) => {
+      if (status === 'online') setAttemptIndex((index) => index + 1);
+    });
+  }, [needsConnection, connection]);
 
   return { ...outcome, retry: () => setAttemptIndex((index) => index + 1) };
 }

@@ -1,6 +1,7 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import type { LocalFile } from '@waxwing/client/services';
 import { encodeUtf8 } from '@waxwing/core/encoding';
+import { AppError } from '@waxwing/core/errors';
 import { createTestApp, type TestApp } from '@waxwing/dev/testing/screens/testApp';
 
 async function createLocalFile(
@@ -99,6 +100,22 @@ describe('Attachment viewer', () => {
     await pressButton('Back');
 
     await waitFor(async () => expect(await services.fileSystem.getSize(uri)).toBeNull());
+  });
+
+  it('downloads again when the connection returns', async () => {
+    const app = await createTestApp();
+    const attachment = await app.session.blobs.uploadFile(
+      await createLocalFile(app, 'Minutes.txt', 'Agreed'),
+    );
+    jest
+      .spyOn(app.session.blobs, 'downloadFile')
+      .mockRejectedValueOnce(new AppError('offline', 'No network'));
+    await app.renderScreen('AttachmentViewer', { attachment });
+    await screen.findByText('This file could not be opened');
+
+    await act(async () => app.session.connection.store.setState({ status: 'online' }));
+
+    expect(await screen.findByText('Agreed')).toBeOnTheScreen();
   });
 
   it('saves the attachment to Files', async () => {
