@@ -1,4 +1,5 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { createDueDateOnDay } from '@waxwing/core/tasks/dueDate';
 import type { Task } from '@waxwing/core/tasks/schema';
 import { createTestApp, type TestApp } from '@waxwing/dev/testing/screens/testApp';
 import { buildTask, buildTaskList } from '@waxwing/dev/testing/tasks';
@@ -91,6 +92,21 @@ describe('the task editor', () => {
     await waitFor(() =>
       expect(app.session.tasks.records.getAll()).toMatchObject([{ title: 'Pay it', source }]),
     );
+  });
+
+  it('keeps a chosen date without a time when another member sets a time meanwhile', async () => {
+    const app = await createAppWithTask(createDueDateOnDay(20_000));
+    const { records } = app.session.tasks;
+    await app.renderScreen('TaskEditor', { taskId: 'task-1' });
+    await app.receiveRecords(
+      records,
+      records.getAll().map((task) => ({ ...task, dueAt: Date.UTC(2025, 0, 6, 17), hasDueTime: true })),
+    );
+
+    await pressControl('radio', 'Today');
+    await pressControl('button', 'Save');
+
+    await waitFor(() => expect(records.get('task-1')?.hasDueTime).toBe(false));
   });
 
   it('does not link to a message that this member lacks', async () => {
