@@ -7,8 +7,6 @@ import { contactsErrorMessages } from './contacts/errors';
 import { filesErrorMessages } from './files/errors';
 import { mailErrorMessages } from './mail/errors';
 import { notesErrorMessages } from './notes/errors';
-import { searchErrorMessages } from './search/errors';
-import { settingsErrorMessages } from './settings/errors';
 import { tasksErrorMessages } from './tasks/errors';
 import { transferErrorMessages } from './transfer/errors';
 
@@ -38,8 +36,6 @@ const errorMessages = {
   ...tasksErrorMessages,
   ...filesErrorMessages,
   ...transferErrorMessages,
-  ...searchErrorMessages,
-  ...settingsErrorMessages,
   ...adminErrorMessages,
 };
 

@@ -4,7 +4,6 @@ import { authOperations } from './auth/operations';
 import { blobsOperations } from './blobs/operations';
 import { calendarOperations } from './calendar/operations';
 import { chatOperations } from './chat/operations';
-import { contactsOperations } from './contacts/operations';
 import { filesOperations } from './files/operations';
 import { mailOperations } from './mail/operations';
 import { searchOperations } from './search/operations';
@@ -21,7 +20,6 @@ export const operations = {
   ...mailOperations,
   ...chatOperations,
   ...calendarOperations,
-  ...contactsOperations,
   ...tasksOperations,
   ...filesOperations,
   ...transferOperations,

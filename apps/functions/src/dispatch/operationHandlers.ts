@@ -4,7 +4,6 @@ import { authHandlers } from '../auth/handlers';
 import { blobsHandlers } from '../blobs/handlers';
 import { calendarHandlers } from '../calendar/handlers';
 import { chatHandlers } from '../chat/handlers';
-import { contactsHandlers } from '../contacts/handlers';
 import { filesHandlers } from '../files/handlers';
 import { mailHandlers } from '../mail/handlers';
 import { searchHandlers } from '../search/handlers';
@@ -21,7 +20,6 @@ export const operationHandlers: OperationHandlers<typeof operations> = {
   ...mailHandlers,
   ...chatHandlers,
   ...calendarHandlers,
-  ...contactsHandlers,
   ...tasksHandlers,
   ...filesHandlers,
   ...transferHandlers,
