@@ -1,4 +1,9 @@
-import { KEY_BYTES, type CryptoProvider } from '@waxwing/core/crypto/cryptoProvider';
+import {
+  AES_GCM_NONCE_BYTES,
+  AES_GCM_TAG_BYTES,
+  KEY_BYTES,
+  type CryptoProvider,
+} from '@waxwing/core/crypto/cryptoProvider';
 import {
   aesDecryptAsync,
   aesEncryptAsync,
@@ -27,9 +32,15 @@ export const nativeCrypto: CryptoProvider = {
   },
 
   async decryptAesGcm(key, sealed, additionalData) {
-    return aesDecryptAsync(AESSealedData.fromCombined(sealed), await AESEncryptionKey.import(key), {
-      additionalData,
-    });
+    const plaintext = await aesDecryptAsync(
+      AESSealedData.fromCombined(sealed),
+      await AESEncryptionKey.import(key),
+      {
+        additionalData,
+      },
+    );
+    // Android returns its whole output buffer, whose size `Cipher.getOutputSize` may overstate.
+    return plaintext.subarray(0, sealed.length - AES_GCM_NONCE_BYTES - AES_GCM_TAG_BYTES);
   },
 
   deriveSharedSecret(privateKey, publicKey) {

@@ -143,7 +143,7 @@ const CASES = [
     name: 'file bytes',
     limit: limits.fileBytes,
     code: 'file-too-large',
-    // Encrypting 2 GB is the upload benchmark's job.
+    // Under the limit only the reservation is tried, since encrypting 2 GB takes minutes.
     attempt: async (sizeBytes) =>
       sizeBytes > limits.fileBytes
         ? blobs.uploadFile(await createSparseFile(sizeBytes))
