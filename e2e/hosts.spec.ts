@@ -14,17 +14,17 @@ const TEXTS_BY_ROUTE = {
   Settings: 'Sign out',
 };
 
-test('the app contacts no host but its backend', async ({ backend, openApp, baseURL = '' }) => {
+test('the app contacts no host but its backend', async ({ backend, openApp }) => {
   const workspace = await createTestWorkspace(backend, { members: ['Maya Okafor', 'Dana Whitfield'] });
   const [maya, dana] = workspace.devices;
   await writeMarkedContent(backend, maya, dana);
   const { host, ports } = backend.address;
-  const ownOrigins = [
-    new URL(baseURL).origin,
-    ...Object.values(ports).map((port) => `http://${host}:${port}`),
-  ];
   const app = await openApp(maya);
   const { page } = app;
+  const ownOrigins = [
+    new URL(page.url()).origin,
+    ...Object.values(ports).map((port) => `http://${host}:${port}`),
+  ];
   const foreignUrls: string[] = [];
   await page.context().route(
     ({ origin }) => !ownOrigins.includes(origin),
