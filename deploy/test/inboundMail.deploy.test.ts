@@ -16,6 +16,8 @@ import { startRspamd } from './rspamdServer';
 
 const BULK_MESSAGE_COUNT = 1000;
 const BULK_TIMEOUT_MS = 15 * MINUTE_MS;
+/** When a retry finds the queue file still locked by the last attempt, Postfix waits a fixed 60 s. */
+const RETRY_WAIT = { timeoutMs: 2.5 * MINUTE_MS };
 /** The test string that every spam filter rates as spam. */
 const GTUBE = 'XJS*C4JDBQADN1.NSBN3*2IDNEN*GTUBE-STANDARD-ANTI-UBE-TEST-EMAIL*C.34X';
 
@@ -60,11 +62,11 @@ function waitForStoredMail({ account }: MemberDevice, subject: string): Promise<
     .collection('mailMessages')
     .where('ownerId', '==', account.memberId)
     .where('subject', '==', subject);
-  return waitUntil(async () => (await query.get()).docs[0]?.data());
+  return waitUntil(async () => (await query.get()).docs[0]?.data(), RETRY_WAIT);
 }
 
 function waitForLog(pattern: RegExp): Promise<boolean> {
-  return waitUntil(async () => pattern.test(await postfix.readLog()));
+  return waitUntil(async () => pattern.test(await postfix.readLog()), RETRY_WAIT);
 }
 
 describe('RCPT', () => {
@@ -89,7 +91,7 @@ describe('RCPT', () => {
   });
 });
 
-describe('delivery', () => {
+describe('delivery', { timeout: 5 * MINUTE_MS }, () => {
   it('keeps SPF and DKIM valid', async () => {
     await sendMail({ subject: 'Signed', text: `.leading dot\ntrailing space \n${'x'.repeat(2000)}` });
 
@@ -112,7 +114,7 @@ describe('delivery', () => {
     expect(await waitForStoredMail(maya, 'Undeliverable')).toMatchObject({ folder: 'inbox' });
   });
 
-  it('keeps a 25 MB attachment intact', { timeout: 5 * MINUTE_MS }, async () => {
+  it('keeps a 25 MB attachment intact', async () => {
     const hashBytes = (bytes: Uint8Array): string => createHash('sha256').update(bytes).digest('hex');
     const content = randomBytes(limits.attachmentBytesPerMessage);
 
@@ -244,7 +246,7 @@ describe('functions that stop and restart', () => {
       functions = await startFunctionsProcess();
     }
     await Promise.all([...senders, waitForAcknowledgements(BULK_MESSAGE_COUNT)]);
-    await waitUntil(async () => (await postfix.getQueueLength()) === 0);
+    await waitUntil(async () => (await postfix.getQueueLength()) === 0, RETRY_WAIT);
 
     const stored = await backend.firestore.collection('mailMessages').select('subject').get();
     const storedSubjects = stored.docs.map((document) => document.get('subject') as string);

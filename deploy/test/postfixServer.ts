@@ -34,8 +34,8 @@ smtp_dns_support_level = disabled
 default_transport = discard
 relay_transport = discard
 in_flow_delay = 0
-minimal_backoff_time = 1s
-maximal_backoff_time = 2s
+minimal_backoff_time = 3s
+maximal_backoff_time = 3s
 queue_run_delay = 1s
 smtpd_error_sleep_time = 0
 `;
