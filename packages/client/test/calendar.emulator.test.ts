@@ -210,6 +210,21 @@ describe('an outside attendee', () => {
     return attendee;
   }
 
+  it('gets the update from an editor that was opened before they were invited', async () => {
+    const attendee = createOutsider();
+    const event = requireEvent(maya, await createEvent({}));
+    const occurrence = getOccurrence(event, event.startAt);
+    await editEvent(event.id, { attendees: [attendee] });
+    await readMailedMessages(attendee.email);
+
+    const form = { ...createEventForm(occurrence, 'UTC'), title: 'Site visit' };
+    await maya.session.calendar.editEvent(occurrence, form, 'all');
+
+    await expect
+      .poll(async () => (await readMailedMessages(attendee.email)).at(-1)?.main.title)
+      .toBe('Site visit');
+  });
+
   it('gets a CANCEL when the organizer is removed', async () => {
     const { email } = await inviteAndRemoveOrganizer('Kofi Mensah', Date.now() + DAY_MS);
 

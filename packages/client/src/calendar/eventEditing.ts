@@ -81,12 +81,11 @@ export function createEventEditing(
     async editEvent(occurrence, form, scope) {
       const { event } = occurrence;
       const { updated, created } = editOccurrence(occurrence, form, scope, services.crypto.createId());
+      const current = events.get(event.id);
       // Another device deleted the event while the editor was open. Saving brings it back, so the edit is not lost.
-      const edits = events.get(event.id)
-        ? buildEdit(event, updated)
-        : [await buildCreation(resetInvitations(updated))];
+      const edits = current ? buildEdit(event, updated) : [await buildCreation(resetInvitations(updated))];
       const creations = created ? [await buildCreation(created)] : [];
-      await commitChanges([...edits, ...creations], [event, created ?? updated]);
+      await commitChanges([...edits, ...creations], [current ?? event, created ?? updated]);
       return (creations[0] ?? edits[0] ?? event).id;
     },
     async deleteEvent(occurrence, scope) {
