@@ -39,7 +39,7 @@ function interceptNextRequest(device: MemberDevice, handleRequest: typeof fetch)
 }
 
 /** The server handles the device's next request, and the response never arrives. */
-export function loseFunctionResponse(device: MemberDevice): void {
+function loseFunctionResponse(device: MemberDevice): void {
   interceptNextRequest(device, async (input, init) => {
     await fetch(input, init);
     throw new TypeError('Simulated loss of a response');

@@ -42,7 +42,7 @@ export function getRecordKey(collection: string, id: string): string {
   return `${collection}/${id}`;
 }
 
-export function getEditedFields({ fields, fieldTimes }: Change): Record<string, unknown> {
+function getEditedFields({ fields, fieldTimes }: Change): Record<string, unknown> {
   return Object.fromEntries(Object.keys(fieldTimes).map((name) => [name, fields[name]]));
 }
 
