@@ -82,7 +82,8 @@ export function createSegmentStore<Value>(storage: EncryptedStorage, name: strin
     storedSegmentCount = (await storage.read<number>(countKey)) ?? 0;
     while (segments.length < storedSegmentCount) segments.push(createSegment(segments.length));
     const loadedIds: string[] = [];
-    let sliceEndAt = Date.now() + LOAD_SLICE_MS;
+    // A large store yields before its first slice too, which lets the first screen go ahead.
+    let sliceEndAt = segments.length > 1 ? 0 : Infinity;
     for (const segment of orderFromBothEnds(segments)) {
       if (Date.now() > sliceEndAt) {
         onIdsLoaded?.(loadedIds.splice(0));

@@ -8,7 +8,10 @@ import { createSegmentStore } from '../storage/segmentStore';
 import { decodeDocument, type CollectionDefinition, type StoredDocument } from './collectionDefinition';
 import { shareEqualValues } from './shareEqualValues';
 
-const DECODE_BATCH_SIZE = 25;
+const DECODE_BATCH_SIZE = 10;
+/** Each report of new records makes their list render, so a burst is reported a few times a second. */
+const REPORT_INTERVAL_MS = 250;
+const MAX_REPORTED_COUNT = 250;
 
 export interface RecordVersion<Item> {
   id: string;
@@ -65,9 +68,10 @@ export function createConfirmedRecords<Item extends SyncedRecord>(
     return true;
   }
 
-  function applyInMemory(versions: readonly RecordVersion<Item>[]): void {
+  /** Returns the ids of the changed records. */
+  function applyInMemory(versions: readonly RecordVersion<Item>[]): string[] {
     shareEqualValues(versions.flatMap(({ record }) => record ?? []));
-    onChange(versions.filter(applyVersion).map(({ id }) => id));
+    return versions.filter(applyVersion).map(({ id }) => id);
   }
 
   function publishLoaded(ids: string[]): void {
@@ -91,10 +95,16 @@ export function createConfirmedRecords<Item extends SyncedRecord>(
 
   async function applyDocuments(documents: readonly StoredDocument[]): Promise<void> {
     const newerDocuments = documents.filter(({ id, revision }) => isNewer({ id, revision }));
+    const decoded: RecordVersion<Item>[] = [];
+    let reportAt = Date.now() + REPORT_INTERVAL_MS;
     for (const [batchIndex, batch] of splitIntoBatches(newerDocuments, DECODE_BATCH_SIZE).entries()) {
       if (batchIndex > 0) await yieldToEventLoop();
-      applyInMemory((await Promise.all(batch.map(decodeVersion))).flat());
+      decoded.push(...(await Promise.all(batch.map(decodeVersion))).flat());
+      if (Date.now() < reportAt && decoded.length < MAX_REPORTED_COUNT) continue;
+      onChange(applyInMemory(decoded.splice(0)));
+      reportAt = Date.now() + REPORT_INTERVAL_MS;
     }
+    onChange(applyInMemory(decoded));
     await segments.flush();
   }
 
@@ -102,7 +112,7 @@ export function createConfirmedRecords<Item extends SyncedRecord>(
     load: () => segments.load(publishLoaded),
     get: (id) => segments.get(id)?.record ?? undefined,
     applyVersions(versions) {
-      applyInMemory(versions);
+      onChange(applyInMemory(versions));
       return segments.flush();
     },
     applyDocuments,

@@ -31,6 +31,12 @@ describe('createExcerpt', () => {
     });
   });
 
+  it('finds a match at the end of a long text', () => {
+    const text = `${'word '.repeat(2000)}venue`;
+
+    expect(getHighlights(createExcerpt(text, parseQuery('venue').phrases))).toEqual(['venue']);
+  });
+
   it('is the start of a text without a match', () => {
     expect(createExcerpt('word '.repeat(100), parseQuery('venue').phrases).text).toBe('word '.repeat(28));
   });

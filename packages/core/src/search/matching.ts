@@ -3,6 +3,7 @@ import { createOffsetMapper, foldForSearch, SEPARATOR_PATTERN } from './tokens';
 
 const EXCERPT_LEAD_LENGTH = 16;
 const EXCERPT_LENGTH = 140;
+const LEADING_TEXT_LENGTH = 4000;
 
 export interface Excerpt {
   text: string;
@@ -63,10 +64,18 @@ function findExcerptStart(text: string, matchStart: number): number {
     : earliestStart + spaceIndex;
 }
 
+/** Folding costs time per character, so the rest of a long text is read only when its start has no match. */
+function findExcerptRanges(text: string, phrases: readonly Phrase[]): Excerpt['ranges'] {
+  const maxDistance = EXCERPT_LENGTH - EXCERPT_LEAD_LENGTH - 1;
+  const ranges = findRanges(text.slice(0, LEADING_TEXT_LENGTH), phrases, maxDistance);
+  const isClearOfCut = (ranges.at(-1)?.end ?? Infinity) < LEADING_TEXT_LENGTH - EXCERPT_LENGTH;
+  return isClearOfCut || text.length <= LEADING_TEXT_LENGTH ? ranges : findRanges(text, phrases, maxDistance);
+}
+
 /** One line that starts shortly before the first match, or at the start of a text without one. */
 export function createExcerpt(rawText: string, phrases: readonly Phrase[]): Excerpt {
   const text = rawText.normalize('NFC');
-  const ranges = findRanges(text, phrases, EXCERPT_LENGTH - EXCERPT_LEAD_LENGTH - 1);
+  const ranges = findExcerptRanges(text, phrases);
   const start = findExcerptStart(text, ranges[0]?.start ?? 0);
   const end = alignToCharacter(text, Math.max(start + EXCERPT_LENGTH, ranges.at(-1)?.end ?? 0));
   const ellipsis = start > 0 ? '…' : '';
