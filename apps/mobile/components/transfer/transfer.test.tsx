@@ -82,6 +82,7 @@ describe('the account form', () => {
 describe('Export my data', () => {
   it('refuses to export before the first sync has finished', async () => {
     const app = await createTestApp();
+    app.session.mail.messages.status.setState({ isComplete: false });
     await app.renderScreen('ExportData');
 
     await userEvent.press(screen.getByRole('button', { name: 'Export' }));
