@@ -89,7 +89,7 @@ it(
         await runSequence(contexts, sequence);
       }),
       // A failure leaves the devices in an unknown state, so it cannot be shrunk.
-      { seed: SEED, numRuns: SEQUENCE_COUNT, endOnFailure: true, unbiased: true, includeErrorInReport: true },
+      { seed: SEED, numRuns: SEQUENCE_COUNT, endOnFailure: true, unbiased: true },
     );
   },
 );
