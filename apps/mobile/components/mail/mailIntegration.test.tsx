@@ -183,7 +183,7 @@ describe('Compose', () => {
 
   it('says that another device has sent the open draft', async () => {
     const app = await createTestApp();
-    const draft = await app.session.mail.drafts.create({ to: ['amir@khan.example'] });
+    const draft = { fromAddr: '', bodyHtml: '', attachments: [], references: [], quote: null };
     await receiveMessage(app, { status: 'draft', folder: 'drafts', draft });
     await app.renderScreen('Compose', { draftId: 'maya_message' });
     await screen.findByLabelText('Subject');
