@@ -62,7 +62,7 @@ describe('Group info', () => {
 
     await pressControl('button', 'Add people');
     await pressControl('checkbox', /Priya Raman/);
-    await pressControl('button', /^Add( \(?1\)?)?$/);
+    await pressControl('button', 'Add');
 
     await expectQueuedChange(app, { kind: 'added', memberIds: ['priya'] });
   });

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { getShownMessages } from '@waxwing/client/mail/threadIndex';
 import type { MailFolder, MailMessage } from '@waxwing/core/mail/schema';
 import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useIsScreenVisible } from '../../../hooks/useIsScreenVisible';
 import { useGroup } from '../../../hooks/useRecords';
 import { useRunAction } from '../../../hooks/useRunAction';
 import { useSession } from '../../../hooks/useSession';
@@ -30,11 +31,11 @@ export function useShownMessages(threadId: string, folder: MailFolder): MailMess
 function useMarkAsRead(threadId: string, folder: MailFolder, messageCount: number): void {
   const { mail } = useSession();
   const runAction = useRunAction();
-  const isFocused = useIsFocused();
+  const isVisible = useIsScreenVisible();
   useEffect(() => {
-    if (isFocused && messageCount > 0)
+    if (isVisible && messageCount > 0)
       runAction(() => mail.setThreadsRead({ folder, threadIds: [threadId] }, true));
-  }, [mail, runAction, threadId, folder, messageCount, isFocused]);
+  }, [mail, runAction, threadId, folder, messageCount, isVisible]);
 }
 
 /** `messages` is not empty. */
