@@ -98,7 +98,14 @@ defineScreens('mailOrganizing', [
     },
   },
   { name: 'rules', open: ({ navigate }) => navigate('MailRules') },
-  { name: 'rules-empty', account: 'empty', open: ({ navigate }) => navigate('MailRules') },
+  {
+    name: 'rules-empty',
+    account: 'empty',
+    async open({ page, navigate }) {
+      await navigate('MailRules');
+      await page.getByText('No rules').waitFor();
+    },
+  },
   {
     name: 'rule-editor',
     async open({ page, navigate }) {

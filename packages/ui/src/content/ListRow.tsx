@@ -97,6 +97,7 @@ export function ListRow({
             <TextSlot
               weight={isEmphasized ? 'semibold' : 'medium'}
               numberOfLines={isLargeText ? undefined : 1}
+              style={styles.title}
             >
               {title}
             </TextSlot>
@@ -144,6 +145,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingVertical: 10,
   },
+  // Lets a long address wrap.
+  title: { minWidth: 0 },
   afterAction: { paddingStart: spacing.xxs },
   beforeAction: { paddingEnd: spacing.xxs },
   leadingAction: { paddingStart: spacing.sm },

@@ -44,7 +44,7 @@ function ChipContent({
   return (
     <View style={[styles.pill, { backgroundColor: isSelected ? colors.textPrimary : fill }]}>
       {icon && <Icon icon={icon} size={15} color={iconColor ?? color} strokeWidth={2} isInline />}
-      <Text variant="secondary" weight="medium" color={color}>
+      <Text variant="secondary" weight="medium" color={color} style={styles.label}>
         {label}
       </Text>
       {trailingIcon && <Icon icon={trailingIcon} size={15} color={color} isInline />}
@@ -153,6 +153,8 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
     borderRadius: 26,
   },
+  // Lets a long address wrap inside the pill.
+  label: { minWidth: 0 },
   scroller: { flexGrow: 0, flexShrink: 0 },
   row: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: spacing.xxs },
 });

@@ -45,7 +45,7 @@ const DESTINATION_OPTIONS: Option<RuleFields['destination']>[] = [
 const PATTERN_INPUT_PROPS = {
   ...EMAIL_INPUT_PROPS,
   autoComplete: 'off',
-  placeholder: 'Any address or domain',
+  placeholder: 'Address or domain',
   returnKeyType: 'next',
   submitBehavior: 'submit',
 } as const;

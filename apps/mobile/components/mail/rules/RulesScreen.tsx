@@ -1,5 +1,5 @@
 import type { MailRule } from '@waxwing/core/mail/rules';
-import { IconTile, ListRow, Text } from '@waxwing/ui';
+import { IconTile, ListRow, Stack, Text } from '@waxwing/ui';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import Star from 'lucide-react-native/icons/star';
 import TagIcon from 'lucide-react-native/icons/tag';
@@ -16,7 +16,11 @@ function RuleRow({ rule, onPress }: { rule: MailRule; onPress: () => void }): Re
   const inboxIcon = label ? TagIcon : Star;
   return (
     <ListRow
-      title={<Text>{describeConditions(rule)}</Text>}
+      title={
+        <Stack flex={1}>
+          <Text weight="medium">{describeConditions(rule)}</Text>
+        </Stack>
+      }
       subtitle={
         <Text variant="secondary" color="textTertiary">
           {describeActions(rule, label?.name)}
