@@ -1,7 +1,6 @@
-import { mkdir, readdir, readFile, writeFile } from 'node:fs/promises';
+import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { readFirestoreRules } from '../emulators/firestoreProject';
 import { runCommand } from '../support/childProcess';
 import { expoCliPath, getExpoEnvironment } from '../support/expo';
 import { repositoryRoot } from '../support/paths';
@@ -60,19 +59,12 @@ async function buildFunctions(): Promise<void> {
   assertProductionBundle('functions', entryPath, await bundleFunctions(entryPath, outputDirectory));
 }
 
-async function buildRules(): Promise<void> {
-  await mkdir(distDirectory, { recursive: true });
-  await writeFile(path.join(distDirectory, 'firestore.rules'), readFirestoreRules());
-  console.log('rules: dist/firestore.rules');
-}
-
 async function buildMta(): Promise<void> {
   await bundleMta(path.join(distDirectory, 'mta'));
   console.log('mta: dist/mta/');
 }
 
 const buildsByTarget = new Map([
-  ['rules', buildRules],
   ['functions', buildFunctions],
   ['mta', buildMta],
   ['app', buildApp],

@@ -1,31 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { readdirSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { repositoryRoot } from '../support/paths';
 import { LOOPBACK_HOST } from '../support/ports';
 import { DEMO_PROJECT_ID } from './project';
 
-const rulesDirectory = path.join(repositoryRoot, 'rules');
-
-export function readRulesFragment(fileName: string): string {
-  return readFileSync(path.join(rulesDirectory, fileName), 'utf8');
-}
-
-export function joinRulesFragments(fragments: readonly string[]): string {
-  return [
-    "rules_version = '2';",
-    'service cloud.firestore {',
-    'match /databases/{database}/documents {',
-    ...fragments,
-    '}',
-    '}',
-  ].join('\n');
-}
-
 export function readFirestoreRules(): string {
-  const fileNames = readdirSync(rulesDirectory).filter((fileName) => fileName.endsWith('.rules'));
-  return joinRulesFragments(fileNames.sort().map(readRulesFragment));
+  return readFileSync(path.join(repositoryRoot, 'firestore.rules'), 'utf8');
 }
 
 export function createUniqueProjectId(): string {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { MINUTE_MS } from '@waxwing/core/limits';
-import { joinRulesFragments, readRulesFragment } from '@waxwing/dev/emulators/firestoreProject';
+import { readFirestoreRules } from '@waxwing/dev/emulators/firestoreProject';
 import {
   buildSyncedDocument,
   buildSyncedTombstone,
@@ -15,7 +15,8 @@ import {
 import { doc, getDoc, setDoc, Timestamp } from 'firebase/firestore';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
-const COMMON_RULES = readRulesFragment('00-common.rules');
+/** The first section of the rules file. */
+const COMMON_RULES = readFirestoreRules().split(/^ *\/\/ --- .* ---$/m)[1];
 /** Collections that use the helpers and nothing else, so that no other condition explains a denial. */
 const PROBE_RULES = `
   match /items/{id} {
@@ -25,6 +26,11 @@ const PROBE_RULES = `
   match /texts/{id} { allow create: if isText(request.resource.data.value, 2); }
   match /lists/{id} { allow create: if isList(request.resource.data.value, 2); }
   match /ciphertexts/{id} { allow create: if isEncryptedItem(request.resource.data, 2); }`;
+
+function addProbeRules(commonRules: string): string {
+  return `rules_version = '2';
+    service cloud.firestore { match /databases/{database}/documents {\n${commonRules}\n${PROBE_RULES}\n} }`;
+}
 
 const rules = await startRulesTest();
 afterAll(() => rules.stop());
@@ -186,7 +192,7 @@ function loosenCondition(source: string, scope: string, condition: string): stri
 }
 
 describe('the shared rules', () => {
-  beforeAll(() => rules.replaceRules(joinRulesFragments([COMMON_RULES, PROBE_RULES])));
+  beforeAll(() => rules.replaceRules(addProbeRules(COMMON_RULES)));
 
   it.each(cases)('deny a request that fails $condition in $scope', ({ sendRequest }) =>
     assertFails(sendRequest()),
@@ -197,9 +203,7 @@ describe('a loosened condition', () => {
   it.each(cases)(
     'lets the request for $condition in $scope pass',
     async ({ scope, condition, sendRequest }) => {
-      await rules.replaceRules(
-        joinRulesFragments([loosenCondition(oneLineRules, scope, condition), PROBE_RULES]),
-      );
+      await rules.replaceRules(addProbeRules(loosenCondition(oneLineRules, scope, condition)));
 
       await assertSucceeds(sendRequest());
     },

@@ -4,7 +4,7 @@ import { recordSchema, type RecordFields } from '../sync/document';
 
 export const REMINDER_MINUTES = [0, 5, 15, 30, 60, 1440] as const;
 
-/** rules/calendar.rules repeats the limits that it can check. */
+/** firestore.rules repeats the limits that it can check. */
 export const eventLimits = {
   titleLength: 500,
   locationLength: 1000,
@@ -19,7 +19,10 @@ export const eventLimits = {
 } as const;
 
 /** From the year 1000 to the year 9999. */
-const timestampSchema = z.number().min(Date.UTC(1000, 0)).max(Date.UTC(9999, 11, 31));
+const timestampSchema = z
+  .number()
+  .min(Date.UTC(1000, 0))
+  .max(Date.UTC(9999, 11, 31));
 const titleSchema = z.string().max(eventLimits.titleLength);
 const locationSchema = z.string().max(eventLimits.locationLength);
 const descriptionSchema = z.string().max(eventLimits.descriptionLength);
@@ -88,7 +91,12 @@ export type Person = z.infer<typeof personSchema>;
 export type AttendeeResponse = z.infer<typeof responseSchema>;
 export type ReminderMinutes = z.infer<typeof reminderSchema>;
 
-export const eventFieldsSchema = eventSchema.omit({ id: true, ownerId: true, readerIds: true, updatedAt: true });
+export const eventFieldsSchema = eventSchema.omit({
+  id: true,
+  ownerId: true,
+  readerIds: true,
+  updatedAt: true,
+});
 
 /** Valid only together, so they sync as one. */
 export const SCHEDULE_FIELDS = [

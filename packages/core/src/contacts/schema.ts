@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { recordSchema, type RecordFields } from '../sync/document';
 
-/** Repeated in `rules/contacts.rules`. */
+/** Repeated in `firestore.rules`. */
 export const contactLimits = {
   textLength: 200,
   phoneLength: 100,

@@ -5,7 +5,7 @@ import { recordSchema } from '../sync/document';
 
 export const MAX_FILE_NAME_LENGTH = 255;
 export const MAX_THUMBNAIL_LENGTH = 24 * KB;
-/** Also in `rules/files.rules`. */
+/** Also in `firestore.rules`. */
 export const MAX_FILE_CIPHER_BODY_LENGTH = 100_000;
 export const MAX_SHARE_COUNT = 100;
 

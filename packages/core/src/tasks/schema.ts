@@ -3,7 +3,7 @@ import { idSchema } from '../ids';
 import { messageSourceSchema } from '../messageSource';
 import { recordSchema, type RecordFields } from '../sync/document';
 
-/** Repeated in `rules/tasks.rules`. */
+/** Repeated in `firestore.rules`. */
 export const taskLimits = { listNameLength: 60, titleLength: 500, dueAtEnd: Date.UTC(10_000, 0) } as const;
 
 /** Every member has this private list. It has no document, so it cannot be shared or deleted. */

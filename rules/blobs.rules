@@ -1,5 +1,0 @@
-    // `blobs` has no rule, so only the server reads and writes it.
-
-    match /storageUsage/{workspaceId} {
-      allow read: if canReadAsWorkspaceMember();
-    }

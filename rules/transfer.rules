@@ -1,5 +1,0 @@
-    // `mailImportJobs` holds passwords and keys. It has no rule, so only the server reads and writes it.
-
-    match /mailImports/{importId} {
-      allow read: if canRead();
-    }
