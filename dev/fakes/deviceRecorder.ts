@@ -37,7 +37,9 @@ export function createDeviceRecorder(pushToken: string): {
     notifications: device.notifications,
     links: {
       openUrl: async (url) => void device.openedUrls.push(url),
-      openSystemSettings: async () => void device.systemSettingsOpenCount++,
+      openSystemSettings: async () => {
+        device.systemSettingsOpenCount++;
+      },
       subscribe(listener) {
         linkListeners.add(listener);
         return () => void linkListeners.delete(listener);

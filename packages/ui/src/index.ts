@@ -1,27 +1,26 @@
 export { Icon, type IconComponent } from './base/Icon';
 export { Divider, Row, Spacer, Stack } from './base/layout';
-export { Text, type TextProps } from './base/Text';
+export { Text } from './base/Text';
 export { Touchable } from './base/Touchable';
 export { AttachmentCard } from './content/AttachmentCard';
 export { Avatar, IconTile } from './content/Avatar';
 export { getTintForKey } from './content/Avatar.model';
 export { Card, CardRow, Section, SectionTitle } from './content/Card';
 export { HighlightedText } from './content/HighlightedText';
-export type { TextRange } from './content/HighlightedText.model';
 export { ListRow } from './content/ListRow';
 export { Logo } from './content/Logo';
-export { SwipeableRow, type SwipeAction } from './content/SwipeableRow';
+export { SwipeableRow } from './content/SwipeableRow';
 export { CountBadge, Tag } from './content/Tag';
 export { Button } from './controls/Button';
-export { Chip, FilterChips, RemovableChip, type Option } from './controls/Chip';
+export { Chip, FilterChips, type Option } from './controls/Chip';
 export { FloatingButton } from './controls/FloatingButton';
 export { IconButton } from './controls/IconButton';
 export { SegmentedControl } from './controls/SegmentedControl';
 export { Banner, type ButtonAction } from './feedback/Banner';
 export { ProgressBar, Spinner, StrengthMeter } from './feedback/progress';
 export { EmptyState, ErrorState, SkeletonRows } from './feedback/states';
-export { Checkbox, CheckboxRow, CheckMark, RadioRow, SwitchRow } from './forms/choices';
-export { Input, type InputProps } from './forms/Input';
+export { CheckMark, RadioRow, SwitchRow } from './forms/choices';
+export { Input } from './forms/Input';
 export { PillField, SearchField } from './forms/SearchField';
 export { FieldError, TextField, type TextFieldProps } from './forms/TextField';
 export {
@@ -34,7 +33,7 @@ export {
 export { useDialogs, type Dialogs } from './overlays/DialogProvider';
 export { Overlay } from './overlays/Overlay';
 export { Sheet } from './overlays/Sheet';
-export { useToast, type ToastApi } from './overlays/Toast';
+export { useToast } from './overlays/Toast';
 export { Header, SelectionHeader, TabHeader } from './screens/Header';
 export { TabScene, useScreenInsets } from './screens/insets';
 export { OfflineFrame } from './screens/OfflineFrame';
@@ -42,22 +41,6 @@ export { BottomBar, FormScreen, Screen, ScrollScreen } from './screens/Screen';
 export { TabBar, type TabItem } from './screens/TabBar';
 export { fonts } from './theme/fonts';
 export { createStyles, ThemeProvider, useTheme, type ThemePreference } from './theme/ThemeProvider';
-export {
-  radii,
-  sizes,
-  spacing,
-  themes,
-  TINT_NAMES,
-  type ColorName,
-  type Theme,
-  type TintName,
-  type Tone,
-} from './theme/tokens';
-export {
-  fontFamilies,
-  useFontScale,
-  useIsLargeText,
-  useTextStyle,
-  type TextVariant,
-} from './theme/typography';
+export { radii, sizes, spacing, themes, type ColorName, type TintName, type Tone } from './theme/tokens';
+export { useFontScale, useIsLargeText, useTextStyle } from './theme/typography';
 export { UiProvider } from './UiProvider';

@@ -33,7 +33,7 @@ export function useRichTextController(): RichTextController {
 }
 
 /** The native editor parses a value as HTML only inside this element, and as plain text otherwise. */
-export function toEditorValue(html: string): string {
+function toEditorValue(html: string): string {
   return html === '' ? '' : `<html>${html}</html>`;
 }
 

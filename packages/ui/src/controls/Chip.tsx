@@ -1,4 +1,3 @@
-import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import {
   ScrollView,
@@ -25,7 +24,6 @@ interface ChipContentProps {
   label: string;
   icon?: IconComponent;
   iconColor?: ColorName;
-  trailingIcon?: IconComponent;
   tone?: Tone;
   isSelected?: boolean;
 }
@@ -34,7 +32,6 @@ function ChipContent({
   label,
   icon,
   iconColor,
-  trailingIcon,
   tone = 'neutral',
   isSelected,
 }: ChipContentProps): ReactElement {
@@ -47,7 +44,6 @@ function ChipContent({
       <Text variant="secondary" weight="medium" color={color} style={styles.label}>
         {label}
       </Text>
-      {trailingIcon && <Icon icon={trailingIcon} size={15} color={color} isInline />}
     </View>
   );
 }
@@ -82,14 +78,6 @@ export function Chip({
       <ChipContent {...content} />
     </Touchable>
   );
-}
-
-interface RemovableChipProps extends Omit<ChipContentProps, 'trailingIcon' | 'isSelected'> {
-  onRemove: () => void;
-}
-
-export function RemovableChip({ onRemove, ...content }: RemovableChipProps): ReactElement {
-  return <Chip {...content} trailingIcon={X} aria-label={`Remove ${content.label}`} onPress={onRemove} />;
 }
 
 export interface SingleChoiceProps<Value> {

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { Icon } from '../base/Icon';
-import { Touchable } from '../base/Touchable';
 import { CardRow, type CardRowProps } from '../content/Card';
 import { createStyles } from '../theme/ThemeProvider';
 import { radii } from '../theme/tokens';
@@ -33,39 +32,6 @@ export function CheckMark({
     <View style={[styles.mark, shape === 'square' && styles.square, isChecked && styles.checked]}>
       {isChecked && <Icon icon={Check} size={14} color="textInverse" strokeWidth={3} />}
     </View>
-  );
-}
-
-export function Checkbox({
-  label,
-  value,
-  onChange,
-  isDisabled,
-}: ToggleProps & { label: string; isDisabled?: boolean }): ReactElement {
-  const styles = useStyles();
-  return (
-    <Touchable
-      role="checkbox"
-      aria-label={label}
-      aria-checked={value}
-      isDisabled={isDisabled}
-      onPress={() => onChange(!value)}
-      style={styles.target}
-    >
-      <CheckMark isChecked={value} shape="square" />
-    </Touchable>
-  );
-}
-
-export function CheckboxRow({ value, onChange, ...rowProps }: ChoiceRowProps & ToggleProps): ReactElement {
-  return (
-    <CardRow
-      {...rowProps}
-      role="checkbox"
-      aria-checked={value}
-      onPress={() => onChange(!value)}
-      indicator={<CheckMark isChecked={value} shape="square" />}
-    />
   );
 }
 
@@ -112,7 +78,6 @@ export function SwitchRow({ value, onChange, ...rowProps }: ChoiceRowProps & Tog
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  target: { alignItems: 'center', justifyContent: 'center' },
   mark: {
     width: 22,
     height: 22,
