@@ -9,7 +9,10 @@ async function openFromMore(page: Page, name: RegExp): Promise<void> {
   await page.getByRole('button', { name }).click();
 }
 
-test('an invited member joins, and is signed out when the admin removes them', async ({ backend, openApp }) => {
+test('an invited member joins, and is signed out when the admin removes them', async ({
+  backend,
+  openApp,
+}) => {
   const { devices } = await createTestWorkspace(backend);
   const { page: adminPage } = await openApp(devices[0]);
   await openFromMore(adminPage, /Workspace admin/);
@@ -40,7 +43,9 @@ test('a member learns of a new device and revokes it', async ({ backend, openApp
   await page.getByRole('button', { name: 'Revoke Pixel 9' }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Revoke', exact: true }).click();
 
-  await expect.poll(() => newDevice.client.store.getState()).toMatchObject({ status: 'signedOut', reason: 'revoked' });
+  await expect
+    .poll(() => newDevice.client.store.getState())
+    .toMatchObject({ status: 'signedOut', reason: 'revoked' });
 });
 
 test('the recovery code from Key Setup opens the account on another device', async ({ backend, openApp }) => {

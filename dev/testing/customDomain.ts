@@ -4,9 +4,14 @@ import type { DnsZone } from '../fakes/dnsZone';
 import type { TestDevice } from './testDevice';
 
 /** Claims `domain` and resolves to the TXT record that would prove it. */
-export async function claimDomain({ session }: TestDevice, domain: string): Promise<{ hostname: string; value: string }> {
+export async function claimDomain(
+  { session }: TestDevice,
+  domain: string,
+): Promise<{ hostname: string; value: string }> {
   await session.admin.setMailDomain(domain);
-  const record = (await session.admin.checkMailDomain()).records.find(({ purpose }) => purpose === 'ownership');
+  const record = (await session.admin.checkMailDomain()).records.find(
+    ({ purpose }) => purpose === 'ownership',
+  );
   if (!record) throw new Error(`domain ${domain} has no ownership record`);
   return record;
 }

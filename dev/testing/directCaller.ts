@@ -38,7 +38,10 @@ export async function startDirectCaller(backend: TestBackend, identity?: Identit
   const headers: Record<string, string> = {};
   if (identity) {
     const { memberId, ...claims } = identity;
-    const { user } = await signInWithCustomToken(auth, await backend.services.auth.createCustomToken(memberId, claims));
+    const { user } = await signInWithCustomToken(
+      auth,
+      await backend.services.auth.createCustomToken(memberId, claims),
+    );
     headers.Authorization = `Bearer ${await user.getIdToken()}`;
   }
 

@@ -48,7 +48,10 @@ defineScreens('admin', [
       await scrollToText(app.page, 'Mail domain: larch.example');
     },
   },
-  { name: 'mail-domain', open: (app) => openRoute(app, 'MailDomain', 'Or go back to', { domain: 'alder.example' }) },
+  {
+    name: 'mail-domain',
+    open: (app) => openRoute(app, 'MailDomain', 'Or go back to', { domain: 'alder.example' }),
+  },
   {
     name: 'key-reset-request',
     async account({ backend }) {
@@ -62,7 +65,10 @@ defineScreens('admin', [
       await page.getByRole('button', { name: 'Approve' }).waitFor();
     },
   },
-  { name: 'member', open: (app, { dana }) => openRoute(app, 'MemberAdmin', 'Revoke', { memberId: dana.account.memberId }) },
+  {
+    name: 'member',
+    open: (app, { dana }) => openRoute(app, 'MemberAdmin', 'Revoke', { memberId: dana.account.memberId }),
+  },
   {
     name: 'member-remove',
     async open(app, { dana }) {
@@ -92,5 +98,9 @@ defineScreens('admin', [
   },
   { name: 'storage', open: (app) => openRoute(app, 'WorkspaceStorage', 'By member') },
   { name: 'activity-log', open: (app) => openRoute(app, 'ActivityLog', 'Yuki Sato joined') },
-  { name: 'activity-log-empty', account: 'empty', open: (app) => openRoute(app, 'ActivityLog', 'No activity yet') },
+  {
+    name: 'activity-log-empty',
+    account: 'empty',
+    open: (app) => openRoute(app, 'ActivityLog', 'No activity yet'),
+  },
 ]);

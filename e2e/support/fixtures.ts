@@ -21,8 +21,12 @@ interface OpenAppOptions {
 export type OpenApp = (device?: TestDevice, options?: OpenAppOptions) => Promise<PreviewApp>;
 
 function closeNewDeviceAlerts(page: Page): Promise<void> {
-  const alert = page.getByRole('dialog').filter({ has: page.getByRole('heading', { name: 'A new device signed in' }) });
-  return page.addLocatorHandler(alert, () => alert.getByRole('button', { name: 'Close' }).click(), { noWaitAfter: true });
+  const alert = page
+    .getByRole('dialog')
+    .filter({ has: page.getByRole('heading', { name: 'A new device signed in' }) });
+  return page.addLocatorHandler(alert, () => alert.getByRole('button', { name: 'Close' }).click(), {
+    noWaitAfter: true,
+  });
 }
 
 export const test = baseTest.extend<{ backend: TestBackend; openApp: OpenApp }>({

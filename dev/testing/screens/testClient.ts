@@ -11,7 +11,10 @@ function mockMissingMethods<Target extends object>(members: Partial<Target>): Ta
 
 /** Each method that `overrides` omits is a mock that resolves. */
 export function createTestCredentials(overrides: Partial<Client['credentials']> = {}): Client['credentials'] {
-  return mockMissingMethods<Client['credentials']>({ recoveryOffer: createStore(() => ({ isOpen: false })), ...overrides });
+  return mockMissingMethods<Client['credentials']>({
+    recoveryOffer: createStore(() => ({ isOpen: false })),
+    ...overrides,
+  });
 }
 
 /** A client in `state`. Each method that `overrides` omits is a mock that resolves. */

@@ -30,7 +30,12 @@ describe('an unproven domain', () => {
 
     await claimDomain(maya, 'ash.example');
 
-    expect(await checkRecords(maya)).toEqual({ ownership: 'missing', spf: 'missing', dkim: 'missing', dmarc: 'missing' });
+    expect(await checkRecords(maya)).toEqual({
+      ownership: 'missing',
+      spf: 'missing',
+      dkim: 'missing',
+      dmarc: 'missing',
+    });
     expect(await fetchAddress(maya)).toBe(maya.account.email);
     await expect(loadDkimKey(backend.services, 'ash.example')).rejects.toMatchObject({ code: 'no-access' });
   });
@@ -46,7 +51,9 @@ describe('an unproven domain', () => {
   it('cannot be the subdomain of another workspace', async () => {
     const [maya] = await Promise.all([createAdmin(), createAdmin('cedar')]);
 
-    await expect(maya.session.admin.setMailDomain('cedar.waxwing.example')).rejects.toMatchObject({ code: 'domain-not-allowed' });
+    await expect(maya.session.admin.setMailDomain('cedar.waxwing.example')).rejects.toMatchObject({
+      code: 'domain-not-allowed',
+    });
   });
 });
 
@@ -70,12 +77,22 @@ describe('a proven domain', () => {
 
     await publishMailRecords(backend.dns, backend.services, 'gum.example');
 
-    expect(await checkRecords(maya)).toEqual({ mx: 'verified', spf: 'verified', dkim: 'verified', dmarc: 'verified' });
+    expect(await checkRecords(maya)).toEqual({
+      mx: 'verified',
+      spf: 'verified',
+      dkim: 'verified',
+      dmarc: 'verified',
+    });
   });
 
   it('lists who has no keys and whose login address is on it', async () => {
     const maya = await createAdmin('hazel');
-    const lenaId = await maya.session.admin.inviteMember({ displayName: 'Lena', localPart: 'lena', loginEmail: 'lena@moreau.example', role: 'member' });
+    const lenaId = await maya.session.admin.inviteMember({
+      displayName: 'Lena',
+      localPart: 'lena',
+      loginEmail: 'lena@moreau.example',
+      role: 'member',
+    });
 
     expect(await proveDomain(maya, backend.dns, 'hazel.example')).toMatchObject({
       memberIdsWithoutKeys: [lenaId],
@@ -87,7 +104,12 @@ describe('a proven domain', () => {
     const maya = await createAdmin();
     await proveDomain(maya, backend.dns, 'ivy.example');
 
-    const invitation = maya.session.admin.inviteMember({ displayName: 'Lena', localPart: 'lena', loginEmail: 'lena@ivy.example', role: 'member' });
+    const invitation = maya.session.admin.inviteMember({
+      displayName: 'Lena',
+      localPart: 'lena',
+      loginEmail: 'lena@ivy.example',
+      role: 'member',
+    });
 
     await expect(invitation).rejects.toMatchObject({ code: 'login-address-hosted' });
   });
@@ -108,7 +130,10 @@ describe('a proven domain', () => {
 
     await proveDomain(newOwner, backend.dns, 'kauri.example');
 
-    expect([await fetchAddress(formerOwner), await fetchAddress(newOwner)]).toEqual([formerOwner.account.email, 'maya@kauri.example']);
+    expect([await fetchAddress(formerOwner), await fetchAddress(newOwner)]).toEqual([
+      formerOwner.account.email,
+      'maya@kauri.example',
+    ]);
   });
 });
 
@@ -116,7 +141,12 @@ describe('the default subdomain', () => {
   it('is covered by the operator’s records', async () => {
     await publishOperatorRecords(backend.dns, backend.services);
 
-    expect(await checkRecords(await createAdmin())).toEqual({ mx: 'verified', spf: 'verified', dkim: 'verified', dmarc: 'verified' });
+    expect(await checkRecords(await createAdmin())).toEqual({
+      mx: 'verified',
+      spf: 'verified',
+      dkim: 'verified',
+      dmarc: 'verified',
+    });
   });
 
   it('can be chosen again without proof', async () => {

@@ -20,20 +20,31 @@ function buildForm(fields: Partial<WorkspaceForm> = {}): WorkspaceForm {
   return { name: 'Alder Works', subdomain, customDomain: '', ...profile, ...fields };
 }
 
-async function requestWorkspace(form = buildForm()): Promise<{ device: TestDevice; form: WorkspaceForm; code: string }> {
+async function requestWorkspace(
+  form = buildForm(),
+): Promise<{ device: TestDevice; form: WorkspaceForm; code: string }> {
   const device = await startTestDevice(backend);
-  const code = await receiveLoginCode(backend, form.loginEmail, () => device.client.requestWorkspaceCode(form));
+  const code = await receiveLoginCode(backend, form.loginEmail, () =>
+    device.client.requestWorkspaceCode(form),
+  );
   return { device, form, code };
 }
 
 /** Leaves the creator's device at Key Setup. */
-async function createWorkspace(fields?: Partial<WorkspaceForm>): Promise<{ device: TestDevice; form: WorkspaceForm }> {
+async function createWorkspace(
+  fields?: Partial<WorkspaceForm>,
+): Promise<{ device: TestDevice; form: WorkspaceForm }> {
   const { device, form, code } = await requestWorkspace(buildForm(fields));
   await device.client.createWorkspace(form, code);
   return { device, form };
 }
 
-async function requestCode(): Promise<{ device: TestDevice; loginEmail: string; code: string; wrongCode: string }> {
+async function requestCode(): Promise<{
+  device: TestDevice;
+  loginEmail: string;
+  code: string;
+  wrongCode: string;
+}> {
   const { loginEmail } = (await createWorkspace()).form;
   const device = await startTestDevice(backend);
   const code = await receiveLoginCode(backend, loginEmail, () => device.client.requestLoginCode(loginEmail));
@@ -85,7 +96,9 @@ describe('creating a workspace', () => {
   it('refuses a taken subdomain', async () => {
     const { subdomain } = (await createWorkspace()).form;
 
-    await expect(requestWorkspace(buildForm({ subdomain }))).rejects.toMatchObject({ code: 'subdomain-taken' });
+    await expect(requestWorkspace(buildForm({ subdomain }))).rejects.toMatchObject({
+      code: 'subdomain-taken',
+    });
   });
 
   it('gives a subdomain that two people asked for to one of them', async () => {
@@ -104,7 +117,9 @@ describe('creating a workspace', () => {
 
     const { device, form, code } = await requestWorkspace(buildForm({ loginEmail }));
 
-    await expect(device.client.createWorkspace(form, code)).rejects.toMatchObject({ code: 'login-address-in-use' });
+    await expect(device.client.createWorkspace(form, code)).rejects.toMatchObject({
+      code: 'login-address-in-use',
+    });
   });
 
   it('repeats a request whose response was lost', async () => {
@@ -120,7 +135,9 @@ describe('creating a workspace', () => {
   it('leads to Key Setup through sign-in when the app ended before storing the account', async () => {
     const { device, form, code } = await requestWorkspace();
     device.secureStore.shouldFail = (operation) => operation === 'write';
-    await expect(device.client.createWorkspace(form, code)).rejects.toMatchObject({ code: 'device-storage-failed' });
+    await expect(device.client.createWorkspace(form, code)).rejects.toMatchObject({
+      code: 'device-storage-failed',
+    });
 
     expect(getStatus(await startPendingDevice(backend, form.loginEmail))).toBe('needsKeySetup');
   });
@@ -132,12 +149,18 @@ describe('login codes', () => {
 
     await device.client.verifyLoginCode(`  ${loginEmail.toUpperCase()} `, code);
 
-    expect(device.client.store.getState()).toEqual({ status: 'needsKeySetup', loginEmail, workspaceName: 'Alder Works' });
+    expect(device.client.store.getState()).toEqual({
+      status: 'needsKeySetup',
+      loginEmail,
+      workspaceName: 'Alder Works',
+    });
   });
 
   it('accepts the right code after a wrong one', async () => {
     const { device, loginEmail, code, wrongCode } = await requestCode();
-    await expect(device.client.verifyLoginCode(loginEmail, wrongCode)).rejects.toMatchObject({ code: 'code-incorrect' });
+    await expect(device.client.verifyLoginCode(loginEmail, wrongCode)).rejects.toMatchObject({
+      code: 'code-incorrect',
+    });
 
     await device.client.verifyLoginCode(loginEmail, code);
 
@@ -149,7 +172,9 @@ describe('login codes', () => {
 
     await backend.advanceTime(limits.loginCodeLifetimeMs);
 
-    await expect(device.client.verifyLoginCode(loginEmail, code)).rejects.toMatchObject({ code: 'code-expired' });
+    await expect(device.client.verifyLoginCode(loginEmail, code)).rejects.toMatchObject({
+      code: 'code-expired',
+    });
   });
 
   it('refuses a code that another device used', async () => {
@@ -164,16 +189,22 @@ describe('login codes', () => {
   it('checks five of seven parallel guesses, and then not even the right code', async () => {
     const { device, loginEmail, code, wrongCode } = await requestCode();
 
-    const counts = await countErrorCodes(Array.from({ length: 7 }, () => device.client.verifyLoginCode(loginEmail, wrongCode)));
+    const counts = await countErrorCodes(
+      Array.from({ length: 7 }, () => device.client.verifyLoginCode(loginEmail, wrongCode)),
+    );
 
     expect(counts).toEqual({ 'code-incorrect': 5, 'code-attempts-exceeded': 2 });
-    await expect(device.client.verifyLoginCode(loginEmail, code)).rejects.toMatchObject({ code: 'code-attempts-exceeded' });
+    await expect(device.client.verifyLoginCode(loginEmail, code)).rejects.toMatchObject({
+      code: 'code-attempts-exceeded',
+    });
   });
 
   it('sends five of seven codes requested in parallel', async () => {
     const { client } = await startTestDevice(backend);
 
-    const counts = await countErrorCodes(Array.from({ length: 7 }, () => client.requestLoginCode('parallel@outside.example')));
+    const counts = await countErrorCodes(
+      Array.from({ length: 7 }, () => client.requestLoginCode('parallel@outside.example')),
+    );
 
     expect(counts).toEqual({ ok: 5, 'code-limit-reached': 2 });
   });
@@ -185,7 +216,9 @@ describe('login codes', () => {
       backend.clock.offsetMs += HOUR_MS;
     }
 
-    await expect(client.requestLoginCode('daily@outside.example')).rejects.toMatchObject({ code: 'code-limit-reached' });
+    await expect(client.requestLoginCode('daily@outside.example')).rejects.toMatchObject({
+      code: 'code-limit-reached',
+    });
   });
 
   it('answers an unknown address as a known one, and tells only its mailbox', async () => {
@@ -193,7 +226,9 @@ describe('login codes', () => {
 
     await client.requestLoginCode('nobody@outside.example');
 
-    await expect(client.verifyLoginCode('nobody@outside.example', '123456')).rejects.toMatchObject({ code: 'code-incorrect' });
+    await expect(client.verifyLoginCode('nobody@outside.example', '123456')).rejects.toMatchObject({
+      code: 'code-incorrect',
+    });
     expect(getSubjects(backend, 'nobody@outside.example')).toEqual(['No Waxwing account uses this address']);
   });
 
@@ -201,19 +236,24 @@ describe('login codes', () => {
     const { client } = await startTestDevice(backend);
     backend.smtpSink.refusedRecipients.add('typo@outside.example');
 
-    await expect(client.requestLoginCode('typo@outside.example')).rejects.toMatchObject({ code: 'mail-not-delivered' });
+    await expect(client.requestLoginCode('typo@outside.example')).rejects.toMatchObject({
+      code: 'mail-not-delivered',
+    });
   });
 
   it('signs the mail so that it passes DMARC', async () => {
     await publishOperatorRecords(backend.dns, backend.services);
     const { loginEmail } = (await requestWorkspace()).form;
 
-    const { dmarc } = await authenticate(Buffer.from(backend.smtpSink.getMessagesTo(loginEmail)[0]?.raw ?? []), {
-      ip: '192.0.2.1',
-      sender: 'no-reply@waxwing.example',
-      disableBimi: true,
-      resolver: (hostname, recordType) => backend.dns.resolve(hostname, recordType) as Promise<string[][]>,
-    });
+    const { dmarc } = await authenticate(
+      Buffer.from(backend.smtpSink.getMessagesTo(loginEmail)[0]?.raw ?? []),
+      {
+        ip: '192.0.2.1',
+        sender: 'no-reply@waxwing.example',
+        disableBimi: true,
+        resolver: (hostname, recordType) => backend.dns.resolve(hostname, recordType) as Promise<string[][]>,
+      },
+    );
 
     expect(dmarc).toMatchObject({ status: { result: 'pass' } });
   });
@@ -223,10 +263,16 @@ describe('login codes', () => {
     await device.client.setUpKeys(TEST_PASSPHRASE);
     const { loginEmail } = form;
     const caller = await startDirectCaller(backend);
-    const code = await receiveLoginCode(backend, loginEmail, () => caller.callOperation('requestLoginCode', { loginEmail }));
+    const code = await receiveLoginCode(backend, loginEmail, () =>
+      caller.callOperation('requestLoginCode', { loginEmail }),
+    );
 
     const claimedDevice = { id: device.session.identity.deviceId, name: '', platform: '' };
-    const response = await caller.callOperation('verifyLoginCode', { loginEmail, code, device: claimedDevice });
+    const response = await caller.callOperation('verifyLoginCode', {
+      loginEmail,
+      code,
+      device: claimedDevice,
+    });
 
     expect(response).toEqual({ outcome: 'invalid-input', result: undefined });
   });
@@ -270,22 +316,30 @@ describe('Key Setup', () => {
     const otherDevice = await startPendingDevice(backend, form.loginEmail);
     await device.client.setUpKeys(TEST_PASSPHRASE);
 
-    await expect(otherDevice.client.setUpKeys('a different passphrase')).rejects.toMatchObject({ code: 'keys-already-set-up' });
+    await expect(otherDevice.client.setUpKeys('a different passphrase')).rejects.toMatchObject({
+      code: 'keys-already-set-up',
+    });
     expect(getStatus(otherDevice)).toBe('needsPassphrase');
   });
 
   it('stores nothing after a wrong passphrase', async () => {
     const device = await startSecondDevice();
 
-    await expect(device.client.restoreKeys('not the passphrase')).rejects.toMatchObject({ code: 'passphrase-incorrect' });
+    await expect(device.client.restoreKeys('not the passphrase')).rejects.toMatchObject({
+      code: 'passphrase-incorrect',
+    });
     expect([...device.secureStore.entries.values()].join()).toContain('"keys":null');
   });
 
   it('checks ten of twelve parallel passphrase guesses', async () => {
     const { client } = await startSecondDevice();
-    await expect(client.restoreKeys('not the passphrase')).rejects.toMatchObject({ code: 'passphrase-incorrect' });
+    await expect(client.restoreKeys('not the passphrase')).rejects.toMatchObject({
+      code: 'passphrase-incorrect',
+    });
 
-    const counts = await countErrorCodes(Array.from({ length: 11 }, () => client.restoreKeys('not the passphrase')));
+    const counts = await countErrorCodes(
+      Array.from({ length: 11 }, () => client.restoreKeys('not the passphrase')),
+    );
 
     expect(counts).toEqual({ 'passphrase-incorrect': 9, 'passphrase-attempts-exceeded': 2 });
   });

@@ -73,7 +73,9 @@ describe('Sheet', () => {
   it('passes the contexts of its parent to its content', () => {
     renderInProvider(
       <NameContext value="provided">
-        <Sheet visible onClose={jest.fn()}><ContextName /></Sheet>
+        <Sheet visible onClose={jest.fn()}>
+          <ContextName />
+        </Sheet>
       </NameContext>,
     );
 

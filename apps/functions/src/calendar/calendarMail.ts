@@ -42,7 +42,14 @@ function formatEventTime(event: EventFields, now: number): string {
 }
 
 /** An iMIP message, with a plain text part for mail programs that have no calendar. */
-export function buildCalendarMail({ id, kind, senderName, to, event, now }: CalendarMailRequest): CalendarMail {
+export function buildCalendarMail({
+  id,
+  kind,
+  senderName,
+  to,
+  event,
+  now,
+}: CalendarMailRequest): CalendarMail {
   const { method, subject, sentence } = MAIL_KINDS[kind];
   const title = event.title.replace(/\s+/g, ' ');
   const lines = [`${senderName} ${sentence} "${title}".`, '', `When: ${formatEventTime(event, now)}`];

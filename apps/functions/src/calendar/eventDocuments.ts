@@ -42,6 +42,9 @@ export async function loadEvent(
   return { snapshot, event: parseRecord(snapshot, eventSchema) };
 }
 
-export async function loadDelivery(transaction: Transaction, reference: DocumentReference): Promise<EventDelivery | null> {
+export async function loadDelivery(
+  transaction: Transaction,
+  reference: DocumentReference,
+): Promise<EventDelivery | null> {
   return ((await transaction.get(reference)).data() as EventDelivery | undefined) ?? null;
 }

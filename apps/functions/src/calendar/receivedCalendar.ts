@@ -35,7 +35,13 @@ interface MessageContext {
   eventId: string;
 }
 
-async function applyReply({ services, transaction, received, message, eventId }: MessageContext): Promise<void> {
+async function applyReply({
+  services,
+  transaction,
+  received,
+  message,
+  eventId,
+}: MessageContext): Promise<void> {
   const { firestore, clock } = services;
   const email = received.fromAddr.toLowerCase();
   const response = getReplyResponse(message, email);
@@ -50,10 +56,19 @@ async function applyReply({ services, transaction, received, message, eventId }:
   if (sequence < delivery.minReplySequence || stampedAt < (delivery.replyStamps[email] ?? 0)) return;
 
   transaction.update(deliveryReference, { replyStamps: { ...delivery.replyStamps, [email]: stampedAt } });
-  transaction.update(snapshot.ref, buildUpdate({ responses: { ...event.responses, [email]: response } }, clock.now()));
+  transaction.update(
+    snapshot.ref,
+    buildUpdate({ responses: { ...event.responses, [email]: response } }, clock.now()),
+  );
 }
 
-async function applyRequestOrCancel({ services, transaction, received, message, eventId }: MessageContext): Promise<void> {
+async function applyRequestOrCancel({
+  services,
+  transaction,
+  received,
+  message,
+  eventId,
+}: MessageContext): Promise<void> {
   const { memberId, workspaceId } = received;
   const recipient = { memberId, email: received.recipientAddress.toLowerCase() };
   const now = services.clock.now();
@@ -76,13 +91,18 @@ async function applyRequestOrCancel({ services, transaction, received, message, 
 }
 
 /** Applies the text/calendar part of a stored mail to its recipient's calendar. Applying it again is harmless. */
-export async function applyReceivedCalendar(services: ServerServices, received: ReceivedCalendar): Promise<void> {
+export async function applyReceivedCalendar(
+  services: ServerServices,
+  received: ReceivedCalendar,
+): Promise<void> {
   const message = received.isFlagged ? null : parseCalendarMessage(received.calendarText, 'UTC');
   if (message === null) return;
   const eventId = await deriveEventId(nodeCrypto, received.memberId, message.main.uid);
   const apply = message.method === 'REPLY' ? applyReply : applyRequestOrCancel;
   try {
-    await services.firestore.runTransaction((transaction) => apply({ services, transaction, received, message, eventId }));
+    await services.firestore.runTransaction((transaction) =>
+      apply({ services, transaction, received, message, eventId }),
+    );
   } catch (error) {
     // A retry cannot help, and must not hold up the mail itself.
     if (!hasErrorCode(error, 'event-too-large', 'event-unreadable')) throw error;

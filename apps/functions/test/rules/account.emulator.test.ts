@@ -10,7 +10,17 @@ import {
   WORKSPACE_ID,
   type CallerName,
 } from '@waxwing/dev/testing/rulesTest';
-import { collection, deleteDoc, doc, getDoc, getDocs, setDoc, updateDoc, type DocumentData, type Firestore } from 'firebase/firestore';
+import {
+  collection,
+  deleteDoc,
+  doc,
+  getDoc,
+  getDocs,
+  setDoc,
+  updateDoc,
+  type DocumentData,
+  type Firestore,
+} from 'firebase/firestore';
 import { afterAll, describe, expect, it } from 'vitest';
 
 const rules = await startRulesTest();
@@ -32,7 +42,9 @@ function getReaders(documentPath: string): Promise<CallerName[]> {
 async function getWriters(documentPath: string, data: DocumentData): Promise<CallerName[]> {
   return [
     ...(await getAllowedCallers((firestore) => setDoc(doc(firestore, `${documentPath}-new`), data))),
-    ...(await getAllowedCallers((firestore) => updateDoc(doc(firestore, documentPath), buildSyncedUpdate({})))),
+    ...(await getAllowedCallers((firestore) =>
+      updateDoc(doc(firestore, documentPath), buildSyncedUpdate({})),
+    )),
     ...(await getAllowedCallers((firestore) => deleteDoc(doc(firestore, documentPath)))),
   ];
 }
@@ -76,7 +88,10 @@ describe('privileges', () => {
     ['become admin', `members/${OWNER_ID}`, { role: 'member' }, { role: 'admin' }],
     ['raise the quota', `workspaces/${WORKSPACE_ID}`, { storageQuotaBytes: 1 }, { storageQuotaBytes: 2 }],
   ])('a member cannot %s', async (_title, documentPath, storedFields, changedFields) => {
-    await rules.seedDocument(documentPath, buildSyncedDocument({ readerIds: [WORKSPACE_ID], ...storedFields }));
+    await rules.seedDocument(
+      documentPath,
+      buildSyncedDocument({ readerIds: [WORKSPACE_ID], ...storedFields }),
+    );
 
     const update = updateDoc(doc(rules.callers.owner, documentPath), buildSyncedUpdate(changedFields));
 
@@ -85,16 +100,20 @@ describe('privileges', () => {
 });
 
 describe('devices', () => {
-  it.each(['owner', 'pendingDevice', 'revokedDevice'])('%s alone reads its own document', async (deviceId) => {
-    expect(await getReaders(`devices/${deviceId}`)).toEqual([deviceId]);
-  });
+  it.each(['owner', 'pendingDevice', 'revokedDevice'])(
+    '%s alone reads its own document',
+    async (deviceId) => {
+      expect(await getReaders(`devices/${deviceId}`)).toEqual([deviceId]);
+    },
+  );
 
   it('cannot be listed', async () => {
     expect(await getAllowedCallers((firestore) => getDocs(collection(firestore, 'devices')))).toEqual([]);
   });
 
   it.each(['pendingDevice', 'revokedDevice'])('nobody marks %s as verified', async (deviceId) => {
-    const verify = (firestore: Firestore): Promise<void> => updateDoc(doc(firestore, 'devices', deviceId), { status: 'verified' });
+    const verify = (firestore: Firestore): Promise<void> =>
+      updateDoc(doc(firestore, 'devices', deviceId), { status: 'verified' });
 
     expect(await getAllowedCallers(verify)).toEqual([]);
   });
@@ -102,15 +121,22 @@ describe('devices', () => {
 
 describe.each([
   ['settings', OWNER_ID, OTHER_MEMBER_ID, defaultPreferences, { notifyChat: false }],
-  ['keyPins', `${OWNER_ID}_pin`, `${OTHER_MEMBER_ID}_pin`, { cipherBody: 'AQ==', wrappedKeys: {} }, { cipherBody: 'Ag==' }],
+  [
+    'keyPins',
+    `${OWNER_ID}_pin`,
+    `${OTHER_MEMBER_ID}_pin`,
+    { cipherBody: 'AQ==', wrappedKeys: {} },
+    { cipherBody: 'Ag==' },
+  ],
 ])('%s', (collectionName, ownId, otherMembersId, fields, changedFields) => {
   const documentPath = `${collectionName}/${ownId}`;
 
   it('is created by its owner alone', async () => {
-    const create = (caller: CallerName): Promise<void> => setDoc(doc(rules.callers[caller], documentPath), buildSyncedDocument(fields));
+    const create = (caller: CallerName): Promise<void> =>
+      setDoc(doc(rules.callers[caller], documentPath), buildSyncedDocument(fields));
 
     for (const caller of NON_OWNER_CALLERS) await expect(create(caller)).rejects.toMatchObject(DENIED);
-    await expect(create("owner")).resolves.toBeUndefined();
+    await expect(create('owner')).resolves.toBeUndefined();
   });
 
   it('is read by its owner alone', async () => {
@@ -121,14 +147,18 @@ describe.each([
 
   it('is updated by its owner alone', async () => {
     await rules.seedDocument(documentPath, buildSyncedDocument(fields));
-    const update = (caller: CallerName): Promise<void> => updateDoc(doc(rules.callers[caller], documentPath), buildSyncedUpdate(changedFields));
+    const update = (caller: CallerName): Promise<void> =>
+      updateDoc(doc(rules.callers[caller], documentPath), buildSyncedUpdate(changedFields));
 
     for (const caller of NON_OWNER_CALLERS) await expect(update(caller)).rejects.toMatchObject(DENIED);
     await expect(update('owner')).resolves.toBeUndefined();
   });
 
   it('cannot occupy the id of another member', async () => {
-    const creation = setDoc(doc(rules.callers.owner, collectionName, otherMembersId), buildSyncedDocument(fields));
+    const creation = setDoc(
+      doc(rules.callers.owner, collectionName, otherMembersId),
+      buildSyncedDocument(fields),
+    );
 
     await expect(creation).rejects.toMatchObject(DENIED);
   });

@@ -2,7 +2,21 @@ import { FlashList } from '@shopify/flash-list';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import type { AuditEntry } from '@waxwing/core/admin/schema';
 import { getErrorMessage } from '@waxwing/core/errors';
-import { Banner, EmptyState, ErrorState, Header, IconTile, Row, Screen, SkeletonRows, Spinner, Stack, Text, useIsLargeText, type IconComponent } from '@waxwing/ui';
+import {
+  Banner,
+  EmptyState,
+  ErrorState,
+  Header,
+  IconTile,
+  Row,
+  Screen,
+  SkeletonRows,
+  Spinner,
+  Stack,
+  Text,
+  useIsLargeText,
+  type IconComponent,
+} from '@waxwing/ui';
 import Globe from 'lucide-react-native/icons/globe';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
@@ -49,9 +63,16 @@ function ActivityList(): ReactElement {
   const retry = query.isFetchNextPageError ? loadMore : (): void => void query.refetch();
 
   if (query.isPending) return <SkeletonRows />;
-  if (entries.length === 0 && query.isError) return <ErrorState message={getErrorMessage(query.error)} onRetry={retry} />;
+  if (entries.length === 0 && query.isError)
+    return <ErrorState message={getErrorMessage(query.error)} onRetry={retry} />;
   if (entries.length === 0) {
-    return <EmptyState icon={ScrollText} title="No activity yet" message="Invitations, role changes, removals, key resets and domain changes appear here." />;
+    return (
+      <EmptyState
+        icon={ScrollText}
+        title="No activity yet"
+        message="Invitations, role changes, removals, key resets and domain changes appear here."
+      />
+    );
   }
   return (
     <FlashList
@@ -62,7 +83,13 @@ function ActivityList(): ReactElement {
       ListFooterComponent={
         <Stack padding="gutter">
           {query.isFetchingNextPage && <Spinner />}
-          {query.isError && <Banner tone="warning" message={getErrorMessage(query.error)} actions={[{ label: 'Retry', onPress: retry }]} />}
+          {query.isError && (
+            <Banner
+              tone="warning"
+              message={getErrorMessage(query.error)}
+              actions={[{ label: 'Retry', onPress: retry }]}
+            />
+          )}
         </Stack>
       }
     />

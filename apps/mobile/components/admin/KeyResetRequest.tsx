@@ -8,7 +8,13 @@ import { useSession } from '../../hooks/useSession';
 import { describeKeyReset } from '../settings/keyReset.model';
 import { useAccountAction } from '../settings/useAccountAction';
 
-export function KeyResetRequest({ memberId, keyReset }: { memberId: string; keyReset: KeyReset }): ReactElement {
+export function KeyResetRequest({
+  memberId,
+  keyReset,
+}: {
+  memberId: string;
+  keyReset: KeyReset;
+}): ReactElement {
   const { api, identity } = useSession();
   const formatters = useFormatters();
   const { runAccountAction } = useAccountAction();
@@ -19,7 +25,8 @@ export function KeyResetRequest({ memberId, keyReset }: { memberId: string; keyR
     runAccountAction({
       confirmation: {
         title: `Approve the reset for ${name}?`,
-        message: 'First confirm in person or by phone that they asked for it. In 24 hours, whoever asked can take over the account, and its mail, chats, notes and files become unreadable.',
+        message:
+          'First confirm in person or by phone that they asked for it. In 24 hours, whoever asked can take over the account, and its mail, chats, notes and files become unreadable.',
         confirmLabel: 'Approve',
         isDestructive: true,
       },
@@ -27,7 +34,10 @@ export function KeyResetRequest({ memberId, keyReset }: { memberId: string; keyR
       successMessage: 'Key reset approved',
     });
   const decline = (): void =>
-    runAccountAction({ run: () => api.callOperation('declineKeyReset', { memberId }), successMessage: 'Key reset cancelled' });
+    runAccountAction({
+      run: () => api.callOperation('declineKeyReset', { memberId }),
+      successMessage: 'Key reset cancelled',
+    });
 
   return (
     <Banner
@@ -37,7 +47,10 @@ export function KeyResetRequest({ memberId, keyReset }: { memberId: string; keyR
       message={describeKeyReset(keyReset, formatters)}
       actions={
         canApprove
-          ? [{ label: 'Decline', onPress: decline }, { label: 'Approve', onPress: approve }]
+          ? [
+              { label: 'Decline', onPress: decline },
+              { label: 'Approve', onPress: approve },
+            ]
           : [{ label: 'Cancel the reset', onPress: decline }]
       }
     />

@@ -1,7 +1,18 @@
 import { FlashList } from '@shopify/flash-list';
 import { limits } from '@waxwing/core/limits';
 import type { Member } from '@waxwing/core/workspace/schema';
-import { Button, Card, Header, ListRow, ProgressBar, Row, Screen, SectionTitle, Stack, Text } from '@waxwing/ui';
+import {
+  Button,
+  Card,
+  Header,
+  ListRow,
+  ProgressBar,
+  Row,
+  Screen,
+  SectionTitle,
+  Stack,
+  Text,
+} from '@waxwing/ui';
 import type { ReactElement } from 'react';
 import { useWorkspace } from '../../hooks/useDirectory';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -18,10 +29,18 @@ interface MemberUsage {
   usedBytes: number;
 }
 
-function useStorageUsage(): { usedBytes: number; quotaBytes: number; usedBytesByMember: Record<string, number> } {
+function useStorageUsage(): {
+  usedBytes: number;
+  quotaBytes: number;
+  usedBytesByMember: Record<string, number>;
+} {
   const { blobs, identity } = useSession();
   const { usedBytes = 0, usedBytesByMember = {} } = useRecord(blobs.usage, identity.workspaceId) ?? {};
-  return { usedBytes, usedBytesByMember, quotaBytes: useWorkspace()?.storageQuotaBytes ?? limits.defaultQuotaBytes };
+  return {
+    usedBytes,
+    usedBytesByMember,
+    quotaBytes: useWorkspace()?.storageQuotaBytes ?? limits.defaultQuotaBytes,
+  };
 }
 
 export function useStorageSummary(): string {
@@ -40,7 +59,8 @@ function UsageRow({ member, usedBytes }: MemberUsage): ReactElement {
     runAccountAction({
       confirmation: {
         title: `Erase the data of ${member.displayName}?`,
-        message: 'This frees the storage of their mail and files, which nobody can read. Their messages also disappear from every chat. It cannot be undone.',
+        message:
+          'This frees the storage of their mail and files, which nobody can read. Their messages also disappear from every chat. It cannot be undone.',
         confirmLabel: 'Erase',
         isDestructive: true,
       },
@@ -57,7 +77,14 @@ function UsageRow({ member, usedBytes }: MemberUsage): ReactElement {
     >
       {isRemoved && (
         <Row paddingY="xs">
-          <Button variant="secondary" size="small" label="Erase their data" isDestructive isLoading={isPending} onPress={eraseData} />
+          <Button
+            variant="secondary"
+            size="small"
+            label="Erase their data"
+            isDestructive
+            isLoading={isPending}
+            onPress={eraseData}
+          />
         </Row>
       )}
     </ListRow>
@@ -71,7 +98,11 @@ export function StorageScreen({ navigation }: ScreenProps<'WorkspaceStorage'>): 
   const rows = useRecords(useSession().members)
     .map((member): MemberUsage => ({ member, usedBytes: usedBytesByMember[member.id] ?? 0 }))
     .filter((row) => row.member.status === 'active' || row.usedBytes > 0)
-    .sort((first, second) => second.usedBytes - first.usedBytes || first.member.displayName.localeCompare(second.member.displayName));
+    .sort(
+      (first, second) =>
+        second.usedBytes - first.usedBytes ||
+        first.member.displayName.localeCompare(second.member.displayName),
+    );
 
   return (
     <Screen header={<Header title="Storage" onBack={navigation.goBack} />}>
@@ -84,7 +115,11 @@ export function StorageScreen({ navigation }: ScreenProps<'WorkspaceStorage'>): 
             <Stack paddingX="gutter" paddingY="sm">
               <Card isPadded>
                 <Text variant="heading">{summary} used</Text>
-                <ProgressBar label="Storage used" progress={usedFraction} tone={usedFraction >= NEARLY_FULL_FRACTION ? 'danger' : 'neutral'} />
+                <ProgressBar
+                  label="Storage used"
+                  progress={usedFraction}
+                  tone={usedFraction >= NEARLY_FULL_FRACTION ? 'danger' : 'neutral'}
+                />
                 <Text variant="secondary" color="textTertiary">
                   Files and attachments of every member, including the trash.
                 </Text>

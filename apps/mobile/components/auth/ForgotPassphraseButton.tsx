@@ -10,9 +10,19 @@ export function ForgotPassphraseButton(): ReactElement {
   return (
     <>
       {hasKeyReset && (
-        <Button variant="secondary" size="medium" label="See your key reset" onPress={() => navigation.navigate('KeyReset')} />
+        <Button
+          variant="secondary"
+          size="medium"
+          label="See your key reset"
+          onPress={() => navigation.navigate('KeyReset')}
+        />
       )}
-      <Button variant="plain" size="medium" label="I forgot my passphrase" onPress={() => navigation.navigate('ForgotPassphrase')} />
+      <Button
+        variant="plain"
+        size="medium"
+        label="I forgot my passphrase"
+        onPress={() => navigation.navigate('ForgotPassphrase')}
+      />
     </>
   );
 }

@@ -27,7 +27,9 @@ export function KeySetupScreen({ state }: { state: PendingState }): ReactElement
       message={`It unlocks your messages and files in ${state.workspaceName} on a new device. Nobody can recover it for you.`}
       onBack={returnToSignIn}
     >
-<FormProvider {...form}><NewPassphraseFields label="Passphrase" onSubmit={submission.submit} /></FormProvider>
+      <FormProvider {...form}>
+        <NewPassphraseFields label="Passphrase" onSubmit={submission.submit} />
+      </FormProvider>
     </AuthForm>
   );
 }

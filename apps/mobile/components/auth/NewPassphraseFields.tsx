@@ -10,7 +10,13 @@ export const EMPTY_NEW_PASSPHRASE = { passphrase: '', confirmation: '' };
 const LENGTH_HINT = `At least ${limits.passphraseMinLength} characters. A few unrelated words work well.`;
 
 /** The fields of `newPassphraseFormSchema`, for a form in a `FormProvider`. */
-export function NewPassphraseFields({ label = 'New passphrase', onSubmit }: { label?: string; onSubmit: () => void }): ReactElement {
+export function NewPassphraseFields({
+  label = 'New passphrase',
+  onSubmit,
+}: {
+  label?: string;
+  onSubmit: () => void;
+}): ReactElement {
   const { control, setFocus } = useFormContext<typeof EMPTY_NEW_PASSPHRASE>();
   const passphrase = useWatch({ control, name: 'passphrase' });
   return (

@@ -39,7 +39,7 @@ export function RestoreKeysScreen({ state }: { state: PendingState }): ReactElem
         returnKeyType="done"
         onSubmitEditing={submission.submit}
       />
-<ForgotPassphraseButton />
+      <ForgotPassphraseButton />
     </AuthForm>
   );
 }

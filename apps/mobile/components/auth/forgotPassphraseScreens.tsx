@@ -63,9 +63,13 @@ export function RecoverKeysScreen({ navigation }: AuthScreenProps<'RecoverKeys'>
     resolver: zodResolver(recoveryFormSchema),
     defaultValues: { recoveryCode: '', ...EMPTY_NEW_PASSPHRASE },
   });
-  const submission = useFormSubmit(form, ({ recoveryCode, passphrase }) => client.recoverKeys(recoveryCode, passphrase), {
-    'recovery-code-incorrect': 'recoveryCode',
-  });
+  const submission = useFormSubmit(
+    form,
+    ({ recoveryCode, passphrase }) => client.recoverKeys(recoveryCode, passphrase),
+    {
+      'recovery-code-incorrect': 'recoveryCode',
+    },
+  );
   return (
     <AuthForm
       {...submission}

@@ -13,8 +13,14 @@ export function DevicesScreen({ navigation }: ScreenProps<'Devices'>): ReactElem
     <ScrollScreen header={<Header title="Devices" onBack={navigation.goBack} />}>
       <QueryContent query={query}>
         {({ devices }) => (
-          <Section title="Signed in" footer="If you do not recognise a device, revoke it and change your passphrase.">
-            <DeviceList devices={devices} revokeDevice={(deviceId) => api.callOperation('revokeDevice', { deviceId })} />
+          <Section
+            title="Signed in"
+            footer="If you do not recognise a device, revoke it and change your passphrase."
+          >
+            <DeviceList
+              devices={devices}
+              revokeDevice={(deviceId) => api.callOperation('revokeDevice', { deviceId })}
+            />
           </Section>
         )}
       </QueryContent>

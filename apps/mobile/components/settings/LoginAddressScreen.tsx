@@ -24,7 +24,10 @@ export function LoginAddressScreen({ navigation }: ScreenProps<'LoginAddress'>):
   const refreshQueries = useRefreshAccountQueries();
   const currentAddress = useOperationQuery('getAccountSecurity', {}).data?.loginEmail ?? 'this address';
   const [request, setRequest] = useState<LoginAddressForm | null>(null);
-  const form = useForm({ resolver: zodResolver(loginAddressFormSchema), defaultValues: { loginEmail: '', passphrase: '' } });
+  const form = useForm({
+    resolver: zodResolver(loginAddressFormSchema),
+    defaultValues: { loginEmail: '', passphrase: '' },
+  });
 
   async function requestCode(values: LoginAddressForm): Promise<void> {
     await credentials.requestLoginAddressCode(values.passphrase, values.loginEmail);

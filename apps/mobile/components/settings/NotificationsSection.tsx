@@ -42,7 +42,9 @@ function PermissionBanner(): ReactElement | null {
   }
   if (permission !== 'undetermined') return null;
   const allowAction = { label: 'Allow', onPress: () => runAction(push.requestPermission) };
-  return <Banner icon={Bell} message="Waxwing needs your permission to notify you." actions={[allowAction]} />;
+  return (
+    <Banner icon={Bell} message="Waxwing needs your permission to notify you." actions={[allowAction]} />
+  );
 }
 
 export function NotificationsSection(): ReactElement {

@@ -3,7 +3,9 @@ import { splitIntoBatches } from '@waxwing/core/arrays';
 const GROUPS_PER_LINE = 4;
 
 export function splitIntoLines(recoveryCode: string): string {
-  return splitIntoBatches(recoveryCode.split('-'), GROUPS_PER_LINE).map((groups) => groups.join('  ')).join('\n');
+  return splitIntoBatches(recoveryCode.split('-'), GROUPS_PER_LINE)
+    .map((groups) => groups.join('  '))
+    .join('\n');
 }
 
 /** The page holds nothing that a user typed, and the code is only letters, digits and hyphens. */

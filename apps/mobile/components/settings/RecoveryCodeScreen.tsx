@@ -1,4 +1,15 @@
-import { Banner, Button, Card, Header, IconTile, Row, ScrollScreen, Stack, Text, useToast } from '@waxwing/ui';
+import {
+  Banner,
+  Button,
+  Card,
+  Header,
+  IconTile,
+  Row,
+  ScrollScreen,
+  Stack,
+  Text,
+  useToast,
+} from '@waxwing/ui';
 import Copy from 'lucide-react-native/icons/copy';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Printer from 'lucide-react-native/icons/printer';
@@ -14,7 +25,13 @@ import { useOperationQuery, useRefreshAccountQueries } from './useOperationQuery
 export const RECOVERY_CODE_PURPOSE =
   'If you forget your passphrase and have no signed-in device, a recovery code is the only way to get your data back.';
 
-function RecoveryCodeView({ recoveryCode, onDone }: { recoveryCode: string; onDone: () => void }): ReactElement {
+function RecoveryCodeView({
+  recoveryCode,
+  onDone,
+}: {
+  recoveryCode: string;
+  onDone: () => void;
+}): ReactElement {
   const { copyText, printHtml } = useServices();
   const toast = useToast();
   const runAction = useRunAction();
@@ -38,16 +55,39 @@ function RecoveryCodeView({ recoveryCode, onDone }: { recoveryCode: string; onDo
         <Text role="heading" variant="title">
           Your recovery code
         </Text>
-        <Text color="textSecondary">Print it or write it down, and keep it away from this device. It is shown only now.</Text>
+        <Text color="textSecondary">
+          Print it or write it down, and keep it away from this device. It is shown only now.
+        </Text>
       </Stack>
       <Card isPadded>
-        <Text variant="heading" weight="medium" align="center" hasTabularNumbers selectable testID="recovery-code">
+        <Text
+          variant="heading"
+          weight="medium"
+          align="center"
+          hasTabularNumbers
+          selectable
+          testID="recovery-code"
+        >
           {splitIntoLines(recoveryCode)}
         </Text>
       </Card>
       <Row gap="sm" stacksAtLargeText>
-        <Button variant="secondary" size="medium" isFlexible icon={Printer} label="Print" onPress={() => runAction(() => printHtml(buildRecoveryCodePage(recoveryCode)))} />
-        <Button variant="secondary" size="medium" isFlexible icon={Copy} label="Copy" onPress={() => runAction(copyCode)} />
+        <Button
+          variant="secondary"
+          size="medium"
+          isFlexible
+          icon={Printer}
+          label="Print"
+          onPress={() => runAction(() => printHtml(buildRecoveryCodePage(recoveryCode)))}
+        />
+        <Button
+          variant="secondary"
+          size="medium"
+          isFlexible
+          icon={Copy}
+          label="Copy"
+          onPress={() => runAction(copyCode)}
+        />
       </Row>
     </ScrollScreen>
   );
@@ -74,7 +114,9 @@ export function RecoveryCodeScreen({ navigation, route }: ScreenProps<'RecoveryC
       onConfirm={createCode}
       onBack={navigation.goBack}
     >
-      {hasRecoveryCode && <Banner tone="warning" message="You already have a code. It stops working when you replace it." />}
+      {hasRecoveryCode && (
+        <Banner tone="warning" message="You already have a code. It stops working when you replace it." />
+      )}
     </PassphraseConfirmation>
   );
 }

@@ -11,10 +11,16 @@ export function RecoveryOfferSheet(): ReactElement {
   const { credentials } = useClient();
   const { isOpen } = useStore(credentials.recoveryOffer);
   const creation = useMutation({
-    mutationFn: async () => navigationRef.navigate('RecoveryCode', { recoveryCode: await credentials.createRecoveryCode() }),
+    mutationFn: async () =>
+      navigationRef.navigate('RecoveryCode', { recoveryCode: await credentials.createRecoveryCode() }),
   });
   return (
-    <Sheet visible={isOpen} onClose={credentials.closeRecoveryOffer} title="Add a recovery code" message={RECOVERY_CODE_PURPOSE}>
+    <Sheet
+      visible={isOpen}
+      onClose={credentials.closeRecoveryOffer}
+      title="Add a recovery code"
+      message={RECOVERY_CODE_PURPOSE}
+    >
       <FieldError message={creation.error ? getErrorMessage(creation.error) : undefined} />
       <Button label="Create recovery code" isLoading={creation.isPending} onPress={() => creation.mutate()} />
       <Button variant="secondary" label="Not now" onPress={credentials.closeRecoveryOffer} />

@@ -32,7 +32,12 @@ export function SecurityAlertSheet(): ReactElement {
   }
 
   return (
-    <Sheet visible={content !== undefined} onClose={dismiss} title={content?.title} message={content?.message}>
+    <Sheet
+      visible={content !== undefined}
+      onClose={dismiss}
+      title={content?.title}
+      message={content?.message}
+    >
       {content && <Button label={content.reviewLabel} onPress={review} />}
       <Button variant="secondary" label="Close" onPress={dismiss} />
     </Sheet>

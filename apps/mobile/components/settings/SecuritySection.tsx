@@ -24,7 +24,10 @@ export function OwnKeyResetBanner(): ReactElement | null {
   if (!keyReset) return null;
 
   const cancelReset = (): void =>
-    runAccountAction({ run: () => api.callOperation('cancelKeyReset', {}), successMessage: 'Key reset cancelled' });
+    runAccountAction({
+      run: () => api.callOperation('cancelKeyReset', {}),
+      successMessage: 'Key reset cancelled',
+    });
   return (
     <Banner
       tone="danger"
@@ -60,7 +63,12 @@ export function SecuritySection(): ReactElement {
           value={isAppLockEnabled}
           onChange={(isEnabled) => runAction(() => setAppLock(isEnabled))}
         />
-        <CardRow icon={KeyRound} label="Change passphrase" hasChevron onPress={() => navigate('ChangePassphrase')} />
+        <CardRow
+          icon={KeyRound}
+          label="Change passphrase"
+          hasChevron
+          onPress={() => navigate('ChangePassphrase')}
+        />
         <CardRow
           icon={LifeBuoy}
           label="Recovery code"

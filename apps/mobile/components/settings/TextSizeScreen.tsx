@@ -1,4 +1,15 @@
-import { Avatar, Button, Card, Header, Row, ScrollScreen, Section, Stack, Text, useFontScale } from '@waxwing/ui';
+import {
+  Avatar,
+  Button,
+  Card,
+  Header,
+  Row,
+  ScrollScreen,
+  Section,
+  Stack,
+  Text,
+  useFontScale,
+} from '@waxwing/ui';
 import type { ReactElement } from 'react';
 import { useRunAction } from '../../hooks/useRunAction';
 import { useServices } from '../../hooks/useServices';
@@ -25,7 +36,8 @@ export function TextSizeScreen({ navigation }: ScreenProps<'TextSize'>): ReactEl
         </Card>
       </Section>
       <Text variant="secondary" color="textSecondary">
-        Waxwing follows the text size of your device, up to 200%. Change it in the system settings, under Display or Accessibility.
+        Waxwing follows the text size of your device, up to 200%. Change it in the system settings, under
+        Display or Accessibility.
       </Text>
       <Button variant="secondary" label="Open Settings" onPress={() => runAction(links.openSystemSettings)} />
     </ScrollScreen>

@@ -1,6 +1,17 @@
 import { FlashList } from '@shopify/flash-list';
 import type { Mutation } from '@waxwing/client/sync/mutation';
-import { Button, EmptyState, Header, IconTile, ListRow, Row, Screen, Text, useDialogs, useToast } from '@waxwing/ui';
+import {
+  Button,
+  EmptyState,
+  Header,
+  IconTile,
+  ListRow,
+  Row,
+  Screen,
+  Text,
+  useDialogs,
+  useToast,
+} from '@waxwing/ui';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
@@ -43,8 +54,19 @@ function ChangeRow({ mutation }: { mutation: Mutation }): ReactElement {
       </Text>
       {isRefused && (
         <Row gap="sm" paddingY="xs" wrap>
-          <Button variant="secondary" size="small" label="Retry" onPress={() => replayer.retry(mutation.id)} />
-          <Button variant="plain" size="small" label="Discard" isDestructive onPress={() => runAction(discard)} />
+          <Button
+            variant="secondary"
+            size="small"
+            label="Retry"
+            onPress={() => replayer.retry(mutation.id)}
+          />
+          <Button
+            variant="plain"
+            size="small"
+            label="Discard"
+            isDestructive
+            onPress={() => runAction(discard)}
+          />
         </Row>
       )}
     </ListRow>
@@ -56,9 +78,17 @@ export function UnsyncedChangesScreen({ navigation }: ScreenProps<'UnsyncedChang
   return (
     <Screen header={<Header title="Unsynced changes" onBack={navigation.goBack} />}>
       {mutations.length === 0 ? (
-        <EmptyState icon={CloudCheck} title="Everything is synced" message="Changes that you make offline wait here until they reach the server." />
+        <EmptyState
+          icon={CloudCheck}
+          title="Everything is synced"
+          message="Changes that you make offline wait here until they reach the server."
+        />
       ) : (
-        <FlashList data={mutations} keyExtractor={({ id }) => id} renderItem={({ item }) => <ChangeRow mutation={item} />} />
+        <FlashList
+          data={mutations}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => <ChangeRow mutation={item} />}
+        />
       )}
     </Screen>
   );

@@ -66,7 +66,13 @@ export function ChangePassphraseScreen({ navigation }: ScreenProps<'ChangePassph
       <FormProvider {...form}>
         <NewPassphraseFields onSubmit={submission.submit} />
       </FormProvider>
-      <Button variant="plain" size="medium" label="I forgot my passphrase" isLoading={isPending} onPress={() => runAction(startReset)} />
+      <Button
+        variant="plain"
+        size="medium"
+        label="I forgot my passphrase"
+        isLoading={isPending}
+        onPress={() => runAction(startReset)}
+      />
     </AuthForm>
   );
 }
@@ -77,7 +83,10 @@ export function ResetPassphraseScreen({ navigation }: ScreenProps<'ResetPassphra
   const toast = useToast();
   const { runAccountAction, isPending } = useAccountAction();
   const loginEmail = useOperationQuery('getAccountSecurity', {}).data?.loginEmail ?? 'your sign-in email';
-  const form = useForm({ resolver: zodResolver(resetFormSchema), defaultValues: { code: '', ...EMPTY_NEW_PASSPHRASE } });
+  const form = useForm({
+    resolver: zodResolver(resetFormSchema),
+    defaultValues: { code: '', ...EMPTY_NEW_PASSPHRASE },
+  });
   const submission = useFormSubmit(
     form,
     async ({ code, passphrase }) => {
@@ -113,7 +122,9 @@ export function ResetPassphraseScreen({ navigation }: ScreenProps<'ResetPassphra
         size="medium"
         label="Send a new code"
         isLoading={isPending}
-        onPress={() => runAccountAction({ run: credentials.requestPassphraseCode, successMessage: 'We sent a new code' })}
+        onPress={() =>
+          runAccountAction({ run: credentials.requestPassphraseCode, successMessage: 'We sent a new code' })
+        }
       />
     </AuthForm>
   );

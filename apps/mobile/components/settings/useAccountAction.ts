@@ -11,7 +11,10 @@ interface AccountAction {
 }
 
 /** Asks if need be, runs a server operation, reports the outcome and reloads what it may have changed. */
-export function useAccountAction(): { runAccountAction: (action: AccountAction) => void; isPending: boolean } {
+export function useAccountAction(): {
+  runAccountAction: (action: AccountAction) => void;
+  isPending: boolean;
+} {
   const dialogs = useDialogs();
   const toast = useToast();
   const refreshQueries = useRefreshAccountQueries();

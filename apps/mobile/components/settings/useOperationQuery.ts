@@ -12,10 +12,16 @@ export function useOperationQuery<Name extends OperationName>(
   input: OperationInput<Name>,
 ): UseQueryResult<OperationOutput<Name>> {
   const { api } = useSession();
-  return useQuery({ queryKey: [ACCOUNT_QUERY_KEY, name, input], queryFn: () => api.callOperation(name, input) });
+  return useQuery({
+    queryKey: [ACCOUNT_QUERY_KEY, name, input],
+    queryFn: () => api.callOperation(name, input),
+  });
 }
 
 export function useRefreshAccountQueries(): () => void {
   const queryClient = useQueryClient();
-  return useCallback(() => void queryClient.invalidateQueries({ queryKey: [ACCOUNT_QUERY_KEY] }), [queryClient]);
+  return useCallback(
+    () => void queryClient.invalidateQueries({ queryKey: [ACCOUNT_QUERY_KEY] }),
+    [queryClient],
+  );
 }

@@ -1,5 +1,10 @@
 import type { DayRange } from '@waxwing/core/calendar/days';
-import { compareOccurrences, expandEvent, getEventBounds, type Occurrence } from '@waxwing/core/calendar/occurrences';
+import {
+  compareOccurrences,
+  expandEvent,
+  getEventBounds,
+  type Occurrence,
+} from '@waxwing/core/calendar/occurrences';
 import type { CalendarEvent } from '@waxwing/core/calendar/schema';
 import { DAY_MS } from '@waxwing/core/limits';
 import { createGroupIndex, type GroupIndex } from '../sync/groupIndex';
@@ -28,14 +33,20 @@ function listBucketKeys(startAt: number, endAt: number): string[] {
 
 function getKeys(event: CalendarEvent): string[] {
   const { startAt, endAt } = getEventBounds(event);
-  return endAt - startAt > MAX_BUCKETS_PER_EVENT * BUCKET_MS ? [LONG_RUNNING_KEY] : listBucketKeys(startAt, endAt);
+  return endAt - startAt > MAX_BUCKETS_PER_EVENT * BUCKET_MS
+    ? [LONG_RUNNING_KEY]
+    : listBucketKeys(startAt, endAt);
 }
 
 function getTimeWindow({ firstDay, lastDay }: DayRange): [startAt: number, endAt: number] {
   return [firstDay * DAY_MS - MARGIN_MS, lastDay * DAY_MS + MARGIN_MS];
 }
 
-export function expandGroups(groups: readonly (readonly CalendarEvent[])[], range: DayRange, timeZone: string): Occurrence[] {
+export function expandGroups(
+  groups: readonly (readonly CalendarEvent[])[],
+  range: DayRange,
+  timeZone: string,
+): Occurrence[] {
   const [windowStartAt, windowEndAt] = getTimeWindow(range);
   return [...new Set(groups.flat())]
     .filter((event) => {
@@ -48,8 +59,15 @@ export function expandGroups(groups: readonly (readonly CalendarEvent[])[], rang
 
 /** Finds the events of a date range in time that depends on that range, not on the size of the calendar. */
 export function createEventIndex(events: RecordSource<CalendarEvent>): EventIndex {
-  const { store, getGroup } = createGroupIndex(events, { getKeys, compare: (first, second) => first.startAt - second.startAt });
+  const { store, getGroup } = createGroupIndex(events, {
+    getKeys,
+    compare: (first, second) => first.startAt - second.startAt,
+  });
   const getGroups: EventIndex['getGroups'] = (range) =>
     [...listBucketKeys(...getTimeWindow(range)), LONG_RUNNING_KEY].map(getGroup);
-  return { store, getGroups, getOccurrences: (range, timeZone) => expandGroups(getGroups(range), range, timeZone) };
+  return {
+    store,
+    getGroups,
+    getOccurrences: (range, timeZone) => expandGroups(getGroups(range), range, timeZone),
+  };
 }

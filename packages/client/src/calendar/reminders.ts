@@ -34,13 +34,19 @@ export function createReminders(
     const pendingIds = await notifications.getScheduledIds();
     const reminderIds = pendingIds.filter((id) => id.startsWith(REMINDER_ID_PREFIX));
     const maxCount = MAX_PENDING_NOTIFICATIONS - (pendingIds.length - reminderIds.length);
-    const options = { memberId: identity.memberId, now: clock.now(), timeZone: getDeviceTimeZone(), maxCount };
+    const options = {
+      memberId: identity.memberId,
+      now: clock.now(),
+      timeZone: getDeviceTimeZone(),
+      maxCount,
+    };
     const plan = isEnabled ? planReminders(index, options) : [];
     const contents = new Map(plan.map((reminder) => [reminder.id, JSON.stringify(reminder)]));
 
     for (const id of reminderIds) if (!contents.has(id)) await notifications.cancel(id);
     for (const reminder of plan) {
-      const isCurrent = reminderIds.includes(reminder.id) && scheduledContents.get(reminder.id) === contents.get(reminder.id);
+      const isCurrent =
+        reminderIds.includes(reminder.id) && scheduledContents.get(reminder.id) === contents.get(reminder.id);
       if (!isCurrent) await notifications.schedule(reminder);
     }
     scheduledContents = contents;
@@ -50,7 +56,9 @@ export function createReminders(
     await Promise.all([events.waitUntilLoaded(), settings.waitUntilLoaded()]);
     const run = lastRun.then(async () => {
       if (isStopped) return;
-      await applyPlan(settings.store.getState().notifyReminders && (await notifications.getPermission()) === 'granted');
+      await applyPlan(
+        settings.store.getState().notifyReminders && (await notifications.getPermission()) === 'granted',
+      );
     });
     lastRun = Promise.allSettled([run]);
     await run;

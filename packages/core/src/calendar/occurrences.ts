@@ -65,7 +65,9 @@ export function expandEvent<Event extends EventFields>(
   timeZone: string,
 ): Occurrence<Event>[] {
   const startAts = new Set(
-    event.isPartial ? [] : [event.startAt, ...event.additionalStartAts, ...listRuleStarts(event, range, timeZone)],
+    event.isPartial
+      ? []
+      : [event.startAt, ...event.additionalStartAts, ...listRuleStarts(event, range, timeZone)],
   );
   for (const { originalStartAt } of event.overrides) startAts.delete(originalStartAt);
   return [
@@ -73,7 +75,8 @@ export function expandEvent<Event extends EventFields>(
     ...event.overrides.map((override) => createOverriddenOccurrence(event, override)),
   ].filter((occurrence) => {
     // The first test spares the time zone conversion of overrides that are far from the range.
-    const isNear = occurrence.endAt / DAY_MS > range.firstDay - 2 && occurrence.startAt / DAY_MS < range.lastDay + 2;
+    const isNear =
+      occurrence.endAt / DAY_MS > range.firstDay - 2 && occurrence.startAt / DAY_MS < range.lastDay + 2;
     if (!isNear || event.excludedStartAts.includes(occurrence.originalStartAt)) return false;
     const { firstDay, lastDay } = getCoveredDays(occurrence, timeZone);
     return firstDay <= range.lastDay && lastDay >= range.firstDay;
@@ -113,7 +116,10 @@ export function getRelevantOccurrence<Event extends EventFields>(
     if (next) return next;
     firstDay += dayCount;
   }
-  return getOccurrence(event, event.isPartial ? (event.overrides[0]?.originalStartAt ?? event.startAt) : event.startAt);
+  return getOccurrence(
+    event,
+    event.isPartial ? (event.overrides[0]?.originalStartAt ?? event.startAt) : event.startAt,
+  );
 }
 
 /** No occurrence lies outside these times. `endAt` is Infinity for an endless series. */
@@ -121,7 +127,11 @@ export function getEventBounds(event: EventFields): { startAt: number; endAt: nu
   const lastRuleStartAt = event.recurrence ? (event.recurrence.untilAt ?? Infinity) : event.startAt;
   const lastStartAt = Math.max(event.startAt, lastRuleStartAt, ...event.additionalStartAts);
   return {
-    startAt: Math.min(event.startAt, ...event.additionalStartAts, ...event.overrides.map(({ startAt }) => startAt)),
+    startAt: Math.min(
+      event.startAt,
+      ...event.additionalStartAts,
+      ...event.overrides.map(({ startAt }) => startAt),
+    ),
     endAt: Math.max(lastStartAt + event.endAt - event.startAt, ...event.overrides.map(({ endAt }) => endAt)),
   };
 }

@@ -3,7 +3,11 @@ import { UiProvider } from '../UiProvider';
 import { useDialogs, type Dialogs } from './DialogProvider';
 
 const DELETE_OPTIONS = { title: 'Delete Dana?', confirmLabel: 'Delete' };
-const RENAME_OPTIONS = { title: 'Rename', label: 'Name', validate: (text: string) => (text ? undefined : 'Enter a name') };
+const RENAME_OPTIONS = {
+  title: 'Rename',
+  label: 'Name',
+  validate: (text: string) => (text ? undefined : 'Enter a name'),
+};
 
 function renderDialogs(): Dialogs {
   return renderHook(useDialogs, { wrapper: UiProvider }).result.current;
@@ -16,7 +20,11 @@ function openDialog<Result>(open: () => Promise<Result>): Promise<Result> {
 }
 
 describe('useDialogs', () => {
-  it.each([['Delete', true], ['Cancel', false], ['Dismiss', false]])('resolves a confirmation after %s to %s', async (name, expected) => {
+  it.each([
+    ['Delete', true],
+    ['Cancel', false],
+    ['Dismiss', false],
+  ])('resolves a confirmation after %s to %s', async (name, expected) => {
     const dialogs = renderDialogs();
     const result = openDialog(() => dialogs.confirm(DELETE_OPTIONS));
 
@@ -36,7 +44,9 @@ describe('useDialogs', () => {
 
   it('shows a confirmation that an action opens', () => {
     const dialogs = renderDialogs();
-    act(() => dialogs.showActions([{ label: 'Remove', onPress: () => void dialogs.confirm(DELETE_OPTIONS) }]));
+    act(() =>
+      dialogs.showActions([{ label: 'Remove', onPress: () => void dialogs.confirm(DELETE_OPTIONS) }]),
+    );
 
     fireEvent.press(screen.getByRole('button', { name: 'Remove' }));
 

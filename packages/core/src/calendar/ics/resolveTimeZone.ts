@@ -31,7 +31,9 @@ export function findZoneByName(tzid: string): string | undefined {
     ...[3, 2].map((segmentCount) => segments.slice(-segmentCount).join('/')),
   ];
   // Engines disagree on abbreviations such as EST and on offsets, so only Area/City and UTC count.
-  return candidates.find((name) => name !== undefined && /^(\w+\/.+|UTC|GMT)$/.test(name) && isKnownTimeZone(name));
+  return candidates.find(
+    (name) => name !== undefined && /^(\w+\/.+|UTC|GMT)$/.test(name) && isKnownTimeZone(name),
+  );
 }
 
 /** Finds the city in an Outlook display name such as "(UTC+01:00) Amsterdam, Berlin, Bern". */
@@ -62,7 +64,10 @@ function findZoneByOffsets(definition: ICAL.Timezone, localTime: number, preferr
   return best.zone;
 }
 
-export function createTimeResolver(definitions: ReadonlyMap<string, ICAL.Timezone>, defaultZone: string): ResolveTime {
+export function createTimeResolver(
+  definitions: ReadonlyMap<string, ICAL.Timezone>,
+  defaultZone: string,
+): ResolveTime {
   const namedZones = new Map<string, string | undefined>();
   const matchedZones = new Map<string, string>();
 
@@ -73,7 +78,8 @@ export function createTimeResolver(definitions: ReadonlyMap<string, ICAL.Timezon
     }
     const namedZone = namedZones.get(tzid);
     if (namedZone) return { timestamp: toTimestamp(localTime, namedZone), timeZone: namedZone };
-    if (!definition) throw new AppError('event-time-zone-unknown', 'A TZID has no known name and no VTIMEZONE');
+    if (!definition)
+      throw new AppError('event-time-zone-unknown', 'A TZID has no known name and no VTIMEZONE');
 
     const cacheKey = `${new Date(localTime).getUTCFullYear()} ${tzid}`;
     const timeZone =

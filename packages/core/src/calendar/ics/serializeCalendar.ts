@@ -28,7 +28,13 @@ function createTime(timestamp: number, isDate: boolean, timeZone: string): ICAL.
   return time;
 }
 
-function addTime(component: ICAL.Component, name: string, timestamp: number, isDate: boolean, timeZone: string): void {
+function addTime(
+  component: ICAL.Component,
+  name: string,
+  timestamp: number,
+  isDate: boolean,
+  timeZone: string,
+): void {
   const property = component.addPropertyWithValue(name, createTime(timestamp, isDate, timeZone));
   if (!isDate && timeZone !== 'UTC') property.setParameter('tzid', timeZone);
 }
@@ -62,7 +68,11 @@ function addReminder(component: ICAL.Component, reminderMin: number): void {
   alarm.addPropertyWithValue('trigger', ICAL.Duration.fromSeconds(-60 * reminderMin));
 }
 
-function createEventComponent(shown: Omit<Occurrence<EventFields>, 'originalStartAt'>, method: CalendarMethod, now: number): ICAL.Component {
+function createEventComponent(
+  shown: Omit<Occurrence<EventFields>, 'originalStartAt'>,
+  method: CalendarMethod,
+  now: number,
+): ICAL.Component {
   const { event, allDay } = shown;
   const component = new ICAL.Component('vevent');
   addText(component, 'uid', event.uid);
@@ -98,11 +108,18 @@ export function serializeEvent(event: EventFields, method: CalendarMethod, now: 
     addTime(component, 'recurrence-id', originalStartAt, event.allDay, timeZone);
     return component;
   });
-  return (event.isPartial ? overrides : [master, ...overrides]).map((component) => `${component.toString()}\r\n`).join('');
+  return (event.isPartial ? overrides : [master, ...overrides])
+    .map((component) => `${component.toString()}\r\n`)
+    .join('');
 }
 
 /** Wraps the results of `serializeEvent` for `events`, which a large export produces in slices. */
-export function wrapCalendar(events: readonly EventFields[], eventTexts: readonly string[], method: CalendarMethod, now: number): string {
+export function wrapCalendar(
+  events: readonly EventFields[],
+  eventTexts: readonly string[],
+  method: CalendarMethod,
+  now: number,
+): string {
   const zoneTexts = removeDuplicates(events.map(getWrittenZone))
     .filter((timeZone) => timeZone !== 'UTC')
     .map((timeZone) => `${createTimeZoneComponent(timeZone, new Date(now).getUTCFullYear()).toString()}\r\n`);

@@ -44,7 +44,10 @@ function createYearlyObservance(transition: Transition): ICAL.Component {
   const start = toIcalTime(transition.localTime);
   const rule = `FREQ=YEARLY;BYMONTH=${start.month};BYDAY=${position}${WEEKDAY_CODES[getWeekday(day)]}`;
 
-  const firstDayOfMonth = ICAL.Time.fromData({ year: FIRST_YEAR, month: start.month, day: 1 }).nthWeekDay(start.dayOfWeek(), position);
+  const firstDayOfMonth = ICAL.Time.fromData({ year: FIRST_YEAR, month: start.month, day: 1 }).nthWeekDay(
+    start.dayOfWeek(),
+    position,
+  );
   const localTime = Date.UTC(FIRST_YEAR, start.month - 1, firstDayOfMonth, start.hour, start.minute);
   const observance = createObservance({ ...transition, localTime });
   observance.addPropertyWithValue('rrule', ICAL.Recur.fromString(rule));
@@ -60,7 +63,13 @@ export function createTimeZoneComponent(timeZone: string, year: number): ICAL.Co
   const observances =
     transitions.length === 2
       ? transitions.map(createYearlyObservance)
-      : [createObservance({ localTime: Date.UTC(FIRST_YEAR, 0), fromOffsetMs: offsetMs, toOffsetMs: offsetMs })];
+      : [
+          createObservance({
+            localTime: Date.UTC(FIRST_YEAR, 0),
+            fromOffsetMs: offsetMs,
+            toOffsetMs: offsetMs,
+          }),
+        ];
   for (const observance of observances) component.addSubcomponent(observance);
   return component;
 }
