@@ -8,6 +8,8 @@ export default defineConfig({
   globalSetup: './e2e/support/globalSetup.ts',
   forbidOnly: Boolean(process.env.CI),
   workers: Math.max(2, availableParallelism() - 1),
+  // The Firestore emulator can fail a write with CANCELLED when a listener has just disconnected.
+  retries: process.env.CI ? 2 : 0,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

@@ -7,6 +7,8 @@ const exclude = [...configDefaults.exclude, '**/dist/**', '.dev-data/**'];
 const serverTestOptions = {
   exclude,
   globalSetup: 'dev/emulators/globalSetup.ts',
+  // The Firestore emulator can fail a write with CANCELLED when a listener has just disconnected.
+  retry: process.env.CI ? 2 : 0,
   testTimeout: 60_000,
   hookTimeout: 120_000,
   expect: { poll: { timeout: 20_000, interval: 15 } },

@@ -75,7 +75,8 @@ export async function startEmulators(options: EmulatorOptions): Promise<Backgrou
     {
       cwd: workingDirectory,
       env: {
-        JAVA_TOOL_OPTIONS: '-Xmx3g',
+        // The optimizing compiler costs more CPU time than it saves in a run of minutes.
+        JAVA_TOOL_OPTIONS: '-Xmx3g -XX:TieredStopAtLevel=1',
         ...process.env,
         TMPDIR: temporaryDirectory,
         METADATA_SERVER_DETECTION: 'none',

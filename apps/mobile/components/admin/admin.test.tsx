@@ -49,7 +49,7 @@ describe('Workspace admin', () => {
     await renderDomain({ memberIdsWithoutKeys: ['priya'], memberIdsWithLoginOnDomain: ['dana'] });
 
     expect(screen.getByText(/change their sign-in email.*Dana Whitfield$/)).toBeOnTheScreen();
-    expect(screen.getByText(/no keys yet.*Priya Raman$/)).toBeOnTheScreen();
+    expect(screen.getByText(/not joined yet.*Priya Raman$/)).toBeOnTheScreen();
     expect(screen.queryByText('mx.waxwing.test')).not.toBeOnTheScreen();
   });
 });
