@@ -6,7 +6,7 @@ import { concatBytes } from '@waxwing/core/encoding';
 import nacl from 'tweetnacl';
 
 /** The DOM's types exclude views of a SharedArrayBuffer, which the app never creates. */
-const asSource = (bytes: Uint8Array): Uint8Array<ArrayBuffer> => bytes as Uint8Array<ArrayBuffer>;
+const toBufferSource = (bytes: Uint8Array): Uint8Array<ArrayBuffer> => bytes as Uint8Array<ArrayBuffer>;
 const getRandomBytes = (byteCount: number): Uint8Array => crypto.getRandomValues(new Uint8Array(byteCount));
 
 async function runAesGcm(
@@ -16,15 +16,19 @@ async function runAesGcm(
   bytes: Uint8Array,
   associatedData: Uint8Array,
 ): Promise<Uint8Array> {
-  const cryptoKey = await crypto.subtle.importKey('raw', asSource(key), 'AES-GCM', false, [operation]);
-  const algorithm = { name: 'AES-GCM', iv: asSource(nonce), additionalData: asSource(associatedData) };
-  return new Uint8Array(await crypto.subtle[operation](algorithm, cryptoKey, asSource(bytes)));
+  const cryptoKey = await crypto.subtle.importKey('raw', toBufferSource(key), 'AES-GCM', false, [operation]);
+  const algorithm = {
+    name: 'AES-GCM',
+    iv: toBufferSource(nonce),
+    additionalData: toBufferSource(associatedData),
+  };
+  return new Uint8Array(await crypto.subtle[operation](algorithm, cryptoKey, toBufferSource(bytes)));
 }
 
 export const webCrypto: CryptoProvider = {
   getRandomBytes,
   createId: () => crypto.randomUUID(),
-  hashSha256: async (bytes) => new Uint8Array(await crypto.subtle.digest('SHA-256', asSource(bytes))),
+  hashSha256: async (bytes) => new Uint8Array(await crypto.subtle.digest('SHA-256', toBufferSource(bytes))),
   async encryptAesGcm(key, plaintext, associatedData) {
     const nonce = getRandomBytes(AES_GCM_NONCE_BYTES);
     return concatBytes([nonce, await runAesGcm('encrypt', key, nonce, plaintext, associatedData)]);

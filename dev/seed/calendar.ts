@@ -35,7 +35,7 @@ export async function seedCalendar({ backend, maya, dana, priya, tomas, yuki }: 
     );
   }
 
-  async function respond(
+  async function sendResponse(
     attendee: MemberDevice,
     eventId: string,
     response: 'accepted' | 'declined',
@@ -80,8 +80,8 @@ export async function seedCalendar({ backend, maya, dana, priya, tomas, yuki }: 
       'Bring the latest numbers for the quarter.\nJoin from elsewhere: https://meet.alder.example/forecast',
     attendees: [dana, priya, tomas].map(toPerson),
   });
-  await respond(dana, forecastId, 'accepted');
-  await respond(tomas, forecastId, 'declined');
+  await sendResponse(dana, forecastId, 'accepted');
+  await sendResponse(tomas, forecastId, 'declined');
   await createEvent(tomas, 'Supplier review', {
     ...getTimes(today, 14, 15),
     attendees: [maya, yuki].map(toPerson),

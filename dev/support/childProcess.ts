@@ -28,14 +28,14 @@ export async function startBackgroundProcess(
   // Detached: a Ctrl-C must arrive once, from this process. The Firebase CLI takes a second
   // signal as an order to skip its export and leave the Java process running.
   const child = spawn(command, commandArguments, { ...spawnOptions, detached: true });
-  const interrupt = (): void => {
+  const interruptProcess = (): void => {
     // The whole process group, as a terminal signals it: npm's shell does not forward signals.
     const isRunning = child.exitCode === null && child.signalCode === null;
     if (isRunning && child.pid !== undefined) process.kill(-child.pid, 'SIGINT');
   };
-  process.once('exit', interrupt);
+  process.once('exit', interruptProcess);
   const exited = once(child, 'close').then(() => {
-    process.off('exit', interrupt);
+    process.off('exit', interruptProcess);
     return child.exitCode;
   });
 
@@ -57,7 +57,7 @@ export async function startBackgroundProcess(
     getOutput: () => output,
     exited,
     async stop() {
-      interrupt();
+      interruptProcess();
       await exited;
     },
   };

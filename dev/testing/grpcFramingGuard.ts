@@ -32,7 +32,7 @@ function advancePosition(position: MessagePosition, payload: Buffer): void {
  * Passes the Firestore emulator's HTTP/2 output through, and fails where its gRPC framing breaks.
  *
  * The emulator sometimes interleaves the messages of a Listen stream that has several targets
- * (firebase/firebase-tools#8654). The Node SDK then reads a huge length, takes it for an overloaded
+ * (firebase/firebase-tools#8654). The Node SDK then reads an invalid length, infers an overloaded
  * server and waits a minute. After a dropped connection it reconnects at once.
  */
 export function createGrpcFramingGuard(): Transform {

@@ -42,7 +42,7 @@ export interface ServerFeature {
   jobs?: Job[];
   /** Runs daily. */
   purgeExpiredData?(services: ServerServices): Promise<void>;
-  /** Ends a removed member's access and hands over what they shared. */
+  /** Ends a removed member's access and transfers what they shared. */
   removeMember?(services: ServerServices, member: MemberReference): Promise<void>;
   /** Runs after `removeMember`. Erases what a deleted account owns outside `collections`. */
   eraseMemberData?(services: ServerServices, member: MemberReference): Promise<void>;

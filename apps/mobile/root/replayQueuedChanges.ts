@@ -14,15 +14,15 @@ function hasRunningUploads({ blobs, connection }: Session): boolean {
 function waitForUploads(session: Session): Promise<void> {
   return new Promise((resolve) => {
     const unsubscribers = [
-      session.blobs.uploads.subscribe(settle),
-      session.connection.store.subscribe(settle),
+      session.blobs.uploads.subscribe(resolveIfIdle),
+      session.connection.store.subscribe(resolveIfIdle),
     ];
-    function settle(): void {
+    function resolveIfIdle(): void {
       if (hasRunningUploads(session)) return;
       for (const unsubscribe of unsubscribers) unsubscribe();
       resolve();
     }
-    settle();
+    resolveIfIdle();
   });
 }
 

@@ -112,7 +112,7 @@ async function editNote(
   const shownWords = note?.bodyHtml.split(' ') ?? [];
   if (note && operation === 'remove') {
     history.deletedNoteWords.push(...shownWords);
-    await attemptEdit(notes.deleteForGood([note]));
+    await attemptEdit(notes.deletePermanently([note]));
     return;
   }
   const words = [...shownWords, word];

@@ -218,12 +218,12 @@ describe('quota', () => {
 
   it('lets only inbound mail exceed the quota, by 10%', async () => {
     const device = await createNearlyFullWorkspace(-1.5 * GB + 10);
-    const store = (isInbound: boolean): Promise<unknown> =>
+    const storeTestBlob = (isInbound: boolean): Promise<unknown> =>
       storeBlob(backend.services, device.account, randomBytes(10), { isInbound });
 
-    await expect(store(false)).rejects.toMatchObject({ code: 'storage-full' });
-    await expect(store(true)).resolves.toMatchObject({ sizeBytes: 10 });
-    await expect(store(true)).rejects.toMatchObject({ code: 'storage-full' });
+    await expect(storeTestBlob(false)).rejects.toMatchObject({ code: 'storage-full' });
+    await expect(storeTestBlob(true)).resolves.toMatchObject({ sizeBytes: 10 });
+    await expect(storeTestBlob(true)).rejects.toMatchObject({ code: 'storage-full' });
   });
 });
 

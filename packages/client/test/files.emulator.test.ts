@@ -164,7 +164,7 @@ describe('trash', () => {
     await expect.poll(() => listNames(tablet, ROOT_LISTINGS.own)).toContain('rescued.txt');
   });
 
-  it('deletes a folder for good with its files, their blobs and their quota', async () => {
+  it('deletes a folder permanently with its files, their blobs and their quota', async () => {
     const usedBytes = await loadUsedBytes(backend, phone);
     const folderId = await createFolder();
     const fileId = await uploadTextFile(phone, 'nested.txt', 'text', await createFolder(folderId));

@@ -49,7 +49,7 @@ const nativeFilesPlugin: Plugin = {
     }),
 };
 
-const evaluate = (code: string): unknown => runInContext(code, context);
+const evaluateCode = (code: string): unknown => runInContext(code, context);
 
 beforeAll(async () => {
   const { outputFiles } = await build({
@@ -62,26 +62,26 @@ beforeAll(async () => {
     mainFields: ['react-native', 'browser', 'main'],
     plugins: [nativeFilesPlugin],
   });
-  evaluate('globalThis.window = globalThis.self = globalThis.global = globalThis');
-  evaluate(MISSING_BUILT_INS.map((name) => `delete globalThis.${name};`).join(''));
-  evaluate(outputFiles[0].text);
+  evaluateCode('globalThis.window = globalThis.self = globalThis.global = globalThis');
+  evaluateCode(MISSING_BUILT_INS.map((name) => `delete globalThis.${name};`).join(''));
+  evaluateCode(outputFiles[0].text);
 }, 120_000);
 
 describe("with only a phone's globals", () => {
   it('the client and its libraries load', () => {
-    expect(evaluate('typeof app.createClient')).toBe('function');
+    expect(evaluateCode('typeof app.createClient')).toBe('function');
   });
 
   it('sanitize-html decodes entities and filters a style', () => {
     const html = '<a href="https://a.example/" style="color:red;background:url(a)">&eacute;</a>';
 
-    expect(evaluate(`app.sanitizeMailHtml('${html}')`)).toBe(
+    expect(evaluateCode(`app.sanitizeMailHtml('${html}')`)).toBe(
       '<a href="https://a.example/" style="color:red;">é</a>',
     );
   });
 
   it('tldts finds a domain', () => {
-    expect(evaluate("app.parseHostname('https://mail.alder.co.uk/a').domain")).toBe('alder.co.uk');
+    expect(evaluateCode("app.parseHostname('https://mail.alder.co.uk/a').domain")).toBe('alder.co.uk');
   });
 
   it('ical.js reads an event in a time zone', async () => {
@@ -95,7 +95,7 @@ describe("with only a phone's globals", () => {
     ];
     const bytes = `Uint8Array.from(${JSON.stringify([...Buffer.from(lines.join('\r\n'))])})`;
 
-    const startAt = await evaluate(
+    const startAt = await evaluateCode(
       `app.readCalendarContents(${bytes}, 'UTC').then(({ events }) => events[0].startAt)`,
     );
 
@@ -106,18 +106,18 @@ describe("with only a phone's globals", () => {
     ['Windows-1252', [0x53, 0xf8]],
     ['UTF-16', [0xff, 0xfe, 0x53, 0, 0xf8, 0]],
   ])('a file in %s decodes', (_name, bytes) => {
-    expect(evaluate(`app.decodeFileText(Uint8Array.of(${bytes.join()}))`)).toBe('Sø');
+    expect(evaluateCode(`app.decodeFileText(Uint8Array.of(${bytes.join()}))`)).toBe('Sø');
   });
 
   it('zod parses a value', () => {
-    expect(evaluate("app.taskListNameSchema.parse(' Launch ')")).toBe('Launch');
+    expect(evaluateCode("app.taskListNameSchema.parse(' Launch ')")).toBe('Launch');
   });
 
   it('a confusable name gets the same key', () => {
-    expect(evaluate("app.getNameKey('Dаna') === app.getNameKey('Dana')")).toBe(true);
+    expect(evaluateCode("app.getNameKey('Dаna') === app.getNameKey('Dana')")).toBe(true);
   });
 
   it('a query is folded', () => {
-    expect(evaluate("app.parseQuery('Zürich').phrases[0].tokens[0]")).toBe('zurich');
+    expect(evaluateCode("app.parseQuery('Zürich').phrases[0].tokens[0]")).toBe('zurich');
   });
 });

@@ -48,7 +48,7 @@ function listAllFiles(device): string[] {
   );
 }
 
-async function readEverything(): Promise<void> {
+async function readAllContent(): Promise<void> {
   const { search, transfer } = maya.session;
   await readTextFile(dana, dana.session.files.records.getAll()[0].id);
   await search.waitUntilCurrent();
@@ -83,7 +83,7 @@ beforeAll(async () => {
     return fetch(input, init);
   };
   await writeMarkedContent(backend, maya, dana);
-  await readEverything();
+  await readAllContent();
   await maya.client.credentials.createRecoveryCode(TEST_PASSPHRASE);
   await causeFailures();
 });

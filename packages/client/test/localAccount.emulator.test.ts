@@ -94,7 +94,7 @@ describe('a lost session', () => {
     });
   });
 
-  it('follows a 401 that a refreshed token does not cure', async () => {
+  it('follows a 401 that a refreshed token does not resolve', async () => {
     const maya = await createMember();
     maya.fetch = async () => new Response('{}', { status: 401 });
 

@@ -117,8 +117,8 @@ describe('a proven domain', () => {
   it('stays with its workspace while that ownership record is published', async () => {
     const [holder, rival] = await Promise.all([createAdmin(), createAdmin()]);
     const holderRecord = await claimDomain(holder, 'juniper.example');
-    const rivalRecord = await claimDomain(rival, 'juniper.example');
-    backend.dns.setTxtRecords(holderRecord.hostname, holderRecord.value, rivalRecord.value);
+    const competingRecord = await claimDomain(rival, 'juniper.example');
+    backend.dns.setTxtRecords(holderRecord.hostname, holderRecord.value, competingRecord.value);
     await holder.session.admin.checkMailDomain();
 
     expect(await rival.session.admin.checkMailDomain()).toMatchObject({ state: 'contested' });

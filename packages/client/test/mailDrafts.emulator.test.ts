@@ -113,11 +113,11 @@ describe('the server, given a draft to send,', () => {
   it('refuses more than 500 outside recipients in an hour', async () => {
     const device = await addMember(maya, 'Busy Sender');
     const to = Array.from({ length: 100 }, (_, index) => `reader${index}@list.example`);
-    const send = async (): Promise<unknown> =>
+    const sendDraft = async (): Promise<unknown> =>
       device.session.api.callOperation('sendMail', buildRequest(await saveDraft(device), to));
-    for (let messageCount = 0; messageCount < 5; messageCount++) await send();
+    for (let messageCount = 0; messageCount < 5; messageCount++) await sendDraft();
 
-    await expect(send()).rejects.toMatchObject({ code: 'mail-hourly-limit' });
+    await expect(sendDraft()).rejects.toMatchObject({ code: 'mail-hourly-limit' });
   });
 
   it('cancels the scheduled mail of a member who is removed', async () => {

@@ -155,7 +155,7 @@ describe('spam', () => {
     expect((await receiveFromMember(yuki)).folder).toBe('spam');
   });
 
-  it('spares members when a parent of their domain is blocked', async () => {
+  it('exempts members when a parent of their domain is blocked', async () => {
     await blockSender(backend.services.config.serviceDomain);
 
     expect((await receiveFromMember(dana)).folder).toBe('inbox');

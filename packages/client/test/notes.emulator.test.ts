@@ -122,7 +122,7 @@ describe.each([
   it('keeps an edit against a later deletion', async () => {
     const noteId = await createNoteAndGoOffline();
     await typeText(openEditor(phone, noteId), 'edited');
-    await tablet.session.notes.deleteForGood([getNote(tablet, noteId)]);
+    await tablet.session.notes.deletePermanently([getNote(tablet, noteId)]);
 
     await reconnectInOrder(...devices);
 

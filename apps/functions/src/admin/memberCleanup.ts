@@ -101,7 +101,7 @@ async function eraseWorkspace(services: ServerServices, workspaceId: string): Pr
   for (const collection of [...getSyncedCollections(), 'mailAddresses', 'publicKeys', 'members']) {
     await eraseDocuments(firestore.collection(collection).where('workspaceId', '==', workspaceId));
   }
-  // The default subdomain stays reserved, or a stranger could take it and receive the members' mail.
+  // The default subdomain stays reserved, or another workspace could claim it and receive the members' mail.
   const domains = await firestore.collection('mailDomains').where('workspaceId', '==', workspaceId).get();
   for (const domain of domains.docs) if (domain.get('ownershipToken')) await domain.ref.delete();
   await getClaimReference(firestore, workspaceId).delete();

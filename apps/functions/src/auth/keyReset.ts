@@ -98,7 +98,7 @@ export async function approveKeyReset(
   });
 }
 
-/** Also revokes the device that asked, which may be an intruder's. */
+/** Also revokes the device that asked, which may be an attacker's. */
 export async function cancelKeyReset(context: CallerContext, memberId: string): Promise<void> {
   const { firestore } = context.services;
   await loadMember(firestore, context.caller.workspaceId, memberId);

@@ -90,7 +90,7 @@ async function applyRequestOrCancel({
   });
 }
 
-/** Applies the text/calendar part of a stored mail to its recipient's calendar. Applying it again is harmless. */
+/** Applies the text/calendar part of a stored mail to its recipient's calendar. It is idempotent. */
 export async function applyReceivedCalendar(
   services: ServerServices,
   received: ReceivedCalendar,

@@ -24,9 +24,9 @@ export async function encryptMail(
 ): Promise<{ mail: EncryptedMail; bodyKey: Uint8Array }> {
   const author = createEphemeralAuthor(nodeCrypto, await generateNodeKeyPair());
   const authorId = SERVER_AUTHOR_ID;
-  const encrypt = (kind: string, privateFields: unknown): ReturnType<typeof encryptItem> =>
+  const encryptPart = (kind: string, privateFields: unknown): ReturnType<typeof encryptItem> =>
     encryptItem(nodeCrypto, author, { context: { kind, itemId, authorId }, privateFields, readers });
-  const summary = await encrypt(SUMMARY_KIND, content.summary);
-  const body = await encrypt(BODY_KIND, content.body);
+  const summary = await encryptPart(SUMMARY_KIND, content.summary);
+  const body = await encryptPart(BODY_KIND, content.body);
   return { mail: { itemId, authorId, summary: summary.item, body: body.item }, bodyKey: body.itemKey };
 }

@@ -21,10 +21,10 @@ const envelopeSchema: z.ZodType<InboundEnvelope> = recipientSchema.extend({
 });
 
 function isAuthorized({ config }: ServerServices, request: Request): boolean {
-  const hash = (text: string): Buffer => createHash('sha256').update(text).digest();
+  const hashText = (text: string): Buffer => createHash('sha256').update(text).digest();
   return timingSafeEqual(
-    hash(request.get('Authorization') ?? ''),
-    hash(`Bearer ${config.inboundMailSecret}`),
+    hashText(request.get('Authorization') ?? ''),
+    hashText(`Bearer ${config.inboundMailSecret}`),
   );
 }
 
@@ -60,17 +60,17 @@ async function handleRequest(services: ServerServices, request: Request): Promis
 
 /** Serves the protocol of `inboundProtocol.ts`. It answers 200 only once the message is stored. */
 export const handleInboundMail: HttpHandler = async (services, request, response) => {
-  const answer = (status: number, text: string): void =>
+  const sendResponse = (status: number, text: string): void =>
     void response.status(status).set(VERDICT_HEADER, '1').type('text/plain').send(text);
-  if (!isAuthorized(services, request)) return answer(401, 'The bearer token is not inboundMailSecret');
-  if (request.method !== 'GET' && request.method !== 'POST') return answer(405, 'Use GET or POST');
+  if (!isAuthorized(services, request)) return sendResponse(401, 'The bearer token is not inboundMailSecret');
+  if (request.method !== 'GET' && request.method !== 'POST') return sendResponse(405, 'Use GET or POST');
   try {
     await handleRequest(services, request);
-    answer(200, 'OK');
+    sendResponse(200, 'OK');
   } catch (error) {
-    if (error instanceof InboundRefusal) return answer(error.status, error.message);
-    if (hasErrorCode(error, 'storage-full')) return answer(503, 'The mailbox is full');
+    if (error instanceof InboundRefusal) return sendResponse(error.status, error.message);
+    if (hasErrorCode(error, 'storage-full')) return sendResponse(503, 'The mailbox is full');
     services.logger.logError('Receiving a message failed', error);
-    answer(500, 'The message was not stored');
+    sendResponse(500, 'The message was not stored');
   }
 };

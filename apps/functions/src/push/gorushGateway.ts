@@ -31,7 +31,7 @@ export function createGorushGateway({ url, apnsTopic }: GorushOptions): PushGate
     ...(username === '' ? {} : { Authorization: `Basic ${credentials}` }),
   };
 
-  // gorush passes only `android.priority` on to FCM. At normal priority a dozing phone delays the push.
+  // gorush passes only `android.priority` on to FCM. At normal priority a phone in Doze mode delays the push.
   function buildNotification(token: string, platform: string, { title, ...data }: PushPayload): object {
     return platform === 'ios'
       ? { tokens: [token], platform: IOS_PLATFORM, topic: apnsTopic, message: title, sound: 'default', data }

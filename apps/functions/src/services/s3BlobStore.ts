@@ -14,7 +14,7 @@ export interface S3Config {
   secretAccessKey: string;
 }
 
-/** Stores each chunk as the object `{blobId}/{chunkIndex}` on any server that speaks the S3 protocol. */
+/** Stores each chunk as the object `{blobId}/{chunkIndex}` on any server that implements the S3 protocol. */
 export function createS3BlobStore({ bucketUrl, ...credentials }: S3Config): BlobStore {
   const client = new AwsClient({ ...credentials, service: 's3', retries: RETRY_COUNT });
   const baseUrl = bucketUrl.replace(/\/$/, '');

@@ -74,7 +74,7 @@ export async function requestLoginAddressCode(
   await sendCode(context.services, { purpose: 'change-login-address', loginEmail });
 }
 
-/** Also ends whatever was started with a code sent to the old address, which may be in other hands. */
+/** Also ends whatever was started with a code sent to the old address, which may be compromised. */
 export async function changeLoginAddress(
   context: CallerContext,
   { verifier, loginEmail, ...proof }: LoginAddressChange,

@@ -62,12 +62,12 @@ export async function importMessage(
   message: SourceMessage,
 ): Promise<MessageOutcome> {
   const { raw, state, exportState } = message;
-  const skip = (reason: SkippedItem['reason']): SkippedItem => ({
+  const createSkippedItem = (reason: SkippedItem['reason']): SkippedItem => ({
     reason,
     description: readSubject(raw, MAX_DESCRIPTION_LENGTH),
   });
-  if (state.isDeleted) return skip('deleted');
-  if (raw.length > limits.inboundMessageBytes) return skip('too-large');
+  if (state.isDeleted) return createSkippedItem('deleted');
+  if (raw.length > limits.inboundMessageBytes) return createSkippedItem('too-large');
 
   let parsed: ParsedMail;
   try {
@@ -76,7 +76,7 @@ export async function importMessage(
     // A retry would fail the same way and never reach the messages after this one.
     if (!(error instanceof InboundRefusal))
       services.logger.logError('Parsing an imported message failed', error);
-    return skip('unreadable');
+    return createSkippedItem('unreadable');
   }
   const labelIds = await resolveLabelIds([
     ...state.labelNames,

@@ -112,10 +112,10 @@ describe('devices', () => {
   });
 
   it.each(['pendingDevice', 'revokedDevice'])('nobody marks %s as verified', async (deviceId) => {
-    const verify = (firestore: Firestore): Promise<void> =>
+    const writeVerification = (firestore: Firestore): Promise<void> =>
       updateDoc(doc(firestore, 'devices', deviceId), { status: 'verified' });
 
-    expect(await getAllowedCallers(verify)).toEqual([]);
+    expect(await getAllowedCallers(writeVerification)).toEqual([]);
   });
 });
 
@@ -132,11 +132,12 @@ describe.each([
   const documentPath = `${collectionName}/${ownId}`;
 
   it('is created by its owner alone', async () => {
-    const create = (caller: CallerName): Promise<void> =>
+    const createAsCaller = (caller: CallerName): Promise<void> =>
       setDoc(doc(rules.callers[caller], documentPath), buildSyncedDocument(fields));
 
-    for (const caller of NON_OWNER_CALLERS) await expect(create(caller)).rejects.toMatchObject(DENIED);
-    await expect(create('owner')).resolves.toBeUndefined();
+    for (const caller of NON_OWNER_CALLERS)
+      await expect(createAsCaller(caller)).rejects.toMatchObject(DENIED);
+    await expect(createAsCaller('owner')).resolves.toBeUndefined();
   });
 
   it('is read by its owner alone', async () => {
@@ -147,11 +148,12 @@ describe.each([
 
   it('is updated by its owner alone', async () => {
     await rules.seedDocument(documentPath, buildSyncedDocument(fields));
-    const update = (caller: CallerName): Promise<void> =>
+    const updateAsCaller = (caller: CallerName): Promise<void> =>
       updateDoc(doc(rules.callers[caller], documentPath), buildSyncedUpdate(changedFields));
 
-    for (const caller of NON_OWNER_CALLERS) await expect(update(caller)).rejects.toMatchObject(DENIED);
-    await expect(update('owner')).resolves.toBeUndefined();
+    for (const caller of NON_OWNER_CALLERS)
+      await expect(updateAsCaller(caller)).rejects.toMatchObject(DENIED);
+    await expect(updateAsCaller('owner')).resolves.toBeUndefined();
   });
 
   it('cannot occupy the id of another member', async () => {

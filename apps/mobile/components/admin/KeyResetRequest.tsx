@@ -21,7 +21,7 @@ export function KeyResetRequest({
   const name = useMember(memberId)?.displayName ?? 'A member';
   const canApprove = keyReset.effectiveAt === null && memberId !== identity.memberId;
 
-  const approve = (): void =>
+  const approveReset = (): void =>
     runAccountAction({
       confirmation: {
         title: `Approve the reset for ${name}?`,
@@ -33,7 +33,7 @@ export function KeyResetRequest({
       run: () => api.callOperation('approveKeyReset', { memberId, deviceId: keyReset.deviceId }),
       successMessage: 'Key reset approved',
     });
-  const decline = (): void =>
+  const declineReset = (): void =>
     runAccountAction({
       run: () => api.callOperation('declineKeyReset', { memberId }),
       successMessage: 'Key reset cancelled',
@@ -48,10 +48,10 @@ export function KeyResetRequest({
       actions={
         canApprove
           ? [
-              { label: 'Decline', onPress: decline },
-              { label: 'Approve', onPress: approve },
+              { label: 'Decline', onPress: declineReset },
+              { label: 'Approve', onPress: approveReset },
             ]
-          : [{ label: 'Cancel the reset', onPress: decline }]
+          : [{ label: 'Cancel the reset', onPress: declineReset }]
       }
     />
   );

@@ -79,12 +79,12 @@ function InvitationActions({ member }: { member: Member }): ReactElement {
   const navigation = useAppNavigation();
   const { runAccountAction, isPending } = useAccountAction();
 
-  const resend = (): void =>
+  const handleResend = (): void =>
     runAccountAction({
       run: () => api.callOperation('resendInvitation', { memberId: member.id }),
       successMessage: 'Invitation sent',
     });
-  const cancel = (): void =>
+  const handleCancel = (): void =>
     runAccountAction({
       confirmation: buildCancellationConfirmation(member),
       run: () => admin.cancelInvitation(member.id).then(() => navigation.goBack()),
@@ -93,13 +93,13 @@ function InvitationActions({ member }: { member: Member }): ReactElement {
 
   return (
     <Card>
-      <CardRow icon={Send} label="Resend invitation" isDisabled={isPending} onPress={resend} />
+      <CardRow icon={Send} label="Resend invitation" isDisabled={isPending} onPress={handleResend} />
       <CardRow
         icon={UserMinus}
         label="Cancel invitation"
         isDestructive
         isDisabled={isPending}
-        onPress={cancel}
+        onPress={handleCancel}
       />
     </Card>
   );
@@ -112,7 +112,7 @@ function ActiveMemberActions({ member }: { member: Member }): ReactElement {
   const memberId = member.id;
   const devicesQuery = useOperationQuery('listMemberDevices', { memberId });
 
-  const remove = (): void =>
+  const handleRemove = (): void =>
     runAccountAction({
       confirmation: buildRemovalConfirmation(member),
       run: () => admin.removeMember(memberId).then(() => navigation.goBack()),
@@ -141,7 +141,7 @@ function ActiveMemberActions({ member }: { member: Member }): ReactElement {
             label="Remove from workspace"
             isDestructive
             isDisabled={isPending}
-            onPress={remove}
+            onPress={handleRemove}
           />
         </Card>
       )}

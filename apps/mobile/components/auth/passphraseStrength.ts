@@ -10,7 +10,7 @@ const REPEATED_FRAGMENTS = /(.+?)\1+/gu;
 const CHARACTER_CLASSES = [/[a-z]/, /[A-Z]/, /\d/, /[^a-zA-Z\d]/];
 const MAX_INSPECTED_LENGTH = 128;
 
-/** Counts the characters that a guesser cannot predict from a common word, a repetition or a sequence. */
+/** Counts the characters that an attacker cannot predict from a common word, a repetition or a sequence. */
 function countUnpredictableCharacters(passphrase: string): number {
   const text = passphrase
     .slice(0, MAX_INSPECTED_LENGTH)

@@ -23,21 +23,21 @@ export function useDecryptedFile(loadFile: LoadFile | null): DecryptedFile {
   useEffect(() => {
     if (loadFile === null) return undefined;
     const controller = new AbortController();
-    const report = (next: Outcome): void => {
+    const reportOutcome = (next: Outcome): void => {
       if (!controller.signal.aborted) setOutcome(next);
     };
     const loading = loadFile({
       signal: controller.signal,
-      onProgress: (progress) => report({ status: 'loading', progress }),
+      onProgress: (progress) => reportOutcome({ status: 'loading', progress }),
     }).then(
       (file) => {
-        report({ status: 'ready', file });
+        reportOutcome({ status: 'ready', file });
         return file;
       },
       (error: unknown) => {
         const errorCode = getErrorCode(error);
         if (errorCode === 'internal') services.logger.logError('Opening a file failed', error);
-        report({ status: 'error', errorCode });
+        reportOutcome({ status: 'error', errorCode });
         return null;
       },
     );

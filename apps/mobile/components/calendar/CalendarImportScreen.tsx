@@ -73,7 +73,7 @@ export function CalendarImportScreen({ navigation, route }: ScreenProps<'Calenda
   const { file } = route.params;
   const { preview, progress, isImporting, startImport } = useCalendarImport(file);
   const header = <Header title="Import events" subtitle={file.name} onClose={navigation.goBack} />;
-  const close = (): void => navigation.goBack();
+  const closeScreen = (): void => navigation.goBack();
 
   if (preview.isError) {
     return (
@@ -82,7 +82,7 @@ export function CalendarImportScreen({ navigation, route }: ScreenProps<'Calenda
           icon={FileX}
           title="This file cannot be imported"
           message={getErrorMessage(preview.error)}
-          action={{ label: 'Go back', onPress: close }}
+          action={{ label: 'Go back', onPress: closeScreen }}
         />
       </Screen>
     );
@@ -96,7 +96,7 @@ export function CalendarImportScreen({ navigation, route }: ScreenProps<'Calenda
             {label}
           </Text>
           <ProgressBar progress={progress} label={label} />
-          <Button label="Cancel" variant="plain" onPress={close} />
+          <Button label="Cancel" variant="plain" onPress={closeScreen} />
         </Stack>
       </Screen>
     );
@@ -112,7 +112,7 @@ export function CalendarImportScreen({ navigation, route }: ScreenProps<'Calenda
           onPress={() => startImport(data)}
         />
       ) : (
-        <Button label="Done" isFlexible onPress={close} />
+        <Button label="Done" isFlexible onPress={closeScreen} />
       )}
     </BottomBar>
   );

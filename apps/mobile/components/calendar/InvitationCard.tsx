@@ -39,7 +39,7 @@ function ReadableInvitation({ mail, message }: { mail: Mail; message: CalendarMe
   const occurrence = event && getMailedOccurrence(event, message, today, timeZone);
   const isAnswerable = response !== null && member !== undefined;
 
-  async function respond(
+  async function sendResponse(
     shownEvent: EventFields,
     address: string,
     answer: 'accepted' | 'declined',
@@ -68,7 +68,10 @@ function ReadableInvitation({ mail, message }: { mail: Mail; message: CalendarMe
         </Fact>
       )}
       {event && isAnswerable && (
-        <ResponseButtons response={response} onRespond={(answer) => respond(event, member.email, answer)} />
+        <ResponseButtons
+          response={response}
+          onRespond={(answer) => sendResponse(event, member.email, answer)}
+        />
       )}
       {event && canAdd && (
         <Button

@@ -30,7 +30,7 @@ const InvitationRow = memo(function InvitationRow({
   const organizer = useOrganizer(event);
   const occurrence = getRelevantOccurrence(event, today, useFormatters().locale.timeZone);
 
-  async function respond(response: 'accepted' | 'declined'): Promise<void> {
+  async function sendResponse(response: 'accepted' | 'declined'): Promise<void> {
     await calendar.respond(event.id, response);
     toast.show(`Invitation ${response}`);
   }
@@ -51,7 +51,7 @@ const InvitationRow = memo(function InvitationRow({
         </Touchable>
         <EventFacts occurrence={occurrence} />
         <Conflicts occurrence={occurrence} />
-        <ResponseButtons response="pending" onRespond={respond} />
+        <ResponseButtons response="pending" onRespond={sendResponse} />
       </Card>
     </Stack>
   );

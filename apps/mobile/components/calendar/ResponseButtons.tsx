@@ -15,7 +15,7 @@ export function ResponseButtons({ response, onRespond }: ResponseButtonsProps): 
   const { chat } = useSession();
   const { runAction } = usePendingAction();
 
-  function respond(answer: 'accepted' | 'declined'): void {
+  function sendResponse(answer: 'accepted' | 'declined'): void {
     if (answer === response) return;
     runAction(async () => {
       await onRespond(answer);
@@ -32,7 +32,7 @@ export function ResponseButtons({ response, onRespond }: ResponseButtonsProps): 
         variant={response === 'declined' ? 'secondary' : 'primary'}
         size="medium"
         isFlexible
-        onPress={() => respond('accepted')}
+        onPress={() => sendResponse('accepted')}
       />
       <Button
         label={response === 'declined' ? 'Declined' : 'Decline'}
@@ -40,7 +40,7 @@ export function ResponseButtons({ response, onRespond }: ResponseButtonsProps): 
         variant={response === 'declined' ? 'primary' : 'secondary'}
         size="medium"
         isFlexible
-        onPress={() => respond('declined')}
+        onPress={() => sendResponse('declined')}
       />
     </Row>
   );

@@ -41,10 +41,10 @@ export function useDeleteEvent(occurrence: Occurrence): () => void {
 
   async function removeInvitation(): Promise<void> {
     const isAccepted = !event.isCancelled && getMemberResponse(event, identity.memberId) === 'accepted';
-    const tellsOrganizer = event.organizer === null || isAccepted;
+    const notifiesOrganizer = event.organizer === null || isAccepted;
     const isConfirmed = await dialogs.confirm({
       title: `Remove "${title}"?`,
-      message: tellsOrganizer
+      message: notifiesOrganizer
         ? 'It leaves your calendar, and the organizer sees that you declined.'
         : 'It leaves your calendar.',
       confirmLabel: 'Remove',

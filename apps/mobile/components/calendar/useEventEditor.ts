@@ -86,7 +86,7 @@ export function useEventEditor(occurrence: Occurrence | undefined, params: Edito
     });
   }
 
-  function submit(input: EventForm): void {
+  function submitForm(input: EventForm): void {
     if (occurrence === undefined) return runAction(() => createEvent(input));
     if (JSON.stringify(input) === JSON.stringify(eventFormSchema.safeParse(defaultValues).data))
       return navigation.goBack();
@@ -99,7 +99,7 @@ export function useEventEditor(occurrence: Occurrence | undefined, params: Edito
   function save(): void {
     if (!attendeeInput.commitText()) return;
     Keyboard.dismiss();
-    void form.handleSubmit(submit)();
+    void form.handleSubmit(submitForm)();
   }
 
   return { form, values, changeValues, attendeeInput, save, isSaving: isPending };

@@ -23,7 +23,7 @@ interface ThreadState {
 export interface ThreadActions {
   /** Archive, or back to the inbox. Drafts have none. */
   filing: ThreadAction | undefined;
-  /** To Trash, or for good where there is no way further down. */
+  /** Moves to Trash, or deletes permanently where that move does not apply. */
   deletion: ThreadAction;
   markAsSpam(): void;
   getMenuActions(state: ThreadState): ThreadAction[];

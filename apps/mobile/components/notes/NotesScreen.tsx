@@ -53,7 +53,7 @@ export function NotesScreen({ navigation }: ScreenProps<'Notes'>): ReactElement 
       <Banner
         icon={Trash}
         message={TRASH_NOTICE}
-        actions={[{ label: 'Empty', onPress: () => actions.deleteForGood(listedNotes) }]}
+        actions={[{ label: 'Empty', onPress: () => actions.deletePermanently(listedNotes) }]}
       />
     </Stack>
   );

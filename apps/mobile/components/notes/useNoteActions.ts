@@ -12,7 +12,7 @@ export interface NoteActions {
   togglePin(note: Note): void;
   moveToTrash(note: Note): void;
   restore(note: Note): void;
-  deleteForGood(notes: readonly Note[]): void;
+  deletePermanently(notes: readonly Note[]): void;
   showMenu(note: Note): void;
 }
 
@@ -33,7 +33,7 @@ export function useNoteActions(): NoteActions {
       });
     }
 
-    function deleteForGood(deletedNotes: readonly Note[]): void {
+    function deletePermanently(deletedNotes: readonly Note[]): void {
       const [first, second] = deletedNotes;
       const name = first && !second ? `“${getNoteTitle(first)}”` : `${deletedNotes.length} notes`;
       runAction(async () => {
@@ -43,7 +43,7 @@ export function useNoteActions(): NoteActions {
           confirmLabel: 'Delete for good',
           isDestructive: true,
         });
-        if (isConfirmed) await notes.deleteForGood(deletedNotes);
+        if (isConfirmed) await notes.deletePermanently(deletedNotes);
       });
     }
 
@@ -64,12 +64,12 @@ export function useNoteActions(): NoteActions {
                 label: 'Delete for good',
                 icon: Trash,
                 isDestructive: true,
-                onPress: () => deleteForGood([note]),
+                onPress: () => deletePermanently([note]),
               },
             ];
       dialogs.showActions(actions, { title: getNoteTitle(note) });
     }
 
-    return { togglePin, moveToTrash, restore, deleteForGood, showMenu };
+    return { togglePin, moveToTrash, restore, deletePermanently, showMenu };
   }, [notes, runAction, dialogs, toast]);
 }

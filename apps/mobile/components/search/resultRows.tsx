@@ -45,7 +45,7 @@ function MailRow({ record, ...match }: RecordRowProps<MailMessage>): ReactElemen
   const { id, threadId, folder, status } = record;
   const senderName = status === 'draft' ? 'Draft' : getSenderName(record);
   const hasWarning = hasSenderWarning(record);
-  const isSetAside = folder === 'spam' || folder === 'trash';
+  const isSpamOrTrash = folder === 'spam' || folder === 'trash';
   return (
     <HitRow
       {...match}
@@ -59,10 +59,10 @@ function MailRow({ record, ...match }: RecordRowProps<MailMessage>): ReactElemen
           : navigation.navigate('MailThread', { threadId, messageId: id, folder })
       }
     >
-      {(hasWarning || isSetAside) && (
+      {(hasWarning || isSpamOrTrash) && (
         <Row gap="xs" wrap>
           {hasWarning && <Tag label={SENDER_WARNING_TITLE} tone="danger" />}
-          {isSetAside && <Tag label={FOLDERS[folder].label} icon={FOLDERS[folder].icon} />}
+          {isSpamOrTrash && <Tag label={FOLDERS[folder].label} icon={FOLDERS[folder].icon} />}
         </Row>
       )}
     </HitRow>

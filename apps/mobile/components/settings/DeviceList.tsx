@@ -29,7 +29,7 @@ function DeviceRow({
       <CardRow {...rowProps} description={platform} trailing={<Tag tone="success" label="This device" />} />
     );
 
-  const revoke = (): void =>
+  const handleRevoke = (): void =>
     runAccountAction({
       confirmation: {
         title: `Revoke ${name}?`,
@@ -49,7 +49,7 @@ function DeviceRow({
       aria-label={`Revoke ${name}`}
       isDestructive
       isLoading={isPending}
-      onPress={revoke}
+      onPress={handleRevoke}
     />
   );
   return (

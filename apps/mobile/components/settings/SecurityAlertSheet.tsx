@@ -22,24 +22,24 @@ export function SecurityAlertSheet(): ReactElement {
     if (alert) refreshQueries();
   }, [alert, refreshQueries]);
 
-  function dismiss(): void {
+  function dismissAlert(): void {
     if (alert) runAction(() => securityAlerts.dismiss(alert.id));
   }
 
-  function review(): void {
-    dismiss();
+  function reviewAlert(): void {
+    dismissAlert();
     if (content) navigationRef.navigate(content.reviewRoute);
   }
 
   return (
     <Sheet
       visible={content !== undefined}
-      onClose={dismiss}
+      onClose={dismissAlert}
       title={content?.title}
       message={content?.message}
     >
-      {content && <Button label={content.reviewLabel} onPress={review} />}
-      <Button variant="secondary" label="Close" onPress={dismiss} />
+      {content && <Button label={content.reviewLabel} onPress={reviewAlert} />}
+      <Button variant="secondary" label="Close" onPress={dismissAlert} />
     </Sheet>
   );
 }

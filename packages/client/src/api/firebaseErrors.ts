@@ -2,7 +2,7 @@ import { AppError, type ErrorCode } from '@waxwing/core/errors';
 import { FirebaseError } from 'firebase/app';
 
 const errorCodesByFirebaseCode: Record<string, ErrorCode> = {
-  // Firestore's transient codes. As `internal` they would make the sync skip a document for good.
+  // Firestore's transient codes. As `internal` they would make the sync skip a document permanently.
   aborted: 'offline',
   cancelled: 'offline',
   internal: 'offline',

@@ -22,7 +22,7 @@ export function createHttpBlobStore(api: Api, signal?: AbortSignal): BlobStore {
     }
   }
 
-  async function exchange(method: string, path: string, body?: Uint8Array): Promise<Uint8Array> {
+  async function sendBlobRequest(method: string, path: string, body?: Uint8Array): Promise<Uint8Array> {
     const response = await api.fetchAuthorized(`handleBlobRequest/${path}`, {
       method,
       signal,
@@ -40,7 +40,7 @@ export function createHttpBlobStore(api: Api, signal?: AbortSignal): BlobStore {
   }
 
   function fetchContent(method: string, path: string, body?: Uint8Array): Promise<Uint8Array> {
-    return applyTimeout(exchange(method, path, body), REQUEST_TIMEOUT_MS);
+    return applyTimeout(sendBlobRequest(method, path, body), REQUEST_TIMEOUT_MS);
   }
 
   async function sendRequest(method: string, path: string, body?: Uint8Array): Promise<void> {

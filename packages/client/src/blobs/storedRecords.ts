@@ -14,7 +14,7 @@ export function createStoredRecords<Item>(storage: EncryptedStorage, name: strin
   const { setRecords, ...records } = createRecordMap<Item>();
   let loading: Promise<void> | undefined;
 
-  async function load(): Promise<void> {
+  async function loadRecords(): Promise<void> {
     try {
       await segments.load();
     } catch (error) {
@@ -24,7 +24,7 @@ export function createStoredRecords<Item>(storage: EncryptedStorage, name: strin
     setRecords(segments.getIds().map((id) => [id, segments.get(id)]));
   }
 
-  const waitUntilLoaded = (): Promise<void> => (loading ??= load());
+  const waitUntilLoaded = (): Promise<void> => (loading ??= loadRecords());
 
   return {
     ...records,

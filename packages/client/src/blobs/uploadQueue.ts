@@ -135,7 +135,7 @@ export function createUploadQueue(
   }
 
   // A mutation that is being replayed may have just seen the upload unfinished, and would then back off.
-  function wakeWaitingMutations(): void {
+  function retryWaitingMutations(): void {
     runInBackground('Resuming replay', async () => {
       await sync.replayer.waitUntilIdle();
       sync.replayer.retry();
@@ -146,14 +146,14 @@ export function createUploadQueue(
     for (let attemptCount = 1; !signal.aborted; attemptCount++) {
       try {
         await attemptUpload(blobId, signal);
-        return wakeWaitingMutations();
+        return retryWaitingMutations();
       } catch (error) {
         if (signal.aborted) return;
         const errorCode = getErrorCode(error);
         if (errorCode === 'internal') logger.logError(`Uploading blobId ${blobId} failed`, error);
         if (!TRANSIENT_ERROR_CODES.includes(errorCode)) {
           updateUpload(blobId, { status: 'failed', errorCode });
-          return wakeWaitingMutations();
+          return retryWaitingMutations();
         }
         updateUpload(blobId, { status: 'waiting' });
         await waitForNextAttempt(attemptCount, signal);

@@ -32,7 +32,7 @@ interface PlanOptions {
 }
 
 function hasReminder(event: CalendarEvent, memberId: string): boolean {
-  // Otherwise any stranger could ring the phone by mailing an invitation.
+  // Otherwise any sender could trigger a notification by mailing an invitation.
   const isUnansweredMail = event.organizer !== null && getMemberResponse(event, memberId) === 'pending';
   return getMemberReminder(event, memberId) !== null && !isUnansweredMail && isAttending(event, memberId);
 }
@@ -68,10 +68,10 @@ export function planReminders(index: EventIndex, options: PlanOptions): Schedule
     }
     firstDay += dayCount;
     // An event of the next window can have its reminder in the last days of this one.
-    const settled = [...reminders.values()].filter(
+    const finalReminders = [...reminders.values()].filter(
       ({ fireAt }) => getDay(fireAt, timeZone) < firstDay - LEAD_DAY_COUNT,
     );
-    if (settled.length >= maxCount) break;
+    if (finalReminders.length >= maxCount) break;
   }
   return [...reminders.values()].sort((first, second) => first.fireAt - second.fireAt).slice(0, maxCount);
 }

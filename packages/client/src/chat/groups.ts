@@ -3,7 +3,7 @@ import {
   applyGroupChange,
   EMPTY_GROUP,
   groupChangeSchema,
-  isVouchingChange,
+  isConfirmingChange,
   type GroupChange,
   type GroupEventContent,
   type GroupForm,
@@ -24,7 +24,7 @@ export interface Groups {
   addMembers(conversationId: string, memberIds: string[]): Promise<void>;
   removeMembers(conversationId: string, memberIds: string[]): Promise<void>;
   leaveGroup(conversationId: string): Promise<void>;
-  /** Vouches for `memberIds`, the unconfirmed members that the user was shown. */
+  /** Confirms `memberIds`, the unconfirmed members that the user was shown. */
   confirmMembers(conversationId: string, memberIds: string[]): Promise<void>;
 }
 
@@ -41,7 +41,7 @@ export function createGroups(context: SessionContext, membership: Membership): G
 
   function getEventReaderIds(conversationId: string, current: GroupState, change: GroupChange): string[] {
     const unconfirmedIds = membership.getUnconfirmedMemberIds(conversationId);
-    if (!isVouchingChange(change)) {
+    if (!isConfirmingChange(change)) {
       // Nobody's changed key or unconfirmed membership may keep a member from leaving or removing them.
       const isReachable = (id: string): boolean =>
         !unconfirmedIds.includes(id) && ['verified', 'unverified'].includes(keyring.pins.getKeyStatus(id));

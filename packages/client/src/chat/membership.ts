@@ -121,7 +121,7 @@ export function createMembership(context: SessionContext): Membership {
   pins.records.subscribe(invalidateRosters);
   eventsByConversation.store.subscribe(() => {
     invalidateRosters();
-    // A send can be refused between the arrival of a member list and of the event that vouches for it.
+    // A send can be refused between the arrival of a member list and of the event that confirms it.
     sync.replayer.retry();
   });
 

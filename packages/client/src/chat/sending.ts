@@ -25,7 +25,7 @@ export interface Sending {
   retrySend(messageId: string): void;
 }
 
-/** Other refusals usually pass at the first retry, and are not worth showing until then. */
+/** Other refusals usually end at the first retry, so they are not shown until then. */
 const LASTING_ERROR_CODES: ErrorCode[] = [
   'key-changed',
   'not-in-conversation',

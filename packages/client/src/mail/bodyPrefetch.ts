@@ -68,7 +68,7 @@ export function startBodyPrefetch(
     await storedIds.flush();
   }
 
-  function reconcile(messageIds: readonly string[]): void {
+  function reconcileBodies(messageIds: readonly string[]): void {
     const getMissing = (id: string): MailMessage | undefined => {
       const message = messages.get(id);
       return message?.draft === null && !storedIds.get(id) ? message : undefined;
@@ -79,22 +79,22 @@ export function startBodyPrefetch(
     runInBackground('Fetching mail bodies', fetchMissingBodies);
   }
 
-  async function start(): Promise<void> {
+  async function startPrefetch(): Promise<void> {
     await messages.waitUntilLoaded();
     await storedIds.load();
-    messages.subscribe((changes) => reconcile(changes.map(({ id }) => id)));
+    messages.subscribe((changes) => reconcileBodies(changes.map(({ id }) => id)));
     connection.store.subscribe(() => runInBackground('Fetching mail bodies', fetchMissingBodies));
     for (const messageIds of splitIntoBatches(
       [...messages.store.getState().records.keys(), ...storedIds.getIds()],
       RECONCILE_BATCH_SIZE,
     )) {
       if (isStopped) return;
-      reconcile(messageIds);
+      reconcileBodies(messageIds);
       await yieldToEventLoop();
     }
   }
 
-  runInBackground('Starting the mail body prefetch', start);
+  runInBackground('Starting the mail body prefetch', startPrefetch);
   context.onStop(() => {
     isStopped = true;
   });

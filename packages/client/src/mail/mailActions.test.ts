@@ -15,7 +15,7 @@ const SELECTION = { folder: 'inbox', threadIds: ['thread'] } as const;
 function createLoadingMailbox() {
   const records = createRecordMap<MailMessage>();
   const status = createStore(() => ({ isLoaded: false }));
-  const store = (messages: MailMessage[]): void =>
+  const storeMessages = (messages: MailMessage[]): void =>
     records.setRecords(messages.map((message) => [message.id, message]));
   const messages = {
     ...records,
@@ -23,14 +23,16 @@ function createLoadingMailbox() {
     waitUntilLoaded: () => waitForState(status, ({ isLoaded }) => isLoaded),
     buildUpdate: (id: string, fields: object) => ({ ...records.get(id), ...fields }),
   } as unknown as Collection<MailMessage>;
-  const context = { sync: { defineAction: () => undefined, commit: store } } as unknown as MailContext;
+  const context = {
+    sync: { defineAction: () => undefined, commit: storeMessages },
+  } as unknown as MailContext;
   const actions = createMailActions(context, messages, createThreadIndex(records));
-  store([buildMailMessage({ id: 'newer', receivedAt: 2 })]);
+  storeMessages([buildMailMessage({ id: 'newer', receivedAt: 2 })]);
   return {
     actions,
     getFolders: () => records.getAll().map(({ folder }) => folder),
     finishLoading() {
-      store([buildMailMessage({ id: 'older', receivedAt: 1 })]);
+      storeMessages([buildMailMessage({ id: 'older', receivedAt: 1 })]);
       status.setState({ isLoaded: true });
     },
   };

@@ -27,7 +27,7 @@ export interface MailActions {
   setThreadsRead(selection: ThreadSelection, read: boolean): Promise<void>;
   setThreadsStarred(selection: ThreadSelection, starred: boolean): Promise<void>;
   setThreadsLabel(selection: ThreadSelection, labelId: string, isApplied: boolean): Promise<void>;
-  /** Deletes the threads' messages in that folder for good. */
+  /** Deletes the threads' messages in that folder permanently. */
   deleteThreads(selection: ThreadSelection): Promise<void>;
   deleteMessages(messageIds: readonly string[]): Promise<void>;
   emptyFolder(folder: 'trash' | 'spam'): Promise<void>;

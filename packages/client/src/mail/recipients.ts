@@ -10,7 +10,7 @@ export interface Recipient {
   name: string;
   /**
    * The one member behind the address, to whom mail is end-to-end encrypted. Null for an outside address,
-   * and for a group, since only the server vouches for who is in it.
+   * and for a group, since only the server asserts its membership.
    */
   memberId: string | null;
   /** The members to whom mail for this address is encrypted. Empty when it goes out over SMTP. */

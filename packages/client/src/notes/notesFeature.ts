@@ -27,7 +27,7 @@ export interface NotesFeature {
   setPinned(noteId: string, isPinned: boolean): Promise<void>;
   moveToTrash(noteId: string): Promise<void>;
   restore(noteId: string): Promise<void>;
-  deleteForGood(notes: readonly Note[]): Promise<void>;
+  deletePermanently(notes: readonly Note[]): Promise<void>;
 }
 
 export function createNotesFeature({
@@ -92,7 +92,7 @@ export function createNotesFeature({
     setPinned: (noteId, isPinned) => records.update(noteId, { isPinned }),
     moveToTrash: (noteId) => records.update(noteId, { trashedAt: connection.getServerTime() }),
     restore: (noteId) => records.update(noteId, { trashedAt: null }),
-    deleteForGood: (notes) =>
+    deletePermanently: (notes) =>
       sync.commit(notes.map(({ id, textId }) => ({ ...records.buildDelete(id), fields: { textId } }))),
   };
 }

@@ -7,7 +7,7 @@ import type { SessionContext } from '../sessionContext';
 import { createTables, INDEX_FORMAT_VERSION } from './indexTables';
 
 const KEY_STORAGE_KEY = 'search/databaseKey';
-/** SQLite's messages for a file that a retry cannot mend, unlike a full disk or a lock. */
+/** SQLite's messages for a file that a retry cannot repair, unlike a full disk or a lock. */
 const DAMAGE_MESSAGE =
   /malformed|corrupt|not a database|no such (table|column)|vtable constructor|file format/i;
 

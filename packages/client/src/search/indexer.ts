@@ -164,10 +164,10 @@ export function startIndexer(context: SessionContext, sources: Record<SearchKind
       if (!isStopped) publishStatus();
     }
     // Work can arrive between the last check of the queues and the end of this run.
-    wake();
+    requestIndexing();
   }
 
-  function wake(): void {
+  function requestIndexing(): void {
     if (!isRunning && !isStopped && retryTimer === undefined && queues.some(hasWork))
       context.runInBackground('Indexing for search', runIndexing);
   }
@@ -175,22 +175,22 @@ export function startIndexer(context: SessionContext, sources: Record<SearchKind
   function retry(): void {
     clearTimeout(retryTimer);
     retryTimer = undefined;
-    wake();
+    requestIndexing();
   }
 
   function checkAllAgain(): void {
     for (const queue of queues) if (queue.state === 'checked') queue.state = 'unchecked';
-    wake();
+    requestIndexing();
   }
 
   async function watchSource(queue: KindQueue): Promise<void> {
     await queue.source.waitUntilLoaded();
     queue.source.subscribe((ids) => {
       for (const id of ids) queue.pendingIds.add(id);
-      wake();
+      requestIndexing();
     });
     queue.state = 'unchecked';
-    wake();
+    requestIndexing();
   }
 
   for (const queue of queues) context.runInBackground(`Watching ${queue.kind}`, () => watchSource(queue));

@@ -15,11 +15,15 @@ export interface NamedRecords {
 /** Replaces `me` in `from:me` and `to:me` with the member's address. */
 export function resolveOwnAddress(query: SearchQuery, ownAddress: string): SearchQuery {
   const ownTokens = splitIntoTokens(ownAddress);
-  const resolve = (phrase: Phrase): Phrase =>
+  const resolvePhrase = (phrase: Phrase): Phrase =>
     phrase.tokens.join(' ') === 'me' && ownTokens.length > 0
       ? { tokens: ownTokens, isPrefix: false }
       : phrase;
-  return { ...query, senders: query.senders.map(resolve), recipients: query.recipients.map(resolve) };
+  return {
+    ...query,
+    senders: query.senders.map(resolvePhrase),
+    recipients: query.recipients.map(resolvePhrase),
+  };
 }
 
 /** A token has no ASCII punctuation, and inside quotes FTS5 reads no keyword, so input stays text. */

@@ -6,7 +6,7 @@ import type { DeviceSettings } from './deviceSettings';
 export interface SecurityAlerts {
   /** What this device has yet to show, oldest first. */
   store: StoreApi<{ alerts: SecurityAlert[] }>;
-  /** Only on this device: an intruder's device must not be able to silence the others. */
+  /** Only on this device: an attacker's device must not be able to silence the others. */
   dismiss(alertId: string): Promise<void>;
 }
 

@@ -41,7 +41,7 @@ function orderFromBothEnds<Value>(segments: readonly Segment<Value>[]): Segment<
   return [...segments].sort((first, second) => getRank(first) - getRank(second));
 }
 
-function hasRoom(segment: Segment<unknown>, length: number, maxLength: number): boolean {
+function hasCapacity(segment: Segment<unknown>, length: number, maxLength: number): boolean {
   return segment.entries.size === 0 || segment.length + length <= maxLength;
 }
 
@@ -107,9 +107,9 @@ export function createSegmentStore<Value>(storage: EncryptedStorage, name: strin
 
   function chooseSegment(previousSegment: Segment<Value> | undefined, length: number): Segment<Value> {
     // An entry's own segment has extra room, so that a typical edit rewrites only that segment.
-    if (previousSegment && hasRoom(previousSegment, length, 2 * SEGMENT_LENGTH)) return previousSegment;
+    if (previousSegment && hasCapacity(previousSegment, length, 2 * SEGMENT_LENGTH)) return previousSegment;
     const lastSegment = segments.at(-1);
-    if (lastSegment && hasRoom(lastSegment, length, SEGMENT_LENGTH)) return lastSegment;
+    if (lastSegment && hasCapacity(lastSegment, length, SEGMENT_LENGTH)) return lastSegment;
     const newSegment = createSegment<Value>(segments.length);
     segments.push(newSegment);
     return newSegment;

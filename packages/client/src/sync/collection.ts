@@ -117,15 +117,18 @@ export function createCollection<Item extends SyncedRecord>(
 
   function requireSynced(): Promise<void> {
     return new Promise((resolve, reject) => {
-      const unsubscribers = [sync.status.subscribe(settle), connection.store.subscribe(settle)];
-      function settle(): void {
+      const unsubscribers = [
+        sync.status.subscribe(checkSyncStatus),
+        connection.store.subscribe(checkSyncStatus),
+      ];
+      function checkSyncStatus(): void {
         const { isComplete, isCurrent, errorCode } = sync.status.getState();
         if (isComplete && isCurrent) resolve();
         else if (errorCode === null && connection.store.getState().status !== 'offline') return;
         else reject(new AppError('offline', `${definition.name} is not synced; errorCode is ${errorCode}`));
         for (const unsubscribe of unsubscribers) unsubscribe();
       }
-      settle();
+      checkSyncStatus();
     });
   }
 

@@ -162,7 +162,7 @@ export function createCollectionSync<Item extends SyncedRecord>(
     if (progress) await saveProgress({ ...progress, backfillPosition });
   }
 
-  async function backfill(signal: AbortSignal): Promise<void> {
+  async function backfillDocuments(signal: AbortSignal): Promise<void> {
     while (!signal.aborted && progress && progress.backfillPosition !== 'complete') {
       const position = progress.backfillPosition;
       const pageSize = position === 'start' ? FIRST_PAGE_SIZE : PAGE_SIZE;
@@ -180,15 +180,15 @@ export function createCollectionSync<Item extends SyncedRecord>(
     }
   }
 
-  async function synchronize(signal: AbortSignal): Promise<void> {
+  async function synchronizeCollection(signal: AbortSignal): Promise<void> {
     await runExclusively(loadStoredRecords);
     if (signal.aborted || !connection.isOnline()) return;
-    // A cursor from a device clock that ran ahead would skip changes for good.
+    // A cursor from a device clock that ran ahead would skip changes permanently.
     const now = connection.getConnectedAt();
     const cursor = await runExclusively(prepareCursor, now);
     if (signal.aborted) return;
     listenForChanges(cursor, now, signal);
-    await backfill(signal);
+    await backfillDocuments(signal);
   }
 
   function stop(): void {
@@ -204,7 +204,7 @@ export function createCollectionSync<Item extends SyncedRecord>(
 
   function restart(): void {
     const signal = renewRun();
-    synchronize(signal).catch((error: unknown) => handleFailure(error, signal));
+    synchronizeCollection(signal).catch((error: unknown) => handleFailure(error, signal));
   }
 
   function handleFailure(error: unknown, signal: AbortSignal): void {

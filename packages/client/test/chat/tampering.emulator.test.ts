@@ -235,7 +235,7 @@ describe('a substituted public key', () => {
 });
 
 describe('a reader that the server added to a group', () => {
-  async function createInfiltratedGroup(): Promise<string> {
+  async function createTamperedGroup(): Promise<string> {
     const groupId = await createTestGroup(maya, [dana]);
     const memberIds = getMemberIds(maya, dana, priya);
     await editDocument(backend, `conversations/${groupId}`, { memberIds, readerIds: memberIds });
@@ -244,13 +244,13 @@ describe('a reader that the server added to a group', () => {
   }
 
   it('is reported as unconfirmed', async () => {
-    const groupId = await createInfiltratedGroup();
+    const groupId = await createTamperedGroup();
 
     expect(maya.session.chat.membership.getUnconfirmedMemberIds(groupId)).toEqual(getMemberIds(priya));
   });
 
   it('gets no key: the send waits until a member removes them', async () => {
-    const groupId = await createInfiltratedGroup();
+    const groupId = await createTamperedGroup();
     const messageId = await maya.session.chat.sendMessage(groupId, { text: 'secret' });
     await waitUntil(() => maya.session.chat.getSendError(messageId) === 'group-members-unconfirmed');
 
@@ -262,8 +262,8 @@ describe('a reader that the server added to a group', () => {
     );
   });
 
-  it('cannot vouch for themselves', async () => {
-    const conversationId = await createInfiltratedGroup();
+  it('cannot confirm their own membership', async () => {
+    const conversationId = await createTamperedGroup();
     const group = { title: 'Launch team', memberIds: getMemberIds(maya, dana, priya) };
     const content: GroupEventContent = {
       sequence: 2,
@@ -283,7 +283,7 @@ describe('a reader that the server added to a group', () => {
   });
 
   it('writes only unverified messages', async () => {
-    const conversationId = await createInfiltratedGroup();
+    const conversationId = await createTamperedGroup();
 
     const messageId = await storeEnvelope(backend, priya, {
       conversationId,
@@ -295,7 +295,7 @@ describe('a reader that the server added to a group', () => {
   });
 
   it('reads messages once a member confirms them', async () => {
-    const groupId = await createInfiltratedGroup();
+    const groupId = await createTamperedGroup();
 
     await maya.session.chat.confirmMembers(groupId, getMemberIds(priya));
     await maya.waitUntilReplayed();

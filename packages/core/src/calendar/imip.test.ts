@@ -29,29 +29,35 @@ function createAcceptedEvent(...lines: string[]): EventFields {
 }
 
 const accepted = createAcceptedEvent(...SERIES);
-const apply = (message: CalendarMessage, current = accepted): EventFields | null =>
+const applyMessage = (message: CalendarMessage, current = accepted): EventFields | null =>
   applyOrganizerMessage(current, message, RECIPIENT);
 const listStarts = (event: EventFields | null): string[] =>
   event ? listLocalStarts(event, '2030-01-01', '2030-01-31').map((start) => start.slice(8)) : [];
 
 describe('applyOrganizerMessage', () => {
   it('ignores a lower SEQUENCE', () => {
-    expect(apply(parseMessage('REQUEST', 'SEQUENCE:0', 'DTSTAMP:20291202T120000Z', ...SERIES))).toBeNull();
+    expect(
+      applyMessage(parseMessage('REQUEST', 'SEQUENCE:0', 'DTSTAMP:20291202T120000Z', ...SERIES)),
+    ).toBeNull();
   });
 
   it('ignores an earlier DTSTAMP of the same SEQUENCE', () => {
-    expect(apply(parseMessage('REQUEST', 'SEQUENCE:1', 'DTSTAMP:20291130T120000Z', ...SERIES))).toBeNull();
+    expect(
+      applyMessage(parseMessage('REQUEST', 'SEQUENCE:1', 'DTSTAMP:20291130T120000Z', ...SERIES)),
+    ).toBeNull();
   });
 
   it('keeps the answer when the time is the same', () => {
-    expect(apply(parseMessage('REQUEST', 'SEQUENCE:2', 'LOCATION:Room 2', ...SERIES))).toMatchObject({
+    expect(applyMessage(parseMessage('REQUEST', 'SEQUENCE:2', 'LOCATION:Room 2', ...SERIES))).toMatchObject({
       location: 'Room 2',
       responses: { [RECIPIENT.email]: 'accepted' },
     });
   });
 
   it('asks again when the time changes', () => {
-    expect(apply(parseMessage('REQUEST', 'SEQUENCE:2', 'DTSTART:20300107T140000Z'))?.responses).toEqual({
+    expect(
+      applyMessage(parseMessage('REQUEST', 'SEQUENCE:2', 'DTSTART:20300107T140000Z'))?.responses,
+    ).toEqual({
       [RECIPIENT.email]: 'pending',
     });
   });
@@ -63,13 +69,13 @@ describe('applyOrganizerMessage', () => {
       'RECURRENCE-ID:20300108T090000Z',
       'DTSTART:20300108T150000Z',
     );
-    expect(listStarts(apply(message))).toEqual(['07T09:00', '08T15:00', '09T09:00']);
+    expect(listStarts(applyMessage(message))).toEqual(['07T09:00', '08T15:00', '09T09:00']);
   });
 
   it('cancels one occurrence', () => {
-    expect(listStarts(apply(parseMessage('CANCEL', 'SEQUENCE:2', 'RECURRENCE-ID:20300108T090000Z')))).toEqual(
-      ['07T09:00', '09T09:00'],
-    );
+    expect(
+      listStarts(applyMessage(parseMessage('CANCEL', 'SEQUENCE:2', 'RECURRENCE-ID:20300108T090000Z'))),
+    ).toEqual(['07T09:00', '09T09:00']);
   });
 
   it('cancels this and future occurrences', () => {
@@ -78,19 +84,19 @@ describe('applyOrganizerMessage', () => {
       'SEQUENCE:2',
       'RECURRENCE-ID;RANGE=THISANDFUTURE:20300108T090000Z',
     );
-    expect(listStarts(apply(message))).toEqual(['07T09:00']);
+    expect(listStarts(applyMessage(message))).toEqual(['07T09:00']);
   });
 
   it('keeps a cancellation when the invitation is delivered again', () => {
-    const cancelled = apply(parseMessage('CANCEL', 'SEQUENCE:2'));
+    const cancelled = applyMessage(parseMessage('CANCEL', 'SEQUENCE:2'));
     assert(cancelled);
-    expect(apply(parseMessage('REQUEST', 'SEQUENCE:1', ...SERIES), cancelled)).toBeNull();
+    expect(applyMessage(parseMessage('REQUEST', 'SEQUENCE:1', ...SERIES), cancelled)).toBeNull();
   });
 
   it('adds a second occurrence to an invitation for a single one', () => {
     const partial = createAcceptedEvent('RECURRENCE-ID:20300108T090000Z', 'DTSTART:20300108T100000Z');
     const message = parseMessage('REQUEST', 'RECURRENCE-ID:20300115T090000Z', 'DTSTART:20300115T090000Z');
-    expect(listStarts(apply(message, partial))).toEqual(['08T10:00', '15T09:00']);
+    expect(listStarts(applyMessage(message, partial))).toEqual(['08T10:00', '15T09:00']);
   });
 });
 

@@ -74,7 +74,7 @@ export function expandEvent<Event extends EventFields>(
     ...[...startAts].map((startAt) => createOccurrence(event, startAt)),
     ...event.overrides.map((override) => createOverriddenOccurrence(event, override)),
   ].filter((occurrence) => {
-    // The first test spares the time zone conversion of overrides that are far from the range.
+    // The first test skips the time zone conversion of overrides that are far from the range.
     const isNear =
       occurrence.endAt / DAY_MS > range.firstDay - 2 && occurrence.startAt / DAY_MS < range.lastDay + 2;
     if (!isNear || event.excludedStartAts.includes(occurrence.originalStartAt)) return false;

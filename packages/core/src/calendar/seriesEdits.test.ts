@@ -27,7 +27,7 @@ function createEvent(values: Partial<EventForm>): EventFields {
   return createEventFromForm(buildEventForm(values), { uid: 'first', source: null });
 }
 
-function edit(
+function applyEdit(
   event: EventFields,
   originalStartAt: number,
   scope: EditScope,
@@ -83,7 +83,7 @@ describe('createEventFromForm', () => {
 
 describe('editing this event', () => {
   it('moves only that occurrence', () => {
-    const { updated } = edit(fourMondays, THIRD_START, 'this', getHourFrom('2030-01-23T15:00'));
+    const { updated } = applyEdit(fourMondays, THIRD_START, 'this', getHourFrom('2030-01-23T15:00'));
     expect(listStarts(updated)).toEqual(['07T09:00', '14T09:00', '23T15:00', '28T09:00']);
   });
 
@@ -98,7 +98,12 @@ describe('editing this event', () => {
 });
 
 describe('editing this and following events', () => {
-  const { updated, created } = edit(fourMondays, THIRD_START, 'following', getHourFrom('2030-01-22T11:00'));
+  const { updated, created } = applyEdit(
+    fourMondays,
+    THIRD_START,
+    'following',
+    getHourFrom('2030-01-22T11:00'),
+  );
 
   it('ends the first series before the occurrence', () => {
     expect(listStarts(updated)).toEqual(['07T09:00', '14T09:00']);
@@ -112,34 +117,32 @@ describe('editing this and following events', () => {
 describe('editing all events', () => {
   it('moves every occurrence by the same distance', () => {
     expect(
-      listStarts(edit(fourMondays, THIRD_START, 'all', getHourFrom('2030-01-22T11:00')).updated),
+      listStarts(applyEdit(fourMondays, THIRD_START, 'all', getHourFrom('2030-01-22T11:00')).updated),
     ).toEqual(['08T11:00', '15T11:00', '22T11:00', '29T11:00']);
   });
 
   it('keeps a deleted occurrence deleted', () => {
     const series = { ...fourMondays, excludedStartAts: [parseLocalTime('2030-01-14T09:00')] };
-    expect(listStarts(edit(series, THIRD_START, 'all', getHourFrom('2030-01-21T10:00')).updated)).toEqual([
-      '07T10:00',
-      '21T10:00',
-      '28T10:00',
-    ]);
+    expect(
+      listStarts(applyEdit(series, THIRD_START, 'all', getHourFrom('2030-01-21T10:00')).updated),
+    ).toEqual(['07T10:00', '21T10:00', '28T10:00']);
   });
 
   it('renames an occurrence that only had its time changed', () => {
-    const series = edit(fourMondays, THIRD_START, 'this', getHourFrom('2030-01-21T15:00')).updated;
-    const { updated } = edit(series, series.startAt, 'all', { title: 'Review' });
+    const series = applyEdit(fourMondays, THIRD_START, 'this', getHourFrom('2030-01-21T15:00')).updated;
+    const { updated } = applyEdit(series, series.startAt, 'all', { title: 'Review' });
     expect(listOccurrences(updated, '2030-01-21', '2030-01-21')).toMatchObject([{ title: 'Review' }]);
   });
 
   it('moves the named weekdays of an imported rule', () => {
     const series = buildSeries('FREQ=WEEKLY;BYDAY=MO,WE');
-    const { updated } = edit(series, series.startAt, 'all', getHourFrom('2030-01-08T09:00'));
+    const { updated } = applyEdit(series, series.startAt, 'all', getHourFrom('2030-01-08T09:00'));
     expect(updated.recurrence?.rule).toBe('FREQ=WEEKLY;BYDAY=TU,TH');
   });
 
   it('moves a monthly rule to the weekday position of its new date', () => {
     const series = buildSeries('FREQ=MONTHLY;BYDAY=1MO');
-    const { updated } = edit(
+    const { updated } = applyEdit(
       series,
       parseLocalTime('2030-02-04T09:00'),
       'all',
@@ -153,7 +156,7 @@ describe('editing all events', () => {
 
   it('moves a monthly series to the new date in every month', () => {
     const series = buildSeries('FREQ=MONTHLY', { startAt: parseLocalTime('2030-01-28T09:00') });
-    const { updated } = edit(
+    const { updated } = applyEdit(
       series,
       parseLocalTime('2030-02-28T09:00'),
       'all',
@@ -165,7 +168,7 @@ describe('editing all events', () => {
   it('applies a summer edit to winter occurrences in local time', () => {
     const timeZone = 'Europe/Berlin';
     const series = createEvent({ ...getHourFrom('2030-01-07T09:00', timeZone), timeZone, repeat: 'weekly' });
-    const { updated } = edit(
+    const { updated } = applyEdit(
       series,
       parseLocalTime('2030-07-01T09:00', timeZone),
       'all',
@@ -175,7 +178,7 @@ describe('editing all events', () => {
   });
 
   it('leaves the edited occurrence when the repeat is turned off', () => {
-    expect(listStarts(edit(fourMondays, THIRD_START, 'all', { repeat: 'none' }).updated)).toEqual([
+    expect(listStarts(applyEdit(fourMondays, THIRD_START, 'all', { repeat: 'none' }).updated)).toEqual([
       '21T09:00',
     ]);
   });

@@ -149,7 +149,7 @@ function moveSeries(event: EventFields, occurrence: AnyOccurrence, form: EventFo
   // Working days stay working days, so only the time of day moves.
   const toDay = form.repeat === 'weekdays' ? fromDay : getDay(form.startAt, timeZone);
   const { rule, moveDay } = moveRule(event.recurrence?.rule ?? REPEAT_RULES.daily, fromDay, toDay);
-  const move = (startAt: number): number =>
+  const shiftStart = (startAt: number): number =>
     toTimestamp(moveDay(getDay(startAt, event.timeZone)) * DAY_MS + timeOfDay, timeZone);
   const getTimes = (startAt: number): EventTimes => ({
     startAt,
@@ -159,13 +159,13 @@ function moveSeries(event: EventFields, occurrence: AnyOccurrence, form: EventFo
 
   return {
     ...event,
-    ...getTimes(move(event.startAt)),
+    ...getTimes(shiftStart(event.startAt)),
     timeZone,
     recurrence: event.recurrence && { ...event.recurrence, rule },
-    additionalStartAts: event.additionalStartAts.map(move),
-    excludedStartAts: event.excludedStartAts.map(move),
+    additionalStartAts: event.additionalStartAts.map(shiftStart),
+    excludedStartAts: event.excludedStartAts.map(shiftStart),
     overrides: event.overrides.map((override) => {
-      const originalStartAt = move(override.originalStartAt);
+      const originalStartAt = shiftStart(override.originalStartAt);
       const keepsOwnTime =
         override.originalStartAt !== occurrence.originalStartAt &&
         override.startAt !== override.originalStartAt;

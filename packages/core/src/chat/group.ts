@@ -26,7 +26,7 @@ export const groupChangeSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('renamed'), title: groupTitleSchema }),
   z.object({ kind: z.literal('added'), memberIds: memberIdsSchema }),
   z.object({ kind: z.literal('removed'), memberIds: memberIdsSchema }),
-  /** The author reviewed members that the server lists and that no group event vouched for. */
+  /** The author reviewed members that the server lists and that no group event confirmed. */
   z.object({ kind: z.literal('confirmed'), memberIds: memberIdsSchema }),
 ]);
 
@@ -62,8 +62,8 @@ export function applyGroupChange({ title, memberIds }: GroupState, change: Group
   }
 }
 
-/** Whether the change's author vouches for every member of the resulting group. */
-export function isVouchingChange(
+/** Whether the change's author confirms every member of the resulting group. */
+export function isConfirmingChange(
   change: GroupChange,
 ): change is Extract<GroupChange, { kind: 'created' | 'added' | 'confirmed' }> {
   return change.kind === 'created' || change.kind === 'added' || change.kind === 'confirmed';

@@ -1,4 +1,4 @@
-import { isVouchingChange, type GroupEventContent } from './group';
+import { isConfirmingChange, type GroupEventContent } from './group';
 
 export interface AuthenticatedGroupEvent {
   id: string;
@@ -17,11 +17,11 @@ export interface Roster<Event> {
 
 function isInvitation({ senderId, content }: AuthenticatedGroupEvent, ownId: string): boolean {
   const { change, group } = content;
-  return isVouchingChange(change) && change.memberIds.includes(ownId) && group.memberIds.includes(senderId);
+  return isConfirmingChange(change) && change.memberIds.includes(ownId) && group.memberIds.includes(senderId);
 }
 
 function applyEvent(memberIds: string[], { change, group }: GroupEventContent): string[] {
-  if (isVouchingChange(change)) return group.memberIds;
+  if (isConfirmingChange(change)) return group.memberIds;
   return change.kind === 'removed' ? memberIds.filter((id) => !change.memberIds.includes(id)) : memberIds;
 }
 

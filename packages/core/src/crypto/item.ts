@@ -37,7 +37,7 @@ export interface ItemToEncrypt {
 
 export interface EncryptionResult {
   item: EncryptedItem;
-  /** Handed to the server only for mail with an outside recipient. */
+  /** Sent to the server only for mail with an outside recipient. */
   itemKey: Uint8Array;
 }
 

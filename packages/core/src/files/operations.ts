@@ -6,7 +6,7 @@ import { MAX_FILE_CIPHER_BODY_LENGTH, MAX_SHARE_COUNT } from './schema';
 
 export const filesOperations = {
   /**
-   * Replaces the ciphertext together with what it vouches for: this is how an item is shared, moved, or given
+   * Replaces the ciphertext together with its authenticated fields: this is how an item is shared, moved, or given
    * a new blob. The members in `wrappedKeys` become its readers. Throws `file-changed` unless the document is at
    * `baseRevision` and each reader is in `sharedWith` here or on a folder above.
    */

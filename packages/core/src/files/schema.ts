@@ -9,7 +9,7 @@ export const MAX_THUMBNAIL_LENGTH = 24 * KB;
 export const MAX_FILE_CIPHER_BODY_LENGTH = 100_000;
 export const MAX_SHARE_COUNT = 100;
 
-/** The `trashedAt` of an item that is being deleted for good. It is expired, so the purge ends an interrupted deletion. */
+/** The `trashedAt` of an item that is being deleted permanently. It is expired, so the purge ends an interrupted deletion. */
 export const DELETING_TRASHED_AT = 0;
 
 /** What the server can read of `files/{fileId}`. */

@@ -7,7 +7,7 @@ export const mailBlockSchema = recordSchema.extend({ sender: z.string() });
 
 export type MailBlock = z.infer<typeof mailBlockSchema>;
 
-/** A blocked domain spares colleagues: the default subdomains of all workspaces share one parent. */
+/** A blocked domain exempts members: the default subdomains of all workspaces share one parent. */
 export function getBlockingPatterns(fromAddr: string, isFromMember: boolean): string[] {
   return getMatchingPatterns(fromAddr).filter((pattern) => !isFromMember || !isDomainPattern(pattern));
 }

@@ -20,8 +20,8 @@ export type LabelForm = z.infer<typeof labelFormSchema>;
 export type MailLabel = z.infer<typeof mailLabelSchema>;
 
 export function findLabelByName(labels: readonly MailLabel[], name: string): MailLabel | undefined {
-  const normalize = (text: string): string => text.trim().normalize('NFC').toLowerCase();
-  return labels.find((label) => normalize(label.name) === normalize(name));
+  const normalizeName = (text: string): string => text.trim().normalize('NFC').toLowerCase();
+  return labels.find((label) => normalizeName(label.name) === normalizeName(name));
 }
 
 /** The colour that the fewest of `labels` have. */

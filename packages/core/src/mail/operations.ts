@@ -54,7 +54,7 @@ export const mailOperations = {
     input: z.object({ messageId: idSchema }),
     output: z.object({ isDraft: z.boolean() }),
   },
-  /** Deletes messages for good, with their bodies and attachments. */
+  /** Deletes messages permanently, with their bodies and attachments. */
   deleteMail: {
     access: 'member',
     input: z.object({ messageIds: z.array(idSchema).max(MAX_DELETED_MESSAGE_COUNT) }),

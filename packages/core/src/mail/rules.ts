@@ -60,11 +60,11 @@ function matchesAddress(pattern: string, addresses: string[]): boolean {
 }
 
 export function matchesRule(rule: RuleFields, message: RuleSubject): boolean {
-  const normalize = (text: string): string => text.normalize('NFKC').toLowerCase();
+  const normalizeText = (text: string): string => text.normalize('NFKC').toLowerCase();
   return (
     matchesAddress(rule.sender, [message.fromAddr]) &&
     matchesAddress(rule.recipient, [message.deliveredTo, ...message.to, ...message.cc]) &&
-    normalize(message.subject).includes(normalize(rule.subject))
+    normalizeText(message.subject).includes(normalizeText(rule.subject))
   );
 }
 

@@ -41,7 +41,7 @@ export const securityEventSchema = z.object({
   deviceName: z.string(),
 });
 
-/** `securityAlerts/{id}`. Written only by the server, so an intruder's device cannot withdraw one. */
+/** `securityAlerts/{id}`. Written only by the server, so an attacker's device cannot withdraw one. */
 export const securityAlertSchema = recordSchema.extend({
   ...securityEventSchema.shape,
   createdAt: z.number(),

@@ -73,7 +73,7 @@ export async function deliverToMembers(
   return failures;
 }
 
-/** Hands the signed message to the relay, and returns those whom it did not accept. */
+/** Submits the signed message to the relay, and returns those whom it did not accept. */
 export async function relayToOutside(
   services: ServerServices,
   entry: OutboxEntry,

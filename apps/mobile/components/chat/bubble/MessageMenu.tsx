@@ -30,7 +30,7 @@ function MenuSheets({
   const { counts, ownEmoji, toggleReaction } = useReactions(message);
   const actions = useMessageActions(message, { ...options, onShowDetails: () => setAreDetailsVisible(true) });
 
-  function react(emoji: string): void {
+  function selectReaction(emoji: string): void {
     onClose();
     toggleReaction(emoji);
   }
@@ -46,7 +46,7 @@ function MenuSheets({
                 <Touchable
                   key={emoji}
                   aria-label={emoji === ownEmoji ? `Remove reaction ${emoji}` : `React with ${emoji}`}
-                  onPress={() => react(emoji)}
+                  onPress={() => selectReaction(emoji)}
                   style={[styles.emoji, emoji === ownEmoji && styles.selectedEmoji]}
                 >
                   <Text variant="heading" maxScale={1.3}>

@@ -13,7 +13,7 @@ import { joinNames } from '../chatText.model';
 import { useChangedKeyMemberId } from '../useKeyStatus';
 import { useMemberNames } from '../useMemberNames';
 
-/** A member list can arrive just before the event that vouches for it. */
+/** A member list can arrive just before the event that confirms it. */
 const UNCONFIRMED_GRACE_MS = 1500;
 
 function KeyChangedBanner({ memberId }: { memberId: string }): ReactElement {

@@ -32,9 +32,9 @@ export function applyComposeForm(draft: Draft, { to, cc, bcc, ...content }: Comp
 
 /** The editor rewrites its initial HTML when it mounts, which alone must not store a new draft. */
 export function needsSaving(draft: Draft, previous: Draft, isStored: boolean): boolean {
-  const serialize = (version: Draft): string =>
+  const serializeDraft = (version: Draft): string =>
     JSON.stringify(isStored ? version : { ...version, bodyHtml: getHtmlText(version.bodyHtml) });
-  return serialize(draft) !== serialize(previous);
+  return serializeDraft(draft) !== serializeDraft(previous);
 }
 
 export function commitText(value: RecipientFieldValue): RecipientFieldValue {

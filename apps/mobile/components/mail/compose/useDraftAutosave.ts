@@ -43,10 +43,10 @@ export function useDraftAutosave(initialDraft: Draft, getDraft: () => Draft): Dr
   }, [mail, getDraft]);
 
   useEffect(() => {
-    const autosave = (): void =>
+    const autosaveDraft = (): void =>
       void save().catch((error: unknown) => setStatusText(`Draft not saved. ${getErrorMessage(error)}`));
-    const timer = setInterval(autosave, AUTOSAVE_INTERVAL_MS);
-    const subscription = AppState.addEventListener('change', autosave);
+    const timer = setInterval(autosaveDraft, AUTOSAVE_INTERVAL_MS);
+    const subscription = AppState.addEventListener('change', autosaveDraft);
     return () => {
       clearInterval(timer);
       subscription.remove();
@@ -70,7 +70,7 @@ export function useDraftAutosave(initialDraft: Draft, getDraft: () => Draft): Dr
       }
     }
 
-    async function leave(close: () => void): Promise<void> {
+    async function leaveEditor(close: () => void): Promise<void> {
       if (!(await saveOrConfirmLoss())) return;
       const { id, attachments } = getDraft();
       isFinished.current = true;
@@ -87,7 +87,7 @@ export function useDraftAutosave(initialDraft: Draft, getDraft: () => Draft): Dr
     return navigation.addListener('beforeRemove', (event) => {
       if (isFinished.current) return;
       event.preventDefault();
-      runAction(() => leave(() => navigation.dispatch(event.data.action)));
+      runAction(() => leaveEditor(() => navigation.dispatch(event.data.action)));
     });
   }, [navigation, dialogs, toast, runAction, mail, save, getDraft, initialDraft]);
 

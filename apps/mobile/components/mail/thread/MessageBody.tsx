@@ -16,7 +16,7 @@ import { useSession } from '../../../hooks/useSession';
 import { AttachmentTile } from '../../blobs/AttachmentTile';
 import { getSenderName } from '../message.model';
 import { buildMailDocument, hasOwnColors } from './mailDocument.model';
-import { isSenderTrustworthy } from './thread.model';
+import { isSenderTrusted } from './thread.model';
 import { useInlineImages } from './useMailBody';
 import { useOpenMailLink } from './useOpenMailLink';
 
@@ -31,7 +31,7 @@ function useRemoteImages(message: MailMessage): { areAllowed: boolean; load: () 
   const runAction = useRunAction();
   const [areLoaded, setAreLoaded] = useState(false);
   const isSenderAllowed = useGroupSize(senders.imageSenders, message.fromAddr) > 0;
-  const canAllowSender = isSenderTrustworthy(message);
+  const canAllowSender = isSenderTrusted(message);
 
   function load(): void {
     setAreLoaded(true);

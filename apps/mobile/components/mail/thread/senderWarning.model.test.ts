@@ -10,7 +10,7 @@ const DANA: PhishWarning = {
   contactId: null,
 };
 
-function explain(fromAddr: string, phishWarning: PhishWarning | null): string {
+function getExplanation(fromAddr: string, phishWarning: PhishWarning | null): string {
   return explainSenderWarning({ fromAddr, phishWarning })
     .map(({ text, style }) => (style === 'difference' ? `[${text}]` : text))
     .join('');
@@ -18,23 +18,25 @@ function explain(fromAddr: string, phishWarning: PhishWarning | null): string {
 
 describe('explainSenderWarning', () => {
   it('marks the one letter that differs', () => {
-    expect(explain('dana@aider.example', DANA)).toBe(
+    expect(getExplanation('dana@aider.example', DANA)).toBe(
       'Dana Whitfield writes from dana@alder.example, but this came from dana@a[i]der.example, which differs by one letter.',
     );
   });
 
   it('names both addresses for an unrelated domain', () => {
-    expect(explain('dw@free.example', DANA)).toBe(
+    expect(getExplanation('dw@free.example', DANA)).toBe(
       'Dana Whitfield writes from dana@alder.example, but this came from dw@free.example.',
     );
   });
 
   it('points out a punycode domain', () => {
-    expect(explain('dana@xn--lder-43d.example', DANA)).toContain('which uses letters from another alphabet');
+    expect(getExplanation('dana@xn--lder-43d.example', DANA)).toContain(
+      'which uses letters from another alphabet',
+    );
   });
 
   it('names the domain that did not confirm a forged message', () => {
-    expect(explain('alerts@bank.example', null)).toBe(
+    expect(getExplanation('alerts@bank.example', null)).toBe(
       'This claims to come from alerts@bank.example, but bank.example did not confirm sending it.',
     );
   });

@@ -46,7 +46,7 @@ export function getInitialLayout(
 }
 
 /** The address is really the sender's, and nothing about it is suspicious. */
-export function isSenderTrustworthy(message: MailMessage): boolean {
+export function isSenderTrusted(message: MailMessage): boolean {
   return message.isAuthenticated && !hasSenderWarning(message) && message.folder !== 'spam';
 }
 

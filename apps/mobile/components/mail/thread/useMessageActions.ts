@@ -21,7 +21,7 @@ import { useSession } from '../../../hooks/useSession';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { getSenderName } from '../message.model';
 import type { ThreadAction } from '../useThreadActions';
-import { getForeignReplyAddresses, hasOtherRecipients, isSenderTrustworthy } from './thread.model';
+import { getForeignReplyAddresses, hasOtherRecipients, isSenderTrusted } from './thread.model';
 
 export interface MessageActions {
   replyActions: ThreadAction[];
@@ -66,14 +66,15 @@ export function useMessageActions(message: MailMessage): MessageActions {
     isOneClick,
   }: NonNullable<MailBody['unsubscribe']>): Promise<void> {
     const mailto = parseMailtoUrl(mailtoUrl ?? '');
-    const confirm = (explanation: string): Promise<boolean> =>
+    const requestConfirmation = (explanation: string): Promise<boolean> =>
       dialogs.confirm({
         title: `Unsubscribe from ${getSenderName(message)}?`,
         message: explanation,
         confirmLabel: 'Unsubscribe',
       });
-    if (webUrl !== null && isOneClick && isSenderTrustworthy(message)) {
-      if (!(await confirm(`Waxwing asks ${getUrlHost(webUrl)} to stop sending you this mail.`))) return;
+    if (webUrl !== null && isOneClick && isSenderTrusted(message)) {
+      if (!(await requestConfirmation(`Waxwing asks ${getUrlHost(webUrl)} to stop sending you this mail.`)))
+        return;
       await mail.senders.unsubscribe(webUrl);
       toast.show('Unsubscribed');
     } else if (mailto) {
@@ -82,7 +83,10 @@ export function useMessageActions(message: MailMessage): MessageActions {
         subject: mailto.subject || 'Unsubscribe',
         bodyText: mailto.bodyText,
       });
-    } else if (webUrl !== null && (await confirm(`This opens ${getUrlHost(webUrl)} in your browser.`))) {
+    } else if (
+      webUrl !== null &&
+      (await requestConfirmation(`This opens ${getUrlHost(webUrl)} in your browser.`))
+    ) {
       await links.openUrl(webUrl);
     }
   }
@@ -120,7 +124,7 @@ export function useMessageActions(message: MailMessage): MessageActions {
   }
 
   function getImageActions(body: MailBody | null): SheetAction[] {
-    if (!body || !hasRemoteImages(body.bodyHtml) || !isSenderTrustworthy(message)) return [];
+    if (!body || !hasRemoteImages(body.bodyHtml) || !isSenderTrusted(message)) return [];
     const isAllowed = mail.senders.imageSenders.getGroup(fromAddr).length > 0;
     return [
       {

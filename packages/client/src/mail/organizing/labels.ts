@@ -31,8 +31,9 @@ export function createLabels({ sync }: MailContext, rules: Collection<MailRule>)
       const fields = labelFormSchema.parse(form);
       await labels.waitUntilLoaded();
       const otherLabels = labels.getAll().filter(({ id }) => id !== labelId);
-      const namesake = findLabelByName(otherLabels, fields.name);
-      if (namesake) throw new AppError('mail-label-exists', `labelId ${namesake.id} has the same name`);
+      const sameNameLabel = findLabelByName(otherLabels, fields.name);
+      if (sameNameLabel)
+        throw new AppError('mail-label-exists', `labelId ${sameNameLabel.id} has the same name`);
       if (labelId === undefined) return labels.create(fields);
       await labels.update(labelId, fields);
       return labelId;

@@ -3,7 +3,7 @@ import type { ChatMessage } from '@waxwing/core/chat/schema';
 import { encodeUtf8 } from '@waxwing/core/encoding';
 import { getReactionKey } from '../../chat/messageStore';
 import { getMemberName, readOrOmit, type ExportContext, type ExportOutput } from './exporter';
-import { createFileNamer } from './fileNames';
+import { createFileNameGenerator } from './fileNames';
 import { createZipWriter } from './zipWriter';
 
 const TRANSCRIPT_NAME = 'Messages.txt';
@@ -31,13 +31,13 @@ function formatMessage(context: ExportContext, message: ChatMessage, attachmentN
 export async function exportChats(context: ExportContext, output: ExportOutput): Promise<void> {
   const { chat, blobs } = context;
   const zip = createZipWriter(output, 'Chats.zip');
-  const nameDirectory = createFileNamer();
+  const nameDirectory = createFileNameGenerator();
   const totalCount = chat.messages.getAll().length;
   let exportedCount = 0;
 
   for (const { id, peerId, title } of chat.summaries.getAll()) {
     const directoryName = nameDirectory(peerId === null ? title : getMemberName(context, peerId));
-    const nameFile = createFileNamer();
+    const nameFile = createFileNameGenerator();
     const transcriptPath = `${directoryName}/${nameFile(TRANSCRIPT_NAME)}`;
     const transcript: string[] = [];
     for (const message of chat.messagesByConversation.getGroup(id)) {

@@ -10,7 +10,7 @@ import { exportChats } from './exportChats';
 import { getMemberName, type ExportContext, type Exporter, type ExportOutput } from './exporter';
 import { exportMail } from './exportMail';
 import { exportNotes } from './exportNotes';
-import { createFileNamer } from './fileNames';
+import { createFileNameGenerator } from './fileNames';
 import { createOutputFile, type OutputFile } from './outputFile';
 
 export const EXPORT_KINDS = ['mail', 'chats', 'calendar', 'contacts', 'notes', 'tasks'] as const;
@@ -101,7 +101,7 @@ export async function exportData(
 
   const recordCounts = collectionsByKind.map(([records]) => records.getAll().length);
   const totalCount = recordCounts.reduce((sum, count) => sum + count, 0);
-  const nameFile = createFileNamer();
+  const nameFile = createFileNameGenerator();
   const outputFiles: OutputFile[] = [];
   let omittedCount = 0;
   let yieldAt = 0;

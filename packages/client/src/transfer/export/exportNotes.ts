@@ -3,7 +3,7 @@ import { escapeHtml } from '@waxwing/core/mail/mailHtml';
 import { sanitizeMailHtml } from '@waxwing/core/mail/sanitizeMailHtml';
 import { getNoteTitle, type Note } from '@waxwing/core/notes/schema';
 import type { ExportContext, ExportOutput } from './exporter';
-import { createFileNamer } from './fileNames';
+import { createFileNameGenerator } from './fileNames';
 import { createZipWriter } from './zipWriter';
 
 /** The editor marks a checklist item with an attribute that browsers ignore and the sanitizer removes. */
@@ -23,7 +23,7 @@ function serializeNote(note: Note): string {
 
 export async function exportNotes({ notes }: ExportContext, output: ExportOutput): Promise<void> {
   const zip = createZipWriter(output, 'Notes.zip');
-  const nameFile = createFileNamer();
+  const nameFile = createFileNameGenerator();
   const records = notes.records.getAll();
   for (const [index, note] of records.entries()) {
     await output.reportProgress(index / records.length);

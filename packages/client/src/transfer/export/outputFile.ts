@@ -18,7 +18,7 @@ export function createOutputFile(fileSystem: FileSystem, file: Omit<LocalFile, '
   let sizeBytes = 0;
   let flushedBytes = 0;
 
-  async function flush(): Promise<void> {
+  async function flushBuffer(): Promise<void> {
     try {
       await fileSystem.appendBytes(file.uri, concatBytes(buffered.splice(0)));
     } catch (cause) {
@@ -37,10 +37,10 @@ export function createOutputFile(fileSystem: FileSystem, file: Omit<LocalFile, '
     async write(bytes) {
       buffered.push(bytes);
       sizeBytes += bytes.length;
-      if (sizeBytes - flushedBytes >= BUFFER_BYTES) await flush();
+      if (sizeBytes - flushedBytes >= BUFFER_BYTES) await flushBuffer();
     },
     async close() {
-      await flush();
+      await flushBuffer();
       return { ...file, sizeBytes };
     },
   };

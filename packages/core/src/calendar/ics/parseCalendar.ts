@@ -20,7 +20,7 @@ export interface SkippedEvent {
   reason: ErrorCode;
 }
 
-/** A file split into its VEVENTs, so that a damaged one spoils no other and a large file is read in slices. */
+/** A file split into its VEVENTs, so that a damaged one affects no other and a large file is read in slices. */
 export interface CalendarFile {
   method: string | null;
   eventTexts: string[];
