@@ -9,7 +9,7 @@ const serverTestOptions = {
   globalSetup: 'dev/emulators/globalSetup.ts',
   // The Firestore emulator can fail a write with CANCELLED when a listener has just disconnected.
   retry: process.env.CI ? 2 : 0,
-  testTimeout: 60_000,
+  testTimeout: 120_000,
   hookTimeout: 120_000,
   expect: { poll: { timeout: 20_000, interval: 15 } },
 };

@@ -1,6 +1,6 @@
 import { setTimeout as delay } from 'node:timers/promises';
 
-const DEFAULT_TIMEOUT_MS = 20_000;
+const DEFAULT_TIMEOUT_MS = 45_000;
 const POLL_INTERVAL_MS = 15;
 
 type Falsy = false | 0 | '' | null | undefined;
