@@ -28,6 +28,8 @@ const HIDDEN_OR_TINY_STYLE =
   /display\s*:\s*none|visibility\s*:\s*hidden|(^|[;\s])(opacity\s*:\s*0|(max-)?(width|height)\s*:\s*[0-3](px)?)\s*(!|;|$)/i;
 const TRACKER_PATH = /\/(wf\/open|track\/open|e\/o\/|open\.(gif|aspx|php)|(pixel|beacon)(\.\w+)?(\?|$))/i;
 const MAX_TRACKER_SIZE_PX = 3;
+/** sanitize-html discards all input from the first element that is nested deeper, and does not report it. */
+const MAX_ELEMENT_DEPTH = 1000;
 
 function isTrackingPixel({ src = '', width = '', height = '', style = '' }: Attributes): boolean {
   const isTiny = [width, height].some((size) => Number.parseFloat(size) <= MAX_TRACKER_SIZE_PX);
@@ -77,9 +79,20 @@ const OPTIONS: IOptions = {
  * Returns HTML without scripts, forms, frames or tracking pixels, whose only remote references are
  * `img src` and `a href`. The output is canonical: lower-case tags, double-quoted attributes with `src`
  * or `href` first, and no `<`, `>` or `"` in a value. `mailHtml.ts` relies on that.
+ * Calls `onDepthLimit` when the nesting reaches `MAX_ELEMENT_DEPTH`, so the output may be truncated.
  */
-export function sanitizeMailHtml(html: string): string {
-  return sanitizeHtml(html, OPTIONS)
+export function sanitizeMailHtml(html: string, onDepthLimit?: () => void): string {
+  let depth = 0;
+  return sanitizeHtml(html, {
+    ...OPTIONS,
+    onOpenTag() {
+      depth += 1;
+      if (depth === MAX_ELEMENT_DEPTH) onDepthLimit?.();
+    },
+    onCloseTag() {
+      depth -= 1;
+    },
+  })
     .replace(
       /<style\b[^>]*>([^]*?)<\/style>/g,
       (_element, css: string) => `<style>${sanitizeCss(css, { isWidthFitted: true })}</style>`,

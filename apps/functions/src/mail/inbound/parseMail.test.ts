@@ -18,6 +18,10 @@ describe('parseMail', () => {
       buildMessage(['Content-Type: multipart/mixed; boundary=b'], 'Lost text'),
     ],
     ['headers of several megabytes', buildMessage([`X-Padding: ${'a'.repeat(3_000_000)}`], 'Hi')],
+    [
+      'HTML nested deeper than 1,000',
+      buildMessage(['Content-Type: text/html'], `Hi${'<div>'.repeat(1001)}Lost text`),
+    ],
     ['more than 100 attachments', buildMultipart(101)],
   ])('attaches the source of %s', async (_name, raw) => {
     const { attachments } = await parseMail(raw);
@@ -25,6 +29,12 @@ describe('parseMail', () => {
     expect(attachments.map(({ name, content }) => [name, content.length])).toEqual([
       ['Original message.eml', raw.length],
     ]);
+  });
+
+  it('attaches no source to HTML with 2,000 sibling elements', async () => {
+    const raw = buildMessage(['Content-Type: text/html'], '<p>Hi<br><img alt=Logo>'.repeat(2000));
+
+    expect((await parseMail(raw)).attachments).toEqual([]);
   });
 
   it('shows the text when the HTML alternative is empty', async () => {

@@ -83,8 +83,8 @@ function getContent({ content }: Attachment): Uint8Array {
   return typeof content === 'string' ? Buffer.from(content) : new Uint8Array(content);
 }
 
-function renderBody({ html = '', text = '' }: Email): string {
-  const sanitizedHtml = sanitizeMailHtml(html.slice(0, MAX_BODY_LENGTH));
+function renderBody({ html = '', text = '' }: Email, onDepthLimit?: () => void): string {
+  const sanitizedHtml = sanitizeMailHtml(html.slice(0, MAX_BODY_LENGTH), onDepthLimit);
   if (sanitizedHtml !== '') return sanitizedHtml;
   return text.trim() === '' ? '' : convertTextToHtml(text.slice(0, MAX_BODY_LENGTH));
 }
@@ -159,7 +159,8 @@ async function parseContent(
   email: Email,
   raw: Buffer,
 ): Promise<{ bodyHtml: string; attachments: ParsedAttachment[] }> {
-  const bodyHtml = renderBody(email) + (await renderAttachedMessages(email));
+  let isTruncated = false;
+  const bodyHtml = renderBody(email, () => (isTruncated = true)) + (await renderAttachedMessages(email));
   const attachments = parseAttachments(email, bodyHtml);
   const source = { name: 'Original message.eml', mime: 'message/rfc822', contentId: null, content: raw };
   if (
@@ -172,7 +173,7 @@ async function parseContent(
   const hasBodyBytes = (): boolean => raw.toString('latin1', findHeaderEnd(raw)).trim() !== '';
   if (email.headers.length === 0 || (hasNoParts && hasBodyBytes()))
     return { bodyHtml: convertTextToHtml(UNREADABLE_NOTICE), attachments: [source] };
-  return { bodyHtml, attachments };
+  return { bodyHtml, attachments: isTruncated ? [...attachments, source] : attachments };
 }
 
 /** The content counts too, so that nobody can suppress a message by sending its Message-ID first. */
