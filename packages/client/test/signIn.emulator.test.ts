@@ -331,6 +331,25 @@ describe('Key Setup', () => {
     expect([...device.secureStore.entries.values()].join()).toContain('"keys":null');
   });
 
+  it('signs out a device that has been pending for a day', async () => {
+    const { client } = await startSecondDevice();
+    await backend.advanceTime(limits.pendingDeviceLifetimeMs);
+
+    await expect(client.restoreKeys(TEST_PASSPHRASE)).rejects.toMatchObject({ code: 'sign-in-expired' });
+
+    expect(client.store.getState()).toMatchObject({ status: 'signedOut', reason: 'signInExpired' });
+  });
+
+  it('keeps a device pending for over a day during its key reset', async () => {
+    const device = await startSecondDevice();
+    await device.client.requestKeyReset();
+    await backend.advanceTime(limits.pendingDeviceLifetimeMs);
+
+    await device.client.restoreKeys(TEST_PASSPHRASE);
+
+    expect(getStatus(device)).toBe('signedIn');
+  });
+
   it('checks ten of twelve parallel passphrase guesses', async () => {
     const { client } = await startSecondDevice();
     await expect(client.restoreKeys('not the passphrase')).rejects.toMatchObject({

@@ -34,6 +34,7 @@ export const limits = {
   loginCodeAttempts: 5,
   loginCodesPerHour: 5,
   loginCodesPerDay: 20,
+  pendingDeviceLifetimeMs: DAY_MS,
   approvedKeyResetDelayMs: DAY_MS,
   unapprovedKeyResetDelayMs: 7 * DAY_MS,
 } as const;

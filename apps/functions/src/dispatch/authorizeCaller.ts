@@ -1,14 +1,16 @@
 import { AppError } from '@waxwing/core/errors';
+import { limits } from '@waxwing/core/limits';
 import type { OperationAccess } from '@waxwing/core/operationContract';
 import { deviceSchema, memberSchema } from '@waxwing/core/workspace/schema';
 import type { DecodedIdToken } from 'firebase-admin/auth';
+import { loadAccount } from '../auth/accounts';
 import type { Caller } from '../feature';
 import type { ServerServices } from '../services/serverServices';
 import { parseRecord } from '../sync/documents';
 
 /** Reads the device on every request, because an ID token outlives its revocation. */
 export async function authorizeCaller(
-  { firestore }: ServerServices,
+  { firestore, clock }: ServerServices,
   token: DecodedIdToken | undefined,
   access: Exclude<OperationAccess, 'public'>,
 ): Promise<Caller> {
@@ -33,6 +35,13 @@ export async function authorizeCaller(
   }
   if (access !== 'pending' && device.status !== 'verified') {
     throw new AppError('no-access', `deviceId ${deviceId} is not verified`);
+  }
+  // Otherwise one stolen login code could use up the member's passphrase attempts indefinitely.
+  if (device.status === 'pending' && device.createdAt + limits.pendingDeviceLifetimeMs <= clock.now()) {
+    const { keyReset } = await loadAccount(firestore, member.id);
+    if (keyReset?.deviceId !== deviceId) {
+      throw new AppError('sign-in-expired', `deviceId ${deviceId} is older than pendingDeviceLifetimeMs`);
+    }
   }
   if (access === 'admin' && member.role !== 'admin') {
     throw new AppError('no-access', `memberId ${member.id} is not an admin`);

@@ -27,7 +27,7 @@ async function writeDevice({ deviceId, ...member }: Identity, status: Device['st
     name: '',
     platform: 'ios',
     pushToken: null,
-    createdAt: 0,
+    createdAt: backend.clock.now(),
     lastSeenAt: 0,
   };
   await backend.firestore.doc(`devices/${deviceId}`).set(device);

@@ -1,3 +1,4 @@
+import { authErrorMessages } from '@waxwing/core/auth/errors';
 import { useIsFocused } from '@react-navigation/native';
 import type { SignedOutState } from '@waxwing/client/auth/client';
 import {
@@ -29,6 +30,7 @@ const HIGHLIGHTS = [
 
 const SIGN_OUT_MESSAGES = {
   revoked: 'This device was signed out, and your data was removed from it.',
+  signInExpired: authErrorMessages['sign-in-expired'],
   sessionExpired: 'Your session has ended. Sign in again to sync the changes on this device.',
 };
 

@@ -8,7 +8,7 @@ import type { Credentials } from './credentials';
 export interface SignedOutState {
   status: 'signedOut';
   /** After `sessionExpired` the local data and queued changes wait for the same member to sign in. */
-  reason: 'revoked' | 'sessionExpired' | null;
+  reason: 'revoked' | 'sessionExpired' | 'signInExpired' | null;
   /** Set with `sessionExpired`. */
   loginEmail: string | null;
 }

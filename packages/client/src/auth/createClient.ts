@@ -31,6 +31,15 @@ export function createClient(services: ClientServices): Client {
     newDeviceId = crypto.createId();
   }
 
+  async function runPendingStep<Result>(step: () => Promise<Result>): Promise<Result> {
+    try {
+      return await step();
+    } catch (error) {
+      if (hasErrorCode(error, 'sign-in-expired')) await localAccount.expireSignIn();
+      throw error;
+    }
+  }
+
   async function signOut(): Promise<void> {
     // The revocation below must not be reported as someone else's.
     localAccount.store.setState({ status: 'starting' }, true);
@@ -38,7 +47,7 @@ export function createClient(services: ClientServices): Client {
     try {
       await applyTimeout(api.callOperation('signOutDevice', {}), SIGN_OUT_TIMEOUT_MS);
     } catch (error) {
-      if (!hasErrorCode(error, 'offline', 'unauthenticated', 'no-access')) {
+      if (!hasErrorCode(error, 'offline', 'unauthenticated', 'no-access', 'sign-in-expired')) {
         logger.logError('Revoking this device failed', error);
       }
     }
@@ -62,14 +71,14 @@ export function createClient(services: ClientServices): Client {
     },
     verifyLoginCode: (loginEmail, code) =>
       signIn(loginEmail, (device) => api.callOperation('verifyLoginCode', { loginEmail, code, device })),
-    setUpKeys: keys.setUpKeys,
-    restoreKeys: keys.restoreKeys,
-    recoverKeys: keys.recoverKeys,
+    setUpKeys: (passphrase) => runPendingStep(() => keys.setUpKeys(passphrase)),
+    restoreKeys: (passphrase) => runPendingStep(() => keys.restoreKeys(passphrase)),
+    recoverKeys: (recoveryCode, passphrase) => runPendingStep(() => keys.recoverKeys(recoveryCode, passphrase)),
     async requestKeyReset() {
-      await api.callOperation('requestKeyReset', {});
+      await runPendingStep(() => api.callOperation('requestKeyReset', {}));
     },
-    getKeyReset: async () => (await api.callOperation('getKeyReset', {})).reset,
-    completeKeyReset: keys.completeKeyReset,
+    getKeyReset: async () => (await runPendingStep(() => api.callOperation('getKeyReset', {}))).reset,
+    completeKeyReset: (passphrase) => runPendingStep(() => keys.completeKeyReset(passphrase)),
     credentials: createCredentials(crypto, api, localAccount, keys),
     signOut,
   };

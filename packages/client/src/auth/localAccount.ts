@@ -29,6 +29,8 @@ export interface LocalAccount {
   update(fields: Partial<Pick<StoredAccount, 'loginEmail' | 'step'>>): Promise<void>;
   /** Stores the key of a device that the server has verified, and starts the session. */
   storePrivateKey(privateKey: Uint8Array): Promise<void>;
+  /** Ends the sign-in of a pending device that has expired. Data from an earlier session stays. */
+  expireSignIn(): Promise<void>;
   erase(reason: SignedOutState['reason']): Promise<void>;
 }
 
@@ -182,6 +184,14 @@ export function createLocalAccount(services: ClientServices, api: Api): LocalAcc
     await applyTransition(publishAccount);
   }
 
+  async function expireSignIn(): Promise<void> {
+    if (account === null) return;
+    if (account.keys === null) return eraseAndSignOut('signInExpired');
+    await stopActivity();
+    await signOut(auth);
+    publishSignedOut(account);
+  }
+
   async function updateAccount(fields: Partial<StoredAccount>): Promise<void> {
     await saveAccount({ ...getAccount(), ...fields });
     if (fields.step) await publishAccount();
@@ -195,6 +205,7 @@ export function createLocalAccount(services: ClientServices, api: Api): LocalAcc
     signInPendingDevice: (result, login) => runExclusively(signInPendingDevice, result, login),
     update: (fields) => runExclusively(updateAccount, fields),
     storePrivateKey: (privateKey) => runExclusively(storePrivateKey, privateKey),
+    expireSignIn: () => runExclusively(applyTransition, expireSignIn),
     erase: (reason) => runExclusively(applyTransition, () => eraseAndSignOut(reason)),
   };
 }

@@ -7,6 +7,7 @@ export const authErrorMessages = {
   'subdomain-taken': 'That subdomain is taken. Choose another.',
   'login-address-hosted': 'Use an address outside Waxwing, so your codes reach you when you are signed out.',
   'login-address-in-use': 'This address already signs in to a Waxwing account.',
+  'sign-in-expired': 'Your sign-in was not finished within a day. Sign in again with a new code.',
   'passphrase-incorrect': 'Passphrase incorrect',
   'passphrase-attempts-exceeded': 'Too many attempts. Try again in an hour.',
   'recovery-code-incorrect': 'That recovery code is not right. Check it and try again.',
