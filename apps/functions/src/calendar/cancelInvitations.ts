@@ -19,13 +19,27 @@ function hasEnded({ publishedEvent }: EventDelivery, now: number): boolean {
   );
 }
 
-async function cancelInvitations(services: ServerServices, organizer: MemberReference): Promise<void> {
+async function publishCancellations(services: ServerServices, organizer: MemberReference): Promise<void> {
   const { firestore, clock } = services;
   const deliveries = firestore.collection('eventDeliveries').where('ownerId', '==', organizer.memberId);
   for await (const snapshot of iterateDocuments(deliveries)) {
     if (hasEnded(snapshot.data() as EventDelivery, clock.now())) continue;
     const member = await loadMember(firestore, organizer.workspaceId, organizer.memberId);
     await publishEvent(services, { ...organizer, member }, snapshot.id);
+  }
+}
+
+/** Resolves with false when the hourly mail limit left cancellations unsent. */
+export async function cancelInvitations(
+  services: ServerServices,
+  organizer: MemberReference,
+): Promise<boolean> {
+  try {
+    await publishCancellations(services, organizer);
+    return true;
+  } catch (error) {
+    if (!hasErrorCode(error, 'mail-hourly-limit')) throw error;
+    return false;
   }
 }
 
@@ -37,11 +51,7 @@ export const cancelInvitationsJob: SchedulableJob<MemberReference> = defineJob(
   'cancelInvitations',
   z.object({ memberId: idSchema, workspaceId: idSchema }),
   async (services, organizer) => {
-    try {
-      await cancelInvitations(services, organizer);
-    } catch (error) {
-      if (!hasErrorCode(error, 'mail-hourly-limit')) throw error;
-      await cancelInvitationsJob.schedule(services, organizer, services.clock.now() + HOUR_MS);
-    }
+    if (await cancelInvitations(services, organizer)) return;
+    await cancelInvitationsJob.schedule(services, organizer, services.clock.now() + HOUR_MS);
   },
 );

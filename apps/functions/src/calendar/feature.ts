@@ -3,7 +3,7 @@ import type { ServerFeature } from '../feature';
 import type { ServerServices } from '../services/serverServices';
 import { eraseDocuments, iterateDocuments, parseRecord, updateReaders } from '../sync/documents';
 import { leaveEvent } from './attendance';
-import { cancelInvitationsJob } from './cancelInvitations';
+import { cancelInvitations, cancelInvitationsJob } from './cancelInvitations';
 import { getEventReference, loadEvent } from './eventDocuments';
 
 /** Takes an event off its invited members' calendars, since nobody could change or cancel it any more. */
@@ -28,6 +28,11 @@ export const calendarFeature: ServerFeature = {
     }
     await cancelInvitationsJob.schedule(services, { memberId, workspaceId });
   },
-  eraseMemberData: ({ firestore }, { memberId }) =>
-    eraseDocuments(firestore.collection('eventDeliveries').where('ownerId', '==', memberId)),
+  async eraseMemberData(services, member) {
+    // cancelInvitationsJob may run only after its input is erased. The erasure does not wait for the mail limit.
+    await cancelInvitations(services, member);
+    await eraseDocuments(
+      services.firestore.collection('eventDeliveries').where('ownerId', '==', member.memberId),
+    );
+  },
 };

@@ -4,6 +4,7 @@ import { removeMemberFromAliases } from './organizing/aliases';
 import { endSnoozesJob } from './organizing/snooze';
 import { cancelMail } from './outbound/cancelMail';
 import { deliverOutgoingMailJob, resumeOverdueDeliveries } from './outbound/deliveryJob';
+import { parseActiveEntry } from './outbound/outbox';
 
 export const mailFeature: ServerFeature = {
   collections: [
@@ -34,6 +35,13 @@ export const mailFeature: ServerFeature = {
     }
   },
 
-  eraseMemberData: ({ firestore }, { memberId }) =>
-    eraseDocuments(firestore.collection('mailOutbox').where('ownerId', '==', memberId)),
+  async eraseMemberData({ firestore }, { memberId }) {
+    const entries = firestore.collection('mailOutbox').where('ownerId', '==', memberId);
+    for await (const snapshot of iterateDocuments(entries)) {
+      const entry = parseActiveEntry(snapshot);
+      // A calendar CANCEL must still leave. Its content is erased when its delivery ends.
+      const isCalendarMail = entry?.messageId === null && !entry.isAutoReply;
+      if (!isCalendarMail) await snapshot.ref.delete();
+    }
+  },
 };
