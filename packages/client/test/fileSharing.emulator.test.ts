@@ -331,3 +331,26 @@ it('hands a shared file to its reader after the owner resets their keys', async 
     readerIds: getIds(dana),
   });
 });
+
+describe('a share whose response was lost', () => {
+  it('does not override a later unshare from another device', async () => {
+    const tablet = await addDevice(maya);
+    const fileId = await uploadTextFile(maya, `${randomUUID()}.txt`, 'budget');
+    maya.fetch = async (input, init) => {
+      const response = await fetch(input, init);
+      if (typeof init?.body !== 'string' || !init.body.includes('"name":"rewriteFile"')) return response;
+      maya.fetch = fetch;
+      maya.goOffline();
+      throw new TypeError('Network request failed');
+    };
+    await maya.session.files.share(fileId, getIds(dana));
+    await waitUntil(() => tablet.session.files.entries.get(fileId)?.sharedWith.length === 1);
+    await tablet.session.files.unshare(fileId, dana.account.memberId);
+    await tablet.waitUntilReplayed();
+
+    maya.goOnline();
+    await maya.waitUntilReplayed();
+
+    expect((await loadStoredFile(fileId)).readerIds).toEqual(getIds(maya));
+  });
+});

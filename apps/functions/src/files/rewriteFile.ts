@@ -9,6 +9,8 @@ import { getMetadata, updateReaders } from '../sync/documents';
 import { restrictDescendants } from './fileAccess';
 import { getAllowedReaderIds, getFileReference, parseOwnFile, readAncestors } from './fileTree';
 
+const MAX_REQUEST_ID_COUNT = 50;
+
 type Rewrite = OperationInput<'rewriteFile'>;
 
 /** Reading the members in the transaction keeps a share from slipping in behind a member's removal. */
@@ -69,15 +71,20 @@ async function readNewReaderIds(
 
 export async function rewriteFile(context: OperationContext, rewrite: Rewrite): Promise<void> {
   const { services, caller } = context;
-  const { fileId, baseRevision, ...fields } = rewrite;
+  const { fileId, baseRevision, requestId, ...fields } = rewrite;
   const editedAt = services.clock.now();
 
-  const { previous, hasLostReader } = await services.firestore.runTransaction(async (transaction) => {
+  const result = await services.firestore.runTransaction(async (transaction) => {
     const snapshot = await transaction.get(getFileReference(services.firestore, fileId));
     const file = parseOwnFile(snapshot, caller.memberId);
     if (file === null || getMetadata(snapshot).revision !== baseRevision) {
       throw new AppError('file-changed', `fileId ${fileId} is not at baseRevision ${baseRevision}`);
     }
+    // A repeat after a lost response must not undo what another device has changed since.
+    const earlierRequestIds = (snapshot.get('appliedRequestIds') as string[] | undefined) ?? [];
+    if (requestId !== undefined && earlierRequestIds.includes(requestId)) return null;
+    const appliedRequestIds = earlierRequestIds.concat(requestId ?? []).slice(-MAX_REQUEST_ID_COUNT);
+
     const readerIds = await readNewReaderIds(context, transaction, file, rewrite);
     const hasNewBlob = fields.blobId !== file.blobId;
     if (hasNewBlob) await assertReplacementBlob(context, transaction, file, fields.blobId);
@@ -87,12 +94,14 @@ export async function rewriteFile(context: OperationContext, rewrite: Rewrite): 
     updateReaders(
       transaction,
       snapshot,
-      { ...fields, readerIds, authorId: caller.memberId, needsReencryption },
+      { ...fields, readerIds, authorId: caller.memberId, needsReencryption, appliedRequestIds },
       editedAt,
     );
     return { previous: file, hasLostReader: isNarrowed };
   });
 
+  if (result === null) return;
+  const { previous, hasLostReader } = result;
   if (hasLostReader) await restrictDescendants(services.firestore, previous, editedAt);
   if (previous.blobId !== null && previous.blobId !== fields.blobId) {
     await releaseBlobHolder(services, `files/${fileId}`, [previous.blobId]);

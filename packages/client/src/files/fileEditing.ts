@@ -46,6 +46,7 @@ export interface FileEditing {
 }
 
 const fileIdSchema = z.object({ fileId: z.string() });
+const rewriteSchema = fileIdSchema.extend({ requestId: z.string().optional() });
 const shareSchema = fileIdSchema.extend({ memberId: z.string() });
 
 export function createFileEditing(
@@ -54,14 +55,14 @@ export function createFileEditing(
   tree: FileTree,
   rewriter: FileRewriter,
 ): FileEditing {
-  const { api, blobs, connection, identity, keyring, sync } = context;
+  const { api, blobs, connection, identity, keyring, services, sync } = context;
 
   const enqueueMove = sync.defineAction(
     'moveFile',
-    fileIdSchema.extend({ parentId: z.string().nullable() }),
-    async ({ fileId, parentId }) => {
+    rewriteSchema.extend({ parentId: z.string().nullable() }),
+    async ({ fileId, parentId, requestId }) => {
       try {
-        await rewriter.rewrite(fileId, () => ({ parentId }));
+        await rewriter.rewrite(fileId, () => ({ parentId }), requestId);
       } catch (error) {
         // Another device moved the destination into this folder first. That move stands.
         if (!hasErrorCode(error, 'folder-cycle')) throw error;
@@ -70,11 +71,15 @@ export function createFileEditing(
   );
   const enqueueShare = sync.defineAction(
     'shareFile',
-    fileIdSchema.extend({ memberIds: z.array(z.string()) }),
-    ({ fileId, memberIds }) =>
-      rewriter.rewrite(fileId, ({ sharedWith }) => ({
-        sharedWith: removeDuplicates([...sharedWith, ...memberIds]),
-      })),
+    rewriteSchema.extend({ memberIds: z.array(z.string()) }),
+    ({ fileId, memberIds, requestId }) =>
+      rewriter.rewrite(
+        fileId,
+        ({ sharedWith }) => ({
+          sharedWith: removeDuplicates([...sharedWith, ...memberIds]),
+        }),
+        requestId,
+      ),
   );
   const enqueueRevocation = sync.defineAction('revokeFileAccess', shareSchema, (input) =>
     api.callOperation('unshareFile', input),
@@ -171,7 +176,7 @@ export function createFileEditing(
   async function moveItem({ id: fileId, name }: FileItem, parentId: string | null): Promise<void> {
     const dependencyKeys = parentId ? [getFileKey(parentId)] : [];
     await enqueueMove(
-      { fileId, parentId },
+      { fileId, parentId, requestId: services.crypto.createId() },
       { description: `Move ${name}`, changes: [records.buildUpdate(fileId, { parentId })], dependencyKeys },
     );
   }
@@ -247,7 +252,7 @@ export function createFileEditing(
       if (sharedWith.length > MAX_SHARE_COUNT)
         throw new AppError('too-many-shares', `fileId ${fileId} would have ${sharedWith.length} shares`);
       await enqueueShare(
-        { fileId, memberIds: addedIds },
+        { fileId, memberIds: addedIds, requestId: services.crypto.createId() },
         { description: `Share ${file.name}`, changes: [records.buildUpdate(fileId, { sharedWith })] },
       );
     },

@@ -14,8 +14,13 @@ export interface FileRewriter {
   /**
    * Applies `getFields` to the server's version and encrypts it to its chosen readers. With no fields it writes
    * only an outdated item. Resolves with the result, or null when the item is deleted or another member's.
+   * The server ignores a `requestId` that it has applied; the result is then not what is stored.
    */
-  rewrite(fileId: string, getFields?: (current: FileItem) => RewrittenFields): Promise<FileItem | null>;
+  rewrite(
+    fileId: string,
+    getFields?: (current: FileItem) => RewrittenFields,
+    requestId?: string,
+  ): Promise<FileItem | null>;
 }
 
 export function createFileRewriter(context: FilesContext, codec: FileCodec): FileRewriter {
@@ -58,6 +63,7 @@ export function createFileRewriter(context: FilesContext, codec: FileCodec): Fil
   async function attemptRewrite(
     fileId: string,
     getFields: (current: FileItem) => RewrittenFields,
+    requestId: string | undefined,
   ): Promise<FileItem | null> {
     const current = await fetchOwnFile(fileId);
     if (current === null) return null;
@@ -77,6 +83,7 @@ export function createFileRewriter(context: FilesContext, codec: FileCodec): Fil
     await api.callOperation('rewriteFile', {
       fileId,
       baseRevision: current.revision,
+      requestId,
       parentId,
       sharedWith,
       blobId,
@@ -87,10 +94,10 @@ export function createFileRewriter(context: FilesContext, codec: FileCodec): Fil
 
   return {
     isOutdated,
-    async rewrite(fileId, getFields = () => ({})) {
+    async rewrite(fileId, getFields = () => ({}), requestId) {
       for (let attemptCount = 1; ; attemptCount++) {
         try {
-          return await attemptRewrite(fileId, getFields);
+          return await attemptRewrite(fileId, getFields, requestId);
         } catch (error) {
           if (!hasErrorCode(error, 'file-changed') || attemptCount === MAX_ATTEMPT_COUNT) throw error;
         }

@@ -15,6 +15,8 @@ export const filesOperations = {
     input: encryptedItemSchema.extend({
       fileId: idSchema,
       baseRevision: z.int(),
+      /** A rewrite whose requestId was already applied changes nothing. */
+      requestId: idSchema.optional(),
       cipherBody: z.string().max(MAX_FILE_CIPHER_BODY_LENGTH),
       parentId: idSchema.nullable(),
       sharedWith: z.array(idSchema).max(MAX_SHARE_COUNT),
