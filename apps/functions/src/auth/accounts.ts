@@ -81,11 +81,14 @@ export async function loadWorkspaceAccounts(firestore: Firestore, workspaceId: s
   return result.docs.map(toAccount);
 }
 
-/** Returns the account that has claimed the address, or else the latest invitation to it. */
-export async function findAccount(firestore: Firestore, loginEmail: string): Promise<Account | null> {
+/** Returns the account that has claimed the address, or else every invitation to it, oldest first. */
+export async function findAccounts(firestore: Firestore, loginEmail: string): Promise<Account[]> {
   const result = await firestore.collection('accounts').where('loginEmail', '==', loginEmail).get();
-  const getRank = ({ invitedAt }: Account): number => invitedAt ?? Number.MAX_SAFE_INTEGER;
-  return result.docs.map(toAccount).sort((first, second) => getRank(second) - getRank(first))[0] ?? null;
+  const accounts = result.docs.map(toAccount);
+  const claimed = accounts.find(({ invitedAt }) => invitedAt === null);
+  return claimed
+    ? [claimed]
+    : accounts.sort((first, second) => (first.invitedAt ?? 0) - (second.invitedAt ?? 0));
 }
 
 export async function assertLoginAddressNotHosted(

@@ -1,9 +1,10 @@
+import { createInvitationChoiceError, type OpenInvitation } from '@waxwing/core/auth/invitationChoice';
 import type { NewDevice, SignInResult } from '@waxwing/core/auth/operations';
 import { AppError } from '@waxwing/core/errors';
 import { deviceSchema } from '@waxwing/core/workspace/schema';
 import type { ServerServices } from '../services/serverServices';
-import { loadWorkspace } from '../workspace/members';
-import { findAccount, loadAccount } from './accounts';
+import { loadMember, loadWorkspace } from '../workspace/members';
+import { findAccounts, loadAccount, type Account } from './accounts';
 import { getDeviceReference, writePendingDevice } from './devices';
 import { issueCode, redeemCode, sendCode } from './loginCodes';
 import { sendSystemMail } from './systemMail';
@@ -11,7 +12,7 @@ import { sendSystemMail } from './systemMail';
 /** An unknown address takes the same steps, so neither the errors nor the timing reveal an account. */
 export async function requestLoginCode(services: ServerServices, loginEmail: string): Promise<void> {
   const target = { purpose: 'sign-in', loginEmail } as const;
-  if (await findAccount(services.firestore, loginEmail)) return sendCode(services, target);
+  if ((await findAccounts(services.firestore, loginEmail)).length > 0) return sendCode(services, target);
   await issueCode(services, target);
   await sendSystemMail(services, loginEmail, {
     subject: 'No Waxwing account uses this address',
@@ -38,14 +39,46 @@ export async function createSignInResult(
   return { customToken, memberId, workspaceId, workspaceName: workspace.name, keySalt };
 }
 
+async function loadInvitation(
+  { firestore }: ServerServices,
+  { memberId, workspaceId }: Account,
+): Promise<OpenInvitation> {
+  const [member, workspace] = await Promise.all([
+    loadMember(firestore, workspaceId, memberId),
+    loadWorkspace(firestore, workspaceId),
+  ]);
+  return { memberId, workspaceName: workspace.name, email: member.email };
+}
+
+/** Call it only after a code proved the address, because the error lists its invitations. */
+async function selectAccount(
+  services: ServerServices,
+  accounts: Account[],
+  memberId: string | undefined,
+): Promise<Account> {
+  if (accounts.length === 0) throw new AppError('code-incorrect', 'loginEmail has no account');
+  const [account, ...others] = accounts.filter(
+    (candidate) => memberId === undefined || candidate.memberId === memberId,
+  );
+  if (account && others.length === 0) return account;
+  throw createInvitationChoiceError(
+    await Promise.all(accounts.map((candidate) => loadInvitation(services, candidate))),
+  );
+}
+
 export async function verifyLoginCode(
   services: ServerServices,
-  { loginEmail, code, device }: { loginEmail: string; code: string; device: NewDevice },
+  {
+    loginEmail,
+    code,
+    device,
+    memberId,
+  }: { loginEmail: string; code: string; device: NewDevice; memberId?: string },
 ): Promise<SignInResult> {
-  const account = await findAccount(services.firestore, loginEmail);
+  const accounts = await findAccounts(services.firestore, loginEmail);
   const attempt = { purpose: 'sign-in', loginEmail, code, requestId: device.id } as const;
   await redeemCode(services, attempt, async (transaction) => {
-    if (account === null) throw new AppError('code-incorrect', 'loginEmail has no account');
+    const account = await selectAccount(services, accounts, memberId);
     await writePendingDevice(services, transaction, account, device);
   });
   return createSignInResult(services, device.id);

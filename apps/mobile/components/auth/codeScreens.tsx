@@ -1,6 +1,8 @@
-import { Text } from '@waxwing/ui';
+import { parseInvitationChoice } from '@waxwing/core/auth/invitationChoice';
+import { Text, useDialogs } from '@waxwing/ui';
 import type { ReactElement } from 'react';
 import { useClient } from '../../hooks/useClient';
+import { useRunAction } from '../../hooks/useRunAction';
 import type { AuthScreenProps } from '../../navigation/authTypes';
 import { CodeForm } from './CodeForm';
 
@@ -14,7 +16,30 @@ function Address({ loginEmail }: { loginEmail: string }): ReactElement {
 
 export function LoginCodeScreen({ navigation, route }: AuthScreenProps<'LoginCode'>): ReactElement {
   const client = useClient();
+  const dialogs = useDialogs();
+  const runAction = useRunAction();
   const { loginEmail } = route.params;
+
+  async function verifyCode(code: string): Promise<void> {
+    try {
+      await client.verifyLoginCode(loginEmail, code);
+    } catch (error) {
+      const invitations = parseInvitationChoice(error);
+      if (invitations === null) throw error;
+      dialogs.showActions(
+        invitations.map(({ memberId, workspaceName, email }) => ({
+          label: workspaceName,
+          description: `Join as ${email}`,
+          onPress: () => runAction(() => client.verifyLoginCode(loginEmail, code, memberId)),
+        })),
+        {
+          title: 'Choose a workspace',
+          message: 'You have several invitations. Check the address before you join.',
+        },
+      );
+    }
+  }
+
   return (
     <CodeForm
       message={
@@ -22,7 +47,7 @@ export function LoginCodeScreen({ navigation, route }: AuthScreenProps<'LoginCod
           If <Address loginEmail={loginEmail} /> has a Waxwing account, a code is on its way.
         </>
       }
-      verifyCode={(code) => client.verifyLoginCode(loginEmail, code)}
+      verifyCode={verifyCode}
       requestCode={() => client.requestLoginCode(loginEmail)}
       onBack={navigation.goBack}
     />

@@ -43,8 +43,11 @@ export interface Client {
 
   /** Resolves whether or not the address has an account. */
   requestLoginCode(loginEmail: string): Promise<void>;
-  /** Leads to `needsKeySetup` on a member's first device, otherwise to `needsPassphrase`. */
-  verifyLoginCode(loginEmail: string, code: string): Promise<void>;
+  /**
+   * Leads to `needsKeySetup` on a member's first device, otherwise to `needsPassphrase`. With several
+   * invitations it rejects with `invitation-choice-required`; repeat it with the chosen `memberId`.
+   */
+  verifyLoginCode(loginEmail: string, code: string, memberId?: string): Promise<void>;
 
   /** From `needsKeySetup` to `signedIn`, or to `needsPassphrase` when the member has keys by now. */
   setUpKeys(passphrase: string): Promise<void>;

@@ -69,11 +69,14 @@ export function createClient(services: ClientServices): Client {
       await api.callOperation('requestLoginCode', { loginEmail });
       newDeviceId = crypto.createId();
     },
-    verifyLoginCode: (loginEmail, code) =>
-      signIn(loginEmail, (device) => api.callOperation('verifyLoginCode', { loginEmail, code, device })),
+    verifyLoginCode: (loginEmail, code, memberId) =>
+      signIn(loginEmail, (device) =>
+        api.callOperation('verifyLoginCode', { loginEmail, code, device, memberId }),
+      ),
     setUpKeys: (passphrase) => runPendingStep(() => keys.setUpKeys(passphrase)),
     restoreKeys: (passphrase) => runPendingStep(() => keys.restoreKeys(passphrase)),
-    recoverKeys: (recoveryCode, passphrase) => runPendingStep(() => keys.recoverKeys(recoveryCode, passphrase)),
+    recoverKeys: (recoveryCode, passphrase) =>
+      runPendingStep(() => keys.recoverKeys(recoveryCode, passphrase)),
     async requestKeyReset() {
       await runPendingStep(() => api.callOperation('requestKeyReset', {}));
     },

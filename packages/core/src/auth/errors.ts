@@ -3,6 +3,7 @@ export const authErrorMessages = {
   'code-expired': 'That code has expired. Ask for a new one.',
   'code-attempts-exceeded': 'Too many wrong codes. Ask for a new one.',
   'code-limit-reached': 'Too many codes were sent to this address. Try again later.',
+  'invitation-choice-required': 'Your invitations have changed. Continue to choose a workspace.',
   'mail-not-delivered': 'We could not send mail to this address. Check it and try again.',
   'subdomain-taken': 'That subdomain is taken. Choose another.',
   'login-address-hosted': 'Use an address outside Waxwing, so your codes reach you when you are signed out.',

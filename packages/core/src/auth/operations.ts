@@ -66,7 +66,13 @@ export const authOperations = {
   requestLoginCode: { access: 'public', input: signInFormSchema, output: emptySchema },
   verifyLoginCode: {
     access: 'public',
-    input: z.object({ loginEmail: emailAddressSchema, code: loginCodeSchema, device: newDeviceSchema }),
+    input: z.object({
+      loginEmail: emailAddressSchema,
+      code: loginCodeSchema,
+      device: newDeviceSchema,
+      /** The chosen invitation, when loginEmail has several. */
+      memberId: z.string().optional(),
+    }),
     output: signInResultSchema,
   },
   /** For a device that lost its Firebase session, and so cannot read its own document. */
