@@ -1,25 +1,23 @@
 import type { Client } from '@waxwing/client/auth/client';
-import { getMessageForCode } from '@waxwing/core/errors';
-import { ErrorState, fonts, Screen, useTheme } from '@waxwing/ui';
+import { fonts, Screen, useTheme } from '@waxwing/ui';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { ErrorBoundary } from '../components/shared/ErrorBoundary';
 import { useClient } from '../hooks/useClient';
-import { useRunAction } from '../hooks/useRunAction';
 import { useServices } from '../hooks/useServices';
 import { usePendingLink } from '../navigation/usePendingLink';
 import type { AppServices } from '../services';
 import { AppProviders } from './AppProviders';
 import { SignedInApp } from './SignedInApp';
 import { SignedOutApp } from './SignedOutApp';
+import { StartFailureScreen } from './StartFailureScreen';
 
 function AccountRouter(): ReactElement {
   const client = useClient();
   const state = useStore(client.store);
   const { hideSplashScreen } = useServices();
-  const runAction = useRunAction();
   const pendingLink = usePendingLink();
   const isStarting = state.status === 'starting';
 
@@ -31,15 +29,7 @@ function AccountRouter(): ReactElement {
     case 'starting':
       return <Screen />;
     case 'failed':
-      return (
-        <Screen>
-          <ErrorState
-            title="Waxwing could not start"
-            message={getMessageForCode(state.errorCode)}
-            onRetry={() => runAction(() => client.start())}
-          />
-        </Screen>
-      );
+      return <StartFailureScreen errorCode={state.errorCode} />;
     case 'signedIn':
       return (
         <SignedInApp

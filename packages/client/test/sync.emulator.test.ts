@@ -196,6 +196,33 @@ describe('catching up', () => {
   });
 });
 
+describe('a damaged queue segment', () => {
+  async function restartWithDamagedQueue() {
+    const phone = await startPhone();
+    phone.goOffline();
+    await getContacts(phone).create(buildContact());
+    await phone.client.stop();
+    const segmentKey = [...phone.keyValueStore.entries.keys()].find((key) => key.endsWith('/mutations/0'));
+    phone.keyValueStore.entries.set(segmentKey, '1:AAAA');
+    await phone.client.start();
+    return phone.client;
+  }
+
+  it('is reported at start-up', async () => {
+    const client = await restartWithDamagedQueue();
+
+    expect(client.store.getState()).toEqual({ status: 'failed', errorCode: 'queue-damaged' });
+  });
+
+  it('does not prevent signing out', async () => {
+    const client = await restartWithDamagedQueue();
+
+    await client.signOut();
+
+    expect(client.store.getState().status).toBe('signedOut');
+  });
+});
+
 describe('a refused mutation', () => {
   async function queueRefusedContact() {
     const phone = await startPhone();

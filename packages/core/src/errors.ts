@@ -24,6 +24,8 @@ const errorMessages = {
   'unsupported-format': 'Update Waxwing to open this.',
   'key-changed': 'Security key changed',
   'member-without-keys': 'This person has not joined yet.',
+  'queue-damaged':
+    'Changes that were waiting to sync from this device are damaged. Sign out and sign in again to continue without them.',
   cancelled: 'Cancelled',
   internal: 'Something went wrong. Try again.',
   ...authErrorMessages,

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import type { Client, ClientState } from '@waxwing/client/auth/client';
+import { createInvitationChoiceError } from '@waxwing/core/auth/invitationChoice';
 import { AppError, type ErrorCode } from '@waxwing/core/errors';
 import { createTestApp, renderApp } from '@waxwing/dev/testing/screens/testApp';
 import { createTestClient } from '@waxwing/dev/testing/screens/testClient';
@@ -25,6 +26,17 @@ async function fillField(label: string, text: string): Promise<void> {
 function pressButton(name: string): Promise<void> {
   return userEvent.press(screen.getByRole('button', { name }));
 }
+
+describe('a damaged queue', () => {
+  it('signs out after a confirmation', async () => {
+    const client = await renderInState({ status: 'failed', errorCode: 'queue-damaged' });
+    await pressButton('Sign out');
+
+    await pressButton('Discard and sign out');
+
+    expect(client.signOut).toHaveBeenCalledTimes(1);
+  });
+});
 
 describe('Sign in', () => {
   async function requestCode(
@@ -69,6 +81,20 @@ describe('Sign in', () => {
     await fillField('6-digit code', '123456');
 
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  it('joins the workspace that is chosen from several invitations', async () => {
+    const choiceError = createInvitationChoiceError([
+      { memberId: 'alder-maya', workspaceName: 'Alder Works', email: 'maya@alder.example' },
+      { memberId: 'birch-maya', workspaceName: 'Birch Labs', email: 'maya@birch.example' },
+    ]);
+    const verifyLoginCode = jest.fn().mockRejectedValueOnce(choiceError).mockResolvedValue(undefined);
+    await requestCode({ verifyLoginCode });
+    await fillField('6-digit code', '123456');
+
+    await userEvent.press(screen.getByText('Join as maya@birch.example'));
+
+    expect(verifyLoginCode).toHaveBeenLastCalledWith('maya@okafor.example', '123456', 'birch-maya');
   });
 
   it('requests a new code on demand', async () => {

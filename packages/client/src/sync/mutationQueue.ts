@@ -1,4 +1,5 @@
 import { removeDuplicates } from '@waxwing/core/arrays';
+import { AppError, hasErrorCode } from '@waxwing/core/errors';
 import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ClientServices } from '../services';
@@ -80,6 +81,15 @@ export function createMutationQueue(
     }));
   }
 
+  async function loadSegments(): Promise<void> {
+    try {
+      await segments.load();
+    } catch (cause) {
+      if (!hasErrorCode(cause, 'decryption-failed')) throw cause;
+      throw new AppError('queue-damaged', 'A segment of the mutation queue is unreadable', {}, { cause });
+    }
+  }
+
   function setEntry(id: string, mutation: Mutation | undefined): void {
     if (mutation) segments.set(id, mutation);
     else segments.delete(id);
@@ -124,7 +134,7 @@ export function createMutationQueue(
     store,
     getPendingChanges,
     async load() {
-      await segments.load();
+      await loadSegments();
       const mutations = segments.getIds().flatMap((id) => segments.get(id) ?? []);
       for (const mutation of mutations) mutationSchema.parse(mutation);
       publishAdded(mutations.sort((first, second) => first.sequence - second.sequence));
