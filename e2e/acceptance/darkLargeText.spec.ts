@@ -16,6 +16,7 @@ test('acceptance 11: in the dark theme at 200% text, every tab is readable and n
   backend,
   openApp,
 }) => {
+  test.slow(true, 'It seeds the whole sample company');
   const { maya } = await seedCompany(backend);
   const { page } = await openApp(maya, { colorScheme: 'light', fontScale: 2 });
   await page.getByRole('button', { name: 'Your account' }).click();

@@ -27,7 +27,7 @@ test('acceptance 10: a wrong recovery passphrase shows "Passphrase incorrect" an
   await test.step('the right passphrase then opens the account', async () => {
     await enterPassphrase(page, account.passphrase);
     await page.getByRole('tab', { name: 'More' }).click();
-    await expect(page.getByText(account.email)).toBeVisible();
+    await expect(page.getByText(account.email, { exact: true })).toBeVisible();
     await expect.poll(() => getStoredKeys(page)).toContainEqual(memberDataKey);
   });
 });
