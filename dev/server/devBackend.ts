@@ -91,8 +91,12 @@ async function createInitialState({ dataDirectory, ports, shouldSeed }: DevOptio
     services: { blobStore: createDiskBlobStore(path.join(dataDirectory, BLOB_DIRECTORY)) },
   });
   await publishOperatorRecords(backend.dns, backend.services);
+  // Seeded chat messages also fire the Functions emulator's trigger, which pushes through the console.
+  const consoleApp = createConsoleApp({ ...backend, sharedServices: backend.services, defaultRecipient: '' });
+  const consoleServer = await startHttpServer(consoleApp, ports.console);
   const devices = shouldSeed ? (await seedCompany(backend)).devices : [];
   await backend.stop();
+  await consoleServer.stop();
   return {
     dnsRecords: backend.dns.records,
     pendingJobs: backend.jobs.getPendingJobs(),
