@@ -19,6 +19,10 @@ import { createSwitchableNetwork } from '../fakes/switchableNetwork';
 import { createGrpcFramingGuard } from './grpcFramingGuard';
 import { startTcpProxy } from './tcpProxy';
 
+// When a connection closes while the emulator is still adding its listeners, the emulator keeps them
+// and fails a later write with CANCELLED.
+const FIRESTORE_LINGER_MS = 10_000;
+
 // The SDK logs every dropped connection, and tests drop them on purpose.
 setLogLevel('silent');
 
@@ -50,7 +54,10 @@ export async function createDeviceEnvironment(
 ): Promise<DeviceEnvironment> {
   const proxies = {
     auth: await startTcpProxy(address.ports.auth),
-    firestore: await startTcpProxy(address.ports.firestore, createGrpcFramingGuard),
+    firestore: await startTcpProxy(address.ports.firestore, {
+      createResponseFilter: createGrpcFramingGuard,
+      lingerMs: FIRESTORE_LINGER_MS,
+    }),
     functions: await startTcpProxy(address.ports.functions),
   };
   const ports = {

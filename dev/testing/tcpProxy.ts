@@ -1,5 +1,6 @@
 import net from 'node:net';
 import { PassThrough, pipeline, Transform } from 'node:stream';
+import { setTimeout as delay } from 'node:timers/promises';
 
 import { closeServer, listenOnPort, LOOPBACK_HOST } from '../support/ports';
 
@@ -12,10 +13,16 @@ export interface TcpProxy {
   stop(): Promise<void>;
 }
 
-/** An error in a connection's response filter drops that connection. */
+interface TcpProxyOptions {
+  /** An error in a connection's response filter drops that connection. */
+  createResponseFilter?: () => Transform;
+  /** How long the target's side of a connection stays open after the client's has closed. */
+  lingerMs?: number;
+}
+
 export async function startTcpProxy(
   targetPort: number,
-  createResponseFilter: () => Transform = () => new PassThrough(),
+  { createResponseFilter = () => new PassThrough(), lingerMs = 0 }: TcpProxyOptions = {},
 ): Promise<TcpProxy> {
   const clientSockets = new Set<net.Socket>();
   let isAccepting = true;
@@ -44,11 +51,17 @@ export async function startTcpProxy(
     clientSockets.add(clientSocket);
     clientSocket.on('close', () => clientSockets.delete(clientSocket));
     const targetSocket = net.connect({ host: LOOPBACK_HOST, port: targetPort, noDelay: true });
-    const closeOnError = (error: Error | null): void => {
-      if (error) for (const socket of [clientSocket, targetSocket]) socket.destroy();
-    };
-    pipeline(clientSocket, targetSocket, closeOnError);
-    pipeline(targetSocket, createResponseFilter(), createLossFilter(), clientSocket, closeOnError);
+    const responseFilter = createResponseFilter();
+    // A socket's error also closes it, and either side's failure ends the client's connection.
+    for (const socket of [clientSocket, targetSocket]) socket.on('error', () => clientSocket.destroy());
+    clientSocket.pipe(targetSocket, { end: false });
+    targetSocket.pipe(responseFilter);
+    pipeline(responseFilter, createLossFilter(), clientSocket, () => clientSocket.destroy());
+
+    clientSocket.on('close', () => {
+      targetSocket.unpipe().resume().unref();
+      void delay(lingerMs, undefined, { ref: false }).then(() => targetSocket.destroy());
+    });
   });
 
   return {
