@@ -20,8 +20,8 @@ test('a tapped slot becomes an event that an invited member accepts', async ({ b
   // An invitation to an event that is over is not listed, so the event is a week ahead.
   await swipeLeft(page, page.getByTestId('week-dates'));
   const day = getToday() + 7;
-  // The grid is one point per minute.
-  await page.getByTestId(`free-slots-${day}`).click({ position: { x: 100, y: 12 * 60 + 10 } });
+  // The grid is 1.5 points per minute.
+  await page.getByTestId(`free-slots-${day}`).click({ position: { x: 100, y: 12 * 90 + 10 } });
   await page.getByLabel('Title').fill('Planning');
   await page.getByLabel('Invite people').fill('dan');
   await page.getByRole('button', { name: /Dana Whitfield/ }).click();

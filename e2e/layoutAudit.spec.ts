@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { findContrastProblems, findControlProblems } from './support/layoutAudit';
+import { findContrastProblems, findGeometryProblems } from './support/layoutAudit';
 
 function buildButton(label: string, style = ''): string {
   return `<div role="button" style="width: 100px; height: 44px; ${style}">
@@ -16,6 +16,11 @@ const cases = [
     html: buildButton('Send this message now'),
     expected: ['clipped: Send this message now'],
   },
+  {
+    name: 'a word that is split across lines',
+    html: '<div dir="auto" style="width: 40px; overflow-wrap: anywhere">Attachments</div>',
+    expected: ['split word: Attachments'],
+  },
   { name: 'low contrast', html: buildButton('Send', 'color: #999'), expected: ['contrast 2.85: Send'] },
   {
     name: 'overlapping controls',
@@ -28,6 +33,6 @@ for (const { name, html, expected } of cases) {
   test(`the layout audit reports ${name}`, async ({ page }) => {
     await page.setContent(html);
 
-    expect([...(await findControlProblems(page)), ...(await findContrastProblems(page))]).toEqual(expected);
+    expect([...(await findGeometryProblems(page)), ...(await findContrastProblems(page))]).toEqual(expected);
   });
 }

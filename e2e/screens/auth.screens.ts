@@ -34,6 +34,28 @@ defineScreens('auth', [
       await page.getByRole('alert').waitFor();
     },
   },
+  {
+    name: 'invitation-choice',
+    account: 'signedOut',
+    async open({ page }, { backend }) {
+      const loginEmail = 'ines@duarte.example';
+      const invitation = {
+        displayName: 'Ines Duarte',
+        localPart: 'ines',
+        loginEmail,
+        role: 'member',
+      } as const;
+      for (const [name, subdomain] of [
+        ['Hazel Print', 'hazel'],
+        ['Linden Architects', 'linden'],
+      ]) {
+        const [admin] = (await createTestWorkspace(backend, { name, subdomain })).devices;
+        await admin.session.admin.inviteMember(invitation);
+      }
+      await signIn(page, backend, loginEmail);
+      await page.getByText('Choose a workspace').waitFor();
+    },
+  },
   { name: 'create-workspace', account: 'signedOut', open: ({ page }) => fillWorkspaceForm(page) },
   {
     name: 'create-workspace-invalid',

@@ -64,6 +64,22 @@ async function arrangeMessageKinds(
   );
 }
 
+async function createGroupOfTwo({ backend }: Company): Promise<MemberDevice> {
+  const [maya, dana] = (
+    await createTestWorkspace(backend, { members: ['Maya Okafor', 'Dana Whitfield', 'Priya Raman'] })
+  ).devices;
+  const groupId = await createTestGroup(dana, [maya], 'Offsite');
+  await receiveMessage(maya, await sendText(dana, groupId, 'Shall we ask Priya to join?'));
+  return maya;
+}
+
+async function chooseGroupAction(app: PreviewApp, name: string): Promise<Page> {
+  const page = await openChat(app, 'Offsite');
+  await page.getByRole('button', { name: 'Safety numbers' }).click();
+  await page.getByRole('button', { name }).click();
+  return page;
+}
+
 defineScreens('chat', [
   {
     name: 'list',
@@ -104,6 +120,44 @@ defineScreens('chat', [
       const page = await openChat(app, 'Finance');
       await page.getByRole('button', { name: 'Safety numbers' }).click();
       await page.getByText('Leave group').waitFor();
+    },
+  },
+  {
+    name: 'group-renamed',
+    account: createGroupOfTwo,
+    async open(app) {
+      const page = await chooseGroupAction(app, 'Rename group');
+      await page.getByLabel('Group name').fill('Spring offsite');
+      await page.getByLabel('Group name').press('Enter');
+      await page.getByRole('button', { name: 'Back' }).click();
+      await page
+        .getByText(/renamed/)
+        .last()
+        .waitFor();
+    },
+  },
+  {
+    name: 'group-member-added',
+    account: createGroupOfTwo,
+    async open(app) {
+      const page = await chooseGroupAction(app, 'Add people');
+      await page.getByRole('checkbox', { name: 'Priya Raman' }).click();
+      await page.getByRole('dialog').getByRole('button', { name: /^Add/ }).click();
+      await page.getByRole('button', { name: 'Back' }).click();
+      await page
+        .getByText(/added Priya/)
+        .last()
+        .waitFor();
+    },
+  },
+  {
+    name: 'group-left',
+    account: createGroupOfTwo,
+    async open(app) {
+      const page = await chooseGroupAction(app, 'Leave group');
+      await page.getByRole('button', { name: 'Leave', exact: true }).click();
+      await page.getByRole('button', { name: /^Offsite/ }).click();
+      await page.getByText('You are no longer in this conversation.').waitFor();
     },
   },
   {

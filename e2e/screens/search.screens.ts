@@ -20,6 +20,7 @@ defineScreens('search', [
   { name: 'no-results', open: (app) => searchFor(app, 'zebra before:friday', 'No results') },
   {
     name: 'server',
+    account: ({ maya }) => maya,
     async open(app) {
       // Without its listeners the device cannot know that it has every mail.
       await app.page.route(/Firestore\/Listen/, () => undefined);

@@ -18,6 +18,17 @@ async function createPendingDevice({ backend }: Company): Promise<TestDevice> {
   return startPendingDevice(backend, devices[0].account.loginEmail, 'Pixel 9');
 }
 
+async function createDeviceWithDamagedQueue({ backend }: Company): Promise<TestDevice> {
+  const [device] = (await createTestWorkspace(backend)).devices;
+  device.goOffline();
+  await device.session.tasks.createTask({ title: 'Send the offer' });
+  await device.client.stop();
+  const { entries } = device.keyValueStore;
+  for (const key of entries.keys()) if (key.includes('/mutations/')) entries.set(key, '1:AAAA');
+  await device.client.start();
+  return device;
+}
+
 async function pressButtons({ page }: PreviewApp, ...names: (string | RegExp)[]): Promise<void> {
   for (const name of names) await page.getByRole('button', { name }).last().click();
 }
@@ -33,6 +44,7 @@ defineScreens('settings', [
   },
   {
     name: 'notifications-denied',
+    account: 'empty',
     async open(app) {
       await app.page.getByRole('tab', { name: 'More' }).waitFor();
       await app.page.evaluate(() => (window.waxwingPreview.device.notifications.permission = 'denied'));
@@ -106,6 +118,19 @@ defineScreens('settings', [
       await app.page.getByLabel('Name', { exact: true }).fill('Maya Lind');
       await pressButtons(app, 'Save', /Unsynced changes/);
       await app.page.getByText('Discard').waitFor();
+    },
+  },
+  {
+    name: 'damaged-queue',
+    account: createDeviceWithDamagedQueue,
+    open: ({ page }) => page.getByRole('button', { name: 'Sign out' }).waitFor(),
+  },
+  {
+    name: 'damaged-queue-sign-out',
+    account: createDeviceWithDamagedQueue,
+    async open(app) {
+      await pressButtons(app, 'Sign out');
+      await app.page.getByRole('dialog').waitFor();
     },
   },
   {

@@ -1,15 +1,15 @@
 import type { Page } from '@playwright/test';
 
-import { findContrastProblems, findControlProblems } from './layoutAudit';
+import { findContrastProblems, findGeometryProblems } from './layoutAudit';
 import type { PreviewApp } from './previewApp';
 
 const VIEWPORT_HEIGHT = 844;
 const MAX_SCROLL_COUNT = 3;
 
-/** Ordered so that each differs from the previous one in a single value, and the tightest is last. */
+/** Starts as the screen opens, and ends with the tightest, which is also audited scrolled. */
 const GEOMETRIES = [
-  { width: 320, fontScale: 1 },
   { width: 390, fontScale: 1 },
+  { width: 320, fontScale: 1 },
   { width: 390, fontScale: 2 },
   { width: 320, fontScale: 2 },
 ];
@@ -51,7 +51,7 @@ function scrollToNextPage(page: Page): Promise<boolean> {
 export async function auditScreen({ page, setFontScale }: PreviewApp): Promise<string[]> {
   const problems = new Set<string>();
 
-  async function collectProblems(variant: string, findProblems: typeof findControlProblems): Promise<void> {
+  async function collectProblems(variant: string, findProblems: typeof findGeometryProblems): Promise<void> {
     await waitUntilSettled(page);
     for (const problem of await findProblems(page)) problems.add(`${variant}: ${problem}`);
   }
@@ -61,12 +61,11 @@ export async function auditScreen({ page, setFontScale }: PreviewApp): Promise<s
     await collectProblems(colorScheme, findContrastProblems);
   }
   for (const { width, fontScale } of GEOMETRIES) {
-    await page.setViewportSize({ width, height: VIEWPORT_HEIGHT });
-    await setFontScale(fontScale);
-    await collectProblems(`width ${width}, fontScale ${fontScale}`, findControlProblems);
+    await Promise.all([page.setViewportSize({ width, height: VIEWPORT_HEIGHT }), setFontScale(fontScale)]);
+    await collectProblems(`width ${width}, fontScale ${fontScale}`, findGeometryProblems);
   }
   for (let scrollCount = 0; scrollCount < MAX_SCROLL_COUNT && (await scrollToNextPage(page)); scrollCount++) {
-    await collectProblems('scrolled', findControlProblems);
+    await collectProblems('scrolled', findGeometryProblems);
   }
   return [...problems];
 }

@@ -13,8 +13,10 @@ function inspectControls(controls: HTMLElement[]): string[] {
   const MIN_TARGET_SIZE = 44;
   const TOLERANCE = 1;
 
+  // The rich-text editor passes its label to the native view only, so here its placeholder names it.
   function getName(control: HTMLElement): string {
-    return (control.closest('[aria-label]')?.ariaLabel ?? control.innerText).trim().slice(0, 60);
+    const text = control.isContentEditable ? control.parentElement?.dataset.placeholder : control.innerText;
+    return (control.closest('[aria-label]')?.ariaLabel ?? text ?? '').trim().slice(0, 60);
   }
 
   function findScrollContainer(element: Element, axis: 'overflowX' | 'overflowY'): Element | null {
@@ -30,30 +32,11 @@ function inspectControls(controls: HTMLElement[]): string[] {
     );
   }
 
-  // WCAG 2.5.5 exempts a size that is essential, and a target that has a full-size equivalent. Both hold
-  // in two cases on the calendar's grid, where position and size state the day and the time: the width
-  // of a column, and the height of an event that another follows at once. The month view has each date
-  // and each event at full size.
-  function isInCalendarColumn(control: HTMLElement): boolean {
-    return (
-      control.closest('[data-testid=week-dates], [data-testid=day-bars], [data-testid=time-grid]') !== null
-    );
-  }
-
-  function isFollowedByEvent(control: HTMLElement): boolean {
-    const { left, right, bottom } = control.getBoundingClientRect();
-    return [...(control.closest('[data-testid=time-grid]')?.querySelectorAll('[role=button]') ?? [])]
-      .map((other) => other.getBoundingClientRect())
-      .some((other) => Math.abs(other.top - bottom) <= TOLERANCE && other.left < right && left < other.right);
-  }
-
   // A text field's own box is smaller than the filled area that focuses it, and a link flows with its text.
   function isTooSmall(control: HTMLElement): boolean {
     if (control.matches('input, textarea, [contenteditable]')) return false;
     if (getComputedStyle(control).display === 'inline') return false;
-    const isNarrow = control.offsetWidth < MIN_TARGET_SIZE - TOLERANCE && !isInCalendarColumn(control);
-    const isShort = control.offsetHeight < MIN_TARGET_SIZE - TOLERANCE && !isFollowedByEvent(control);
-    return isNarrow || isShort;
+    return Math.min(control.offsetWidth, control.offsetHeight) < MIN_TARGET_SIZE - TOLERANCE;
   }
 
   // A row with several texts may end its previews in an ellipsis. A control's only text may not.
@@ -86,8 +69,7 @@ function inspectControls(controls: HTMLElement[]): string[] {
   const topControls = exposedControls.filter(isOnTop);
   return [
     ...exposedControls
-      // The rich-text editor passes its label to the native view only. The screen tests find it by that label.
-      .filter((control) => !control.isContentEditable && !getName(control))
+      .filter((control) => !getName(control))
       .map((control) => `no label: <${control.localName} role=${control.role}>`),
     ...exposedControls
       .filter(isTooSmall)
@@ -100,6 +82,30 @@ function inspectControls(controls: HTMLElement[]): string[] {
         .map((second) => `overlap: ${getName(first)} / ${getName(second)}`),
     ),
   ];
+}
+
+/** A word that is wider than a card's content has to be split. Any other should move to the next line. */
+function inspectLineBreaks(texts: HTMLElement[]): string[] {
+  const CARD_INSET = 68;
+  const WORD_PATTERN = /\p{L}{2,}/gu;
+
+  function findSplitWords(node: Node): string[] {
+    return [...(node.textContent ?? '').matchAll(WORD_PATTERN)].flatMap(({ 0: word, index }) => {
+      const range = new Range();
+      range.setStart(node, index);
+      range.setEnd(node, index + word.length);
+      const parts = [...range.getClientRects()];
+      const lineCount = new Set(parts.map(({ top }) => top)).size;
+      const wordWidth = parts.reduce((sum, { width }) => sum + width, 0);
+      return lineCount > 1 && wordWidth <= window.innerWidth - CARD_INSET ? [`split word: ${word}`] : [];
+    });
+  }
+
+  // Keys, codes and links are selectable, and have no words.
+  return texts
+    .filter((text) => !text.closest('[aria-hidden=true]') && getComputedStyle(text).userSelect !== 'text')
+    .flatMap((text) => [...text.childNodes].filter((node) => node instanceof Text))
+    .flatMap(findSplitWords);
 }
 
 function inspectTexts(texts: HTMLElement[]): string[] {
@@ -149,9 +155,13 @@ function inspectTexts(texts: HTMLElement[]): string[] {
   });
 }
 
-/** Clipping and overlap are checked in the viewport; labels and target sizes everywhere. */
-export function findControlProblems(page: Page): Promise<string[]> {
-  return page.locator(CONTROL_SELECTOR).filter({ visible: true }).evaluateAll(inspectControls);
+/** Clipping and overlap are checked in the viewport; labels, target sizes and line breaks everywhere. */
+export async function findGeometryProblems(page: Page): Promise<string[]> {
+  const problems = await Promise.all([
+    page.locator(CONTROL_SELECTOR).filter({ visible: true }).evaluateAll(inspectControls),
+    page.locator('[dir=auto], [dir=auto] span').evaluateAll(inspectLineBreaks),
+  ]);
+  return problems.flat();
 }
 
 /** Checks the texts in the viewport. */

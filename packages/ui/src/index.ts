@@ -41,6 +41,16 @@ export { BottomBar, FormScreen, Screen, ScrollScreen } from './screens/Screen';
 export { TabBar, type TabItem } from './screens/TabBar';
 export { fonts } from './theme/fonts';
 export { createStyles, ThemeProvider, useTheme, type ThemePreference } from './theme/ThemeProvider';
-export { radii, sizes, spacing, themes, type ColorName, type TintName, type Tone } from './theme/tokens';
+export {
+  radii,
+  sizes,
+  spacing,
+  themes,
+  type ColorName,
+  type ColorPair,
+  type Theme,
+  type TintName,
+  type Tone,
+} from './theme/tokens';
 export { useFontScale, useIsLargeText, useTextStyle } from './theme/typography';
 export { UiProvider } from './UiProvider';

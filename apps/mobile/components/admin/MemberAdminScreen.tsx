@@ -171,7 +171,7 @@ export function MemberAdminScreen({ navigation, route }: ScreenProps<'MemberAdmi
           <Text role="heading" variant="heading" align="center">
             {member.displayName}
           </Text>
-          <Text variant="secondary" color="textTertiary" align="center" selectable>
+          <Text variant="secondary" color="textTertiary" align="center">
             {member.email}
           </Text>
         </Stack>

@@ -1,5 +1,4 @@
 import {
-  getTintForKey,
   radii,
   Row,
   spacing,
@@ -14,6 +13,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
 import { getAgendaTimes, getItemLabel, isInactive, type CalendarItem } from './calendarItem.model';
+import { getItemColors } from './itemColors';
 import { useOpenItem } from './useCalendarItems';
 
 const TIME_COLUMN_WIDTHS = { h24: 48, h12: 66 };
@@ -26,8 +26,7 @@ export const AgendaRow = memo(function AgendaRow({
   const formatters = useFormatters();
   const openItem = useOpenItem();
   const isLargeText = useIsLargeText();
-  const { colors, tints } = useTheme();
-  const tintColor = item.status === 'task' ? colors.textTertiary : tints[getTintForKey(item.title)].text;
+  const tintColor = getItemColors(item, useTheme()).text;
   const timeWidth = TIME_COLUMN_WIDTHS[formatters.locale.uses24HourClock ? 'h24' : 'h12'] * useFontScale();
   const [startText, endText] = getAgendaTimes(item, day, formatters);
   const times = (

@@ -14,6 +14,12 @@ import { formatCalendarDay } from './eventText.model';
 
 export type CalendarView = 'day' | 'week' | 'month';
 
+export interface DaySelection {
+  selectedDay: number;
+  today: number;
+  onSelectDay: (day: number) => void;
+}
+
 export const SLOT_MINUTES = 30;
 const DEFAULT_START_MINUTE = 9 * 60;
 

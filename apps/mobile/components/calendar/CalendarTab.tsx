@@ -26,13 +26,14 @@ import { useSession } from '../../hooks/useSession';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { HomeHeader } from '../shared/HomeHeader';
 import { getDefaultStart, getMonthTitle, type CalendarView } from './CalendarTab.model';
+import { DayView } from './DayView';
 import { formatCount } from './eventText.model';
 import { GoToDateSheet } from './GoToDateSheet';
 import { MonthView } from './MonthView';
-import { TimeGridView } from './TimeGridView';
 import { useToday } from './useCalendarItems';
 import { useCalendarMenu } from './useCalendarMenu';
 import { useUnansweredInvitations } from './useUnansweredInvitations';
+import { WeekView } from './WeekView';
 
 const VIEW_OPTIONS: Option<CalendarView>[] = [
   { value: 'day', label: 'Day' },
@@ -79,9 +80,9 @@ export function CalendarTab(): ReactElement {
     setTodayPressCount(todayPressCount + 1);
   }
 
-  function openDay(day: number, nextView: CalendarView): void {
+  function openDay(day: number): void {
     setChosenDay(day);
-    setView(nextView);
+    setView('day');
   }
 
   function createEvent(): void {
@@ -111,17 +112,11 @@ export function CalendarTab(): ReactElement {
           />
         )}
       </Stack>
-      {view === 'month' ? (
-        <MonthView {...selection} />
-      ) : (
-        <TimeGridView
-          key={view}
-          view={view}
-          {...selection}
-          todayPressCount={todayPressCount}
-          onOpenDay={openDay}
-        />
+      {view === 'day' && (
+        <DayView {...selection} todayPressCount={todayPressCount} onShowAgenda={() => setView('month')} />
       )}
+      {view === 'week' && <WeekView {...selection} onOpenDay={openDay} />}
+      {view === 'month' && <MonthView {...selection} />}
       <Row gap="sm" style={styles.shortcuts}>
         {(isBusy || syncState.status === 'loading') && <Spinner label="Loading events" />}
         {selectedDay !== today && <Chip label="Today" isSelected onPress={showToday} />}

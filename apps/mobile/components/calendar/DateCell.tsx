@@ -1,11 +1,14 @@
 import { getDayOfMonth, listDays, type DayRange } from '@waxwing/core/calendar/days';
-import { createStyles, getTintForKey, radii, Row, spacing, Text, Touchable, useTheme } from '@waxwing/ui';
+import { createStyles, radii, Row, spacing, Text, Touchable, useTheme } from '@waxwing/ui';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
-import { isInactive, type CalendarItem } from './calendarItem.model';
-import { formatCalendarDay, formatCount, formatLongDay } from './eventText.model';
+import { getDayLabel, isInactive, type CalendarItem } from './calendarItem.model';
+import { formatCalendarDay } from './eventText.model';
+import { getItemColors } from './itemColors';
 
+/** What seven touch targets leave on each side of a 320 point screen. */
+export const WEEK_MARGIN = 6;
 /** Seven columns have to fit a 320 point screen. */
 const MAX_DATE_SCALE = 1.4;
 const MAX_DOT_COUNT = 3;
@@ -34,62 +37,53 @@ export function WeekdayLabels({ week }: { week: DayRange }): ReactElement {
   );
 }
 
-interface DateCellProps {
+interface DateCircleProps {
   day: number;
   isSelected: boolean;
   isToday: boolean;
   isOutsideMonth?: boolean;
+}
+
+export function DateCircle({ day, isSelected, isToday, isOutsideMonth }: DateCircleProps): ReactElement {
+  const styles = useStyles();
+  const { formatNumber } = useFormatters();
+  const unselectedColor = isToday ? 'danger' : isOutsideMonth ? 'textTertiary' : 'textPrimary';
+  return (
+    <View style={[styles.circle, isSelected && styles.selected]}>
+      <Text
+        weight={isToday || isSelected ? 'semibold' : 'medium'}
+        color={isSelected ? 'textInverse' : unselectedColor}
+        maxScale={MAX_DATE_SCALE}
+      >
+        {formatNumber(getDayOfMonth(day))}
+      </Text>
+    </View>
+  );
+}
+
+interface DateCellProps extends DateCircleProps {
   /** Drawn as dots under the date. */
   items?: readonly CalendarItem[];
   onPress: (day: number) => void;
 }
 
-export function DateCell({
-  day,
-  isSelected,
-  isToday,
-  isOutsideMonth,
-  items,
-  onPress,
-}: DateCellProps): ReactElement {
+export function DateCell({ items, onPress, ...circleProps }: DateCellProps): ReactElement {
+  const { day, isSelected, isToday } = circleProps;
   const styles = useStyles();
-  const { colors, tints } = useTheme();
-  const formatters = useFormatters();
+  const theme = useTheme();
   const activeItems = items?.filter((item) => !isInactive(item)) ?? [];
-  const label = [
-    formatLongDay(formatters, day),
-    isToday && 'today',
-    activeItems.length > 0 && formatCount(activeItems.length, 'item'),
-  ];
-  const unselectedColor = isToday ? 'danger' : isOutsideMonth ? 'textTertiary' : 'textPrimary';
   return (
     <Touchable
-      aria-label={label.filter(Boolean).join(', ')}
+      aria-label={getDayLabel(day, isToday, activeItems.length, useFormatters())}
       aria-selected={isSelected}
       onPress={() => onPress(day)}
       style={styles.cell}
     >
-      <View style={[styles.circle, isSelected && styles.selected]}>
-        <Text
-          weight={isToday || isSelected ? 'semibold' : 'medium'}
-          color={isSelected ? 'textInverse' : unselectedColor}
-          maxScale={MAX_DATE_SCALE}
-        >
-          {formatters.formatNumber(getDayOfMonth(day))}
-        </Text>
-      </View>
+      <DateCircle {...circleProps} />
       {items && (
         <Row gap={3} style={styles.dots}>
-          {activeItems.slice(0, MAX_DOT_COUNT).map(({ id, title, status }) => (
-            <View
-              key={id}
-              style={[
-                styles.dot,
-                {
-                  backgroundColor: status === 'task' ? colors.textTertiary : tints[getTintForKey(title)].text,
-                },
-              ]}
-            />
+          {activeItems.slice(0, MAX_DOT_COUNT).map((item) => (
+            <View key={item.id} style={[styles.dot, { backgroundColor: getItemColors(item, theme).text }]} />
           ))}
         </Row>
       )}

@@ -1,56 +1,27 @@
-import {
-  getTintForKey,
-  Icon,
-  radii,
-  Row,
-  spacing,
-  Text,
-  Touchable,
-  useTextStyle,
-  useTheme,
-} from '@waxwing/ui';
+import { Icon, radii, Row, spacing, Text, Touchable, useTextStyle, useTheme } from '@waxwing/ui';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
 import { getBlockDetail, getItemLabel, isInactive, type CalendarItem } from './calendarItem.model';
+import { getItemColors } from './itemColors';
 import { useOpenItem } from './useCalendarItems';
 
-/** Seven columns leave no room for larger text. The day and month views show it in full. */
-export const MAX_WEEK_TEXT_SCALE = 1.2;
-const VERTICAL_PADDING = 3;
+/** The gap between blocks, the border and the padding, above and below. */
+const VERTICAL_INSET = 8;
 
-interface ItemBlockProps extends CalendarItem {
-  height: number;
-  /** Of the touch target, which can reach below a short block. */
-  targetHeight?: number;
-  /** In the week view. */
-  isNarrow: boolean;
-}
-
-/** An event in the time grid or above it. It shows as many whole lines as its height allows. */
+/** An item in the time grid or above it. It shows as many whole lines as its height allows. */
 export const ItemBlock = memo(function ItemBlock({
   height,
-  targetHeight = height,
-  isNarrow,
   ...item
-}: ItemBlockProps): ReactElement {
+}: CalendarItem & { height: number }): ReactElement {
   const formatters = useFormatters();
   const openItem = useOpenItem();
-  const { colors, tints } = useTheme();
-  const isTask = item.status === 'task';
-  const tint = isTask ? undefined : getTintForKey(item.title);
-  const textProps = {
-    tint,
-    weight: 'semibold',
-    isStruckThrough: isInactive(item),
-    variant: isNarrow ? 'micro' : 'footnote',
-    maxScale: isNarrow ? MAX_WEEK_TEXT_SCALE : undefined,
-  } as const;
-  const { lineHeight } = useTextStyle(textProps.variant, textProps.maxScale);
-  const lineCount = Math.max(1, Math.floor((height - 2 * VERTICAL_PADDING) / lineHeight));
-  const hasDetail = !isNarrow && lineCount > 1;
-  const { fill, text } = tint ? tints[tint] : { fill: colors.surface, text: colors.textPrimary };
+  const theme = useTheme();
+  const { colors } = theme;
+  const { lineHeight } = useTextStyle('footnote');
+  const lineCount = Math.max(1, Math.floor((height - VERTICAL_INSET) / lineHeight));
+  const { fill, text } = getItemColors(item, theme);
   const frame = {
     task: { backgroundColor: fill, borderColor: colors.border },
     confirmed: { backgroundColor: fill, borderColor: fill },
@@ -63,41 +34,23 @@ export const ItemBlock = memo(function ItemBlock({
     <Touchable
       aria-label={getItemLabel(item, formatters)}
       onPress={() => openItem(item)}
-      style={[styles.target, { height: targetHeight }]}
+      style={[styles.target, { height }]}
     >
-      <View
-        style={[
-          styles.block,
-          isNarrow && styles.narrow,
-          lineCount === 1 && styles.singleLine,
-          frame,
-          { height },
-        ]}
-      >
-        {isNarrow && lineCount > 1 ? (
-          // A column is narrower than many words, and a word that is cut off reads better than one that is split.
-          item.title
-            .split(/\s+/)
-            .slice(0, lineCount)
-            .map((word, index) => (
-              <Text key={index} {...textProps} numberOfLines={1} style={styles.word}>
-                {word}
-              </Text>
-            ))
-        ) : (
-          <Row gap={6} style={styles.line}>
-            {isTask && !isNarrow && <Icon icon={CircleCheck} size={14} isInline />}
-            <Text
-              {...textProps}
-              numberOfLines={hasDetail ? lineCount - 1 : 1}
-              style={isNarrow && styles.word}
-            >
-              {item.title}
-            </Text>
-          </Row>
-        )}
-        {hasDetail && (
-          <Text variant="caption" weight="medium" tint={tint} numberOfLines={1} style={styles.line}>
+      <View style={[styles.block, lineCount <= 2 && styles.short, frame]}>
+        <Row gap={6} style={styles.line}>
+          {item.status === 'task' && <Icon icon={CircleCheck} size={14} color="textSecondary" isInline />}
+          <Text
+            variant="footnote"
+            weight="semibold"
+            isStruckThrough={isInactive(item)}
+            numberOfLines={Math.max(1, lineCount - 1)}
+            style={{ color: text }}
+          >
+            {item.title}
+          </Text>
+        </Row>
+        {lineCount > 1 && (
+          <Text variant="caption" weight="medium" numberOfLines={1} style={[styles.line, { color: text }]}>
             {getBlockDetail(item, formatters)}
           </Text>
         )}
@@ -107,17 +60,16 @@ export const ItemBlock = memo(function ItemBlock({
 });
 
 const styles = StyleSheet.create({
-  target: { minWidth: 0, minHeight: 0 },
+  // Many simultaneous items share the width, and must not cover one another.
+  target: { minWidth: 0, padding: 1 },
   block: {
+    flex: 1,
     paddingHorizontal: spacing.sm + 1,
-    paddingVertical: VERTICAL_PADDING,
+    paddingTop: spacing.xs,
     borderWidth: 1,
     borderRadius: radii.small,
     overflow: 'hidden',
   },
-  narrow: { paddingHorizontal: spacing.xxs, borderRadius: 5 },
-  singleLine: { justifyContent: 'center', paddingVertical: 0 },
+  short: { justifyContent: 'center', paddingTop: 0 },
   line: { flexShrink: 0 },
-  // Wider than any block, so that the block's edge cuts the text, without an ellipsis.
-  word: { flexShrink: 0, minWidth: 400 },
 });

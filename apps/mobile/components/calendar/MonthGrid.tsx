@@ -4,7 +4,7 @@ import { groupByDay } from '@waxwing/core/calendar/layout';
 import { Row, Stack } from '@waxwing/ui';
 import { memo, type ReactElement } from 'react';
 import { useFormatters } from '../../hooks/useFormatters';
-import { DateCell, WeekdayLabels } from './DateCell';
+import { DateCell, WEEK_MARGIN, WeekdayLabels } from './DateCell';
 import { Pager, usePagerState } from './Pager';
 import { useCalendarItems } from './useCalendarItems';
 
@@ -25,7 +25,7 @@ const MonthPage = memo(function MonthPage({
   const range = getMonthGridRange(monthIndex, firstWeekday);
   const itemsByDay = groupByDay(useCalendarItems(range), range, timeZone);
   return (
-    <Stack paddingX={6}>
+    <Stack paddingX={WEEK_MARGIN}>
       <WeekdayLabels week={{ firstDay: range.firstDay, lastDay: range.firstDay + DAYS_PER_WEEK - 1 }} />
       {splitIntoBatches(listDays(range), DAYS_PER_WEEK).map((week) => (
         <Row key={week[0]}>

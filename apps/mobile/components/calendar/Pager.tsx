@@ -16,14 +16,14 @@ const ACTIVATION_DISTANCE = 14;
 const MOMENTUM_SECONDS = 0.15;
 const PAGE_THRESHOLD = 0.3;
 
-interface PagerState {
+export interface PagerState {
   pageIndex: number;
   /** The page in view, with a fraction while it moves. */
   position: SharedValue<number>;
   onPageChange: (pageIndex: number) => void;
 }
 
-/** Several `Pager`s can share one state and move as one, as the time grid and the dates above it do. */
+/** Several `Pager`s can share one state and move as one, as the time grid and the all-day items above it do. */
 export function usePagerState(pageIndex: number, onPageChange: (pageIndex: number) => void): PagerState {
   const position = useSharedValue(pageIndex);
   useEffect(() => {

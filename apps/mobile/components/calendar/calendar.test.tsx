@@ -31,6 +31,26 @@ describe('Calendar', () => {
     expect(app.getCurrentRoute()).toMatchObject({ name: 'TaskEditor', params: { taskId } });
   });
 
+  it('lists the events of the week under their day', async () => {
+    const startAt = Date.now();
+    const app = await createAppWithEvents(buildEvent({ ownerId: 'maya', startAt, endAt: startAt + 1 }));
+    await app.renderScreen('Home', { screen: 'Calendar' });
+
+    await userEvent.press(await screen.findByRole('radio', { name: 'Week' }));
+
+    expect(await screen.findByRole('button', { name: /^Planning/ })).toBeOnTheScreen();
+  });
+
+  it('opens a day from its column in the week', async () => {
+    const app = await createTestApp();
+    await app.renderScreen('Home', { screen: 'Calendar' });
+    await userEvent.press(await screen.findByRole('radio', { name: 'Week' }));
+
+    await pressButton(/, today$/);
+
+    expect(screen.getByRole('radio', { name: 'Day' })).toBeChecked();
+  });
+
   it('opens the event of a tapped reminder', async () => {
     const app = await createAppWithEvents(buildEvent({ ownerId: 'maya' }));
     await app.renderScreen('Home');

@@ -1,10 +1,11 @@
-import { getCoveredDays } from '@waxwing/core/calendar/days';
+import { getCoveredDays, type DayRange } from '@waxwing/core/calendar/days';
 import { getMemberResponse, isSeries } from '@waxwing/core/calendar/event';
+import { groupByDay } from '@waxwing/core/calendar/layout';
 import type { Occurrence } from '@waxwing/core/calendar/occurrences';
 import type { EventFields, EventTimes } from '@waxwing/core/calendar/schema';
 import type { Task } from '@waxwing/core/tasks/schema';
 import type { Formatters } from '../shared/formatters';
-import { describeRepeat, describeTimes, formatCount, getEventTitle } from './eventText.model';
+import { describeRepeat, describeTimes, formatCount, formatLongDay, getEventTitle } from './eventText.model';
 
 export type ItemStatus = 'confirmed' | 'unanswered' | 'declined' | 'cancelled' | 'task';
 
@@ -121,4 +122,30 @@ export function getAgendaTimes(item: CalendarItem, day: number, formatters: Form
 
 export function getItemLabel(item: CalendarItem, formatters: Formatters): string {
   return [item.title, ...describeTimes(item, formatters), item.summary].filter(Boolean).join(', ');
+}
+
+export function getDayLabel(
+  day: number,
+  isToday: boolean,
+  itemCount: number,
+  formatters: Formatters,
+): string {
+  return joinParts(
+    formatLongDay(formatters, day),
+    isToday ? 'today' : '',
+    itemCount > 0 ? formatCount(itemCount, 'item') : '',
+  );
+}
+
+/** Without `item` it is the title of its day. */
+interface AgendaEntry {
+  day: number;
+  item?: CalendarItem;
+}
+
+export function buildAgendaEntries(items: CalendarItem[], range: DayRange, timeZone: string): AgendaEntry[] {
+  return groupByDay(items, range, timeZone).flatMap((dayItems, index) => {
+    const day = range.firstDay + index;
+    return dayItems.length === 0 ? [] : [{ day }, ...dayItems.map((item) => ({ day, item }))];
+  });
 }

@@ -21,7 +21,7 @@ function Profile({ member }: { member: Member }): ReactElement {
       {!isLargeText && <Avatar name={member.displayName} size={60} />}
       <Stack flex={1}>
         <Text variant="heading">{member.displayName}</Text>
-        <Text variant="secondary" color="textTertiary" selectable>
+        <Text variant="secondary" color="textTertiary">
           {member.email}
         </Text>
         {isLargeText && <Row paddingY="xs">{roleTag}</Row>}

@@ -1,6 +1,6 @@
 import { parseDay, parseLocalTime } from '@waxwing/dev/testing/calendar';
 import { describe, expect, it } from 'vitest';
-import { getNextStartMinute, layoutDayBars, layoutTimedBlocks } from './layout';
+import { layoutDayBars, layoutTimedBlocks } from './layout';
 
 const DATE = '2030-01-07';
 
@@ -63,17 +63,6 @@ describe('layoutTimedBlocks', () => {
     expect(layoutTimedBlocks([item], parseDay(date), timeZone, 30)).toMatchObject([
       { startMinute: 540, endMinute: 600 },
     ]);
-  });
-});
-
-describe('getNextStartMinute', () => {
-  it('skips a later block in another column', () => {
-    const baseBlock = { item: null, columnIndex: 0, columnSpan: 1, columnCount: 2 };
-    const block = { ...baseBlock, startMinute: 540, endMinute: 570 };
-    const blockBeside = { ...baseBlock, columnIndex: 1, startMinute: 570, endMinute: 660 };
-    const blockBelow = { ...baseBlock, startMinute: 600, endMinute: 630 };
-
-    expect(getNextStartMinute(block, [block, blockBeside, blockBelow])).toBe(600);
   });
 });
 

@@ -96,24 +96,6 @@ export function layoutTimedBlocks<Item extends EventTimes>(
   return blocks;
 }
 
-/** The start of the nearest block below `block`, or the end of the day. */
-export function getNextStartMinute(
-  block: TimedBlock<unknown>,
-  blocks: readonly TimedBlock<unknown>[],
-): number {
-  const getLeftEdge = ({ columnIndex, columnCount }: TimedBlock<unknown>): number =>
-    columnIndex / columnCount;
-  const getRightEdge = ({ columnIndex, columnSpan, columnCount }: TimedBlock<unknown>): number =>
-    (columnIndex + columnSpan) / columnCount;
-  const blocksBelow = blocks.filter(
-    (other) =>
-      other.startMinute >= block.endMinute &&
-      getLeftEdge(other) < getRightEdge(block) &&
-      getLeftEdge(block) < getRightEdge(other),
-  );
-  return Math.min(MINUTES_PER_DAY, ...blocksBelow.map(({ startMinute }) => startMinute));
-}
-
 /** Gives each bar the first row that is free on all of its days. */
 export function layoutDayBars<Item>(
   entries: readonly (DayRange & { item: Item })[],

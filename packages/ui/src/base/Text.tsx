@@ -1,8 +1,15 @@
-import { createContext, use, type ReactElement } from 'react';
+import { Children, createContext, use, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 import { useTheme } from '../theme/ThemeProvider';
 import type { ColorName, TintName } from '../theme/tokens';
-import { fontFamilies, useTextStyle, type FontWeight, type TextVariant } from '../theme/typography';
+import {
+  fontFamilies,
+  useIsLargeText,
+  useTextStyle,
+  type FontWeight,
+  type TextVariant,
+} from '../theme/typography';
+import { addBreakOpportunities } from './Text.model';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -16,7 +23,8 @@ export interface TextProps extends NativeTextProps {
   hasTabularNumbers?: boolean;
 }
 
-const IsNestedContext = createContext(false);
+/** Null outside a `Text`. */
+const ParentTextContext = createContext<'plain' | 'selectable' | null>(null);
 
 /** A nested `Text` inherits whatever it does not set. */
 export function Text({
@@ -29,13 +37,18 @@ export function Text({
   isStruckThrough,
   hasTabularNumbers,
   style,
+  children,
   ...textProps
 }: TextProps): ReactElement {
   const { colors, tints } = useTheme();
-  const isNested = use(IsNestedContext);
+  const parentText = use(ParentTextContext);
+  const isNested = parentText !== null;
+  const isSelectable = textProps.selectable ?? parentText === 'selectable';
   const variantStyle = useTextStyle(variant ?? 'body', maxScale);
+  // Selectable text stays as it is, because a copy would include the invisible characters.
+  const needsBreaks = useIsLargeText() && !isSelectable;
   return (
-    <IsNestedContext value>
+    <ParentTextContext value={isSelectable ? 'selectable' : 'plain'}>
       <NativeText
         {...textProps}
         allowFontScaling={false}
@@ -50,7 +63,13 @@ export function Text({
           hasTabularNumbers && { fontVariant: ['tabular-nums'] },
           style,
         ]}
-      />
-    </IsNestedContext>
+      >
+        {needsBreaks
+          ? Children.map(children, (child) =>
+              typeof child === 'string' ? addBreakOpportunities(child) : child,
+            )
+          : children}
+      </NativeText>
+    </ParentTextContext>
   );
 }

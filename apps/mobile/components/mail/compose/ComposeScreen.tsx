@@ -104,9 +104,10 @@ function DraftEditor({ draft, onClose }: { draft: Draft; onClose: () => void }):
               placeholder="Subject"
               value={field.value}
               maxLength={MAX_HEADER_LENGTH}
+              multiline
               returnKeyType="next"
               submitBehavior="submit"
-              onChangeText={field.onChange}
+              onChangeText={(text) => field.onChange(text.replaceAll('\n', ' '))}
               onSubmitEditing={() => editor.inputRef.current?.focus()}
               style={styles.subject}
             />
@@ -183,8 +184,8 @@ export function ComposeScreen({ route, navigation }: ScreenProps<'Compose'>): Re
 
 const useStyles = createStyles(({ colors }) => ({
   subject: {
-    minHeight: 52,
     paddingHorizontal: spacing.gutter,
+    paddingVertical: 15,
     borderBottomWidth: 1,
     borderColor: colors.border,
   },
