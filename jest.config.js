@@ -16,7 +16,6 @@ const ES_MODULE_PACKAGES = [
   'standard-navigation',
   'postal-mime',
   'ical.js',
-  'sanitize-html',
   'htmlparser2',
   'dom',
   'entities',

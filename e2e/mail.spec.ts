@@ -21,6 +21,7 @@ function buildRemoteContent(origin: string): string {
     <p style="background-image: \\75rl(${origin}/escaped)">This week</p>
     <img src="${origin}/photo" srcset="${origin}/srcset 1x" width="200" alt="Photo">
     <img src="${origin}/tracker" width="1" height="1"><img src="cid:logo" alt="Logo">
+    <div style="display:none"><img src="${origin}/hidden"></div><img src="${origin}/o/recipient">
     <picture><source srcset="${origin}/source"></picture><video poster="${origin}/poster"></video>
     <svg><image href="${origin}/svg"/></svg><iframe src="${origin}/frame"></iframe><object data="${origin}/object"></object>
     <input type="image" src="${origin}/input"></body></html>`;

@@ -72,7 +72,7 @@ describe("with only a phone's globals", () => {
     expect(evaluateCode('typeof app.createClient')).toBe('function');
   });
 
-  it('sanitize-html decodes entities and filters a style', () => {
+  it('the sanitizer decodes entities and filters a style', () => {
     const html = '<a href="https://a.example/" style="color:red;background:url(a)">&eacute;</a>';
 
     expect(evaluateCode(`app.sanitizeMailHtml('${html}')`)).toBe(

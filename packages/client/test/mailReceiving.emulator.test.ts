@@ -139,6 +139,16 @@ describe('the look-alike check', () => {
     });
   });
 
+  it.each<[string, (address: string) => string]>([
+    ['name has swapped letters', () => 'Dana Whitfeild <ceo@free.example>'],
+    ['address is in the display name', (address) => `"Ask ${address}" <desk@free.example>`],
+    ['address is at a look-alike domain', (address) => address.replace('@', '@x')],
+  ])('names the member whose %s', async (subject, buildFrom) => {
+    const message = await receiveMail(backend, maya, { from: buildFrom(dana.account.email), subject });
+
+    expect(message.phishWarning?.memberId).toBe(dana.account.memberId);
+  });
+
   it('flags mail that claims the workspace’s domain without passing', async () => {
     const from = `it@${getAddressDomain(maya.account.email)}`;
 
@@ -168,6 +178,18 @@ describe('the look-alike check', () => {
     const later = await receiveMail(backend, maya, { from, subject: 'Still abroad' });
 
     expect(later.phishFlag).toBe(false);
+  });
+
+  it('flags a member’s new name', async () => {
+    await maya.session.settings.setDisplayName('Maya Lindqvist');
+    await maya.waitUntilReplayed();
+
+    const message = await receiveMail(backend, maya, {
+      from: 'Maya Lindqvist <m@free.example>',
+      subject: 'New name',
+    });
+
+    expect(message.phishWarning?.memberId).toBe(maya.account.memberId);
   });
 });
 

@@ -17,7 +17,7 @@ import {
   getMetadata,
   iterateDocuments,
 } from '../sync/documents';
-import { loadMembers } from '../workspace/members';
+import { buildNameFields, loadMembers } from '../workspace/members';
 
 /** Each scope includes the ones before it. `account` also erases the member's name and address. */
 export type CleanupScope = 'access' | 'content' | 'account' | 'workspace';
@@ -25,7 +25,7 @@ export type CleanupScope = 'access' | 'content' | 'account' | 'workspace';
 /** `memberCleanups/{memberId}`. It exists until the cleanup is complete. */
 type CleanupRequest = MemberReference & { scope: CleanupScope };
 
-const DELETED_MEMBER_FIELDS = { displayName: 'Deleted account', email: '' };
+const DELETED_MEMBER_FIELDS = { ...buildNameFields('Deleted account'), email: '' };
 
 function getSyncedCollections(): string[] {
   return [authFeature, settingsFeature, ...contentFeatures].flatMap(({ collections }) => collections);

@@ -9,6 +9,7 @@ import { isHostedDomain } from '../domains/mailDomains';
 import type { MemberReference } from '../feature';
 import type { ServerServices } from '../services/serverServices';
 import { buildDocument } from '../sync/documents';
+import { buildNameFields } from '../workspace/members';
 
 export interface StoredLock {
   verifierHash: string;
@@ -130,6 +131,10 @@ export function writeNewMember(
   transaction.create(getAccountReference(firestore, memberId), account);
   transaction.create(
     firestore.doc(`members/${memberId}`),
-    buildDocument(ownership, { ...profile, externalUserId: memberId, keyId: null }, now),
+    buildDocument(
+      ownership,
+      { ...profile, ...buildNameFields(profile.displayName), externalUserId: memberId, keyId: null },
+      now,
+    ),
   );
 }

@@ -7,6 +7,7 @@ import { cancelKeyReset } from '../auth/keyReset';
 import { confirmPassphrase } from '../auth/proofs';
 import type { OperationHandlers } from '../feature';
 import { buildUpdate } from '../sync/documents';
+import { buildNameFields } from '../workspace/members';
 import {
   changeLoginAddress,
   requestLoginAddressCode,
@@ -29,7 +30,9 @@ export const settingsHandlers: OperationHandlers<typeof settingsOperations> = {
   },
 
   async setDisplayName({ services: { firestore, clock }, caller }, { displayName }) {
-    await firestore.doc(`members/${caller.memberId}`).update(buildUpdate({ displayName }, clock.now()));
+    await firestore
+      .doc(`members/${caller.memberId}`)
+      .update(buildUpdate(buildNameFields(displayName), clock.now()));
     return {};
   },
 

@@ -2,6 +2,7 @@ import type { PublicKey } from '@waxwing/core/crypto/keyPair';
 import { removeAddressTag } from '@waxwing/core/emailAddress';
 import { decodeBase64 } from '@waxwing/core/encoding';
 import { AppError } from '@waxwing/core/errors';
+import { getAnagramKey, getNameKey } from '@waxwing/core/mail/nameKey';
 import {
   memberSchema,
   publicKeySchema,
@@ -12,6 +13,11 @@ import {
 } from '@waxwing/core/workspace/schema';
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 import { parseRecord } from '../sync/documents';
+
+/** Write a member's name only through this: the look-alike check finds members by `nameAnagramKey`. */
+export function buildNameFields(displayName: string): { displayName: string; nameAnagramKey: string } {
+  return { displayName, nameAnagramKey: getAnagramKey(getNameKey(displayName)) };
+}
 
 export async function loadWorkspace(firestore: Firestore, workspaceId: string): Promise<Workspace> {
   const workspace = parseRecord(await firestore.doc(`workspaces/${workspaceId}`).get(), workspaceSchema);

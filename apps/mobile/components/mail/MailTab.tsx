@@ -40,6 +40,10 @@ export function MailTab(): ReactElement {
     [today, selectedIds, isSelecting, toggleId],
   );
 
+  const refreshControl = (
+    <RefreshControl refreshing={list.isRefreshing} onRefresh={list.refresh} tintColor={colors.textTertiary} />
+  );
+
   return (
     <Screen header={<MailListHeader list={list} />}>
       {(!list.isFolderEmpty || filter !== 'all') && (
@@ -50,7 +54,7 @@ export function MailTab(): ReactElement {
       <ListState
         collection={mail.messages}
         isEmpty={threads.length === 0}
-        emptyState={<EmptyFolder list={list} />}
+        emptyState={<EmptyFolder list={list} refreshControl={refreshControl} />}
         hasAvatars
       >
         <FlashList
@@ -60,13 +64,7 @@ export function MailTab(): ReactElement {
           renderItem={renderRow}
           maintainVisibleContentPosition={SCROLL_ANCHORING}
           contentContainerStyle={styles.list}
-          refreshControl={
-            <RefreshControl
-              refreshing={list.isRefreshing}
-              onRefresh={list.refresh}
-              tintColor={colors.textTertiary}
-            />
-          }
+          refreshControl={refreshControl}
         />
       </ListState>
       {!isSelecting && (

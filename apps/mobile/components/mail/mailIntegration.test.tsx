@@ -54,6 +54,18 @@ describe('opening mail', () => {
     expect(refresh).toHaveBeenCalledTimes(1);
   });
 
+  it('refreshes an empty folder when it is pulled down', async () => {
+    const app = await createTestApp();
+    const refresh = jest.spyOn(app.session.mail, 'refresh');
+    await app.receiveRecords(app.session.mail.messages, []);
+    await app.renderScreen('Home', { screen: 'Mail' });
+    await screen.findByText('No messages');
+
+    await act(async () => fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh'));
+
+    expect(refresh).toHaveBeenCalledTimes(1);
+  });
+
   it('shows the list after a tap on a mail notification', async () => {
     const app = await createTestApp();
     await app.renderScreen('Settings');

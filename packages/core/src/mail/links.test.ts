@@ -20,6 +20,14 @@ describe('checkWebLink', () => {
     },
   );
 
+  it.each([
+    ['an invisible character', 'bank.\u2060com'],
+    ['a full-width full stop', 'bank\uff0ecom'],
+    ['a nested anchor', '<table><tr><td><a></a>bank.com</td></tr></table>'],
+  ])('reports a host that is disguised by %s', (_name, text) => {
+    expect(checkLink('https://evil.example/a', text).claimedHost).toBe('bank.com');
+  });
+
   it('sees through a user name that looks like a host', () => {
     expect(checkLink('https://bank.com@evil.example/', 'bank.com')).toEqual({
       host: 'evil.example',

@@ -31,7 +31,11 @@ export function getSite(host: string): string {
 
 /** Without a scheme or `www.`, only a known suffix makes a host: `report.pdf` is not one. */
 function getNamedHosts(text: string): string[] {
-  return (text.slice(0, MAX_LINK_TEXT_LENGTH).match(HOST_IN_TEXT) ?? []).flatMap((candidate) => {
+  const visibleText = text
+    .replace(/\p{Cf}/gu, '')
+    .slice(0, MAX_LINK_TEXT_LENGTH)
+    .normalize('NFKC');
+  return (visibleText.match(HOST_IN_TEXT) ?? []).flatMap((candidate) => {
     const { hostname, isIcann } = parseHostname(candidate.replace(/[.,;:!)]+$/, ''), {
       validateHostname: false,
     });

@@ -1,9 +1,9 @@
 // Reads and writes the canonical HTML of `sanitizeMailHtml`, which needs no parser.
-import { TRACKER_CLASS } from './sanitizeMailHtml';
+import { TRACKER_CLASS } from './trackingPixels';
 
 const SNIPPET_LENGTH = 140;
 const LEADING_MARKUP_LENGTH = 8000;
-const ESCAPES: Record<string, string> = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;' };
+const ESCAPED_CHARACTER = /[&<>"]/;
 const UNESCAPES: Record<string, string> = { amp: '&', lt: '<', gt: '>', quot: '"' };
 const BLOCK_TAG = /<\/?(br|p|div|li|tr|td|th|h\d|blockquote|pre|hr)\b[^>]*>/g;
 const WEB_URL = /\bhttps?:\/\/[^\s<>"]*[^\s<>".,;:!?)\]']/g;
@@ -23,7 +23,13 @@ const QUOTE_MARKER =
   /type="cite"|class="[^"]*(moz-cite-prefix|gmail_quote|yahoo_quoted|protonmail_quote)|id="divRplyFwdMsg"/;
 
 export function escapeHtml(text: string): string {
-  return text.replace(/[&<>"]/g, (character) => ESCAPES[character] ?? character);
+  // Most texts need no escape, and `test` is several times faster than a `replace` that finds nothing.
+  if (!ESCAPED_CHARACTER.test(text)) return text;
+  return text
+    .replaceAll('&', '&amp;')
+    .replaceAll('<', '&lt;')
+    .replaceAll('>', '&gt;')
+    .replaceAll('"', '&quot;');
 }
 
 function unescapeHtml(html: string): string {
@@ -100,11 +106,19 @@ export function getContentIds(html: string): Set<string> {
   return new Set(sources.flatMap((source) => getContentId(source) ?? []));
 }
 
+/** Anchors can nest, across a table cell even in a browser. Text belongs to the innermost one with a URL. */
 export function getLinks(html: string): { url: string; text: string }[] {
-  return Array.from(html.matchAll(/<a href="([^"]*)"[^>]*>([^]*?)<\/a>/g), ([, url = '', content = '']) => ({
-    url: unescapeHtml(url),
-    text: getHtmlText(content),
-  }));
+  const links: { url: string; html: string }[] = [];
+  const openLinks: ((typeof links)[number] | undefined)[] = [];
+  for (const part of html.split(/(<a(?: [^>]*)?>|<\/a>)/)) {
+    const openLink = openLinks.at(-1);
+    const url = /^<a href="([^"]*)"/.exec(part)?.[1];
+    if (url !== undefined) links.push({ url: unescapeHtml(url), html: '' });
+    if (/^<a[ >]/.test(part)) openLinks.push(url === undefined ? openLink : links.at(-1));
+    else if (part === '</a>') openLinks.pop();
+    else if (openLink) openLink.html += part;
+  }
+  return links.map((link) => ({ url: link.url, text: getHtmlText(link.html) }));
 }
 
 function convertLineToHtml(line: string): string {

@@ -14,3 +14,8 @@ export function getNameKey(name: string): string {
   const words = getSkeleton(name).match(/[\p{L}\p{N}]+/gu) ?? [];
   return words.sort().join(' ').slice(0, 200);
 }
+
+/** The characters of a name key in sorted order, which swapping two letters does not change. */
+export function getAnagramKey(nameKey: string): string {
+  return Array.from(nameKey).sort().join('');
+}

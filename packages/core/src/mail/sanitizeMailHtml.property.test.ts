@@ -1,5 +1,6 @@
 import { buildTextArbitrary, PROPERTY_OPTIONS } from '@waxwing/dev/testing/arbitraries';
 import fc from 'fast-check';
+import { parseFragment, type DefaultTreeAdapterTypes } from 'parse5';
 import { describe, expect, it } from 'vitest';
 import { sanitizeMailHtml } from './sanitizeMailHtml';
 
@@ -105,6 +106,66 @@ describe('for any input, sanitizeMailHtml returns', () => {
   });
 });
 
+/** Whole tags in the contexts where HTML parsers disagree: foreign content, raw text, tables and forms. */
+const nestingArbitrary = buildTextArbitrary(
+  [
+    ...`a b p div table tr td caption col select option form button template style script title textarea xmp
+      noscript noembed noframes iframe plaintext svg desc foreignObject math mtext mglyph annotation-xml
+      font image body html frameset`
+      .split(/\s+/)
+      .flatMap((name) => [`<${name}>`, `</${name}>`, `<${name}/>`]),
+    '<font color=red>',
+    '<annotation-xml encoding="text/html">',
+    '<img src=x onerror=run()>',
+    '<img src="https://a.example/a.png" srcset="https://a.example/b.png" alt="&quot; onerror=&quot;run()">',
+    '<a href="https://a.example/&quot;&gt;" title="</style><img src=x onerror=run()>">',
+    '<a href="java&#9;script:run()">',
+    '<body onload=run() background="https://a.example/">',
+    '<p style="background:&#117;rl(https://a.example/)">',
+    '&lt;/style&gt;&lt;script&gt;',
+    '@import "https://a.example/";',
+    ...['<!--', '-->', '<![CDATA[', ']]>', '</sty', 'le>', '/*', '*/'],
+  ],
+  40,
+);
+
+// Written out here, so that a change to the sanitizer's lists fails the test.
+const EXPECTED_ELEMENTS = 'a b br caption col colgroup div font i img p q s style table tbody td tr u'.split(
+  ' ',
+);
+const EXPECTED_VALUES_BY_ATTRIBUTE: Record<string, RegExp> = {
+  href: /^(https?:\/\/|mailto:|tel:)/i,
+  src: /^(https?:\/\/|cid:|data:image\/(png|gif|jpeg|webp))/i,
+  style: /^(?![^]*(url\(|image-set\(|@import|\\))/i,
+  ...Object.fromEntries(['alt', 'class', 'color', 'title', 'width'].map((name) => [name, /^/])),
+};
+
+function findViolations(node: DefaultTreeAdapterTypes.ChildNode): string[] {
+  if (!('tagName' in node)) return node.nodeName === '#text' ? [] : [node.nodeName];
+  const css = node.childNodes.map((child) => ('value' in child ? child.value : '')).join('');
+  const attributes = node.tagName === 'style' ? [...node.attrs, { name: 'style', value: css }] : node.attrs;
+  return [
+    ...(EXPECTED_ELEMENTS.includes(node.tagName) ? [] : [node.tagName]),
+    ...attributes
+      .filter(({ name, value }) => !EXPECTED_VALUES_BY_ATTRIBUTE[name]?.test(value))
+      .map(({ name, value }) => `${name}=${value}`),
+    ...node.childNodes.flatMap(findViolations),
+  ];
+}
+
+it.each([
+  ['broken syntax', htmlArbitrary],
+  ['misnested elements', nestingArbitrary],
+])('leaves a standard HTML parser only allowed elements, attributes and URLs in %s', (_name, arbitrary) => {
+  fc.assert(
+    fc.property(arbitrary, (html) => {
+      const { childNodes } = parseFragment(sanitizeMailHtml(html), { scriptingEnabled: false });
+      expect(childNodes.flatMap(findViolations)).toEqual([]);
+    }),
+    PROPERTY_OPTIONS,
+  );
+});
+
 // A quadratic pattern would not finish these within the test's timeout.
 it.each([
   ['open tags', '', '<b>'],
@@ -113,6 +174,11 @@ it.each([
   ['CSS comments', '<style>', '/* '],
   ['spaces in a style', '<img src="https://a.example/" style="', ' '],
   ['spaces after url', '<style>url', ' '],
+  ['spaces in a style sheet', '<style>a{', ' '],
+  ['spaces in a hiding rule’s selector', `<style>${' '.repeat(2 ** 19)}a b{display:none}`, ' '],
+  ['nested CSS blocks', '<style>', 'a{'],
+  ['digits in a size', '<img src="https://a.example/" style="width:.', '0'],
+  ['slashes in a URL', '<img src="https://a.example', '/o.a'],
   ['stray end tags', '<b>'.repeat(100), '</i>'],
 ])('sanitizes 1 MB of %s', (_name, start, repeated) => {
   const html = `${start}${repeated.repeat(2 ** 20 / repeated.length)}"><script>run()</script>`;

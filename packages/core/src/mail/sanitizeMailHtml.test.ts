@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { countTrackers } from './mailHtml';
 import { sanitizeMailHtml } from './sanitizeMailHtml';
 
@@ -72,6 +72,19 @@ describe('sanitizeMailHtml', () => {
         sanitizeMailHtml('<img src="https://a.example/a.png" style="border-width:0;line-height:0">'),
       ),
     ).toBe(0);
+  });
+
+  it('closes the open elements and reports it when the nesting exceeds 1,000', () => {
+    const onDepthLimit = vi.fn();
+
+    const sanitized = sanitizeMailHtml(`${'<b>'.repeat(1001)}Lost`, onDepthLimit);
+
+    expect(sanitized).toBe('<b>'.repeat(1000) + '</b>'.repeat(1000));
+    expect(onDepthLimit).toHaveBeenCalledTimes(1);
+  });
+
+  it('writes no end tag for a start tag that is cut off', () => {
+    expect(sanitizeMailHtml('<p>Hi<a href="https://a.example')).toBe('<p>Hi</p>');
   });
 
   it('changes nothing in its own output', () => {

@@ -1,101 +1,170 @@
-import sanitizeHtml, { type Attributes, type IOptions, type Tag } from 'sanitize-html';
+import { Parser, type Handler } from 'htmlparser2';
+import { escapeHtml } from './mailHtml';
 import { getFlexibleWidthCss, MAX_FIXED_WIDTH_PX, sanitizeCss } from './sanitizeCss';
+import {
+  addStyleSheet,
+  isHiddenElement,
+  isTrackingPixel,
+  TRACKER_CLASS,
+  type Attributes,
+  type StyleSheetVisibility,
+} from './trackingPixels';
 
-/** What stays where a tracking pixel was, so that the reader can be told how many were removed. */
-export const TRACKER_CLASS = 'waxwing-tracker';
+function createNameSet(names: string): ReadonlySet<string> {
+  return new Set(names.split(/\s+/));
+}
 
-// sanitize-html searches these lists for every tag, attribute and text, so the frequent names come first.
-const ALLOWED_TAGS =
-  `td tr a div span p br img table tbody b strong font h1 h2 h3 li ul i em th style abbr address article
-  aside bdi bdo big blockquote caption center cite code col colgroup dd del dfn dl dt figcaption figure
-  footer h4 h5 h6 header hr ins kbd main mark nav ol pre q s samp section small strike sub sup tfoot thead
-  time tt u var wbr`.split(/\s+/);
-
-const LAYOUT_ATTRIBUTES =
-  `style class width height align valign bgcolor border cellpadding cellspacing color colspan dir face id
-  lang rowspan size span start title type`.split(/\s+/);
-
+/** `style` is written separately, because its content is CSS. Any other element is replaced by its content. */
+const ALLOWED_TAGS = createNameSet(
+  `a abbr address article aside b bdi bdo big blockquote br caption center cite code col colgroup dd del dfn
+  div dl dt em figcaption figure font footer h1 h2 h3 h4 h5 h6 header hr i img ins kbd li main mark nav ol p
+  pre q s samp section small span strike strong sub sup table tbody td tfoot th thead time tr tt u ul var wbr`,
+);
+const VOID_TAGS = createNameSet('br col hr img wbr');
 /** Removed together with their content. */
-const OPAQUE_TAGS = 'script title textarea option xmp svg math iframe object template'.split(' ');
-
+const OPAQUE_TAGS = createNameSet('script title textarea option xmp svg math iframe object template');
 /** A browser shrinks these below their stated width by itself. */
-const SHRINKABLE_TAGS = new Set(['td', 'th', 'col', 'colgroup', 'img']);
+const SHRINKABLE_TAGS = createNameSet('td th col colgroup img');
+
+/** None of these can fetch or run, once `style` has passed `sanitizeCss`. */
+const LAYOUT_ATTRIBUTES = createNameSet(
+  `align bgcolor border cellpadding cellspacing class color colspan dir face height id lang rowspan size span
+  start style title type valign width`,
+);
 
 const LINK_URL = /^(https?:\/\/|mailto:|tel:)/i;
 const REMOTE_URL = /^https?:\/\//i;
 const EMBEDDED_IMAGE_URL = /^(cid:|data:image\/(png|gif|jpeg|webp)[;,])/i;
-const HIDDEN_OR_TINY_STYLE =
-  /display\s*:\s*none|visibility\s*:\s*hidden|(^|[;\s])(opacity\s*:\s*0|(max-)?(width|height)\s*:\s*[0-3](px)?)\s*(!|;|$)/i;
-const TRACKER_PATH = /\/(wf\/open|track\/open|e\/o\/|open\.(gif|aspx|php)|(pixel|beacon)(\.\w+)?(\?|$))/i;
-const MAX_TRACKER_SIZE_PX = 3;
-/** sanitize-html discards all input from the first element that is nested deeper, and does not report it. */
+const PIXEL_WIDTH = /^\d+(px)?$/;
+/** Input from the first element that is nested deeper is discarded, which bounds memory and layout time. */
 const MAX_ELEMENT_DEPTH = 1000;
 
-function isTrackingPixel({ src = '', width = '', height = '', style = '' }: Attributes): boolean {
-  const isTiny = [width, height].some((size) => Number.parseFloat(size) <= MAX_TRACKER_SIZE_PX);
-  return isTiny || HIDDEN_OR_TINY_STYLE.test(style) || TRACKER_PATH.test(src);
+interface OpenElement {
+  tagName: string;
+  /** Empty for an element that is void or not written. */
+  endTag: string;
+  /** Inherited by descendants, like `isHidden`. */
+  contentKind: 'markup' | 'css' | 'discarded';
+  isHidden: boolean;
 }
 
-function transformImage(tagName: string, { src: source = '', ...attribs }: Attributes): Tag {
-  const src = source.trim();
-  if (REMOTE_URL.test(src) && isTrackingPixel({ ...attribs, src })) {
-    return { tagName, attribs: { class: TRACKER_CLASS } };
-  }
-  return {
-    tagName,
-    attribs: REMOTE_URL.test(src) || EMBEDDED_IMAGE_URL.test(src) ? { src, ...attribs } : attribs,
-  };
-}
+const ROOT_ELEMENT: OpenElement = { tagName: '', endTag: '', contentKind: 'markup', isHidden: false };
 
-function transformLink(tagName: string, { href: target = '', ...attribs }: Attributes): Tag {
-  const href = target.trim();
-  return { tagName, attribs: LINK_URL.test(href) ? { href, ...attribs } : attribs };
-}
-
-function transformLayout(tagName: string, attribs: Attributes): Tag {
+/** Sanitizes `style`, and turns a fixed width into a maximum width. Mutates `attributes`. */
+function adjustLayout(tagName: string, attributes: Attributes): void {
   const isWidthFitted = !SHRINKABLE_TAGS.has(tagName);
-  if (attribs.style) attribs.style = sanitizeCss(attribs.style, { isWidthFitted });
-  const width = /^\d+(px)?$/.test(attribs.width ?? '') ? Number.parseInt(attribs.width ?? '', 10) : 0;
-  if (isWidthFitted && width > MAX_FIXED_WIDTH_PX) {
-    attribs.style = `${getFlexibleWidthCss(`${width}px`)};${attribs.style ?? ''}`;
-    delete attribs.width;
-  }
-  return { tagName, attribs };
+  const { style, width } = attributes;
+  if (style) attributes.style = sanitizeCss(style, { isWidthFitted });
+  if (!isWidthFitted || width === undefined || !PIXEL_WIDTH.test(width)) return;
+  const widthPx = Number.parseInt(width, 10);
+  if (widthPx <= MAX_FIXED_WIDTH_PX) return;
+  attributes.style = `${getFlexibleWidthCss(`${widthPx}px`)};${attributes.style ?? ''}`;
+  attributes.width = undefined;
 }
 
-const OPTIONS: IOptions = {
-  allowedTags: ALLOWED_TAGS,
-  allowedAttributes: { '*': LAYOUT_ATTRIBUTES, a: ['href'], img: ['src', 'alt'] },
-  allowedSchemes: ['http', 'https', 'mailto', 'tel'],
-  allowedSchemesByTag: { img: ['http', 'https', 'cid', 'data'] },
-  nonTextTags: OPAQUE_TAGS,
-  // sanitizeCss covers both the style elements and the style attributes.
-  allowVulnerableTags: true,
-  parseStyleAttributes: false,
-  transformTags: { body: 'div', a: transformLink, img: transformImage, '*': transformLayout },
-};
+function serializeAttribute(name: string, value: string): string {
+  return ` ${name}="${escapeHtml(value)}"`;
+}
+
+function serializeLayoutAttributes(tagName: string, attributes: Attributes): string {
+  let html = '';
+  for (const name in attributes) {
+    const value = attributes[name];
+    if (value && LAYOUT_ATTRIBUTES.has(name)) html += serializeAttribute(name, value);
+    else if (name === 'alt' && tagName === 'img') html += serializeAttribute(name, value ?? '');
+  }
+  return html;
+}
+
+function serializeImage(attributes: Attributes, isHidden: boolean): string {
+  const url = attributes.src?.trim() ?? '';
+  const isRemote = REMOTE_URL.test(url);
+  if (isRemote && (isHidden || isTrackingPixel(url, attributes))) return `<img class="${TRACKER_CLASS}" />`;
+  const source = isRemote || EMBEDDED_IMAGE_URL.test(url) ? serializeAttribute('src', url) : '';
+  return `<img${source}${serializeLayoutAttributes('img', attributes)} />`;
+}
+
+function serializeStartTag(tagName: string, attributes: Attributes, isHidden: boolean): string {
+  if (tagName === 'img') return serializeImage(attributes, isHidden);
+  const url = tagName === 'a' ? attributes.href?.trim() : undefined;
+  const target = url !== undefined && LINK_URL.test(url) ? serializeAttribute('href', url) : '';
+  const tagEnd = VOID_TAGS.has(tagName) ? ' />' : '>';
+  return `<${tagName}${target}${serializeLayoutAttributes(tagName, attributes)}${tagEnd}`;
+}
+
+/**
+ * Writes new HTML from the parser's events, and copies no markup from the input: names come from the
+ * allow-lists, and every value and text is escaped. So input that a browser would parse differently than
+ * htmlparser2 can change the layout, but cannot add an element or an attribute.
+ */
+class SanitizingHandler implements Partial<Handler> {
+  html = '';
+  isTruncated = false;
+  private css = '';
+  private parser: Parser | null = null;
+  private current = ROOT_ELEMENT;
+  private readonly ancestors: OpenElement[] = [];
+  private readonly visibility: StyleSheetVisibility = { hiddenNames: new Set(), shownNames: new Set() };
+
+  onparserinit(parser: Parser): void {
+    this.parser = parser;
+  }
+
+  onopentag(tagName: string, attributes: Attributes): void {
+    if (this.ancestors.length === MAX_ELEMENT_DEPTH) return this.truncate();
+    const parent = this.current;
+    this.ancestors.push(parent);
+    this.current = { tagName, endTag: '', contentKind: parent.contentKind, isHidden: parent.isHidden };
+    if (parent.contentKind !== 'markup') return;
+    if (tagName === 'style') this.current.contentKind = 'css';
+    else if (OPAQUE_TAGS.has(tagName)) this.current.contentKind = 'discarded';
+    else this.writeStartTag(tagName === 'body' ? 'div' : tagName, attributes);
+  }
+
+  ontext(text: string): void {
+    if (this.current.contentKind === 'markup') this.html += escapeHtml(text);
+    else if (this.current.contentKind === 'css') this.css += text;
+  }
+
+  onclosetag(tagName: string): void {
+    // The parser also closes an element whose start tag the end of the input cut off.
+    if (tagName !== this.current.tagName) return;
+    if (this.current.contentKind === 'css') this.writeStyleSheet();
+    this.html += this.current.endTag;
+    this.current = this.ancestors.pop() ?? ROOT_ELEMENT;
+  }
+
+  private writeStartTag(tagName: string, attributes: Attributes): void {
+    if (!ALLOWED_TAGS.has(tagName)) return;
+    adjustLayout(tagName, attributes);
+    this.current.isHidden ||= isHiddenElement(attributes, this.visibility);
+    this.html += serializeStartTag(tagName, attributes, this.current.isHidden);
+    if (!VOID_TAGS.has(tagName)) this.current.endTag = `</${tagName}>`;
+  }
+
+  private writeStyleSheet(): void {
+    const css = sanitizeCss(this.css, { isWidthFitted: true });
+    addStyleSheet(this.visibility, css);
+    this.html += `<style>${css}</style>`;
+    this.css = '';
+  }
+
+  private truncate(): void {
+    this.isTruncated = true;
+    this.parser?.pause();
+    while (this.ancestors.length > 0) this.onclosetag(this.current.tagName);
+  }
+}
 
 /**
  * Returns HTML without scripts, forms, frames or tracking pixels, whose only remote references are
  * `img src` and `a href`. The output is canonical: lower-case tags, double-quoted attributes with `src`
  * or `href` first, and no `<`, `>` or `"` in a value. `mailHtml.ts` relies on that.
- * Calls `onDepthLimit` when the nesting reaches `MAX_ELEMENT_DEPTH`, so the output may be truncated.
+ * Calls `onDepthLimit` when the output is truncated because the nesting exceeds `MAX_ELEMENT_DEPTH`.
  */
 export function sanitizeMailHtml(html: string, onDepthLimit?: () => void): string {
-  let depth = 0;
-  return sanitizeHtml(html, {
-    ...OPTIONS,
-    onOpenTag() {
-      depth += 1;
-      if (depth === MAX_ELEMENT_DEPTH) onDepthLimit?.();
-    },
-    onCloseTag() {
-      depth -= 1;
-    },
-  })
-    .replace(
-      /<style\b[^>]*>([^]*?)<\/style>/g,
-      (_element, css: string) => `<style>${sanitizeCss(css, { isWidthFitted: true })}</style>`,
-    )
-    .trim();
+  const handler = new SanitizingHandler();
+  new Parser(handler).end(html);
+  if (handler.isTruncated) onDepthLimit?.();
+  return handler.html.trim();
 }

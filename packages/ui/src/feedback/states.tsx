@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useEffect, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, type ScrollViewProps } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
 import { getToneColorName, Icon, type IconComponent } from '../base/Icon';
 import { Row, Stack } from '../base/layout';
@@ -12,7 +12,7 @@ import { createStyles, useColorPair } from '../theme/ThemeProvider';
 import { radii, sizes, spacing, type Tone } from '../theme/tokens';
 import type { ButtonAction } from './Banner';
 
-interface EmptyStateProps {
+interface EmptyStateProps extends Pick<ScrollViewProps, 'refreshControl'> {
   icon: IconComponent;
   title: string;
   message?: string;
@@ -27,12 +27,15 @@ export function EmptyState({
   message,
   action,
   tone = 'neutral',
+  refreshControl,
 }: EmptyStateProps): ReactElement {
   const styles = useStyles();
   const { fill } = useColorPair(tone);
   return (
     <ScrollView
-      alwaysBounceVertical={false}
+      // iOS pulls to refresh only in a view that bounces.
+      alwaysBounceVertical={refreshControl !== undefined}
+      refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.state}
     >

@@ -1,8 +1,17 @@
+import { getAnagramKey } from '@waxwing/core/mail/nameKey';
 import type { PhishWarning } from '@waxwing/core/mail/schema';
+import { memberSchema } from '@waxwing/core/workspace/schema';
 import type { Firestore, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import type { MemberReference } from '../../feature';
-import { loadMembers, loadWorkspace } from '../../workspace/members';
-import { findPhishWarning, getSenderNameKeys, type KnownPerson, type Sender } from './lookAlike';
+import { parseRecord } from '../../sync/documents';
+import { loadWorkspace } from '../../workspace/members';
+import {
+  findPhishWarning,
+  getRelatedAddresses,
+  getSenderNameKeys,
+  type KnownPerson,
+  type Sender,
+} from './lookAlike';
 
 const MAX_MATCHING_CONTACTS = 50;
 
@@ -35,18 +44,22 @@ async function loadMatchingContacts(
   return results.flatMap((result) => result.docs.map(toKnownContact));
 }
 
-/** The look-alike check against what the recipient knows: their workspace, its members and their contacts. */
-export async function checkSender(
+/** Reads only the members whose name or address the sender may imitate, however many the workspace has. */
+async function loadMatchingMembers(
   firestore: Firestore,
-  { memberId, workspaceId }: MemberReference,
+  workspaceId: string,
   sender: Sender,
-): Promise<PhishWarning | null> {
-  const [workspace, members, contacts] = await Promise.all([
-    loadWorkspace(firestore, workspaceId),
-    loadMembers(firestore, workspaceId),
-    loadMatchingContacts(firestore, memberId, sender),
-  ]);
-  const knownMembers = members
+  workspaceDomains: string[],
+): Promise<KnownPerson[]> {
+  const members = firestore.collection('members').where('workspaceId', '==', workspaceId);
+  const anagramKeys = getSenderNameKeys(sender.fromName).map(getAnagramKey);
+  const queries = [
+    members.where('email', 'in', getRelatedAddresses(sender, workspaceDomains)),
+    ...(anagramKeys.length > 0 ? [members.where('nameAnagramKey', 'in', anagramKeys)] : []),
+  ];
+  const results = await Promise.all(queries.map((query) => query.get()));
+  return results
+    .flatMap((result) => result.docs.flatMap((snapshot) => parseRecord(snapshot, memberSchema) ?? []))
     .filter(({ status }) => status !== 'removed')
     .map(({ id, displayName, email }) => ({
       name: displayName,
@@ -54,8 +67,19 @@ export async function checkSender(
       memberId: id,
       contactId: null,
     }));
-  return findPhishWarning(sender, {
-    workspaceDomains: [workspace.mailDomain, workspace.defaultMailDomain],
-    people: [...knownMembers, ...contacts],
-  });
+}
+
+/** The look-alike check against what the recipient knows: their workspace, its members and their contacts. */
+export async function checkSender(
+  firestore: Firestore,
+  { memberId, workspaceId }: MemberReference,
+  sender: Sender,
+): Promise<PhishWarning | null> {
+  const { mailDomain, defaultMailDomain } = await loadWorkspace(firestore, workspaceId);
+  const workspaceDomains = [mailDomain, defaultMailDomain];
+  const [members, contacts] = await Promise.all([
+    loadMatchingMembers(firestore, workspaceId, sender, workspaceDomains),
+    loadMatchingContacts(firestore, memberId, sender),
+  ]);
+  return findPhishWarning(sender, { workspaceDomains, people: [...members, ...contacts] });
 }

@@ -40,6 +40,16 @@ describe('findPhishWarning', () => {
     });
   });
 
+  it.each([
+    ['include an m', 'Thomas Berger', 'Thmoas Berger'],
+    ['change the alphabetical order of its words', 'Sara Lindqvist', 'Asra Lindqvist'],
+  ])('flags a member’s name with swapped letters that %s', (_variant, name, fromName) => {
+    const people = [{ name, emails: ['member@alder.example'], memberId: 'member', contactId: null }];
+    const sender = { fromAddr: 'someone@other.example', fromName, isAuthenticated: true };
+
+    expect(findPhishWarning(sender, { ...KNOWLEDGE, people })).toMatchObject({ kind: 'name' });
+  });
+
   it('flags a contact’s name at another domain', () => {
     expect(findWarning({ fromName: 'Amir Khan' })).toMatchObject({ kind: 'name', contactId: 'amir' });
   });

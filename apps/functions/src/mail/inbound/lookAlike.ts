@@ -19,7 +19,7 @@ export interface Sender {
 
 export interface RecipientKnowledge {
   workspaceDomains: string[];
-  /** The members, then the contacts that have the sender's name or address. */
+  /** The members, then the contacts. Those who match the sender by neither name nor address can be left out. */
   people: KnownPerson[];
 }
 
@@ -35,9 +35,36 @@ export function getSenderNameKeys(fromName: string): string[] {
   return [...new Set([fromName, bareName, untitledName].map(getNameKey))].filter(Boolean);
 }
 
+function getAddressInName(fromName: string): string | undefined {
+  return ADDRESS_IN_NAME.exec(fromName.normalize('NFKC'))?.[0].toLowerCase();
+}
+
+function replaceDomain(address: string, domain: string): string {
+  return `${address.slice(0, address.lastIndexOf('@'))}@${domain}`;
+}
+
+/** Every address whose owner `findPhishWarning` looks up for this sender. */
+export function getRelatedAddresses({ fromAddr, fromName }: Sender, workspaceDomains: string[]): string[] {
+  const imitatedAddresses = workspaceDomains.map((domain) => replaceDomain(fromAddr, domain));
+  return [...new Set([fromAddr, ...imitatedAddresses, getAddressInName(fromName) ?? fromAddr])];
+}
+
 function hasSwappedLetters(first: string, second: string): boolean {
   const { firstRest, secondRest } = diffTexts(first, second);
   return firstRest.length === 2 && firstRest.reverse().join('') === secondRest.join('');
+}
+
+/** A swap can change the order of a key's sorted words, so only the words that differ are compared. */
+function isSwappedNameKey(senderKey: string, key: string): boolean {
+  if (key.length < MIN_SWAPPED_NAME_LENGTH || senderKey.length !== key.length) return false;
+  const [senderWords, words] = [senderKey.split(' '), key.split(' ')];
+  const senderRest = senderWords.filter((word) => !words.includes(word)).join(' ');
+  const rest = words.filter((word) => !senderWords.includes(word)).join(' ');
+  // A key spells `m` as `rn`, so a swap with an `m` moves three of its characters.
+  return (
+    hasSwappedLetters(senderRest, rest) ||
+    hasSwappedLetters(senderRest.replaceAll('rn', 'm'), rest.replaceAll('rn', 'm'))
+  );
 }
 
 function isWithinOneEdit(first: string, second: string): boolean {
@@ -64,10 +91,7 @@ function findNamesakes({ fromName }: Sender, people: KnownPerson[]): KnownPerson
   const senderKeys = getSenderNameKeys(fromName);
   return people.filter(({ name, emails }) => {
     const key = getNameKey(name);
-    const isSwappable = key.length >= MIN_SWAPPED_NAME_LENGTH;
-    const isSameName = senderKeys.some(
-      (senderKey) => senderKey === key || (isSwappable && hasSwappedLetters(senderKey, key)),
-    );
+    const isSameName = senderKeys.some((senderKey) => senderKey === key || isSwappedNameKey(senderKey, key));
     return isSameName && emails.length > 0;
   });
 }
@@ -105,14 +129,10 @@ export function findPhishWarning(
 
   const imitatedDomain = workspaceDomains.find((domain) => resemblesDomain(fromAddr, domain));
   if (imitatedDomain !== undefined) {
-    return describeAddress(
-      'domain',
-      `${fromAddr.slice(0, fromAddr.lastIndexOf('@'))}@${imitatedDomain}`,
-      people,
-    );
+    return describeAddress('domain', replaceDomain(fromAddr, imitatedDomain), people);
   }
 
-  const hiddenAddress = ADDRESS_IN_NAME.exec(fromName.normalize('NFKC'))?.[0].toLowerCase();
+  const hiddenAddress = getAddressInName(fromName);
   if (hiddenAddress !== undefined && !isAtDomain(fromAddr, getAddressDomain(hiddenAddress))) {
     return describeAddress('addressInName', hiddenAddress, people);
   }

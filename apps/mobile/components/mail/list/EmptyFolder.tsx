@@ -2,6 +2,7 @@ import { EmptyState, useToast, type ButtonAction } from '@waxwing/ui';
 import Copy from 'lucide-react-native/icons/copy';
 import TagIcon from 'lucide-react-native/icons/tag';
 import type { ReactElement } from 'react';
+import type { ScrollViewProps } from 'react-native';
 import { useCurrentMember } from '../../../hooks/useDirectory';
 import { useRunAction } from '../../../hooks/useRunAction';
 import { useServices } from '../../../hooks/useServices';
@@ -9,7 +10,14 @@ import { FOLDERS } from '../folders';
 import { getEmptyMessage } from './mailList.model';
 import type { MailList } from './useMailList';
 
-export function EmptyFolder({ list: { folder, filter, setFilter } }: { list: MailList }): ReactElement {
+interface EmptyFolderProps extends Pick<ScrollViewProps, 'refreshControl'> {
+  list: MailList;
+}
+
+export function EmptyFolder({
+  list: { folder, filter, setFilter },
+  refreshControl,
+}: EmptyFolderProps): ReactElement {
   const { copyText } = useServices();
   const ownAddress = useCurrentMember()?.email;
   const toast = useToast();
@@ -31,6 +39,7 @@ export function EmptyFolder({ list: { folder, filter, setFilter } }: { list: Mai
       title="No messages"
       message={getEmptyMessage(folder, filter, ownAddress)}
       action={getAction()}
+      refreshControl={refreshControl}
     />
   );
 }
