@@ -161,7 +161,8 @@ service cloud.firestore {
           [request.auth.uid])
         && isValidDraft(request.resource.data);
 
-      allow update: if isOwnersUpdate(getDraftFields().concat(['read', 'starred']))
+      // The first edit of an imported draft changes its author from the server to the owner.
+      allow update: if isOwnersUpdate(getDraftFields().concat(['authorId', 'read', 'starred']))
         && isValidDraft(request.resource.data);
 
       allow update: if isOwnersUpdate(['folder', 'read', 'starred', 'labelIds', 'snoozedUntil'])

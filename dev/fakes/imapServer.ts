@@ -27,6 +27,8 @@ export interface FakeImapFolder extends Pick<ImapFolder, 'path' | 'specialUse'> 
 
 export interface FakeImapServer extends ImapConnector {
   folders: FakeImapFolder[];
+  hasLabels: boolean;
+  uidValidity: string;
   /** Every connection attempt, oldest first. */
   targets: ImapTarget[];
   /** Runs before each fetch, and may throw or wait. */
@@ -40,6 +42,7 @@ export function publishImapHost(dns: DnsZone): void {
 function openConnection(server: FakeImapServer): ImapConnection {
   let openedFolder: FakeImapFolder | undefined;
   return {
+    hasLabels: server.hasLabels,
     listFolders: async () =>
       server.folders.map(({ path, specialUse, messages }) => ({
         path,
@@ -50,7 +53,7 @@ function openConnection(server: FakeImapServer): ImapConnection {
     async openFolder(path) {
       openedFolder = server.folders.find((folder) => folder.path === path);
       return openedFolder
-        ? { uidValidity: '1', uids: openedFolder.messages.map((_, index) => index + 1) }
+        ? { uidValidity: server.uidValidity, uids: openedFolder.messages.map((_, index) => index + 1) }
         : null;
     },
     async fetchMessage(uid) {
@@ -67,6 +70,8 @@ function openConnection(server: FakeImapServer): ImapConnection {
 export function createFakeImapServer(folders: FakeImapFolder[] = []): FakeImapServer {
   const server: FakeImapServer = {
     folders,
+    hasLabels: false,
+    uidValidity: '1',
     targets: [],
     async connect(target) {
       server.targets.push(target);
@@ -96,7 +101,7 @@ export function buildRawMail(subject: string, headers: Record<string, string> = 
 }
 
 export function buildImapMessage(subject: string, flags: string[] = []): ImapMessage {
-  return { raw: Buffer.from(buildRawMail(subject)), flags, internalDate: null };
+  return { raw: Buffer.from(buildRawMail(subject)), flags, labels: [], internalDate: null };
 }
 
 /** What `npm run dev` offers to import. */

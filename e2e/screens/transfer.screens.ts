@@ -51,6 +51,16 @@ defineScreens('transfer', [
     open: (app) => openImports(app, 'Cancel import'),
   },
   {
+    name: 'import-paused',
+    account: createAccountWithImports({
+      status: 'running',
+      errorCode: 'imap-throttled',
+      progress: 0.6,
+      importedCount: 31_480,
+    }),
+    open: (app) => openImports(app, 'carries on by itself'),
+  },
+  {
     name: 'import-reports',
     account: createAccountWithImports(
       {

@@ -49,7 +49,8 @@ describe('an import from Dovecot', () => {
 
   beforeAll(async () => {
     await mailClient.connect();
-    for (const path of [['Sent'], ['Empty'], ['Kunden', 'Müller']]) await mailClient.mailboxCreate(path);
+    for (const path of [['Sent'], ['Empty'], ['Entwürfe'], ['Kunden', 'Müller'], ['Kunden', 'Trash']])
+      await mailClient.mailboxCreate(path);
     await mailClient.append('INBOX', buildRawMail('Plan'), ['\\Flagged']);
     await mailClient.append('INBOX', buildRawMail('Deleted'), ['\\Deleted']);
     await mailClient.append('Sent', buildRawMail('Re: Plan', { References: '<Plan@khanpartners.example>' }), [
@@ -61,6 +62,8 @@ describe('an import from Dovecot', () => {
       [],
       new Date(INTERNAL_DATE),
     );
+    await mailClient.append('Entwürfe', buildRawMail('Half done'), ['\\Draft']);
+    await mailClient.append('Kunden.Trash', buildRawMail('Waste contract'));
     report = await importAccount();
   });
 
@@ -68,7 +71,7 @@ describe('an import from Dovecot', () => {
     expect(report).toMatchObject({
       status: 'done',
       progress: 1,
-      importedCount: 3,
+      importedCount: 5,
       skipped: [{ reason: 'deleted', count: 1, examples: ['Deleted'] }],
     });
   });
@@ -100,6 +103,16 @@ describe('an import from Dovecot', () => {
       .toEqual(['Kunden/Müller']);
   });
 
+  it('does not take a nested folder for a special one because of its name', async () => {
+    expect((await waitForMail(maya, 'Waste contract')).folder).toBe('archive');
+  });
+
+  it('keeps a draft editable', async () => {
+    const { id } = await waitForMail(maya, 'Half done');
+
+    expect((await maya.session.mail.drafts.open(id)).bodyHtml).toBe('<p>Hello</p>');
+  });
+
   it('leaves unread mail unread on the server', async () => {
     expect(await mailClient.status('INBOX', { unseen: true })).toMatchObject({ unseen: 2 });
   });
@@ -107,7 +120,7 @@ describe('an import from Dovecot', () => {
   it('makes no duplicates when repeated over STARTTLS', async () => {
     expect(await importAccount({ security: 'starttls' })).toMatchObject({
       importedCount: 0,
-      duplicateCount: 3,
+      duplicateCount: 5,
     });
   });
 });

@@ -1,5 +1,5 @@
-import { AppError } from '@waxwing/core/errors';
-import { DAY_MS, limits, MINUTE_MS } from '@waxwing/core/limits';
+import { AppError, type ErrorCode } from '@waxwing/core/errors';
+import { DAY_MS, HOUR_MS, limits, MINUTE_MS } from '@waxwing/core/limits';
 import { buildImapMessage, buildRawMail, FAKE_IMAP_ACCOUNT } from '@waxwing/dev/fakes/imapServer';
 import { findDocumentsMentioning } from '@waxwing/dev/testing/firestoreDump';
 import { receiveMail, waitForMail } from '@waxwing/dev/testing/mail';
@@ -16,6 +16,7 @@ const { transfer, mail } = maya.session;
 afterAll(() => backend.stop());
 afterEach(() => {
   backend.imap.beforeFetch = undefined;
+  backend.imap.hasLabels = false;
   backend.clock.offsetMs = 0;
 });
 
@@ -39,9 +40,12 @@ async function leaveFreeBytes(freeBytes: number): Promise<void> {
 }
 
 /** Starts an import whose connection drops at `failingUid`, and resolves once its retry is pending. */
-async function startInterruptedImport(failingUid: number): Promise<string> {
+async function startInterruptedImport(
+  failingUid: number,
+  errorCode: ErrorCode = 'imap-unreachable',
+): Promise<string> {
   backend.imap.beforeFetch = (uid) => {
-    if (uid === failingUid) throw new AppError('imap-unreachable', 'The connection dropped');
+    if (uid === failingUid) throw new AppError(errorCode, 'The connection dropped');
   };
   const importId = await transfer.importAccount(FAKE_IMAP_ACCOUNT);
   await backend.jobs.runDueJobs();
@@ -70,6 +74,27 @@ describe('importing a file', () => {
     await importFileContent(maya, buildMbox([reply, buildRawMail('Plan')]));
 
     expect((await waitForMail(maya, 'Re: Plan')).threadId).toBe((await waitForMail(maya, 'Plan')).threadId);
+  });
+
+  it('threads a chain of replies that each name only their parent', async () => {
+    const buildReply = (subject: string, parent: string): string =>
+      buildRawMail(subject, { 'In-Reply-To': `<${parent}@khanpartners.example>` });
+
+    await importFileContent(maya, buildMbox([buildRawMail('A'), buildReply('B', 'A'), buildReply('C', 'B')]));
+
+    expect((await waitForMail(maya, 'C')).threadId).toBe((await waitForMail(maya, 'A')).threadId);
+  });
+
+  it('archives a draft with more recipients than a device can save', async () => {
+    const addresses = Array.from({ length: 101 }, (_, index) => `client${index}@khan.example`);
+
+    await importFileContent(maya, buildRawMail('Circular', { To: addresses.join(',\r\n ') }), {
+      folderName: 'Drafts',
+    });
+
+    const { id, folder } = await waitForMail(maya, 'Circular');
+    expect(folder).toBe('archive');
+    await expect.poll(() => getLabelNames(id)).toEqual(['Imported drafts']);
   });
 
   it('sanitizes the body', async () => {
@@ -143,6 +168,36 @@ describe('importing an account', () => {
     await expect.poll(() => getLabelNames(id)).toEqual(['Clients/Khan']);
   });
 
+  it('downloads a Gmail message once, and files it by its labels', async () => {
+    const messages = [{ ...buildImapMessage('Lease'), labels: ['\\Inbox', '\\Important', 'Property'] }];
+    backend.imap.hasLabels = true;
+    backend.imap.folders = [
+      { path: 'INBOX', specialUse: '\\Inbox', messages },
+      { path: 'Property', specialUse: null, messages },
+      { path: '[Gmail]/All Mail', specialUse: '\\All', messages },
+    ];
+
+    expect(await importAccount()).toMatchObject({ importedCount: 1, duplicateCount: 0 });
+
+    const { id, folder } = await waitForMail(maya, 'Lease');
+    expect(folder).toBe('inbox');
+    await expect.poll(() => getLabelNames(id)).toEqual(['Property']);
+  });
+
+  it('makes an editable draft of a message with the draft flag', async () => {
+    const raw = Buffer.from(buildRawMail('Half done', { Bcc: 'lena@birch.example' }, 'One\r\nTwo'));
+    const messages = [{ ...buildImapMessage('Half done', ['\\Draft']), raw }];
+    backend.imap.folders = [{ path: 'Pending', specialUse: null, messages }];
+
+    await importAccount();
+
+    expect(await mail.drafts.open((await waitForMail(maya, 'Half done')).id)).toMatchObject({
+      fromAddr: '',
+      bcc: ['lena@birch.example'],
+      bodyHtml: '<p>One</p><p>Two</p>',
+    });
+  });
+
   it('makes no duplicates when repeated', async () => {
     fillInbox('First', 'Second');
     await importAccount();
@@ -160,6 +215,73 @@ describe('importing an account', () => {
     await importAccount();
 
     expect(backend.push.pushes).toHaveLength(pushCount);
+  });
+
+  it('sends no auto-reply', async () => {
+    const autoReply = { isEnabled: true, text: 'Back on Monday', startAt: 0, endAt: null };
+    await mail.autoReplies.save(autoReply);
+    onTestFinished(() => mail.autoReplies.save({ ...autoReply, isEnabled: false }));
+    await maya.waitUntilReplayed();
+    const buildQuestion = (sender: string): string =>
+      buildRawMail(`Question from ${sender}`, {
+        'Return-Path': `<${sender}>`,
+        From: sender,
+        To: maya.account.email,
+        Date: new Date().toUTCString(),
+      });
+    const messages = [{ ...buildImapMessage(''), raw: Buffer.from(buildQuestion('imap@birch.example')) }];
+    backend.imap.folders = [{ path: 'INBOX', specialUse: '\\Inbox', messages }];
+
+    await importAccount();
+    await importFileContent(maya, buildQuestion('file@birch.example'));
+    await backend.deliverMail({
+      from: 'live@birch.example',
+      to: maya.account.email,
+      raw: buildQuestion('live@birch.example'),
+    });
+    await backend.jobs.runDueJobs();
+
+    const countReplies = (name: string): number =>
+      backend.smtpSink.getMessagesTo(`${name}@birch.example`).length;
+    expect(['imap', 'file', 'live'].map(countReplies)).toEqual([0, 0, 1]);
+  });
+
+  it('reads a folder from the start when its UIDVALIDITY changed', async () => {
+    fillInbox('Old first', 'Old second');
+    const importId = await startInterruptedImport(2);
+    backend.imap.beforeFetch = undefined;
+    backend.imap.uidValidity = '2';
+    fillInbox('Old second', 'Old first');
+
+    await backend.advanceTime(MINUTE_MS);
+
+    expect(await waitForImport(maya, importId)).toMatchObject({ status: 'done', importedCount: 2 });
+  });
+
+  it('reports that it waits for the provider’s download quota', async () => {
+    fillInbox('Within the quota', 'Over the quota');
+
+    const importId = await startInterruptedImport(2, 'imap-throttled');
+
+    onTestFinished(() => transfer.cancelImport(importId));
+    await expect
+      .poll(() => transfer.imports.get(importId))
+      .toMatchObject({ status: 'running', errorCode: 'imap-throttled' });
+  });
+
+  it('continues after a day of waiting for the download quota', async () => {
+    fillInbox('Today', 'Tomorrow');
+    const importId = await startInterruptedImport(2, 'imap-throttled');
+    await backend.advanceTime(DAY_MS);
+    backend.imap.beforeFetch = undefined;
+
+    await backend.advanceTime(5 * HOUR_MS);
+
+    expect(await waitForImport(maya, importId)).toMatchObject({
+      status: 'done',
+      errorCode: null,
+      importedCount: 2,
+    });
   });
 
   it('resumes after the last imported message when the connection drops', async () => {
@@ -203,7 +325,7 @@ describe('importing an account', () => {
   it('stops at a full quota and imports the rest once there is room', async () => {
     const raw = Buffer.from(buildRawMail('Scan', { 'Content-Type': 'application/pdf' }, 'x'.repeat(100)));
     fillInbox('Small');
-    backend.imap.folders[0]?.messages.push({ raw, flags: [], internalDate: null });
+    backend.imap.folders[0]?.messages.push({ ...buildImapMessage('Scan'), raw });
     await leaveFreeBytes(10);
     expect(await importAccount()).toMatchObject({ errorCode: 'storage-full', importedCount: 1 });
 

@@ -2,17 +2,25 @@ import { createHash } from 'node:crypto';
 import type { EncryptedItem } from '@waxwing/core/crypto/item';
 import { getMessagePath, type MailDocument } from '@waxwing/core/mail/schema';
 import type { RecordFields } from '@waxwing/core/sync/document';
-import type { DocumentData, DocumentReference, Firestore } from 'firebase-admin/firestore';
+import {
+  GrpcStatus,
+  type DocumentData,
+  type DocumentReference,
+  type Firestore,
+} from 'firebase-admin/firestore';
 import { addBlobHolders } from '../blobs/holders';
 import type { MemberReference } from '../feature';
 import type { ServerServices } from '../services/serverServices';
 import { buildDocument } from '../sync/documents';
 import type { EncryptedMail } from './encryptMail';
 
+type OptionalFieldName = 'failedRecipients' | 'snoozedUntil' | 'snoozeEndedAt';
+
 export type MessageFields = Omit<
   RecordFields<MailDocument>,
-  'threadId' | 'authorId' | 'sendAt' | 'failedRecipients' | 'snoozedUntil' | 'snoozeEndedAt'
->;
+  'threadId' | 'authorId' | 'sendAt' | OptionalFieldName
+> &
+  Partial<Pick<MailDocument, OptionalFieldName>>;
 
 export interface NewMessage {
   /** Unique within the mailbox, and the same when the message arrives again. */
@@ -101,17 +109,18 @@ export async function storeMessage(
   const threadId = message.threadId ?? (await findThreadId(firestore, memberId, message));
   await addBlobHolders(services, message.blobIds, [reference.path]);
 
-  return firestore.runTransaction(async (transaction) => {
-    if ((await transaction.get(reference)).exists) return false;
-    const fields = { ...message.fields, threadId, ...buildSummaryFields(message.mail, memberId) };
-    transaction.create(
-      reference,
-      buildDocument({ workspaceId, ownerId: memberId, readerIds: [memberId] }, fields, clock.now()),
-    );
-    transaction.set(
-      getBodyReference(firestore, messageId),
-      buildBodyDocument(message.mail, owner, clock.now()),
-    );
+  const fields = { ...message.fields, threadId, ...buildSummaryFields(message.mail, memberId) };
+  const ownership = { workspaceId, ownerId: memberId, readerIds: [memberId] };
+  try {
+    // One round trip, where a transaction takes two and holds a lock between them.
+    await firestore
+      .batch()
+      .create(reference, buildDocument(ownership, fields, clock.now()))
+      .set(getBodyReference(firestore, messageId), buildBodyDocument(message.mail, owner, clock.now()))
+      .commit();
     return true;
-  });
+  } catch (error) {
+    if ((error as { code?: unknown }).code === GrpcStatus.ALREADY_EXISTS) return false;
+    throw error;
+  }
 }

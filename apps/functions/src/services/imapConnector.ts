@@ -1,7 +1,8 @@
-import { AppError, type ErrorCode } from '@waxwing/core/errors';
+import { AppError } from '@waxwing/core/errors';
 import { limits, MB, MINUTE_MS, SECOND_MS } from '@waxwing/core/limits';
 import type { ImapAccount } from '@waxwing/core/transfer/schema';
 import { ImapFlow, type ListResponse } from 'imapflow';
+import { isRefusal, toAppError, type ImapFailure } from './imapErrors';
 
 export interface ImapTarget extends ImapAccount {
   /** The IP address to connect to. `host` is never resolved: it only names the expected certificate. */
@@ -22,11 +23,15 @@ export interface ImapMessage {
   /** Truncated one byte past `limits.inboundMessageBytes`. */
   raw: Buffer;
   flags: string[];
+  /** Gmail's, such as `\Inbox` or `Clients/Khan`. Empty on another server. */
+  labels: string[];
   internalDate: number | null;
 }
 
-/** Read-only. A method throws `imap-unreachable` when the connection fails. */
+/** Read-only. A method throws `imap-unreachable` or `imap-throttled` when the connection fails. */
 export interface ImapConnection {
+  /** True for Gmail, whose folders are views of its messages' labels. */
+  hasLabels: boolean;
   listFolders(): Promise<ImapFolder[]>;
   /** `uids` ascend. Null when the server refuses to open the folder. */
   openFolder(path: string): Promise<{ uidValidity: string; uids: number[] } | null>;
@@ -36,37 +41,12 @@ export interface ImapConnection {
 }
 
 export interface ImapConnector {
-  /** Throws `imap-unreachable`, `imap-insecure` or `imap-login-refused`. */
+  /** Throws `imap-unreachable`, `imap-insecure`, `imap-throttled` or `imap-login-refused`. */
   connect(target: ImapTarget): Promise<ImapConnection>;
 }
 
-interface ImapFailure {
-  code?: string;
-  responseStatus?: string;
-  serverResponseCode?: string;
-  authenticationFailed?: boolean;
-  tlsFailed?: boolean;
-}
-
-const TLS_ERROR_CODE = /CERT|TLS|SSL|SIGNATURE/;
-/** RFC 5530 codes of a refusal that a later attempt may not meet. */
-const TEMPORARY_RESPONSE_CODES = ['UNAVAILABLE', 'INUSE', 'LIMIT'];
-
-function isRefusal({ responseStatus, serverResponseCode = '' }: ImapFailure): boolean {
-  return responseStatus === 'NO' && !TEMPORARY_RESPONSE_CODES.includes(serverResponseCode);
-}
-
-function getFailureCode(failure: ImapFailure): ErrorCode {
-  if (failure.tlsFailed || TLS_ERROR_CODE.test(failure.code ?? '')) return 'imap-insecure';
-  return failure.authenticationFailed && isRefusal(failure) ? 'imap-login-refused' : 'imap-unreachable';
-}
-
-/** Drops imapflow's error, which can quote the command and so the credentials. */
-function toAppError(error: unknown): AppError {
-  const failure = error as ImapFailure;
-  const code = failure.code ?? failure.serverResponseCode ?? 'none';
-  return new AppError(getFailureCode(failure), `An IMAP request failed with code ${code}`);
-}
+/** Below the 60 s timeout of the operation that checks the password. */
+const SIGN_IN_TIMEOUT_MS = 40 * SECOND_MS;
 
 /** Resolves with null when the server refuses the command. */
 async function runCommand<Result>(command: Promise<Result>): Promise<Result | null> {
@@ -74,15 +54,23 @@ async function runCommand<Result>(command: Promise<Result>): Promise<Result | nu
     return await command;
   } catch (error) {
     if (isRefusal(error as ImapFailure)) return null;
-    throw toAppError(error);
+    throw toAppError(error as ImapFailure);
   }
 }
 
-function toFolder({ path, parent, name, specialUse, flags, status }: ListResponse): ImapFolder {
+/** imapflow also guesses from a folder's name, which would turn `Clients/Archive` into the archive. */
+function getSpecialUse({ parent, specialUse, specialUseSource, flags }: ListResponse): string | null {
+  if (flags.has('\\Important')) return '\\Important';
+  const isNested = parent.length > 0 && parent.join().toUpperCase() !== 'INBOX';
+  return specialUseSource !== 'extension' && isNested ? null : (specialUse ?? null);
+}
+
+function toFolder(entry: ListResponse): ImapFolder {
+  const { path, parent, name, status } = entry;
   return {
     path,
     names: [...parent, name],
-    specialUse: flags.has('\\Important') ? '\\Important' : (specialUse ?? null),
+    specialUse: getSpecialUse(entry),
     messageCount: status?.messages ?? 0,
   };
 }
@@ -90,10 +78,12 @@ function toFolder({ path, parent, name, specialUse, flags, status }: ListRespons
 function createConnection(client: ImapFlow): ImapConnection {
   // On a closed connection imapflow resolves with nothing, which must not read as an empty result.
   function assertConnected(): void {
-    if (!client.usable) throw new AppError('imap-unreachable', 'The IMAP connection has closed');
+    if (!client.usable) throw toAppError({ code: 'NoConnection', reasonCode: client.byeCode });
   }
 
   return {
+    hasLabels: client.capabilities.has('X-GM-EXT-1'),
+
     async listFolders() {
       const entries = await runCommand(client.list({ statusQuery: { messages: true } }));
       if (!entries) throw new AppError('imap-unreachable', 'The IMAP server refused LIST');
@@ -111,6 +101,7 @@ function createConnection(client: ImapFlow): ImapConnection {
     async fetchMessage(uid) {
       const query = {
         flags: true,
+        labels: true,
         internalDate: true,
         source: { maxLength: limits.inboundMessageBytes + 1 },
       };
@@ -120,6 +111,7 @@ function createConnection(client: ImapFlow): ImapConnection {
       return {
         raw: message.source,
         flags: [...(message.flags ?? [])],
+        labels: [...(message.labels ?? [])],
         internalDate: new Date(message.internalDate ?? 0).getTime() || null,
       };
     },
@@ -141,6 +133,8 @@ export function createImapConnector(certificateAuthority?: string): ImapConnecto
         auth: { user, pass: password },
         logger: false,
         disableAutoIdle: true,
+        // Outside this mode, a server with a message limit (RFC 9738) shows only a folder's newest messages.
+        uidOnly: 'auto',
         connectionTimeout: 10 * SECOND_MS,
         greetingTimeout: 10 * SECOND_MS,
         socketTimeout: MINUTE_MS,
@@ -148,11 +142,14 @@ export function createImapConnector(certificateAuthority?: string): ImapConnecto
       });
       // An `error` event without a listener would end the process. The next command reports the failure.
       client.on('error', () => client.close());
+      const timer = setTimeout(() => client.close(), SIGN_IN_TIMEOUT_MS);
       try {
         await client.connect();
       } catch (error) {
         client.close();
-        throw toAppError(error);
+        throw toAppError(error as ImapFailure);
+      } finally {
+        clearTimeout(timer);
       }
       return createConnection(client);
     },

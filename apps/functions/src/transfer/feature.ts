@@ -4,8 +4,8 @@ import { buildTombstone, iterateDocuments } from '../sync/documents';
 import { endImport } from './importDocuments';
 import { importMailJob } from './importJob';
 
-/** Longer than all retries take, so the queue has lost a job that was idle for this long. */
-const MAX_IDLE_MS = 3 * HOUR_MS;
+/** Longer than any wait between two runs, so the queue has lost a job that was idle for this long. */
+const MAX_IDLE_MS = 6 * HOUR_MS;
 const REPORT_RETENTION_MS = 30 * DAY_MS;
 
 export const transferFeature: ServerFeature = {

@@ -27,11 +27,15 @@ function isStandardFolderName(name: string): boolean {
   return FOLDER_NAME_PATTERNS.some(([, pattern]) => pattern.test(name));
 }
 
+/** Some programs leave the draft flag on a message that they sent or deleted. */
+const NON_DRAFT_FOLDERS: MailFolder[] = ['sent', 'spam', 'trash'];
+
 /** Names other than a standard folder's become labels. Without a standard folder the message is archived. */
-export function getFiling(folderNames: readonly string[]): Filing {
+export function getFiling(folderNames: readonly string[], { hasDraftFlag = false } = {}): Filing {
   const match = FOLDER_NAME_PATTERNS.find(([, pattern]) => folderNames.some((name) => pattern.test(name)));
+  const folder = match?.[0] ?? 'archive';
   return {
-    folder: match?.[0] ?? 'archive',
+    folder: hasDraftFlag && !NON_DRAFT_FOLDERS.includes(folder) ? 'drafts' : folder,
     labelNames: folderNames.filter((name) => name !== '' && !isStandardFolderName(name)),
   };
 }

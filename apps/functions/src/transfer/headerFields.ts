@@ -1,4 +1,3 @@
-import { toHeaderText } from '@waxwing/core/mail/headerText';
 import { MAIL_FILE_HEAD_BYTES } from '@waxwing/core/transfer/mailFile';
 import { decodeWords } from 'postal-mime';
 import { findHeaderEnd } from '../mail/inbound/headerBlock';
@@ -14,6 +13,6 @@ export function findHeader(headerBlock: string, name: string): string | undefine
   return new RegExp(`^${name}:(.*)`, 'im').exec(headerBlock)?.[1]?.trim();
 }
 
-export function readSubject(raw: Buffer, maxLength: number): string {
-  return toHeaderText(decodeWords(findHeader(readHeaderBlock(raw), 'subject') ?? ''), maxLength);
+export function readSubject(raw: Buffer): string {
+  return decodeWords(findHeader(readHeaderBlock(raw), 'subject') ?? '');
 }

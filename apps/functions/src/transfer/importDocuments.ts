@@ -79,7 +79,7 @@ export async function createImport(
 }
 
 /** Returns null when the import has ended. */
-export function startRun({ firestore }: ServerServices, importId: string): Promise<ImportRun | null> {
+export function startRun({ firestore, clock }: ServerServices, importId: string): Promise<ImportRun | null> {
   const jobReference = getJobReference(firestore, importId);
   return firestore.runTransaction(async (transaction) => {
     const job = (await transaction.get(jobReference)).data() as ImportJob | undefined;
@@ -88,7 +88,7 @@ export function startRun({ firestore }: ServerServices, importId: string): Promi
       (await transaction.get(firestore.doc(getImportPath(importId)))).data(),
     );
     const counters = { runNumber: job.runNumber + 1, stalledRunCount: job.stalledRunCount + 1 };
-    transaction.update(jobReference, counters);
+    transaction.update(jobReference, { ...counters, updatedAt: clock.now() });
     return { ...job, ...counters, importId, report };
   });
 }
@@ -103,9 +103,30 @@ export function saveCheckpoint(
   return firestore.runTransaction(async (transaction) => {
     if ((await transaction.get(jobReference)).get('runNumber') !== runNumber) return false;
     transaction.update(jobReference, { 'source.cursor': cursor, stalledRunCount: 0, updatedAt: clock.now() });
-    transaction.update(firestore.doc(getImportPath(importId)), buildUpdate(report, clock.now()));
+    transaction.update(
+      firestore.doc(getImportPath(importId)),
+      buildUpdate({ ...report, errorCode: null }, clock.now()),
+    );
     return true;
   });
+}
+
+/** Tells the device why the import waits. The next checkpoint clears it. */
+export async function markThrottled({ firestore, clock }: ServerServices, importId: string): Promise<void> {
+  await firestore.runTransaction(async (transaction) => {
+    if (!(await transaction.get(getJobReference(firestore, importId))).exists) return;
+    const update = buildUpdate({ errorCode: 'imap-throttled' }, clock.now());
+    transaction.update(firestore.doc(getImportPath(importId)), update);
+  });
+}
+
+/** Null when the import has ended. */
+export async function loadStalledRunCount(
+  { firestore }: ServerServices,
+  importId: string,
+): Promise<number | null> {
+  const job = (await getJobReference(firestore, importId).get()).data() as ImportJob | undefined;
+  return job?.stalledRunCount ?? null;
 }
 
 /** Erases the password, or the uploaded file and its key. An import that has ended keeps its outcome. */
@@ -119,7 +140,10 @@ export async function endImport(
   await firestore.runTransaction(async (transaction) => {
     if (!(await transaction.get(jobReference)).exists) return;
     transaction.delete(jobReference);
-    transaction.update(firestore.doc(getImportPath(importId)), buildUpdate(outcome, clock.now()));
+    transaction.update(
+      firestore.doc(getImportPath(importId)),
+      buildUpdate({ errorCode: null, ...outcome }, clock.now()),
+    );
   });
   await releaseBlobHolder(services, getImportPath(importId));
 }

@@ -3,23 +3,25 @@ import { toHeaderText } from '@waxwing/core/mail/headerText';
 import { MAX_LABEL_NAME_LENGTH } from '@waxwing/core/mail/labels';
 import type { MemberReference } from '../feature';
 import { getMessageReference } from '../mail/mailbox';
-import { findOrCreateLabelId } from '../mail/organizing/labels';
+import { findOrCreateLabelId, type LabelRequest } from '../mail/organizing/labels';
 import type { ServerServices } from '../services/serverServices';
 import { buildUpdate } from '../sync/documents';
 
 /** The rules refuse a device's every edit to a message with more. */
-const MAX_LABEL_COUNT = 100;
+const MAX_LABEL_COUNT = 200;
 
-export type LabelResolver = (labelNames: readonly string[]) => Promise<string[]>;
+export type LabelResolver = (labels: readonly LabelRequest[]) => Promise<string[]>;
 
 /** Returns a function that finds or creates labels by name, with one lookup per name. */
 export function createLabelResolver(services: ServerServices, member: MemberReference): LabelResolver {
   const idsByName = new Map<string, string>();
-  return async (labelNames) => {
-    const names = labelNames.map((name) => toHeaderText(name, MAX_LABEL_NAME_LENGTH)).filter(Boolean);
+  return async (labels) => {
     const labelIds: string[] = [];
-    for (const name of names.slice(0, MAX_LABEL_COUNT)) {
-      const labelId = idsByName.get(name) ?? (await findOrCreateLabelId(services, member, name));
+    for (const label of labels.slice(0, MAX_LABEL_COUNT)) {
+      const name = toHeaderText(label.name, MAX_LABEL_NAME_LENGTH);
+      if (name === '') continue;
+      const labelId =
+        idsByName.get(name) ?? (await findOrCreateLabelId(services, member, { ...label, name }));
       idsByName.set(name, labelId);
       labelIds.push(labelId);
     }

@@ -1,7 +1,9 @@
+import { toHeaderText } from '@waxwing/core/mail/headerText';
 import type { ImportReport } from '@waxwing/core/transfer/schema';
 import type { MessageOutcome } from './importMessage';
 
 const MAX_EXAMPLE_COUNT = 20;
+const MAX_EXAMPLE_LENGTH = 100;
 
 export function addOutcome(report: ImportReport, outcome: MessageOutcome): ImportReport {
   if (outcome === 'imported') return { ...report, importedCount: report.importedCount + 1 };
@@ -11,7 +13,9 @@ export function addOutcome(report: ImportReport, outcome: MessageOutcome): Impor
   const group = {
     reason,
     count: count + 1,
-    examples: [...examples, description].filter(Boolean).slice(0, MAX_EXAMPLE_COUNT),
+    examples: [...examples, toHeaderText(description, MAX_EXAMPLE_LENGTH)]
+      .filter(Boolean)
+      .slice(0, MAX_EXAMPLE_COUNT),
   };
   return { ...report, skipped: [...report.skipped.filter((other) => other.reason !== reason), group] };
 }

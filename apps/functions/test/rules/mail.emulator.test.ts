@@ -113,7 +113,13 @@ describe('a draft', () => {
     );
   });
 
-  it.each([{ status: 'queued' }, { status: 'sent' }, { folder: 'sent' }])(
+  it('that was imported passes to its owner with an edit', async () => {
+    const reference = await seedDocument('owner', 'mailMessages', { ...DRAFT, authorId: 'server' });
+
+    await assertSucceeds(updateDoc(reference, buildSyncedUpdate({ authorId: OWNER_ID, cipherBody: 'AQ==' })));
+  });
+
+  it.each([{ status: 'queued' }, { status: 'sent' }, { folder: 'sent' }, { authorId: 'other-member' }])(
     'is not updated with %j',
     async (fields) => {
       await assertFails(
@@ -142,6 +148,7 @@ describe('a received message', () => {
     { authVerdict: 'pass' },
     { phishFlag: false },
     { status: 'draft' },
+    { authorId: OWNER_ID },
     { subject: 'Other' },
     { cipherBody: 'AQ==' },
     { folder: 'drafts' },

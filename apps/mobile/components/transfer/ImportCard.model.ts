@@ -6,6 +6,9 @@ type FormatNumber = (value: number) => string;
 const STORAGE_FULL_MESSAGE =
   'Storage full. Free some space, then import again. Mail that is already here stays and is not copied twice.';
 
+export const PAUSED_MESSAGE =
+  'Your provider limits how much mail can be downloaded in a day. The import carries on by itself.';
+
 export const SKIP_REASON_LABELS: Record<SkipReason, string> = {
   'too-large': 'Skipped: over 36 MB',
   unreadable: 'Skipped: unreadable',
@@ -13,12 +16,14 @@ export const SKIP_REASON_LABELS: Record<SkipReason, string> = {
   'folder-unreadable': 'Skipped: folder would not open',
 };
 
-export function describeImport({ status, importedCount }: MailImport, formatNumber: FormatNumber): string {
+export function describeImport(mailImport: MailImport, formatNumber: FormatNumber): string {
+  const { status, importedCount } = mailImport;
   const countText = `${formatNumber(importedCount)} ${importedCount === 1 ? 'message' : 'messages'}`;
   switch (status) {
     case 'uploading':
       return 'Starting';
     case 'running':
+      if (isPaused(mailImport)) return `Paused after ${countText}`;
       return importedCount === 0 ? 'Importing' : `Importing, ${countText} so far`;
     case 'done':
       return importedCount === 0 ? 'Nothing new to import' : `${countText} imported`;
@@ -27,6 +32,11 @@ export function describeImport({ status, importedCount }: MailImport, formatNumb
     case 'cancelled':
       return `Cancelled after ${countText}`;
   }
+}
+
+/** A running import with an error waits for its provider and continues by itself. */
+export function isPaused({ status, errorCode }: MailImport): boolean {
+  return status === 'running' && errorCode !== null;
 }
 
 export function describeFailure(errorCode: string | null): string {

@@ -13,6 +13,7 @@ import {
 } from '@waxwing/ui';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Clock from 'lucide-react-native/icons/clock';
 import Download from 'lucide-react-native/icons/download';
 import Upload from 'lucide-react-native/icons/upload';
 import X from 'lucide-react-native/icons/x';
@@ -22,11 +23,19 @@ import { useRecord } from '../../hooks/useRecords';
 import { usePendingAction } from '../../hooks/useRunAction';
 import { useSession } from '../../hooks/useSession';
 import { describeUpload, isTransferring } from '../blobs/uploadStatus.model';
-import { describeFailure, describeImport, listExamples, SKIP_REASON_LABELS } from './ImportCard.model';
+import {
+  describeFailure,
+  describeImport,
+  isPaused,
+  listExamples,
+  PAUSED_MESSAGE,
+  SKIP_REASON_LABELS,
+} from './ImportCard.model';
 
-const STATUS_TILES: Record<MailImport['status'], { icon: IconComponent; tone: Tone }> = {
+const STATUS_TILES: Record<MailImport['status'] | 'paused', { icon: IconComponent; tone: Tone }> = {
   uploading: { icon: Upload, tone: 'accent' },
   running: { icon: Download, tone: 'accent' },
+  paused: { icon: Clock, tone: 'warning' },
   done: { icon: Check, tone: 'success' },
   failed: { icon: CircleAlert, tone: 'danger' },
   cancelled: { icon: X, tone: 'neutral' },
@@ -64,7 +73,8 @@ export function ImportCard({ mailImport }: { mailImport: MailImport }): ReactEle
   const { formatNumber, formatSize, formatDateTime } = useFormatters();
   const upload = useRecord(useSession().blobs.uploads, status === 'uploading' ? mailImport.blobId : null);
   const isActive = status === 'uploading' || status === 'running';
-  const errorCode = upload?.errorCode ?? mailImport.errorCode;
+  const shownStatus = isPaused(mailImport) ? 'paused' : status;
+  const errorCode = shownStatus === 'paused' ? null : (upload?.errorCode ?? mailImport.errorCode);
   const statusText = isTransferring(upload)
     ? describeUpload(upload, formatSize)
     : describeImport(mailImport, formatNumber);
@@ -72,10 +82,17 @@ export function ImportCard({ mailImport }: { mailImport: MailImport }): ReactEle
   return (
     <Card>
       <CardRow
-        leading={<IconTile {...STATUS_TILES[errorCode ? 'failed' : status]} size={36} shape="circle" />}
+        leading={<IconTile {...STATUS_TILES[errorCode ? 'failed' : shownStatus]} size={36} shape="circle" />}
         label={sourceName}
         description={isActive ? statusText : `${statusText}\n${formatDateTime(startedAt)}`}
       />
+      {shownStatus === 'paused' && (
+        <Stack padding="lg">
+          <Text variant="secondary" color="textSecondary">
+            {PAUSED_MESSAGE}
+          </Text>
+        </Stack>
+      )}
       {errorCode !== null && (
         <Stack padding="lg">
           <Text role="alert" variant="secondary" color="danger">

@@ -1,12 +1,13 @@
 import { encodeUtf8 } from '@waxwing/core/encoding';
 import { AppError } from '@waxwing/core/errors';
-import { KB, limits } from '@waxwing/core/limits';
+import { limits } from '@waxwing/core/limits';
 import { getTotalBytes, summarizeBody } from '@waxwing/core/mail/body';
 import { toHeaderText } from '@waxwing/core/mail/headerText';
 import { escapeHtml } from '@waxwing/core/mail/mailHtml';
 import type { MailtoFields } from '@waxwing/core/mail/mailtoUrl';
 import {
   getMessagePath,
+  MAX_DRAFT_BYTES,
   type DraftContent,
   type MailAttachment,
   type MailMessage,
@@ -20,8 +21,6 @@ import type { MailContext } from './mailContext';
 import { convertEditorHtml } from './outgoingBody';
 import type { Recipients } from './recipients';
 import { getQuoteHeading, getReplyAddress, getReplyRecipients, type ReplyKind } from './replyFields';
-
-const MAX_DRAFT_BYTES = 500 * KB;
 
 /** What Compose edits. A recipient is kept as typed, and is validated only when sending. */
 export interface Draft

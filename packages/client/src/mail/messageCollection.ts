@@ -1,9 +1,10 @@
-import { encryptedItemSchema, type ItemContext } from '@waxwing/core/crypto/item';
+import { encryptedItemSchema, SERVER_AUTHOR_ID, type ItemContext } from '@waxwing/core/crypto/item';
 import {
   getMessagePath,
   mailDocumentSchema,
   mailSummarySchema,
   SUMMARY_KIND,
+  type MailDocument,
   type MailMessage,
 } from '@waxwing/core/mail/schema';
 import { z } from 'zod';
@@ -13,10 +14,10 @@ import type { Change } from '../sync/mutation';
 import type { MailContext } from './mailContext';
 
 const DRAFT_FIELD_NAMES = ['to', 'cc', 'bcc', 'subject', 'receivedAt'] as const;
-const CREATION_FIELD_NAMES = ['status', 'folder', 'threadId', 'authorId'] as const;
+const CREATION_FIELD_NAMES = ['status', 'folder', 'threadId'] as const;
 const FLAG_NAMES = ['read', 'starred'] as const;
 
-/** A draft has no `itemId`: it is encrypted under its own id. */
+/** A draft is encrypted under its own id, and may have no `itemId`. */
 const itemSchema = encryptedItemSchema.extend({
   id: z.string(),
   itemId: z.string().optional(),
@@ -35,6 +36,11 @@ export function describeMessage({ subject }: Pick<MailMessage, 'subject'>): stri
   return subject === '' ? 'Mail without a subject' : `Mail “${subject}”`;
 }
 
+/** The server encrypts an imported draft. The first change makes the member its author. */
+function isImportedDraft({ status, authorId }: MailDocument): boolean {
+  return status === 'draft' && authorId === SERVER_AUTHOR_ID;
+}
+
 /** An edit of a draft that another device has sent meanwhile becomes a new draft. */
 function resolveChange(change: Change, current: MailMessage | null): Change[] {
   const isEditOfSentDraft = current !== null && current.status !== 'draft' && 'draft' in change.fieldTimes;
@@ -50,8 +56,9 @@ export function createMessageCollection({
   async function decode(document: StoredDocument): Promise<MailMessage> {
     const item = parseMailItem(SUMMARY_KIND, document);
     const { fields, authorKeyId } = await keyring.decrypt(item.context, item, mailSummarySchema);
-    const draft = item.authorId === identity.memberId ? fields.draft : null;
-    return { ...mailDocumentSchema.parse(document), ...fields, draft, authorKeyId };
+    const message = mailDocumentSchema.parse(document);
+    const draft = item.authorId === identity.memberId || isImportedDraft(message) ? fields.draft : null;
+    return { ...message, ...fields, draft, authorKeyId };
   }
 
   async function encode({
@@ -59,7 +66,8 @@ export function createMessageCollection({
     changedFields,
     stored,
   }: RecordWrite<MailMessage>): Promise<Record<string, unknown>> {
-    if (!('draft' in changedFields) || record.draft === null) return changedFields;
+    const needsEncryption = 'draft' in changedFields || isImportedDraft(record);
+    if (!needsEncryption || record.draft === null) return changedFields;
 
     // An attachment that was removed since, or whose draft was deleted, has no upload to wait for.
     const latestAttachments = messages.get(record.id)?.draft?.attachments ?? [];
@@ -75,7 +83,8 @@ export function createMessageCollection({
     const { item } = await keyring.encrypt(context, mailSummarySchema.parse(record), [identity.memberId]);
     const isCreation = stored === null || stored.deletedAt !== null;
     const names = [...DRAFT_FIELD_NAMES, ...FLAG_NAMES, ...(isCreation ? CREATION_FIELD_NAMES : [])];
-    return { ...Object.fromEntries(names.map((name) => [name, record[name]])), ...item };
+    const fields = Object.fromEntries(names.map((name) => [name, record[name]]));
+    return { ...fields, ...item, authorId: identity.memberId };
   }
 
   const messages: Collection<MailMessage> = sync.addCollection<MailMessage>({

@@ -8,6 +8,8 @@ export const MAIL_FOLDERS = ['inbox', 'snoozed', 'sent', 'drafts', 'archive', 's
 export const UNDO_SEND_MS = 10 * SECOND_MS;
 /** Of JSON. With its encoding and 100 wrapped keys, this much fits in a Firestore document. */
 export const MAX_INLINE_BODY_BYTES = 512 * KB;
+/** Of the JSON of a draft's content. */
+export const MAX_DRAFT_BYTES = 500 * KB;
 
 /** The record kinds in the associated data of a message's two encrypted items. */
 export const SUMMARY_KIND = 'mailSummary';
@@ -46,7 +48,7 @@ export const mailBodySchema = z.object({
 /** The plaintext of `mailBodies/{messageId}`: the body, or a blob of its JSON when that is too large. */
 export const storedBodySchema = z.union([mailBodySchema, z.object({ bodyBlob: blobReferenceSchema })]);
 
-const draftContentSchema = z.object({
+export const draftContentSchema = z.object({
   /** The address to send as. Empty for the member's main address. */
   fromAddr: z.string().default(''),
   bodyHtml: z.string(),

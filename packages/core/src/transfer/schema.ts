@@ -24,7 +24,7 @@ export const mailImportSchema = recordSchema.extend({
   /** The uploaded file. */
   blobId: z.string().nullable(),
   status: z.enum(['uploading', 'running', 'done', 'failed', 'cancelled']),
-  /** An `ErrorCode`: why the status is `failed`. */
+  /** An `ErrorCode`: why the status is `failed`, or `imap-throttled` while a running import waits. */
   errorCode: z.string().nullable(),
   startedAt: z.number(),
 });

@@ -3,6 +3,7 @@ import type { PublicKey } from '@waxwing/core/crypto/keyPair';
 import { summarizeBody } from '@waxwing/core/mail/body';
 import {
   MAX_INLINE_BODY_BYTES,
+  type DraftContent,
   type MailAttachment,
   type MailBody,
   type StoredBody,
@@ -25,6 +26,8 @@ export interface IngestOptions {
   fields?: Partial<MessageFields>;
   /** For a message whose thread is already known. */
   threadId?: string;
+  /** Makes the message an editable draft, with the message's attachments. */
+  draft?: Omit<DraftContent, 'attachments'>;
   /** Live mail sends a push, unless it is spam or read, and may take the workspace 10% over its quota. */
   isLive: boolean;
 }
@@ -108,7 +111,11 @@ export async function ingestMail(
   let isNew: boolean;
   try {
     const body = { ...parsed.body, attachments: await storeAttachments(parsed, storeBytes) };
-    const content = { summary: summarizeBody(body), body: await toStoredBody(body, storeBytes) };
+    const draft = options.draft ? { ...options.draft, attachments: body.attachments } : null;
+    const content = {
+      summary: { ...summarizeBody(body), draft },
+      body: await toStoredBody(body, storeBytes),
+    };
     const { mail } = await encryptMail(messageId, content, { [memberId]: publicKey });
     isNew = await storeMessage(services, mailbox, {
       fingerprint,

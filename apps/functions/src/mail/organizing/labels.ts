@@ -5,16 +5,23 @@ import {
   labelFormSchema,
   mailLabelSchema,
   MAX_LABEL_NAME_LENGTH,
+  type MailLabel,
 } from '@waxwing/core/mail/labels';
 import type { MemberReference } from '../../feature';
 import type { ServerServices } from '../../services/serverServices';
 import { buildDocument, parseRecord } from '../../sync/documents';
 
+export interface LabelRequest {
+  name: string;
+  /** For a new label. One that exists keeps its colour. */
+  color?: MailLabel['color'];
+}
+
 /** Ignores case, and shortens a long name. It reads all of the member's labels, so cache the result. */
 export function findOrCreateLabelId(
   { firestore, clock }: ServerServices,
   { memberId, workspaceId }: MemberReference,
-  typedName: string,
+  { name: typedName, color }: LabelRequest,
 ): Promise<string> {
   const collection = firestore.collection('mailLabels');
   const name = labelFormSchema.shape.name.parse(toHeaderText(typedName, MAX_LABEL_NAME_LENGTH));
@@ -26,7 +33,7 @@ export function findOrCreateLabelId(
 
     const reference = collection.doc();
     const ownership = { workspaceId, ownerId: memberId, readerIds: [memberId] };
-    const fields = { name, color: chooseLabelColor(labels) };
+    const fields = { name, color: color ?? chooseLabelColor(labels) };
     transaction.create(reference, buildDocument(ownership, fields, clock.now()));
     return reference.id;
   });

@@ -59,6 +59,9 @@ describe('readMailFile', () => {
       { read: true, starred: true },
     ],
     [{ 'X-Status': 'D' }, { folder: 'trash' }],
+    [{ 'X-Status': 'T' }, { folder: 'drafts' }],
+    [{ Received: 'by mx.oldmail.example', 'X-Status': 'T' }, { folder: 'inbox' }],
+    [{ Received: 'by mx.oldmail.example', 'X-Gmail-Labels': 'Drafts' }, { folder: 'inbox' }],
     [{ 'X-Mozilla-Status': '0000', Status: 'RO' }, { read: false }],
     [{ 'X-Mozilla-Status': '0005' }, { read: true, starred: true }],
     [

@@ -3,7 +3,7 @@ import { detectMailFile, hasMailHeaders } from '@waxwing/core/transfer/mailFile'
 import { readHeaderBlock } from '../headerFields';
 import type { SkippedItem, SourceEntry, SourceMessage } from '../source';
 import { splitMbox } from './splitMbox';
-import { readExportState, readMessageState } from './statusHeaders';
+import { readExportState, readMessageState, toMessageState } from './statusHeaders';
 
 export interface MailFile {
   sizeBytes: number;
@@ -38,10 +38,9 @@ function toItem(raw: Buffer, folderName: string, fallbackDate: number | null): S
   const headerBlock = readHeaderBlock(raw);
   if (!hasMailHeaders(headerBlock)) return { reason: 'unreadable', description: '' };
   const exportState = readExportState(headerBlock);
-  const state = readMessageState(headerBlock, folderName);
   return {
     raw: convertToCrlf(raw),
-    state: exportState ? { ...state, folder: exportState.folder, labelNames: exportState.labelNames } : state,
+    state: exportState ? toMessageState(exportState) : readMessageState(headerBlock, folderName),
     fallbackDate,
     exportState,
   };

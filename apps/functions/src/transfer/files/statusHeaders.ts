@@ -40,8 +40,10 @@ function readMozillaState(value: string, folderName: string): MessageState {
 /** Without a Status header the file does not record read state, and old mail should not all turn unread. */
 function readUnixState(headerBlock: string, folderName: string): MessageState {
   const extendedStatus = findHeader(headerBlock, 'x-status') ?? '';
+  // A draft was never delivered, so this keeps a sender from writing one.
+  const hasDraftFlag = extendedStatus.includes('T') && findHeader(headerBlock, 'received') === undefined;
   return {
-    ...getFiling(extendedStatus.includes('D') ? [folderName, 'Trash'] : [folderName]),
+    ...getFiling(extendedStatus.includes('D') ? [folderName, 'Trash'] : [folderName], { hasDraftFlag }),
     read: findHeader(headerBlock, 'status')?.includes('R') ?? true,
     starred: extendedStatus.includes('F'),
     isDeleted: false,
@@ -50,11 +52,17 @@ function readUnixState(headerBlock: string, folderName: string): MessageState {
 
 /** Reads Gmail Takeout's labels, Thunderbird's flags, or the Status headers of Apple Mail, Mutt and Dovecot. */
 export function readMessageState(headerBlock: string, folderName: string): MessageState {
-  const gmailLabels = findHeader(headerBlock, 'x-gmail-labels');
+  // Gmail and Thunderbird write theirs above the trace headers. One below them is the sender's.
+  const [localHeaders = ''] = headerBlock.split(/^received:/im, 1);
+  const gmailLabels = findHeader(localHeaders, 'x-gmail-labels');
   if (gmailLabels !== undefined) return readGmailState(gmailLabels);
-  const mozillaStatus = findHeader(headerBlock, 'x-mozilla-status');
+  const mozillaStatus = findHeader(localHeaders, 'x-mozilla-status');
   if (mozillaStatus !== undefined) return readMozillaState(mozillaStatus, folderName);
   return readUnixState(headerBlock, folderName);
+}
+
+export function toMessageState({ folder, labels, read, starred }: ExportState): MessageState {
+  return { folder, labelNames: labels.map(({ name }) => name), read, starred, isDeleted: false };
 }
 
 /** Only the first header counts: one that a sender wrote follows the receiving server's trace headers. */

@@ -14,7 +14,7 @@ export interface ImapCursor {
   processedCount: number;
 }
 
-/** In reading order. A message that is in several folders, as in Gmail, stays in the first. */
+/** In reading order. A message that is in several folders stays in the first. */
 const SPECIAL_FOLDER_NAMES = new Map([
   ['\\Inbox', 'Inbox'],
   ['\\Sent', 'Sent'],
@@ -27,11 +27,17 @@ const SPECIAL_FOLDER_NAMES = new Map([
 ]);
 const READING_ORDER = [...SPECIAL_FOLDER_NAMES.keys()];
 
+/** Together they hold each of Gmail's messages once. Its other folders would use up its download quota. */
+const GMAIL_SPECIAL_USES = ['\\All', '\\Junk', '\\Trash'];
+
 /** Other special folders, such as `\Flagged`, only show messages that are stored elsewhere. */
-function selectFolders(folders: ImapFolder[]): ImapFolder[] {
+function selectFolders(folders: ImapFolder[], hasLabels: boolean): ImapFolder[] {
+  // A Gmail user can hide All Mail from IMAP.
+  const readsLabels = hasLabels && folders.some(({ specialUse }) => specialUse === '\\All');
   const getRank = ({ specialUse }: ImapFolder): number => READING_ORDER.indexOf(specialUse);
   return folders
     .filter((folder) => getRank(folder) >= 0)
+    .filter(({ specialUse }) => !readsLabels || GMAIL_SPECIAL_USES.includes(specialUse ?? ''))
     .sort((first, second) => getRank(first) - getRank(second) || first.path.localeCompare(second.path));
 }
 
@@ -40,9 +46,20 @@ function getFolderName({ specialUse, names }: ImapFolder): string {
   return SPECIAL_FOLDER_NAMES.get(specialUse) ?? names.join('/').replace(/^INBOX\//i, '');
 }
 
-function toSourceMessage({ raw, flags, internalDate }: ImapMessage, folderName: string): SourceMessage {
+/** Gmail's own labels start with a backslash, and only some of them name a folder. */
+function getLabelNames(labels: string[]): string[] {
+  return labels.flatMap((label) =>
+    label.startsWith('\\') ? (SPECIAL_FOLDER_NAMES.get(label) ?? []) : label,
+  );
+}
+
+function toSourceMessage(
+  { raw, flags, labels, internalDate }: ImapMessage,
+  folderName: string,
+): SourceMessage {
+  const hasDraftFlag = [...flags, ...labels].includes('\\Draft');
   const state = {
-    ...getFiling([folderName]),
+    ...getFiling([folderName, ...getLabelNames(labels)], { hasDraftFlag }),
     read: flags.includes('\\Seen'),
     starred: flags.includes('\\Flagged'),
     isDeleted: flags.includes('\\Deleted'),
@@ -58,7 +75,7 @@ export async function* readImapAccount(
 ): AsyncGenerator<SourceEntry<ImapCursor>> {
   const connection = await connectToAccount(services, account);
   try {
-    const folders = selectFolders(await connection.listFolders());
+    const folders = selectFolders(await connection.listFolders(), connection.hasLabels);
     const totalCount = folders.reduce((sum, { messageCount }) => sum + messageCount, 0);
     const startIndex = folders.findIndex(({ path }) => path === start?.path);
     let processedCount = start?.processedCount ?? 0;

@@ -1,7 +1,7 @@
-import { encodeUtf8 } from '@waxwing/core/encoding';
 import type { MailMessage } from '@waxwing/core/mail/schema';
 import { readOrOmit, type ExportContext, type ExportOutput } from './exporter';
 import { serializeMboxMessage, type ExportedAttachment, type ExportedMail } from './mboxMessage';
+import { encodeSegments, getMaxEncodedBytes } from './mime';
 import type { OutputFile } from './outputFile';
 
 async function readMail(
@@ -18,9 +18,13 @@ async function readMail(
     if (content) attachments.push({ ...attachment, content });
   }
   // A draft has no sender until it is sent.
-  const fromAddr = message.fromAddr || (message.draft && members.get(message.ownerId)?.email) || '';
-  const labelNames = message.labelIds.flatMap((labelId) => mail.labels.get(labelId)?.name ?? []);
-  return { message: { ...message, fromAddr }, body, attachments, labelNames };
+  const fromAddr = message.draft
+    ? message.draft.fromAddr || (members.get(message.ownerId)?.email ?? '')
+    : message.fromAddr;
+  const labels = message.labelIds
+    .flatMap((labelId) => mail.labels.get(labelId) ?? [])
+    .map(({ name, color }) => ({ name, color }));
+  return { message: { ...message, fromAddr }, body, attachments, labels };
 }
 
 /** Oldest first, so that an import meets each thread's root before its replies. Holds one message at a time. */
@@ -34,8 +38,11 @@ export async function exportMail(context: ExportContext, output: ExportOutput): 
     await output.reportProgress(index / messages.length);
     const mail = await readMail(context, output, message);
     if (mail === null) continue;
-    const bytes = encodeUtf8(serializeMboxMessage(mail));
-    if (!mbox.hasRoomFor(bytes.length)) mbox = createMbox();
-    await mbox.write(bytes);
+    const segments = serializeMboxMessage(mail);
+    if (!mbox.hasRoomFor(getMaxEncodedBytes(segments))) mbox = createMbox();
+    for (const bytes of encodeSegments(segments)) {
+      await mbox.write(bytes);
+      await output.reportProgress(index / messages.length);
+    }
   }
 }

@@ -1,6 +1,7 @@
 import { encodeUtf8 } from '@waxwing/core/encoding';
 import type { MailAttachment, MailBody, MailMessage } from '@waxwing/core/mail/schema';
-import { EXPORT_STATE_HEADER, exportStateSchema, type ExportState } from '@waxwing/core/transfer/exportState';
+import { EXPORT_STATE_HEADER, type ExportState } from '@waxwing/core/transfer/exportState';
+import { buildExportState } from './buildExportState';
 import {
   createLeafPart,
   createMultipart,
@@ -13,18 +14,20 @@ import {
   formatEntity,
   type Headers,
   type MimePart,
+  type Segment,
 } from './mime';
 
 const GMAIL_FOLDER_NAMES: Record<ExportState['folder'], string> = {
   inbox: 'Inbox',
+  snoozed: 'Inbox',
   sent: 'Sent',
   drafts: 'Drafts',
   archive: 'Archived',
   spam: 'Spam',
   trash: 'Trash',
 };
-/** MIME does not allow base64 for these two top-level types. */
-const COMPOSITE_TYPE = /^(message|multipart)\//;
+/** MIME does not allow base64 for the first two. A parser takes a calendar for an invitation, and rewrites it. */
+const RESERVED_TYPE = /^(message\/|multipart\/|text\/calendar$|application\/ics$)/i;
 
 export interface ExportedAttachment extends Omit<MailAttachment, 'blob'> {
   content: Uint8Array;
@@ -34,11 +37,11 @@ export interface ExportedMail {
   message: MailMessage;
   body: Omit<MailBody, 'attachments'>;
   attachments: ExportedAttachment[];
-  labelNames: string[];
+  labels: ExportState['labels'];
 }
 
 function createAttachmentPart({ name, mime, contentId, content }: ExportedAttachment): MimePart {
-  const isTypeUsable = /^[\w.+-]+\/[\w.+-]+$/.test(mime) && !COMPOSITE_TYPE.test(mime);
+  const isTypeUsable = /^[\w.+-]+\/[\w.+-]+$/.test(mime) && !RESERVED_TYPE.test(mime);
   const phrase = encodePhrase(name);
   const fileName = phrase.startsWith('"') ? phrase : `"${phrase}"`;
   return createLeafPart(
@@ -56,35 +59,19 @@ function createCalendarPart({ method, text }: NonNullable<MailBody['calendar']>)
   return createLeafPart({ 'Content-Type': contentType }, encodeUtf8(text));
 }
 
-function buildStateHeaders(
-  { message, labelNames }: ExportedMail,
-  attachments: ExportedAttachment[],
-): Headers {
-  const { id, ownerId, threadId, status, receivedAt, read, starred } = message;
-  // Snoozed mail is exported as being in the inbox.
-  const folder = exportStateSchema.shape.folder.catch('inbox').parse(message.folder);
-  const state: ExportState = {
-    fingerprint: id.replace(`${ownerId}_`, ''),
-    threadId,
-    folder,
-    isSent: status === 'sent',
-    receivedAt,
-    labelNames,
-    attachedMessageIndexes: attachments.flatMap(({ mime }, index) =>
-      mime === 'message/rfc822' ? index : [],
-    ),
-  };
+function buildStateHeaders(state: ExportState): Headers {
+  const { folder, read, starred, labels } = state;
   const gmailLabels = [
     GMAIL_FOLDER_NAMES[folder],
     read ? 'Opened' : 'Unread',
     ...(starred ? ['Starred'] : []),
-    ...labelNames.map((name) => `"${name.replaceAll('"', '""')}"`),
+    ...labels.map(({ name }) => `"${name.replaceAll('"', '""')}"`),
   ];
   return {
     [EXPORT_STATE_HEADER]: foldItems(encodeBase64Lines(encodeUtf8(JSON.stringify(state)))),
     'X-Gmail-Labels': encodeText(gmailLabels.join(',')),
     Status: read ? 'RO' : 'O',
-    'X-Status': starred ? 'F' : undefined,
+    'X-Status': (starred ? 'F' : '') + (folder === 'drafts' ? 'T' : ''),
   };
 }
 
@@ -116,7 +103,7 @@ function formatSeparator(time: number): string {
 }
 
 /** One mbox entry. Every body is base64, so no line needs the "From " escape. */
-export function serializeMboxMessage(mail: ExportedMail): string {
+export function serializeMboxMessage(mail: ExportedMail): Segment[] {
   const { bodyHtml, calendar } = mail.body;
   const images = mail.attachments.filter(({ contentId }) => contentId !== null);
   const files = mail.attachments.filter(({ contentId }) => contentId === null);
@@ -125,10 +112,14 @@ export function serializeMboxMessage(mail: ExportedMail): string {
     ...(calendar ? [createCalendarPart(calendar)] : []),
     ...files.map(createAttachmentPart),
   ]);
+  const state = buildExportState(mail.message, {
+    labels: mail.labels,
+    attachmentTypes: [...images, ...files].map(({ mime }) => mime),
+  });
   const headers = {
-    ...buildStateHeaders(mail, [...images, ...files]),
+    ...buildStateHeaders(state),
     ...buildMessageHeaders(mail),
     ...root.headers,
   };
-  return `${formatSeparator(mail.message.receivedAt)}\n${formatEntity(headers, root.body)}\n\n`;
+  return [`${formatSeparator(mail.message.receivedAt)}\n`, ...formatEntity(headers, root.body), '\n\n'];
 }

@@ -9,14 +9,21 @@ const EOL = '\n';
 /** Four-byte characters then still fit the 75 characters of an encoded word. */
 const CHARACTERS_PER_WORD = 11;
 const MAX_PLAIN_LENGTH = 900;
+const BASE64_LINE_LENGTH = 76;
+const BYTES_PER_LINE = 57;
+/** About 1 MB of output, in whole lines. */
+const BYTES_PER_CHUNK = 14_000 * BYTES_PER_LINE;
 
 /** A header whose value is undefined or empty is left out. */
 export type Headers = Record<string, string | undefined>;
 
+/** Text, or bytes that become base64 only when they are written, so that no large string is ever built. */
+export type Segment = string | Uint8Array;
+
 /** Leaves out the line end after the body. */
-export function formatEntity(headers: Headers, body: string): string {
+export function formatEntity(headers: Headers, body: Segment[]): Segment[] {
   const lines = Object.entries(headers).flatMap(([name, value]) => (value ? `${name}: ${value}${EOL}` : []));
-  return lines.join('') + EOL + body;
+  return [lines.join('') + EOL, ...body];
 }
 
 /** Joins a header's items, one per line. */
@@ -25,7 +32,29 @@ export function foldItems(items: readonly string[], separator = ''): string {
 }
 
 export function encodeBase64Lines(bytes: Uint8Array): string[] {
-  return encodeBase64(bytes).match(/.{1,76}/g) ?? [];
+  return encodeBase64(bytes).match(new RegExp(`.{1,${BASE64_LINE_LENGTH}}`, 'g')) ?? [];
+}
+
+export function* encodeSegments(segments: readonly Segment[]): Generator<Uint8Array> {
+  for (const segment of segments) {
+    if (typeof segment === 'string') {
+      yield encodeUtf8(segment);
+      continue;
+    }
+    for (let offset = 0; offset < segment.length; offset += BYTES_PER_CHUNK) {
+      const lines = encodeBase64Lines(segment.subarray(offset, offset + BYTES_PER_CHUNK));
+      yield encodeUtf8((offset === 0 ? '' : EOL) + lines.join(EOL));
+    }
+  }
+}
+
+/** An upper bound for the output of `encodeSegments`. */
+export function getMaxEncodedBytes(segments: readonly Segment[]): number {
+  const getSize = (segment: Segment): number =>
+    typeof segment === 'string'
+      ? encodeUtf8(segment).length
+      : Math.ceil(segment.length / BYTES_PER_LINE) * (BASE64_LINE_LENGTH + EOL.length);
+  return segments.reduce((sum, segment) => sum + getSize(segment), 0);
 }
 
 /** RFC 2047. */
@@ -61,13 +90,13 @@ export function formatAddresses(addresses: readonly string[]): string {
 /** An entity whose own headers can be extended, as the top-level one's are. */
 export interface MimePart {
   headers: Headers;
-  body: string;
+  body: Segment[];
 }
 
 export function createLeafPart(headers: Headers, content: Uint8Array): MimePart {
   return {
     headers: { ...headers, 'Content-Transfer-Encoding': 'base64' },
-    body: encodeBase64Lines(content).join(EOL),
+    body: [content],
   };
 }
 
@@ -75,11 +104,13 @@ export function createLeafPart(headers: Headers, content: Uint8Array): MimePart 
 export function createMultipart(subtype: string, first: MimePart, others: readonly MimePart[]): MimePart {
   if (others.length === 0) return first;
   const boundary = `=_${subtype}`;
-  const sections = [first, ...others].map(
-    ({ headers, body }) => `--${boundary}${EOL}${formatEntity(headers, body)}${EOL}`,
-  );
+  const sections = [first, ...others].flatMap(({ headers, body }) => [
+    `--${boundary}${EOL}`,
+    ...formatEntity(headers, body),
+    EOL,
+  ]);
   return {
     headers: { 'Content-Type': `multipart/${subtype}; boundary="${boundary}"` },
-    body: `${sections.join('')}--${boundary}--`,
+    body: [...sections, `--${boundary}--`],
   };
 }
