@@ -34,7 +34,7 @@ interface EmulatorOptions {
   onOutput?: (text: string) => void;
 }
 
-function buildFirebaseConfig(options: EmulatorOptions): object {
+export function buildFirebaseConfig(options: EmulatorOptions): { functions: unknown; emulators: object } {
   const { ports, host = LOOPBACK_HOST, functionsDirectory } = options;
   return {
     functions: functionsDirectory && { source: functionsDirectory },

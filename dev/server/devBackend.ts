@@ -10,7 +10,7 @@ import { DEMO_PROJECT_ID } from '../emulators/project';
 import { startEmulators } from '../emulators/startEmulators';
 import { createDiskBlobStore } from '../fakes/blobStore';
 import { createDnsZone } from '../fakes/dnsZone';
-import { getFunctionsUrl, type BackendAddress } from '../fakes/emulatorFirebase';
+import { getFunctionsUrl } from '../fakes/emulatorFirebase';
 import { publishImapHost } from '../fakes/imapServer';
 import { createJobQueue } from '../fakes/jobQueue';
 import { publishOperatorRecords } from '../fakes/mailDnsRecords';
@@ -25,7 +25,7 @@ import { repositoryRoot } from '../support/paths';
 import { LOOPBACK_HOST } from '../support/ports';
 import { startTestBackend } from '../testing/testBackend';
 import { createConsoleApp } from './consoleApp';
-import type { DevOptions, DevPorts } from './options';
+import { getBackendAddress, type DevOptions } from './options';
 import {
   BLOB_DIRECTORY,
   EXPORT_DIRECTORY,
@@ -39,15 +39,6 @@ const FUNCTIONS_DIRECTORY = 'functions';
 
 /** Registers a step of the shutdown. Steps run in reverse order. */
 export type AddCleanup = (cleanup: () => Promise<void>) => void;
-
-export function getBackendAddress(ports: DevPorts, host = LOOPBACK_HOST): BackendAddress {
-  return {
-    projectId: DEMO_PROJECT_ID,
-    host,
-    ports: { auth: ports.auth, firestore: ports.firestore, functions: ports.functions },
-    functionsPath: `/${DEMO_PROJECT_ID}/us-central1`,
-  };
-}
 
 /** The emulator prefixes what a function logs with ">", and lists every invocation as well. */
 function printFunctionLogs(text: string): void {

@@ -1,21 +1,26 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { networkInterfaces } from 'node:os';
 import path from 'node:path';
 
-import { expoCliPath, getExpoEnvironment } from '../support/expo';
+import { getExpoEnvironment } from '../support/expo';
 import { repositoryRoot } from '../support/paths';
 import { LOOPBACK_HOST } from '../support/ports';
 import { requireEmulatorPrerequisites } from '../support/prerequisites';
 import { runScript } from '../support/runScript';
-import { getBackendAddress, startDevBackend, type AddCleanup } from './devBackend';
-import { getLanAddress, parseDevOptions, requireFreePorts, type DevOptions } from './options';
+import { startDevBackend, type AddCleanup } from './devBackend';
+import { buildExpoCommand } from './expoCommand';
+import { selectLanAddress } from './lanAddress';
+import { parseDevOptions, requireFreePorts, type DevOptions } from './options';
 import type { SavedState } from './savedState';
 
+/** The preview's address is always loopback: on another HTTP origin a browser withholds Web Crypto. */
 function printSummary({ ports }: DevOptions, host: string, testLogins: SavedState['testLogins']): void {
   console.log(`
 Waxwing is running. Ctrl-C saves its data and stops it.
 
-  App in the browser and development server  http://${host}:${ports.app}
+  App in the browser                         http://${LOOPBACK_HOST}:${ports.app}
+  Server for a development build             http://${host}:${ports.app}
   Login codes and sent mail                  http://${LOOPBACK_HOST}:${ports.console}
   Send a test message in                     http://${LOOPBACK_HOST}:${ports.console}/inbound
   Inbound SMTP                               ${LOOPBACK_HOST}:${ports.inboundSmtp}
@@ -28,27 +33,13 @@ Waxwing is running. Ctrl-C saves its data and stops it.
 }
 
 /** Expo gets the terminal, for its QR code and shortcuts. Resolves when it exits. */
-async function runExpo({ isLan, ports }: DevOptions, host: string, addCleanup: AddCleanup): Promise<void> {
-  const expo = spawn(
-    process.execPath,
-    // "localhost" must be the IPv4 loopback address that the summary prints.
-    [
-      '--dns-result-order=ipv4first',
-      expoCliPath,
-      'start',
-      '--dev-client',
-      isLan ? '--lan' : '--localhost',
-      `--port=${ports.app}`,
-    ],
-    {
-      cwd: path.join(repositoryRoot, 'dev'),
-      env: {
-        ...getExpoEnvironment(),
-        EXPO_PUBLIC_BACKEND_ADDRESS: JSON.stringify(getBackendAddress(ports, host)),
-      },
-      stdio: 'inherit',
-    },
-  );
+async function runExpo(options: DevOptions, host: string, addCleanup: AddCleanup): Promise<void> {
+  const { nodeArguments, environment } = buildExpoCommand(options, host);
+  const expo = spawn(process.execPath, nodeArguments, {
+    cwd: path.join(repositoryRoot, 'dev'),
+    env: { ...getExpoEnvironment(), ...environment },
+    stdio: 'inherit',
+  });
   const exited = once(expo, 'exit');
   addCleanup(async () => {
     expo.kill('SIGINT');
@@ -59,7 +50,9 @@ async function runExpo({ isLan, ports }: DevOptions, host: string, addCleanup: A
 }
 
 async function runUntilExit(options: DevOptions, addCleanup: AddCleanup): Promise<void> {
-  const host = options.isLan ? getLanAddress() : LOOPBACK_HOST;
+  const host = options.isLan
+    ? selectLanAddress(networkInterfaces(), options.requestedLanAddress)
+    : LOOPBACK_HOST;
   const { emulators, testLogins } = await startDevBackend(options, addCleanup);
   printSummary(options, host, testLogins);
   await Promise.race([

@@ -7,6 +7,13 @@ describe('parseDevOptions', () => {
     expect(parseDevOptions([]).isLan).toBe(false);
   });
 
+  it('takes --lan-address to imply --lan', () => {
+    expect(parseDevOptions(['--lan-address', '192.168.1.20'])).toMatchObject({
+      isLan: true,
+      requestedLanAddress: '192.168.1.20',
+    });
+  });
+
   it('replaces only the named port', () => {
     const { ports } = parseDevOptions(['--port', 'firestore=8180']);
 

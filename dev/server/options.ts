@@ -1,7 +1,8 @@
-import { networkInterfaces } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
+import { DEMO_PROJECT_ID } from '../emulators/project';
+import type { BackendAddress } from '../fakes/emulatorFirebase';
 import { repositoryRoot } from '../support/paths';
 import { isPortInUse, LOOPBACK_HOST } from '../support/ports';
 import { SetupError } from '../support/prerequisites';
@@ -25,6 +26,7 @@ export type DevPorts = typeof DEFAULT_PORTS;
 
 export interface DevOptions {
   isLan: boolean;
+  requestedLanAddress: string | undefined;
   shouldReset: boolean;
   shouldSeed: boolean;
   dataDirectory: string;
@@ -46,6 +48,7 @@ export function parseDevOptions(commandArguments: string[]): DevOptions {
     args: commandArguments,
     options: {
       lan: { type: 'boolean', default: false },
+      'lan-address': { type: 'string' },
       reset: { type: 'boolean', default: false },
       'no-seed': { type: 'boolean', default: false },
       'data-directory': { type: 'string', default: path.join(repositoryRoot, '.dev-data') },
@@ -53,7 +56,8 @@ export function parseDevOptions(commandArguments: string[]): DevOptions {
     },
   });
   return {
-    isLan: values.lan,
+    isLan: values.lan || values['lan-address'] !== undefined,
+    requestedLanAddress: values['lan-address'],
     shouldReset: values.reset,
     shouldSeed: !values['no-seed'],
     dataDirectory: path.resolve(values['data-directory']),
@@ -71,10 +75,11 @@ export async function requireFreePorts(ports: DevPorts): Promise<void> {
   }
 }
 
-export function getLanAddress(): string {
-  const lanInterface = Object.values(networkInterfaces())
-    .flat()
-    .find((candidate) => candidate?.family === 'IPv4' && !candidate.internal);
-  if (!lanInterface) throw new SetupError('--lan needs a network interface with an IPv4 address.');
-  return lanInterface.address;
+export function getBackendAddress(ports: DevPorts, host = LOOPBACK_HOST): BackendAddress {
+  return {
+    projectId: DEMO_PROJECT_ID,
+    host,
+    ports: { auth: ports.auth, firestore: ports.firestore, functions: ports.functions },
+    functionsPath: `/${DEMO_PROJECT_ID}/us-central1`,
+  };
 }

@@ -1,6 +1,5 @@
 import { startBackgroundProcess, type BackgroundProcess } from '../support/childProcess';
-import { getBackendAddress } from '../server/devBackend';
-import { DEFAULT_PORTS, type DevPorts } from '../server/options';
+import { DEFAULT_PORTS, getBackendAddress, type DevPorts } from '../server/options';
 import { repositoryRoot } from '../support/paths';
 import { findFreePorts, LOOPBACK_HOST } from '../support/ports';
 import type { Backend } from './backend';
@@ -27,6 +26,8 @@ export async function startDevStack(dataDirectory: string, ports: DevPorts): Pro
         FIRESTORE_EMULATOR_HOST: undefined,
         FIREBASE_AUTH_EMULATOR_HOST: undefined,
         NODE_ENV: 'development',
+        // The sample company's members without their content, which the browser tests seed.
+        WAXWING_SEED: '',
         // Otherwise Expo tries to download React Native DevTools.
         EXPO_UNSTABLE_HEADLESS: '1',
       },
