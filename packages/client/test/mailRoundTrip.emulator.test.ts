@@ -68,7 +68,7 @@ async function receiveMessages(): Promise<void> {
     subject: RICH_SUBJECT,
     cc: AMIR,
     replyTo: 'office@nordic.example',
-    list: { unsubscribe: 'https://nordic.example/leave' },
+    list: { unsubscribe: `https://nordic.example/leave?token=${'x'.repeat(1000)}` },
     html: '<p style="color:red">From the top</p><img src="cid:logo@nordic">',
     icalEvent: { method: 'PUBLISH', content: 'BEGIN:VCALENDAR\nEND:VCALENDAR\n' },
     attachments: [

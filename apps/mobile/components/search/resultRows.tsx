@@ -28,6 +28,8 @@ import { useConversation } from '../chat/useConversation';
 import { useMemberNames } from '../chat/useMemberNames';
 import { FileIcon } from '../files/FileIcon';
 import { FOLDERS } from '../mail/folders';
+import { LabelTags } from '../mail/labels/LabelMarks';
+import { useLabels } from '../mail/labels/useLabels';
 import { getSenderName, getSubjectText, SENDER_WARNING_TITLE } from '../mail/message.model';
 import { SenderAvatar } from '../mail/SenderAvatar';
 import { HitRow } from './HitRow';
@@ -45,6 +47,7 @@ function MailRow({ record, ...match }: RecordRowProps<MailMessage>): ReactElemen
   const { id, threadId, folder, status } = record;
   const senderName = status === 'draft' ? 'Draft' : getSenderName(record);
   const hasWarning = hasSenderWarning(record);
+  const labels = useLabels(record.labelIds);
   const isSpamOrTrash = folder === 'spam' || folder === 'trash';
   return (
     <HitRow
@@ -59,10 +62,11 @@ function MailRow({ record, ...match }: RecordRowProps<MailMessage>): ReactElemen
           : navigation.navigate('MailThread', { threadId, messageId: id, folder })
       }
     >
-      {(hasWarning || isSpamOrTrash) && (
+      {(hasWarning || isSpamOrTrash || labels.length > 0) && (
         <Row gap="xs" wrap>
           {hasWarning && <Tag label={SENDER_WARNING_TITLE} tone="danger" />}
           {isSpamOrTrash && <Tag label={FOLDERS[folder].label} icon={FOLDERS[folder].icon} />}
+          <LabelTags labels={labels} />
         </Row>
       )}
     </HitRow>

@@ -55,6 +55,16 @@ describe('Search', () => {
     expect(app.getCurrentRoute()).toMatchObject({ name: 'MailThread', params: { messageId: 'mail-2' } });
   });
 
+  it('shows the labels of a mail', async () => {
+    const { mail } = (await openSearch()).session;
+    const labelId = await act(() => mail.labels.save({ name: 'Events', color: 'teal' }));
+    await act(() => mail.messages.update('mail-2', { labelIds: [labelId] }));
+
+    typeQuery('offer 2');
+
+    expect(await screen.findByText('Events')).toBeOnTheScreen();
+  });
+
   it('says when nothing matches', async () => {
     await openSearch();
 

@@ -49,6 +49,12 @@ describe('Import mail', () => {
     expect(await screen.findByText('Importing, 1,200 messages so far')).toBeOnTheScreen();
   });
 
+  it('says that an import which waits for its provider carries on', async () => {
+    await renderImport({ status: 'running', errorCode: 'imap-throttled' });
+
+    expect(await screen.findByText(/The import carries on by itself\.$/)).toBeOnTheScreen();
+  });
+
   it('names the skipped messages', async () => {
     await renderImport({ skipped: [{ reason: 'too-large', count: 3, examples: ['Site video'] }] });
 

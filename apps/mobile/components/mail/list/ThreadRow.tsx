@@ -26,7 +26,7 @@ import { useServices } from '../../../hooks/useServices';
 import { useSession } from '../../../hooks/useSession';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { FOLDERS } from '../folders';
-import { LabelTag } from '../labels/LabelMarks';
+import { LabelTags } from '../labels/LabelMarks';
 import { useLabels } from '../labels/useLabels';
 import { SenderAvatar } from '../SenderAvatar';
 import { useThreadActions } from '../useThreadActions';
@@ -40,8 +40,6 @@ const TAG_APPEARANCES: Record<RowTag['kind'], { icon: IconComponent; tone: Tone;
   draft: { icon: Pencil, tone: 'neutral' },
   attachment: { icon: Paperclip, tone: 'neutral', isTruncated: true },
 };
-
-const MAX_SHOWN_LABEL_COUNT = 3;
 
 interface RowTextProps {
   thread: MailThread;
@@ -91,12 +89,7 @@ function RowText({ thread, content, labels }: RowTextProps): ReactElement {
           {content.tags.map(({ kind, label }) => (
             <Tag key={kind} label={label} {...TAG_APPEARANCES[kind]} />
           ))}
-          {labels.slice(0, MAX_SHOWN_LABEL_COUNT).map((label) => (
-            <LabelTag key={label.id} label={label} />
-          ))}
-          {labels.length > MAX_SHOWN_LABEL_COUNT && (
-            <Tag label={`+${labels.length - MAX_SHOWN_LABEL_COUNT}`} />
-          )}
+          <LabelTags labels={labels} />
         </Row>
       )}
     </Stack>

@@ -102,5 +102,5 @@ export function describeProtection({
   if (authVerdict === 'fail') return 'The sender’s domain did not confirm this message. Stored encrypted.';
   return isAuthenticated
     ? 'Confirmed by the sender’s domain. Stored encrypted.'
-    : 'The sender’s domain offers no confirmation. Stored encrypted.';
+    : 'The sender has not been confirmed. Stored encrypted.';
 }

@@ -12,6 +12,7 @@ import {
   formatAddresses,
   formatBracketed,
   formatEntity,
+  formatUrls,
   type Headers,
   type MimePart,
   type Segment,
@@ -88,9 +89,7 @@ function buildMessageHeaders({ message, body: { references, replyTo, unsubscribe
     'Message-ID': providerMessageId && formatBracketed(providerMessageId),
     'In-Reply-To': foldItems(references.slice(-1).map(formatBracketed)),
     References: foldItems(references.map(formatBracketed)),
-    'List-Unsubscribe': formatAddresses(
-      [unsubscribe?.webUrl, unsubscribe?.mailtoUrl].flatMap((url) => url ?? []),
-    ),
+    'List-Unsubscribe': formatUrls([unsubscribe?.webUrl, unsubscribe?.mailtoUrl].flatMap((url) => url ?? [])),
     'List-Unsubscribe-Post': unsubscribe?.isOneClick ? 'List-Unsubscribe=One-Click' : undefined,
     'MIME-Version': '1.0',
   };

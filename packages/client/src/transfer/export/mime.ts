@@ -83,6 +83,15 @@ export function formatBracketed(value: string): string {
   return `<${toHeaderText(value).replace(/[<>]/g, '')}>`;
 }
 
+/** Folds inside a URL that is too long for one line, which RFC 2369 tells readers to undo. */
+export function formatUrls(urls: readonly string[]): string {
+  const pattern = new RegExp(`.{1,${MAX_PLAIN_LENGTH}}`, 'gu');
+  return foldItems(
+    urls.map((url) => `<${foldItems(url.replace(/[<>\s\p{Cc}]/gu, '').match(pattern) ?? [])}>`),
+    ',',
+  );
+}
+
 export function formatAddresses(addresses: readonly string[]): string {
   return foldItems(addresses.map(formatBracketed), ',');
 }
