@@ -1,29 +1,27 @@
-import { hasErrorCode } from '@waxwing/core/errors';
-import type { SyncedRecord } from '@waxwing/core/sync/document';
-import fc from 'fast-check';
+import { hasErrorCode, type ErrorCode } from '@waxwing/core/errors';
 
 import { writeDraft } from '../mail';
-import type { TestAccount } from '../testDevice';
-import { recordKinds, type EditContext, type RecordKindName } from './recordKinds';
+import type { EditContext } from './editContext';
+import { fieldKinds, type FieldKindName } from './fieldKinds';
 
 export const OUTSIDE_ADDRESS = 'ingrid@nordicfreight.example';
 
-export type EditSubject = RecordKindName | 'note' | 'sentMail';
+export type EditSubject = FieldKindName | 'note' | 'sentMail';
 
 export interface Edit {
   subject: EditSubject;
-  /** Without a record to update or remove, the edit creates one. */
+  /** An edit that the subject does not allow right now becomes one that it does. */
   operation: 'create' | 'update' | 'remove';
 }
 
 /** An edit that was not acknowledged may or may not have taken effect. */
 interface Attempt {
-  account: TestAccount;
+  context: EditContext;
   isAcknowledged: boolean;
 }
 
-export interface RecordAttempt extends Attempt {
-  kindName: RecordKindName;
+export interface FieldAttempt extends Attempt {
+  kindName: FieldKindName;
   id: string;
   /** What the device showed before the edit. Null for a creation. */
   shownValue: string | null;
@@ -33,82 +31,79 @@ export interface RecordAttempt extends Attempt {
 
 /** What the devices' users did in one sequence. */
 export interface History {
-  records: RecordAttempt[];
+  fields: FieldAttempt[];
   noteSaves: (Attempt & { words: string[] })[];
   /** The words of each note as it was shown when its user deleted it. */
   deletedNoteWords: string[];
   sentMails: (Attempt & { subject: string })[];
 }
 
-export const subjectArbitrary = fc.constantFrom<EditSubject>(
-  ...(Object.keys(recordKinds) as RecordKindName[]),
-  'note',
-  'note',
-  'sentMail',
-);
-export const operationArbitrary = fc.oneof(
-  { weight: 6, arbitrary: fc.constant('update') },
-  { weight: 1, arbitrary: fc.constant('create') },
-  { weight: 1, arbitrary: fc.constant('remove') },
-);
-
 export function createHistory(): History {
-  return { records: [], noteSaves: [], deletedNoteWords: [], sentMails: [] };
+  return { fields: [], noteSaves: [], deletedNoteWords: [], sentMails: [] };
 }
 
-/** Resolves with null when the device refused to store the edit, and rejects for any other error. */
-async function attemptEdit<Result>(edit: Promise<Result>): Promise<{ result: Result } | null> {
+/** Aliases are not queued, so they need an admin and a connection. */
+const REFUSAL_CODES: Partial<Record<EditSubject, ErrorCode[]>> = { alias: ['offline', 'no-access'] };
+
+/** Resolves with null when the edit was refused in a way that its screen reports. */
+async function attemptEdit<Result>(
+  edit: Promise<Result> | undefined,
+  refusalCodes: ErrorCode[] = [],
+): Promise<{ result: Result | undefined } | null> {
   try {
     return { result: await edit };
   } catch (error) {
-    if (hasErrorCode(error, 'device-storage-failed')) return null;
+    if (hasErrorCode(error, 'device-storage-failed', ...refusalCodes)) return null;
     throw error;
   }
 }
 
-/** Every device prefers the same record, so that their edits conflict. */
-function chooseRecord<Item extends SyncedRecord>(records: Item[]): Item | undefined {
-  return records.sort((first, second) => second.updatedAt - first.updatedAt)[0];
+/** Every device prefers the same item, so that their edits conflict. */
+function chooseItem<Item extends { updatedAt: number }>(items: Item[]): Item | undefined {
+  return items.sort((first, second) => second.updatedAt - first.updatedAt)[0];
 }
 
-async function editRecord(
+async function editField(
   context: EditContext,
   history: History,
-  { kindName, operation, value }: { kindName: RecordKindName; operation: Edit['operation']; value: string },
+  { subject: kindName, operation }: Edit & { subject: FieldKindName },
+  uniqueValue: string,
 ): Promise<void> {
-  const { session, account } = context.device;
-  const kind = recordKinds[kindName];
-  const record = chooseRecord(
-    kind
-      .getCollection(session)
-      .getAll()
-      .filter((item) => kind.isEditable?.(item, session) ?? item.ownerId === account.memberId),
-  );
-  if (record === undefined || operation === 'create') {
-    const id = (await attemptEdit(kind.create(context, value)))?.result;
-    if (id) history.records.push({ account, kindName, id, shownValue: null, value, isAcknowledged: true });
+  const kind = fieldKinds[kindName];
+  const field = chooseItem(kind.getFields(context));
+  const isRemoval = operation === 'remove' && kind.remove !== undefined;
+  const isCreation = operation === 'create' ? kind.create !== undefined : !isRemoval && !kind.update;
+  if (field === undefined || isCreation) {
+    const id = (await attemptEdit(kind.create?.(context, uniqueValue), REFUSAL_CODES[kindName]))?.result;
+    if (id)
+      history.fields.push({
+        context,
+        kindName,
+        id,
+        shownValue: null,
+        value: uniqueValue,
+        isAcknowledged: true,
+      });
     return;
   }
-  const remove = operation === 'remove' ? kind.remove : undefined;
-  const outcome = await attemptEdit(remove ? remove(context, record) : kind.update(context, record, value));
-  history.records.push({
-    account,
-    kindName,
-    id: record.id,
-    shownValue: kind.getValue(record),
-    value: remove ? null : value,
-    isAcknowledged: outcome !== null,
-  });
+  const { id, value: shownValue } = field;
+  const value = kind.values?.[(kind.values.indexOf(shownValue) + 1) % kind.values.length] ?? uniqueValue;
+  const outcome = await attemptEdit(
+    isRemoval ? kind.remove?.(context, id) : kind.update?.(context, id, value),
+    REFUSAL_CODES[kindName],
+  );
+  const isAcknowledged = outcome !== null;
+  history.fields.push({ context, kindName, id, shownValue, value: isRemoval ? null : value, isAcknowledged });
 }
 
 async function editNote(
-  { device }: EditContext,
+  context: EditContext,
   history: History,
   operation: Edit['operation'],
   word: string,
 ): Promise<void> {
-  const { notes, services } = device.session;
-  const note = operation === 'create' ? undefined : chooseRecord(notes.records.getAll());
+  const { notes, services } = context.device.session;
+  const note = operation === 'create' ? undefined : chooseItem(notes.records.getAll());
   const shownWords = note?.bodyHtml.split(' ') ?? [];
   if (note && operation === 'remove') {
     history.deletedNoteWords.push(...shownWords);
@@ -120,13 +115,14 @@ async function editNote(
   const outcome = await attemptEdit(
     notes.saveText(note?.id ?? services.crypto.createId(), content, note?.textVersion ?? {}),
   );
-  history.noteSaves.push({ account: device.account, words, isAcknowledged: outcome !== null });
+  history.noteSaves.push({ context, words, isAcknowledged: outcome !== null });
 }
 
-async function sendMail({ device, peer }: EditContext, history: History, subject: string): Promise<void> {
+async function sendMail(context: EditContext, history: History, subject: string): Promise<void> {
+  const { device, peer } = context;
   const draft = await writeDraft(device, { to: [peer.email, OUTSIDE_ADDRESS], subject });
   const outcome = await attemptEdit(device.session.mail.outbox.send(draft, { sendAt: 0 }));
-  history.sentMails.push({ account: device.account, subject, isAcknowledged: outcome !== null });
+  history.sentMails.push({ context, subject, isAcknowledged: outcome !== null });
 }
 
 /** Makes the edit as a screen would, with `value` unique to it, and records it in `history`. */
@@ -138,5 +134,5 @@ export function applyEdit(
 ): Promise<void> {
   if (subject === 'note') return editNote(context, history, operation, value);
   if (subject === 'sentMail') return sendMail(context, history, value);
-  return editRecord(context, history, { kindName: subject, operation, value });
+  return editField(context, history, { subject, operation }, value);
 }

@@ -2,7 +2,6 @@ import { HOUR_MS } from '@waxwing/core/limits';
 import fc from 'fast-check';
 
 import type { MemberDevice } from '../testDevice';
-import { getCollections } from './recordKinds';
 
 const SESSION_KEY_PREFIX = 'waxwing/';
 
@@ -93,7 +92,7 @@ export async function runWithFault(
   allowWrites(device);
   await device.restart();
   await Promise.all(
-    Object.values(getCollections(device.session)).map(({ waitUntilLoaded }) => waitUntilLoaded()),
+    [...device.session.sync.getCollections().values()].map(({ waitUntilLoaded }) => waitUntilLoaded()),
   );
 }
 

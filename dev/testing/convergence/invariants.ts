@@ -3,22 +3,31 @@ import { isDeepStrictEqual } from 'node:util';
 import type { SyncedRecord } from '@waxwing/core/sync/document';
 
 import type { TestBackend } from '../testBackend';
-import type { MemberDevice, TestAccount } from '../testDevice';
-import { OUTSIDE_ADDRESS, type History, type RecordAttempt } from './edits';
-import { getCollections, recordKinds } from './recordKinds';
+import type { MemberDevice } from '../testDevice';
+import type { EditContext } from './editContext';
+import { OUTSIDE_ADDRESS, type FieldAttempt, type History } from './edits';
+import { fieldKinds } from './fieldKinds';
 
 export interface Outcome {
   backend: TestBackend;
-  devices: MemberDevice[];
+  contexts: EditContext[];
   history: History;
 }
 
-function getDevicesOf({ devices }: Outcome, { memberId }: TestAccount): MemberDevice[] {
-  return devices.filter(({ account }) => account.memberId === memberId);
+function getDevices({ contexts }: Outcome): MemberDevice[] {
+  return contexts.map(({ device }) => device);
 }
 
-function findQueuedMutations({ devices }: Outcome): string[] {
-  return devices.flatMap(({ session: { sync } }) =>
+function getContextsOfMember({ contexts }: Outcome, { device: { account } }: EditContext): EditContext[] {
+  return contexts.filter(({ device }) => device.account.memberId === account.memberId);
+}
+
+function isReader({ account }: MemberDevice, readerIds: string[]): boolean {
+  return readerIds.includes(account.memberId) || readerIds.includes(account.workspaceId);
+}
+
+function findQueuedMutations(outcome: Outcome): string[] {
+  return getDevices(outcome).flatMap(({ session: { sync } }) =>
     sync.queue.store
       .getState()
       .mutations.map(
@@ -28,23 +37,39 @@ function findQueuedMutations({ devices }: Outcome): string[] {
   );
 }
 
-/** Each device holds exactly the documents that it can read, and all hold the same record of each. */
-async function findDisagreements({ backend, devices }: Outcome, collectionName: string): Promise<string[]> {
-  const { docs } = await backend.firestore
+/** Every reader of a record holds it, and all hold the same. */
+function findDifferingCopies(outcome: Outcome): string[] {
+  const holdings = getDevices(outcome).map((device) => ({
+    device,
+    collections: device.session.sync.getCollections(),
+  }));
+  const describeCopies = (name: string, record: SyncedRecord): string[] =>
+    holdings.flatMap(({ device, collections }, deviceIndex) => {
+      const copy = collections.get(name)?.get(record.id);
+      return !isReader(device, record.readerIds) || isDeepStrictEqual(copy, record)
+        ? []
+        : `deviceIndex ${deviceIndex} in ${name} holds ${JSON.stringify(copy)}, not ${JSON.stringify(record)}`;
+    });
+  return holdings.flatMap(({ collections }) =>
+    [...collections].flatMap(([name, records]) =>
+      records.getAll().flatMap((record) => describeCopies(name, record)),
+    ),
+  );
+}
+
+/** Each device holds exactly the documents that it can read, in the server's version. */
+async function findDifferencesFromServer(outcome: Outcome, collectionName: string): Promise<string[]> {
+  const { docs } = await outcome.backend.firestore
     .collection(collectionName)
-    .where('workspaceId', '==', devices[0]?.account.workspaceId)
-    .select('readerIds', 'deletedAt', 'updatedAt')
+    .where('deletedAt', '==', null)
+    .select('readerIds', 'updatedAt')
     .get();
-  const firstCopies = new Map<string, SyncedRecord>();
-  return devices.flatMap(({ session, account }, deviceIndex) => {
-    const records = getCollections(session)[collectionName]?.getAll() ?? [];
+  return getDevices(outcome).flatMap((device, deviceIndex) => {
+    const records = device.session.sync.getCollections().get(collectionName)?.getAll() ?? [];
     const storedVersions = docs
-      .filter(
-        (document) => !document.get('deletedAt') && document.get('readerIds').includes(account.memberId),
-      )
+      .filter((document) => isReader(device, document.get('readerIds')))
       .map((document) => `${document.id}@${document.get('updatedAt')}`);
     const heldVersions = records.map(({ id, updatedAt }) => `${id}@${updatedAt}`);
-    for (const record of records) if (!firstCopies.has(record.id)) firstCopies.set(record.id, record);
     return [
       ...storedVersions
         .filter((version) => !heldVersions.includes(version))
@@ -52,46 +77,53 @@ async function findDisagreements({ backend, devices }: Outcome, collectionName: 
       ...heldVersions
         .filter((version) => !storedVersions.includes(version))
         .map((version) => `holds ${version}`),
-      ...records
-        .filter((record) => !isDeepStrictEqual(record, firstCopies.get(record.id)))
-        .map(
-          (record) => `holds ${JSON.stringify(record)}, not ${JSON.stringify(firstCopies.get(record.id))}`,
-        ),
     ].map((problem) => `deviceIndex ${deviceIndex} in ${collectionName} ${problem}`);
   });
 }
 
-/** An acknowledged edit gives way to a removal or to another edit, never to the value that it replaced. */
-function isEditLost(outcome: Outcome, attempt: RecordAttempt): boolean {
-  const kind = recordKinds[attempt.kindName];
-  const rivals = outcome.history.records.filter((other) => other !== attempt && other.id === attempt.id);
-  return getDevicesOf(outcome, attempt.account).some(({ session }) => {
-    const record = kind.getCollection(session).get(attempt.id);
-    const finalValue = record ? kind.getValue(record) : null;
-    if (finalValue === attempt.value) return false;
-    const isReplaced = outcome.history.records.some(
-      ({ isAcknowledged, shownValue }) => isAcknowledged && finalValue !== null && shownValue === finalValue,
+/** Whether a later acknowledged edit was made on the result of `attempt`, and so has to win against it. */
+function isReplaced(attempt: FieldAttempt, attemptsOnField: FieldAttempt[]): boolean {
+  const hasUniqueValue = fieldKinds[attempt.kindName].values === undefined;
+  return attemptsOnField
+    .slice(attemptsOnField.indexOf(attempt) + 1)
+    .filter(({ isAcknowledged, value }) => isAcknowledged && value !== null)
+    .some(
+      ({ context, shownValue }) =>
+        context === attempt.context || (hasUniqueValue && shownValue === attempt.value),
     );
-    // A removal that loses to a concurrent edit brings back the value of that edit, which it may have shown.
-    return !rivals.some(({ value }) => value === finalValue) || (isReplaced && attempt.value !== null);
+}
+
+/** An acknowledged edit gives way to a removal or to a concurrent edit, never to a value that was replaced. */
+function isEditLost(outcome: Outcome, attempt: FieldAttempt): boolean {
+  const attemptsOnRecord = outcome.history.fields.filter(({ id }) => id === attempt.id);
+  const attemptsOnField = attemptsOnRecord.filter(({ kindName }) => kindName === attempt.kindName);
+  return getContextsOfMember(outcome, attempt.context).some((context) => {
+    const field = fieldKinds[attempt.kindName].getFields(context).find(({ id }) => id === attempt.id);
+    if (field === undefined) return !attemptsOnRecord.some(({ value }) => value === null);
+    const isRemovalUndone = attempt.value === null;
+    return (
+      isRemovalUndone ||
+      !attemptsOnField.some((rival) => rival.value === field.value && !isReplaced(rival, attemptsOnField))
+    );
   });
 }
 
 function findLostEdits(outcome: Outcome): string[] {
-  return outcome.history.records
+  return outcome.history.fields
     .filter((attempt) => attempt.isAcknowledged && isEditLost(outcome, attempt))
-    .map(
-      ({ kindName, id, shownValue, value }) =>
-        `The edit of ${kindName} ${id} from ${shownValue} to ${value} is lost`,
-    );
+    .map(({ context, kindName, id, shownValue, value }) => {
+      const field = fieldKinds[kindName].getFields(context).find((other) => other.id === id);
+      const deviceIndex = outcome.contexts.indexOf(context);
+      return `deviceIndex ${deviceIndex} changed ${kindName} ${id} from ${shownValue} to ${value}, and shows ${field?.value}`;
+    });
 }
 
 function findLostNoteText(outcome: Outcome): string[] {
   const { noteSaves, deletedNoteWords } = outcome.history;
   return noteSaves
     .filter(({ isAcknowledged }) => isAcknowledged)
-    .flatMap(({ account, words }) =>
-      getDevicesOf(outcome, account).flatMap(({ session }) => {
+    .flatMap(({ context, words }) =>
+      getContextsOfMember(outcome, context).flatMap(({ device: { session } }) => {
         const keptWords = session.notes.records.getAll().flatMap(({ bodyHtml }) => bodyHtml.split(' '));
         return words.filter((word) => !keptWords.includes(word) && !deletedNoteWords.includes(word));
       }),
@@ -99,40 +131,48 @@ function findLostNoteText(outcome: Outcome): string[] {
     .map((word) => `No note holds the word ${word}`);
 }
 
-function findMiscountedMail({ backend, devices, history }: Outcome): string[] {
+function findMiscountedMail({ backend, contexts, history }: Outcome): string[] {
   return history.sentMails.flatMap(({ subject, isAcknowledged }) => {
     const copyCounts = [
       backend.smtpSink.getMessagesTo(OUTSIDE_ADDRESS).map(({ parsed }) => parsed),
-      ...devices.map(({ session }) => session.mail.messages.getAll()),
+      ...contexts.map(({ device }) => device.session.mail.messages.getAll()),
     ].map((messages) => messages.filter((message) => message.subject === subject).length);
     const isCorrect = copyCounts.every((count) => (isAcknowledged ? count === 1 : count <= 1));
     return isCorrect ? [] : [`The mail ${subject} has copyCounts ${copyCounts.join()}`];
   });
 }
 
-function findDuplicatedChatMessages({ devices }: Outcome): string[] {
-  return devices
+function findDuplicatedChatMessages(outcome: Outcome): string[] {
+  return getDevices(outcome)
     .flatMap(({ session }) => {
-      const texts = session.chat.messages.getAll().map(({ content }) => content?.text);
+      const texts = session.chat.messages
+        .getAll()
+        .filter(({ content }) => !content?.isDeleted)
+        .map(({ content }) => content?.text);
       return texts.filter((text, textIndex) => text === undefined || texts.indexOf(text) !== textIndex);
     })
     .map((text) => `The chat message ${text} is duplicated or unreadable`);
 }
 
+function findLocalViolations(outcome: Outcome): string[] {
+  const queuedMutations = findQueuedMutations(outcome);
+  if (queuedMutations.length > 0) return queuedMutations;
+  return [
+    findLostEdits,
+    findLostNoteText,
+    findMiscountedMail,
+    findDuplicatedChatMessages,
+    findDifferingCopies,
+  ].flatMap((findProblems) => findProblems(outcome));
+}
+
 /** Describes each guarantee that does not hold yet. It queries the server only once the others hold. */
 export async function findViolations(outcome: Outcome): Promise<string[]> {
-  const findLocalViolations = (): string[] =>
-    [
-      findQueuedMutations,
-      findLostEdits,
-      findLostNoteText,
-      findMiscountedMail,
-      findDuplicatedChatMessages,
-    ].flatMap((findProblems) => findProblems(outcome));
-  const [firstDevice] = outcome.devices;
-  if (!firstDevice || findLocalViolations().length > 0) return findLocalViolations();
-  const disagreements = await Promise.all(
-    Object.keys(getCollections(firstDevice.session)).map((name) => findDisagreements(outcome, name)),
+  const localViolations = findLocalViolations(outcome);
+  if (localViolations.length > 0) return localViolations;
+  const collectionNames = [...(getDevices(outcome)[0]?.session.sync.getCollections().keys() ?? [])];
+  const differences = await Promise.all(
+    collectionNames.map((name) => findDifferencesFromServer(outcome, name)),
   );
-  return [...disagreements.flat(), ...findLocalViolations()];
+  return [...differences.flat(), ...findLocalViolations(outcome)];
 }

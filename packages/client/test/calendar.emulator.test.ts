@@ -181,6 +181,7 @@ it('ignores an answer from a member who was not invited', async () => {
     eventId,
     response: 'accepted',
     requestId: 'request',
+    editedAt: Date.now(),
   });
   expect((await maya.session.calendar.events.fetch(eventId))?.responses).toEqual({});
 });

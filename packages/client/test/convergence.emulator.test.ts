@@ -1,95 +1,81 @@
 import { randomUUID } from 'node:crypto';
 
+import { splitIntoBatches } from '@waxwing/core/arrays';
 import { MINUTE_MS } from '@waxwing/core/limits';
-import { getChatId, sendText } from '@waxwing/dev/testing/chatBuilders';
-import {
-  applyEdit,
-  createHistory,
-  operationArbitrary,
-  subjectArbitrary,
-} from '@waxwing/dev/testing/convergence/edits';
-import { endFaults, faultArbitrary, runWithFault } from '@waxwing/dev/testing/convergence/faults';
+import { createEditContexts, type EditContext } from '@waxwing/dev/testing/convergence/editContext';
+import { applyEdit, createHistory } from '@waxwing/dev/testing/convergence/edits';
+import { endFaults, runWithFault } from '@waxwing/dev/testing/convergence/faults';
 import { findViolations } from '@waxwing/dev/testing/convergence/invariants';
-import type { EditContext } from '@waxwing/dev/testing/convergence/recordKinds';
-import { startTestBackend } from '@waxwing/dev/testing/testBackend';
-import { addDevice, createTestWorkspace } from '@waxwing/dev/testing/testWorkspace';
-import { waitUntil } from '@waxwing/dev/testing/waitUntil';
+import {
+  createSequenceArbitrary,
+  SUBJECT_GROUPS,
+  type Step,
+} from '@waxwing/dev/testing/convergence/sequences';
+import { startTestBackend, type TestBackend } from '@waxwing/dev/testing/testBackend';
 import fc from 'fast-check';
-import { afterAll, expect, it } from 'vitest';
+import { afterAll, describe, it, type ExpectStatic } from 'vitest';
 
-const SEQUENCE_COUNT = Number(process.env.WAXWING_SEQUENCE_COUNT ?? 6);
-const SEED = Number(process.env.WAXWING_SEQUENCE_SEED ?? 1);
+const SEQUENCE_COUNT = Number(process.env.WAXWING_SEQUENCE_COUNT ?? SUBJECT_GROUPS.length);
+const FIRST_SEED = Number(process.env.WAXWING_SEQUENCE_SEED ?? 1);
 /** Signing up is slow, and so is comparing a large account, so a workspace serves this many sequences. */
 const SEQUENCES_PER_WORKSPACE = 25;
 
-const backend = await startTestBackend();
-afterAll(() => backend.stop());
+const seeds = Array.from({ length: SEQUENCE_COUNT }, (_, sequenceIndex) => FIRST_SEED + sequenceIndex);
 
-/** A sequence edits only three subjects, so that its devices meet on the same records. */
-const sequenceArbitrary = fc.array(subjectArbitrary, { minLength: 3, maxLength: 3 }).chain((subjects) =>
-  fc.array(
-    fc.record({
-      deviceIndex: fc.constantFrom(0, 1, 0, 1, 2),
-      edit: fc.record({ subject: fc.constantFrom(...subjects), operation: operationArbitrary }),
-      fault: faultArbitrary,
-      waitsForReplay: fc.boolean(),
-    }),
-    { minLength: 8, maxLength: 16 },
-  ),
-);
-
-type Sequence = typeof sequenceArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
-
-/** Maya's phone and tablet, and Dana's phone. */
-async function replaceWorkspace(): Promise<EditContext[]> {
-  await Promise.all([...backend.devices].map((device) => device.stop()));
-  const workspace = await createTestWorkspace(backend, { members: ['Maya Okafor', 'Dana Whitfield'] });
-  const [maya, dana] = workspace.devices;
-  const devices = [maya, await addDevice(maya), dana];
-  const conversationId = getChatId(maya, dana);
-  await sendText(maya, conversationId, 'Hello');
-  const listId = await maya.session.tasks.createList('Launch');
-  await maya.session.tasks.shareList(listId, [dana.account.memberId]);
-  await waitUntil(() => devices.every(({ session }) => session.tasks.lists.getConfirmed(listId)));
-  return devices.map((device) => ({
-    device,
-    peer: (device === dana ? maya : dana).account,
-    conversationId,
-    listId,
-  }));
+interface Workspace {
+  backend: TestBackend;
+  contexts: EditContext[];
 }
 
-async function runSequence(contexts: EditContext[], sequence: Sequence): Promise<void> {
+/** Each has a Firestore project of its own, because the emulator's queries scan a whole collection. */
+async function startWorkspace(): Promise<Workspace> {
+  const backend = await startTestBackend();
+  return { backend, contexts: await createEditContexts(backend) };
+}
+
+async function runSequence(
+  { backend, contexts }: Workspace,
+  steps: Step[],
+  expect: ExpectStatic,
+): Promise<void> {
   const history = createHistory();
-  for (const { deviceIndex, edit, fault, waitsForReplay } of sequence) {
+  for (const { deviceIndex, edit, fault, waitsForReplay } of steps) {
     const context = contexts[deviceIndex] as EditContext;
     const value = `v${randomUUID().slice(0, 8)}`;
     await runWithFault(context.device, fault, () => applyEdit(context, history, edit, value));
     if (waitsForReplay) await context.device.session.sync.replayer.waitUntilIdle();
   }
 
-  const devices = contexts.map(({ device }) => device);
-  devices.forEach(endFaults);
+  for (const { device } of contexts) endFaults(device);
 
   await expect
-    .poll(() => findViolations({ backend, devices, history }), { timeout: MINUTE_MS, interval: 100 })
+    .poll(() => findViolations({ backend, contexts, history }), { timeout: MINUTE_MS, interval: 100 })
     .toEqual([]);
 }
 
-it(
-  `loses and duplicates nothing in ${SEQUENCE_COUNT} sequences of edits and faults on three devices`,
-  { timeout: (SEQUENCE_COUNT + 2) * MINUTE_MS },
-  async () => {
-    let contexts: EditContext[] = [];
-    let sequenceIndex = 0;
+// A sequence mostly waits for backoff timers, so workspaces run side by side.
+describe.concurrent.for(splitIntoBatches(seeds, SEQUENCES_PER_WORKSPACE).map((batch) => ({ batch })))(
+  'three devices in workspace %$',
+  ({ batch }) => {
+    let workspace: Workspace | undefined;
+    afterAll(() => workspace?.backend.stop());
 
-    await fc.assert(
-      fc.asyncProperty(sequenceArbitrary, async (sequence) => {
-        if (sequenceIndex++ % SEQUENCES_PER_WORKSPACE === 0) contexts = await replaceWorkspace();
-        await runSequence(contexts, sequence);
-      }),
-      // A failure leaves the devices in an unknown state, so it cannot be shrunk.
-      { seed: SEED, numRuns: SEQUENCE_COUNT, endOnFailure: true, unbiased: true },
+    it.for(batch)(
+      'lose and duplicate nothing in the sequence of edits and faults with seed %i',
+      { concurrent: false, timeout: 5 * MINUTE_MS },
+      async (seed, { expect, onTestFailed }) => {
+        const current = (workspace ??= await startWorkspace());
+        // A failure leaves the devices in an unknown state, so it can neither be shrunk nor be built on.
+        onTestFailed(() => {
+          workspace = undefined;
+          return current.backend.stop();
+        });
+
+        await fc.assert(
+          fc.asyncProperty(createSequenceArbitrary(seed), (steps) => runSequence(current, steps, expect)),
+          { seed, numRuns: 1, endOnFailure: true, unbiased: true },
+        );
+      },
     );
   },
 );

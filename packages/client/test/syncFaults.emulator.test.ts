@@ -1,3 +1,5 @@
+import { getReactionKey } from '@waxwing/client/chat/messageStore';
+import { countReactions } from '@waxwing/core/chat/message';
 import { DAY_MS, HOUR_MS } from '@waxwing/core/limits';
 import { getOccurrence } from '@waxwing/core/calendar/occurrences';
 import { buildEventForm } from '@waxwing/dev/testing/calendar';
@@ -107,6 +109,71 @@ describe('a device clock that is set hours ahead', () => {
     tablet.goOnline();
 
     await expect.poll(() => dana.session.chat.messages.get(messageId).content.text).toBe('Later');
+  });
+});
+
+it('replaces a reaction that was made on a device whose clock was ahead', async () => {
+  const messageId = await sendText(phone, conversationId, 'Lunch?');
+  const getReactions = ({ session }) =>
+    session.chat.reactionsByMessage.getGroup(getReactionKey(conversationId, messageId));
+  phone.clock.offsetMs = 5 * HOUR_MS;
+  await phone.session.chat.setReaction(messageId, '👍');
+  await receiveMessage(tablet, messageId);
+  await waitUntil(() => getReactions(tablet).length === 1);
+
+  await tablet.session.chat.setReaction(messageId, '🎉');
+
+  expect(countReactions(getReactions(tablet))).toMatchObject([{ emoji: '🎉' }]);
+});
+
+describe('an operation that is replayed after a later edit on another device', () => {
+  const { memberId, email } = phone.account;
+
+  async function editInTurn(edit, earlierValue, laterValue) {
+    phone.goOffline();
+    await edit(phone.session, earlierValue);
+    tablet.clock.offsetMs = 2000;
+    await edit(tablet.session, laterValue);
+    await tablet.waitUntilReplayed();
+    phone.goOnline();
+    await phone.waitUntilReplayed();
+  }
+
+  async function receiveInvitation() {
+    const form = buildEventForm({ attendees: [{ name: 'Maya', email }] });
+    const eventId = await dana.session.calendar.createEvent(form);
+    await waitUntil(() => [phone, tablet].every(({ session }) => session.calendar.events.get(eventId)));
+    return eventId;
+  }
+
+  it('keeps the later display name', async () => {
+    await editInTurn(({ settings }, name) => settings.setDisplayName(name), 'Earlier', 'Later');
+
+    expect(phone.session.members.get(memberId).displayName).toBe('Later');
+  });
+
+  it('keeps the later mute setting', async () => {
+    await sendText(phone, conversationId, 'Hello');
+
+    await editInTurn(({ chat }, isMuted) => chat.setMuted(conversationId, isMuted), false, true);
+
+    expect(phone.session.chat.getState(conversationId).isMuted).toBe(true);
+  });
+
+  it('keeps the later response to an invitation', async () => {
+    const eventId = await receiveInvitation();
+
+    await editInTurn(({ calendar }, response) => calendar.respond(eventId, response), 'declined', 'accepted');
+
+    expect(phone.session.calendar.events.get(eventId).responses[email]).toBe('accepted');
+  });
+
+  it('keeps the later reminder of an invitation', async () => {
+    const eventId = await receiveInvitation();
+
+    await editInTurn(({ calendar }, reminderMin) => calendar.setReminder(eventId, reminderMin), 5, 60);
+
+    expect(phone.session.calendar.events.get(eventId).invitees[memberId].reminderMin).toBe(60);
   });
 });
 

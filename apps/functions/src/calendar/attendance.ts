@@ -1,4 +1,6 @@
-import type { CalendarEvent, EventFields, ReminderMinutes } from '@waxwing/core/calendar/schema';
+import type { CalendarEvent, EventFields } from '@waxwing/core/calendar/schema';
+import type { OperationInput } from '@waxwing/core/operations';
+import { clampEditTime } from '@waxwing/core/sync/mergeFields';
 import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 import type { Caller } from '../feature';
 import { sendMailAsMember } from '../mail/outbound/sendAsMember';
@@ -32,22 +34,39 @@ function updateInvitation<Result>(
   });
 }
 
+/**
+ * Writes an invitee's edit unless they have made a later one, and returns whether it did. Invitees share the
+ * event's fields, so `fieldTimes` cannot order the edits of one of them.
+ */
+function applyInviteeEdit(
+  { transaction, snapshot }: Invitation,
+  memberId: string,
+  edit: { name: 'response' | 'reminder'; fields: object; editedAt: number },
+  now: number,
+): boolean {
+  const timePath = `inviteeEditTimes.${memberId}.${edit.name}`;
+  const editedAt = clampEditTime(edit.editedAt, now);
+  if (editedAt < (snapshot.get(timePath) ?? 0)) return false;
+  transaction.update(
+    snapshot.ref,
+    buildUpdate({ ...edit.fields, [timePath]: editedAt }, Math.max(now, editedAt)),
+  );
+  return true;
+}
+
 export async function respondToEvent(
   services: ServerServices,
   { memberId, workspaceId, member }: Caller,
-  { eventId, response, requestId }: { eventId: string; response: 'accepted' | 'declined'; requestId: string },
+  { eventId, response, requestId, editedAt }: OperationInput<'respondToEvent'>,
 ): Promise<void> {
   const now = services.clock.now();
-  const reply = await updateInvitation(
-    services,
-    memberId,
-    eventId,
-    ({ transaction, snapshot, event, email }): EventFields => {
-      const responses = { ...event.responses, [email]: response };
-      transaction.update(snapshot.ref, buildUpdate({ responses }, now));
-      return { ...event, responses, description: '', attendees: [{ email, name: member.displayName }] };
-    },
-  );
+  const reply = await updateInvitation(services, memberId, eventId, (invitation): EventFields | null => {
+    const { event, email } = invitation;
+    const responses = { ...event.responses, [email]: response };
+    const edit = { name: 'response', fields: { responses }, editedAt } as const;
+    if (!applyInviteeEdit(invitation, memberId, edit, now)) return null;
+    return { ...event, responses, description: '', attendees: [{ email, name: member.displayName }] };
+  });
   if (!reply?.organizer || reply.isCancelled) return;
   const to = [reply.organizer.email];
   const id = `${memberId}-${requestId}`;
@@ -65,12 +84,16 @@ export async function respondToEvent(
 export async function setInviteeReminder(
   services: ServerServices,
   memberId: string,
-  eventId: string,
-  reminderMin: ReminderMinutes,
+  { eventId, reminderMin, editedAt }: OperationInput<'setInviteeReminder'>,
 ): Promise<void> {
-  await updateInvitation(services, memberId, eventId, ({ transaction, snapshot, event, email }) => {
-    const invitees = { ...event.invitees, [memberId]: { email, reminderMin } };
-    transaction.update(snapshot.ref, buildUpdate({ invitees }, services.clock.now()));
+  await updateInvitation(services, memberId, eventId, (invitation) => {
+    const invitees = { ...invitation.event.invitees, [memberId]: { email: invitation.email, reminderMin } };
+    applyInviteeEdit(
+      invitation,
+      memberId,
+      { name: 'reminder', fields: { invitees }, editedAt },
+      services.clock.now(),
+    );
   });
 }
 

@@ -12,8 +12,8 @@ export const calendarHandlers: OperationHandlers<typeof calendarOperations> = {
     await respondToEvent(services, caller, input);
     return {};
   },
-  async setInviteeReminder({ services, caller }, { eventId, reminderMin }) {
-    await setInviteeReminder(services, caller.memberId, eventId, reminderMin);
+  async setInviteeReminder({ services, caller }, input) {
+    await setInviteeReminder(services, caller.memberId, input);
     return {};
   },
   async leaveEvent({ services, caller }, { eventId }) {

@@ -21,8 +21,8 @@ export const chatHandlers: OperationHandlers<typeof chatOperations> = {
     await acknowledgeMessages(context, acknowledgement);
     return {};
   },
-  async setConversationMuted(context, { conversationId, isMuted }) {
-    await setConversationMuted(context, conversationId, isMuted);
+  async setConversationMuted(context, input) {
+    await setConversationMuted(context, input);
     return {};
   },
 };

@@ -7,9 +7,16 @@ import {
   type ChatStateFields,
 } from '@waxwing/core/chat/schema';
 import { MINUTE_MS } from '@waxwing/core/limits';
-import { FieldValue, type DocumentReference, type Firestore } from 'firebase-admin/firestore';
+import type { OperationInput } from '@waxwing/core/operations';
+import { clampEditTime } from '@waxwing/core/sync/mergeFields';
+import {
+  FieldValue,
+  type DocumentData,
+  type DocumentReference,
+  type Firestore,
+} from 'firebase-admin/firestore';
 import type { OperationContext } from '../feature';
-import { buildDocument, buildUpdate, getMetadata, parseRecord } from '../sync/documents';
+import { applyQueuedEdit, buildDocument, buildUpdate, getMetadata, parseRecord } from '../sync/documents';
 import { requireMembership } from './conversations';
 
 export function getChatStateReference(
@@ -20,23 +27,12 @@ export function getChatStateReference(
   return firestore.doc(`chatStates/${getChatStateId(memberId, conversationId)}`);
 }
 
-function updateChatState(
-  { services: { firestore, clock }, caller: { memberId, workspaceId } }: OperationContext,
-  conversationId: string,
-  getChangedFields: (current: ChatStateFields) => Partial<ChatStateFields>,
-): Promise<void> {
-  const reference = getChatStateReference(firestore, memberId, conversationId);
-  return firestore.runTransaction(async (transaction) => {
-    const current = parseRecord(await transaction.get(reference), chatStateSchema);
-    if (current)
-      return void transaction.update(reference, buildUpdate(getChangedFields(current), clock.now()));
-    const defaults = createChatStateFields(conversationId);
-    const ownership = { workspaceId, ownerId: memberId, readerIds: [memberId] };
-    transaction.create(
-      reference,
-      buildDocument(ownership, { ...defaults, ...getChangedFields(defaults) }, clock.now()),
-    );
-  });
+function buildChatState(
+  { caller: { memberId, workspaceId } }: OperationContext,
+  fields: ChatStateFields,
+  editedAt: number,
+): DocumentData {
+  return buildDocument({ workspaceId, ownerId: memberId, readerIds: [memberId] }, fields, editedAt);
 }
 
 /** Merges without a transaction, so that the members of a large group do not contend for a receipt. */
@@ -68,20 +64,37 @@ export async function acknowledgeMessages(
   acknowledgement: Acknowledgement,
 ): Promise<void> {
   await writeReceipts(context, acknowledgement);
+  const { firestore, clock } = context.services;
+  const { conversationId, status } = acknowledgement;
   // A marker in the future would hide every later message from the unread count.
-  const until = Math.min(acknowledgement.until, context.services.clock.now() + MINUTE_MS);
-  await updateChatState(context, acknowledgement.conversationId, ({ deliveredUntil, readUntil }) => ({
-    deliveredUntil: Math.max(deliveredUntil, until),
-    readUntil: acknowledgement.status === 'read' ? Math.max(readUntil, until) : readUntil,
-  }));
+  const until = Math.min(acknowledgement.until, clock.now() + MINUTE_MS);
+  const reference = getChatStateReference(firestore, context.caller.memberId, conversationId);
+  await firestore.runTransaction(async (transaction) => {
+    const stored = parseRecord(await transaction.get(reference), chatStateSchema);
+    const current = stored ?? createChatStateFields(conversationId);
+    const markers = {
+      deliveredUntil: Math.max(current.deliveredUntil, until),
+      readUntil: status === 'read' ? Math.max(current.readUntil, until) : current.readUntil,
+    };
+    if (stored) transaction.update(reference, buildUpdate(markers, clock.now()));
+    else transaction.create(reference, buildChatState(context, { ...current, ...markers }, clock.now()));
+  });
 }
 
 export async function setConversationMuted(
   context: OperationContext,
-  conversationId: string,
-  isMuted: boolean,
+  { conversationId, isMuted, editedAt }: OperationInput<'setConversationMuted'>,
 ): Promise<void> {
-  const snapshot = await context.services.firestore.doc(`conversations/${conversationId}`).get();
-  requireMembership(parseRecord(snapshot, conversationSchema), context.caller.memberId);
-  await updateChatState(context, conversationId, () => ({ isMuted }));
+  const { firestore, clock } = context.services;
+  const conversation = await firestore.doc(`conversations/${conversationId}`).get();
+  requireMembership(parseRecord(conversation, conversationSchema), context.caller.memberId);
+  const editTime = clampEditTime(editedAt, clock.now());
+  const reference = getChatStateReference(firestore, context.caller.memberId, conversationId);
+  await firestore.runTransaction(async (transaction) => {
+    const snapshot = await transaction.get(reference);
+    if (parseRecord(snapshot, chatStateSchema))
+      return applyQueuedEdit(transaction, snapshot, { isMuted }, editTime);
+    const state = buildChatState(context, { ...createChatStateFields(conversationId), isMuted }, editTime);
+    transaction.create(reference, { ...state, fieldTimes: { isMuted: editTime } });
+  });
 }

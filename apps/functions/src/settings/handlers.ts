@@ -1,4 +1,5 @@
 import type { settingsOperations } from '@waxwing/core/settings/operations';
+import { clampEditTime } from '@waxwing/core/sync/mergeFields';
 import { deleteOwnAccount } from '../admin/membership';
 import { loadAccount } from '../auth/accounts';
 import { withEmptyOutput } from '../auth/callerContext';
@@ -6,7 +7,7 @@ import { loadVerifiedDevices, revokeDevice } from '../auth/devices';
 import { cancelKeyReset } from '../auth/keyReset';
 import { confirmPassphrase } from '../auth/proofs';
 import type { OperationHandlers } from '../feature';
-import { buildUpdate } from '../sync/documents';
+import { applyQueuedEdit } from '../sync/documents';
 import { buildNameFields } from '../workspace/members';
 import {
   changeLoginAddress,
@@ -29,10 +30,16 @@ export const settingsHandlers: OperationHandlers<typeof settingsOperations> = {
     return { loginEmail, keyReset, hasRecoveryCode: recoveryLock !== null };
   },
 
-  async setDisplayName({ services: { firestore, clock }, caller }, { displayName }) {
-    await firestore
-      .doc(`members/${caller.memberId}`)
-      .update(buildUpdate(buildNameFields(displayName), clock.now()));
+  async setDisplayName({ services: { firestore, clock }, caller }, { displayName, editedAt }) {
+    await firestore.runTransaction(async (transaction) => {
+      const member = await transaction.get(firestore.doc(`members/${caller.memberId}`));
+      applyQueuedEdit(
+        transaction,
+        member,
+        buildNameFields(displayName),
+        clampEditTime(editedAt, clock.now()),
+      );
+    });
     return {};
   },
 

@@ -4,6 +4,7 @@ import {
   type DocumentMetadata,
   type DocumentOwnership,
 } from '@waxwing/core/sync/document';
+import { createFieldTimes, mergeFields } from '@waxwing/core/sync/mergeFields';
 import {
   FieldValue,
   type DocumentData,
@@ -33,6 +34,24 @@ export function buildUpdate(fields: object, editedAt: number): DocumentData {
     revision: FieldValue.increment(1),
     syncedAt: FieldValue.serverTimestamp(),
   };
+}
+
+/**
+ * Applies a member's queued edit by the rule of every other edit, the last writer wins. Without it a late or
+ * repeated replay would undo what the member has done on another device since.
+ */
+export function applyQueuedEdit(
+  transaction: Transaction,
+  snapshot: DocumentSnapshot,
+  fields: object,
+  editedAt: number,
+): void {
+  const merged = mergeFields(getMetadata(snapshot), {
+    fields,
+    fieldTimes: createFieldTimes(fields, editedAt),
+  });
+  if (merged)
+    transaction.update(snapshot.ref, buildUpdate({ ...merged.winningFields, ...merged.metadata }, editedAt));
 }
 
 /** The data for `set` that deletes a document on every device. */

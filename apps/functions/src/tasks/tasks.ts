@@ -1,5 +1,5 @@
 import { AppError } from '@waxwing/core/errors';
-import { createFieldTimes, isInFuture, mergeFields } from '@waxwing/core/sync/mergeFields';
+import { createFieldTimes, clampEditTime, mergeFields } from '@waxwing/core/sync/mergeFields';
 import type { createTaskInputSchema, updateTaskInputSchema } from '@waxwing/core/tasks/operations';
 import {
   createPersonalList,
@@ -56,10 +56,6 @@ async function loadEditableTask(
   }
   const list = await loadList(context, transaction, task.listId);
   return list && { snapshot, task, list };
-}
-
-function clampEditTime(editedAt: number, now: number): number {
-  return isInFuture(editedAt, now) ? now : editedAt;
 }
 
 function canBeAssigned(assigneeId: string | null, list: TaskList): boolean {

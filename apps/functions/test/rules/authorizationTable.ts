@@ -79,7 +79,7 @@ const rows: { [Name in OperationName]?: Row<Name> } = {
   signOutDevice: ['pending', 'ok', noInput],
 
   getAccountSecurity: ['member', 'ok', noInput],
-  setDisplayName: ['member', 'ok', () => ({ displayName: 'Outsider' })],
+  setDisplayName: ['member', 'ok', () => ({ displayName: 'Outsider', editedAt: Date.now() })],
   listDevices: ['member', 'ok', noInput],
   revokeDevice: ['member', 'not-found', ({ deviceId }) => ({ deviceId })],
   requestPassphraseCode: ['member', 'ok', noInput],
@@ -185,16 +185,16 @@ const rows: { [Name in OperationName]?: Row<Name> } = {
   setConversationMuted: [
     'member',
     'not-in-conversation',
-    ({ groupId }) => ({ conversationId: groupId, isMuted: true }),
+    ({ groupId }) => ({ conversationId: groupId, isMuted: true, editedAt: Date.now() }),
   ],
 
   publishEvent: ['member', 'no-access', byEventId],
   respondToEvent: [
     'member',
     'ok',
-    ({ eventId }) => ({ eventId, response: 'accepted', requestId: randomUUID() }),
+    ({ eventId }) => ({ eventId, response: 'accepted', requestId: randomUUID(), editedAt: Date.now() }),
   ],
-  setInviteeReminder: ['member', 'ok', ({ eventId }) => ({ eventId, reminderMin: 5 })],
+  setInviteeReminder: ['member', 'ok', ({ eventId }) => ({ eventId, reminderMin: 5, editedAt: Date.now() })],
   leaveEvent: ['member', 'ok', byEventId],
 
   createTask: [

@@ -8,7 +8,7 @@ import { AppError } from '@waxwing/core/errors';
 import type { SessionContext } from '../sessionContext';
 import type { Collection } from '../sync/collection';
 import { createGroupIndex, type GroupIndex } from '../sync/groupIndex';
-import type { Change } from '../sync/mutation';
+import { getActionEditTime, type Change } from '../sync/mutation';
 import type { ActionOptions } from '../sync/syncEngine';
 import type { EventIndex } from './eventIndex';
 
@@ -36,13 +36,15 @@ export function createInvitations(
   const { memberId } = identity;
   const enqueueResponse = sync.defineAction(
     'calendar.respond',
-    calendarOperations.respondToEvent.input,
-    (input) => api.callOperation('respondToEvent', input),
+    calendarOperations.respondToEvent.input.omit({ editedAt: true }),
+    (input, changes) =>
+      api.callOperation('respondToEvent', { ...input, editedAt: getActionEditTime(changes) }),
   );
   const enqueueReminder = sync.defineAction(
     'calendar.setReminder',
-    calendarOperations.setInviteeReminder.input,
-    (input) => api.callOperation('setInviteeReminder', input),
+    calendarOperations.setInviteeReminder.input.omit({ editedAt: true }),
+    (input, changes) =>
+      api.callOperation('setInviteeReminder', { ...input, editedAt: getActionEditTime(changes) }),
   );
   const enqueueLeave = sync.defineAction('calendar.leave', calendarOperations.leaveEvent.input, (input) =>
     api.callOperation('leaveEvent', input),

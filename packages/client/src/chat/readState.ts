@@ -17,7 +17,7 @@ import pLimit from 'p-limit';
 import { z } from 'zod';
 import type { SessionContext } from '../sessionContext';
 import type { Collection } from '../sync/collection';
-import type { Change } from '../sync/mutation';
+import { getActionEditTime, type Change } from '../sync/mutation';
 import type { RecordChange } from '../sync/recordMap';
 import type { MessageStore } from './messageStore';
 
@@ -105,8 +105,9 @@ export function createReadState(
   const enqueueRead = sync.defineAction('markChatRead', z.array(acknowledgementSchema), sendAcknowledgements);
   const enqueueMute = sync.defineAction(
     'setConversationMuted',
-    chatOperations.setConversationMuted.input,
-    (input) => api.callOperation('setConversationMuted', input),
+    chatOperations.setConversationMuted.input.omit({ editedAt: true }),
+    (input, changes) =>
+      api.callOperation('setConversationMuted', { ...input, editedAt: getActionEditTime(changes) }),
   );
 
   async function markRead(conversationId: string): Promise<void> {

@@ -7,7 +7,7 @@ import type { Collection } from '../sync/collection';
 import { getRecordKey, type Change, type Mutation } from '../sync/mutation';
 import type { ChatContext } from './chatContext';
 import type { Membership } from './membership';
-import type { MessageStore } from './messageStore';
+import { getReactionKey, type MessageStore } from './messageStore';
 
 type OutgoingMessage = Partial<Pick<MessageContent, 'text' | 'attachments' | 'replyToId'>>;
 
@@ -36,7 +36,7 @@ const LASTING_ERROR_CODES: ErrorCode[] = [
 export function createSending(
   context: ChatContext,
   { conversations }: Membership,
-  { messages, reactions }: MessageStore,
+  { messages, reactions, reactionsByMessage }: MessageStore,
 ): Sending {
   const { api, sync, services, connection, keyring, blobs } = context;
   const { memberId: ownId } = context.identity;
@@ -140,7 +140,14 @@ export function createSending(
     async setReaction(messageId, emoji) {
       const message = messages.get(messageId);
       if (!message) throw new AppError('not-found', `messageId ${messageId} is not on this device`);
-      const content = { messageId, emoji, composedAt: connection.getEditTime() };
+      await reactions.waitUntilLoaded();
+      const previous = reactionsByMessage
+        .getGroup(getReactionKey(message.conversationId, messageId))
+        .filter(({ senderId }) => senderId === ownId)
+        .at(-1);
+      // The highest `composedAt` counts, and the previous one may come from a device whose clock is ahead.
+      const composedAt = Math.max(connection.getEditTime(), (previous?.content?.composedAt ?? 0) + 1);
+      const content = { messageId, emoji, composedAt };
       await sync.commit([buildEnvelope(reactions, message.conversationId, content)]);
     },
 

@@ -7,6 +7,7 @@ import {
 } from '@waxwing/core/settings/schema';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { SessionContext } from '../sessionContext';
+import { getActionEditTime } from '../sync/mutation';
 import { createDeviceSettings, type DeviceSettings } from './deviceSettings';
 import { createSecurityAlerts, type SecurityAlerts } from './securityAlerts';
 
@@ -34,8 +35,8 @@ export function createSettingsFeature(context: SessionContext): SettingsFeature 
   );
 
   const device = createDeviceSettings(context);
-  const enqueueDisplayName = sync.defineAction('setDisplayName', displayNameSchema, (displayName) =>
-    api.callOperation('setDisplayName', { displayName }),
+  const enqueueDisplayName = sync.defineAction('setDisplayName', displayNameSchema, (displayName, changes) =>
+    api.callOperation('setDisplayName', { displayName, editedAt: getActionEditTime(changes) }),
   );
 
   return {

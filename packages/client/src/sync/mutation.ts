@@ -42,6 +42,11 @@ export function getRecordKey(collection: string, id: string): string {
   return `${collection}/${id}`;
 }
 
+/** The corrected edit time of an action that has one change, for the operation that applies it. */
+export function getActionEditTime([change]: readonly Change[]): number {
+  return change?.editedAt ?? 0;
+}
+
 function getEditedFields({ fields, fieldTimes }: Change): Record<string, unknown> {
   return Object.fromEntries(Object.keys(fieldTimes).map((name) => [name, fields[name]]));
 }

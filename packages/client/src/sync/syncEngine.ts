@@ -21,6 +21,8 @@ export type EnqueueAction<Payload> = (payload: Payload, options: ActionOptions) 
 export interface SyncEngine {
   /** Call it, and `defineAction`, while the session is being created. */
   addCollection<Item extends SyncedRecord>(definition: CollectionDefinition<Item>): Collection<Item>;
+  /** Every added collection, by name. */
+  getCollections(): Map<string, Collection<SyncedRecord>>;
   /**
    * Defines queued work that is not a write to one's own document, such as a server operation.
    * `run` can run more than once. When it throws, the mutation stays queued and retries with backoff.
@@ -139,6 +141,7 @@ export function createSyncEngine(context: SyncContext): SyncEngine {
 
   return {
     addCollection,
+    getCollections: () => new Map([...collections].map(([name, { collection }]) => [name, collection])),
     defineAction(name, payloadSchema, run) {
       actions.set(name, (payload, changes) => run(payloadSchema.parse(payload), changes));
       return (payload, options) => queue.enqueue({ changes: [], ...options, action: { name, payload } });

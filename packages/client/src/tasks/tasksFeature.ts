@@ -22,7 +22,7 @@ import {
 } from '@waxwing/core/tasks/schema';
 import type { SessionContext } from '../sessionContext';
 import type { Collection } from '../sync/collection';
-import { getRecordKey, type Change } from '../sync/mutation';
+import { getActionEditTime, getRecordKey, type Change } from '../sync/mutation';
 import type { ActionOptions } from '../sync/syncEngine';
 import { createTaskIndex, getTaskGroupKey, type TaskIndex } from './taskIndex';
 
@@ -73,12 +73,12 @@ export function createTasksFeature({ sync, api, identity, connection }: SessionC
   const enqueueCreateTask = sync.defineAction(
     'createTask',
     createTaskInputSchema.omit({ editedAt: true }),
-    (input, [change]) => api.callOperation('createTask', { ...input, editedAt: change?.editedAt ?? 0 }),
+    (input, changes) => api.callOperation('createTask', { ...input, editedAt: getActionEditTime(changes) }),
   );
   const enqueueUpdateTask = sync.defineAction(
     'updateTask',
     updateTaskInputSchema.omit({ editedAt: true }),
-    (input, [change]) => api.callOperation('updateTask', { ...input, editedAt: change?.editedAt ?? 0 }),
+    (input, changes) => api.callOperation('updateTask', { ...input, editedAt: getActionEditTime(changes) }),
   );
   const enqueueDeleteTask = sync.defineAction('deleteTask', deleteTaskInputSchema, (input) =>
     api.callOperation('deleteTask', input),

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { idSchema } from '../ids';
 import type { OperationContracts } from '../operationContract';
+import { editTimeSchema } from '../sync/document';
 import { reminderSchema } from './schema';
 
 const eventInput = z.object({ eventId: idSchema });
@@ -11,12 +12,16 @@ export const calendarOperations = {
   publishEvent: { access: 'member', input: eventInput, output: noOutput },
   respondToEvent: {
     access: 'member',
-    input: eventInput.extend({ response: z.enum(['accepted', 'declined']), requestId: idSchema }),
+    input: eventInput.extend({
+      response: z.enum(['accepted', 'declined']),
+      requestId: idSchema,
+      editedAt: editTimeSchema,
+    }),
     output: noOutput,
   },
   setInviteeReminder: {
     access: 'member',
-    input: eventInput.extend({ reminderMin: reminderSchema }),
+    input: eventInput.extend({ reminderMin: reminderSchema, editedAt: editTimeSchema }),
     output: noOutput,
   },
   /** Declines another member's event and removes it from the caller's calendar. */

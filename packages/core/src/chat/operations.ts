@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { wrappedKeySchema } from '../crypto/keyWrapping';
 import { idSchema } from '../ids';
 import type { OperationContracts } from '../operationContract';
+import { editTimeSchema } from '../sync/document';
 import { groupChangeSchema } from './group';
 
 export const MAX_ACKNOWLEDGED_IDS = 200;
@@ -43,7 +44,7 @@ export const chatOperations = {
   acknowledgeChatMessages: { access: 'member', input: acknowledgementSchema, output: z.object({}) },
   setConversationMuted: {
     access: 'member',
-    input: z.object({ conversationId: idSchema, isMuted: z.boolean() }),
+    input: z.object({ conversationId: idSchema, isMuted: z.boolean(), editedAt: editTimeSchema }),
     output: z.object({}),
   },
 } satisfies OperationContracts;

@@ -5,6 +5,7 @@ import { emptySchema, keyResetSchema } from '../auth/operations';
 import { emailAddressSchema } from '../emailAddress';
 import { idSchema } from '../ids';
 import type { OperationContracts } from '../operationContract';
+import { editTimeSchema } from '../sync/document';
 import { deviceSummarySchema } from './schema';
 
 const codeProofSchema = z.object({ code: loginCodeSchema, requestId: idSchema });
@@ -36,7 +37,7 @@ export const settingsOperations = {
   },
   setDisplayName: {
     access: 'member',
-    input: z.object({ displayName: displayNameSchema }),
+    input: z.object({ displayName: displayNameSchema, editedAt: editTimeSchema }),
     output: emptySchema,
   },
   listDevices: {

@@ -14,6 +14,9 @@ export const recordSchema = z.object({
 export type SyncedRecord = z.infer<typeof recordSchema>;
 export type RecordFields<Item extends SyncedRecord> = Omit<Item, keyof SyncedRecord>;
 
+/** When the user made a queued edit that an operation applies. */
+export const editTimeSchema = z.number().min(0);
+
 /** The edit time of each field that was changed since the document was created. */
 export type FieldTimes = Record<string, number>;
 

@@ -19,6 +19,10 @@ export function isInFuture(editedAt: number, serverTime: number): boolean {
   return editedAt > serverTime + FUTURE_TOLERANCE_MS;
 }
 
+export function clampEditTime(editedAt: number, now: number): number {
+  return isInFuture(editedAt, now) ? now : editedAt;
+}
+
 export function createFieldTimes(fields: object, editedAt: number): FieldTimes {
   return Object.fromEntries(Object.keys(fields).map((name) => [name, editedAt]));
 }

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { idSchema } from '../ids';
+import { editTimeSchema } from '../sync/document';
 import type { OperationContracts } from '../operationContract';
 import { taskEditSchema, taskFieldsSchema, taskTitleSchema } from './schema';
 
 const memberIdsSchema = z.array(idSchema).max(1000);
-const editTimeSchema = z.number().min(0);
 const emptyOutput = z.object({});
 
 export const createTaskInputSchema = z.object({
