@@ -8,7 +8,7 @@ import { handleOperation } from './dispatch/dispatchOperation';
 import { purgeAllExpiredData, runRequestedJob } from './jobs/backgroundWork';
 import { handleInboundMail } from './mail/receiveMail';
 import { JOB_TIMEOUT_SECONDS } from './services/cloudTasksScheduler';
-import { describeError } from './services/redactingLogger';
+import { formatRedactedError } from './services/redactingLogger';
 import type { JobRequest, ServerServices } from './services/serverServices';
 
 export interface WaxwingFunctions {
@@ -22,7 +22,7 @@ export interface WaxwingFunctions {
 
 /** The Functions SDK logs whatever a background function throws, with all its properties. */
 function throwRedacted(error: unknown): never {
-  throw new Error(describeError(error));
+  throw new Error(formatRedactedError(error));
 }
 
 /** `getServices` is called per invocation, because secrets do not exist while the functions deploy. */

@@ -1,4 +1,4 @@
-import type { OperationAccess, OperationContracts } from '@waxwing/core/operationContract';
+import type { OperationContracts } from '@waxwing/core/operationContract';
 import type { Member } from '@waxwing/core/workspace/schema';
 import type { onRequest } from 'firebase-functions/https';
 import type { z } from 'zod';
@@ -12,17 +12,22 @@ export interface Caller {
   member: Member;
 }
 
-export interface OperationContext<Access extends OperationAccess = 'member'> {
+/** What the handler of an operation receives, unless the operation is public and so has no caller. */
+export interface OperationContext {
   services: ServerServices;
-  caller: Access extends 'public' ? null : Caller;
+  caller: Caller;
 }
+
+type HandlerContext<Access> = Access extends 'public' ? Omit<OperationContext, 'caller'> : OperationContext;
+
+type HandlerResult<Output> = Output extends Record<string, never> ? void : Output;
 
 /** A handler receives validated input from a caller with the contract's access, and is idempotent. */
 export type OperationHandlers<Contracts extends OperationContracts> = {
   [Name in keyof Contracts]: (
-    context: OperationContext<Contracts[Name]['access']>,
+    context: HandlerContext<Contracts[Name]['access']>,
     input: z.output<Contracts[Name]['input']>,
-  ) => Promise<z.input<Contracts[Name]['output']>>;
+  ) => Promise<HandlerResult<z.input<Contracts[Name]['output']>>>;
 };
 
 export type HttpHandler = (

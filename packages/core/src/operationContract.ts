@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 
 /**
  * Who may call an operation: anyone (`public`), a signed-in device that is not revoked (`pending`),
@@ -13,3 +13,6 @@ export interface OperationContract {
 }
 
 export type OperationContracts = Record<string, OperationContract>;
+
+/** The input or output of an operation that has none. */
+export const emptySchema = z.object({});

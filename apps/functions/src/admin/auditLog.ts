@@ -1,7 +1,7 @@
 import { auditEntrySchema, type AuditEntry, type AuditEvent } from '@waxwing/core/admin/schema';
 import { AppError } from '@waxwing/core/errors';
 import type { CollectionReference, Firestore, Transaction } from 'firebase-admin/firestore';
-import type { CallerContext } from '../auth/callerContext';
+import type { OperationContext } from '../feature';
 import type { ServerServices } from '../services/serverServices';
 
 const PAGE_SIZE = 50;
@@ -29,7 +29,7 @@ export function writeAuditEntry(
 }
 
 export async function listAuditEntries(
-  { services, caller }: CallerContext,
+  { services, caller }: OperationContext,
   { afterId }: { afterId: string | null },
 ): Promise<{ entries: AuditEntry[]; hasMore: boolean }> {
   const auditLog = getAuditLog(services.firestore, caller.workspaceId);

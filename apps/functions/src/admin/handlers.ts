@@ -1,17 +1,16 @@
 import type { adminOperations } from '@waxwing/core/admin/operations';
 import { loadWorkspaceAccounts } from '../auth/accounts';
-import { withEmptyOutput, type CallerContext } from '../auth/callerContext';
 import { loadVerifiedDevices, revokeDevice } from '../auth/devices';
 import { approveKeyReset, cancelKeyReset } from '../auth/keyReset';
 import { checkMailDomain, setMailDomain } from '../domains/workspaceDomain';
-import type { OperationHandlers } from '../feature';
+import type { OperationContext, OperationHandlers } from '../feature';
 import { loadMember } from '../workspace/members';
 import { listAuditEntries, writeAuditEntry } from './auditLog';
 import { inviteMember, resendInvitation } from './invitations';
 import { cancelInvitation, eraseRemovedMember, removeMember, setMemberRole } from './membership';
 
 async function revokeMemberDevice(
-  context: CallerContext,
+  context: OperationContext,
   device: { memberId: string; deviceId: string },
 ): Promise<void> {
   const { firestore } = context.services;
@@ -23,16 +22,16 @@ async function revokeMemberDevice(
 }
 
 export const adminHandlers: OperationHandlers<typeof adminOperations> = {
-  inviteMember: withEmptyOutput(inviteMember),
-  resendInvitation: withEmptyOutput((context, { memberId }) => resendInvitation(context, memberId)),
-  cancelInvitation: withEmptyOutput((context, { memberId }) => cancelInvitation(context, memberId)),
-  setMemberRole: withEmptyOutput(setMemberRole),
-  removeMember: withEmptyOutput((context, { memberId }) => removeMember(context, memberId)),
-  eraseRemovedMember: withEmptyOutput((context, { memberId }) => eraseRemovedMember(context, memberId)),
-  revokeMemberDevice: withEmptyOutput(revokeMemberDevice),
-  approveKeyReset: withEmptyOutput(approveKeyReset),
-  declineKeyReset: withEmptyOutput((context, { memberId }) => cancelKeyReset(context, memberId)),
-  setMailDomain: withEmptyOutput((context, { domain }) => setMailDomain(context, domain)),
+  inviteMember,
+  resendInvitation: (context, { memberId }) => resendInvitation(context, memberId),
+  cancelInvitation: (context, { memberId }) => cancelInvitation(context, memberId),
+  setMemberRole,
+  removeMember: (context, { memberId }) => removeMember(context, memberId),
+  eraseRemovedMember: (context, { memberId }) => eraseRemovedMember(context, memberId),
+  revokeMemberDevice,
+  approveKeyReset,
+  declineKeyReset: (context, { memberId }) => cancelKeyReset(context, memberId),
+  setMailDomain: (context, { domain }) => setMailDomain(context, domain),
   checkMailDomain,
   listAuditEntries,
 

@@ -12,13 +12,13 @@ import {
 import { sendSystemMail } from '../auth/systemMail';
 import { consumeRateLimit } from '../dispatch/rateLimit';
 import { assertAddressesAvailable, getMemberAddresses, writeAddressRoute } from '../domains/addresses';
-import type { CallerContext } from '../auth/callerContext';
+import type { OperationContext } from '../feature';
 import { loadMember, loadWorkspace } from '../workspace/members';
 import { writeAuditEntry } from './auditLog';
 
 const invitationLimit = { name: 'invitationsPerDay', maxCount: 200, windowMs: DAY_MS };
 
-async function sendInvitation({ services, caller }: CallerContext, memberId: string): Promise<void> {
+async function sendInvitation({ services, caller }: OperationContext, memberId: string): Promise<void> {
   const { firestore } = services;
   const [member, workspace, { loginEmail }] = await Promise.all([
     loadMember(firestore, caller.workspaceId, memberId),
@@ -48,7 +48,7 @@ async function sendInvitation({ services, caller }: CallerContext, memberId: str
 }
 
 export async function inviteMember(
-  context: CallerContext,
+  context: OperationContext,
   { memberId, localPart, loginEmail, ...profile }: InvitationForm & { memberId: string },
 ): Promise<void> {
   const { services, caller } = context;
@@ -84,7 +84,7 @@ export async function inviteMember(
   await sendInvitation(context, memberId);
 }
 
-export async function resendInvitation(context: CallerContext, memberId: string): Promise<void> {
+export async function resendInvitation(context: OperationContext, memberId: string): Promise<void> {
   const { services, caller } = context;
   const { firestore, clock } = services;
   await loadMember(firestore, caller.workspaceId, memberId);

@@ -3,9 +3,9 @@ import { AppError } from '@waxwing/core/errors';
 import { memberSchema, type Member } from '@waxwing/core/workspace/schema';
 import type { Transaction } from 'firebase-admin/firestore';
 import { getAccountReference, getLoginAddressReference, loadAccount } from '../auth/accounts';
-import type { CallerContext } from '../auth/callerContext';
 import { loadActiveDevices, writeRevocations } from '../auth/devices';
 import { loadMemberRoutes, writeRouteRemovals } from '../domains/addresses';
+import type { OperationContext } from '../feature';
 import { buildUpdate, parseRecord } from '../sync/documents';
 import { writeAuditEntry } from './auditLog';
 import { memberCleanupJob, writeCleanupRequest, type CleanupScope } from './memberCleanup';
@@ -17,7 +17,7 @@ interface Membership {
 
 /** Reading every member in the transaction stops two admins from demoting each other at once. */
 async function loadMembership(
-  { services, caller }: CallerContext,
+  { services, caller }: OperationContext,
   transaction: Transaction,
   memberId: string,
 ): Promise<Membership> {
@@ -40,7 +40,7 @@ function assertAnotherAdminRemains({ member, otherActiveMembers }: Membership): 
 }
 
 export async function setMemberRole(
-  context: CallerContext,
+  context: OperationContext,
   { memberId, role }: { memberId: string; role: Member['role'] },
 ): Promise<void> {
   const { firestore, clock } = context.services;
@@ -57,7 +57,7 @@ export async function setMemberRole(
 
 /** Ends sign-in, device access and mail delivery at once. The cleanup job does the rest. */
 async function writeRemoval(
-  context: CallerContext,
+  context: OperationContext,
   transaction: Transaction,
   memberId: string,
 ): Promise<void> {
@@ -77,7 +77,7 @@ async function writeRemoval(
 
 /** `chooseScope` throws to refuse. For a member who is already removed, the call resumes the cleanup. */
 async function endMembership(
-  context: CallerContext,
+  context: OperationContext,
   memberId: string,
   auditKind: AuditEvent['kind'],
   chooseScope: (membership: Membership) => CleanupScope,
@@ -98,14 +98,14 @@ async function endMembership(
   await memberCleanupJob.schedule(services, { memberId });
 }
 
-export function removeMember(context: CallerContext, memberId: string): Promise<void> {
+export function removeMember(context: OperationContext, memberId: string): Promise<void> {
   return endMembership(context, memberId, 'member-removed', (membership) => {
     assertAnotherAdminRemains(membership);
     return 'access';
   });
 }
 
-export function cancelInvitation(context: CallerContext, memberId: string): Promise<void> {
+export function cancelInvitation(context: OperationContext, memberId: string): Promise<void> {
   return endMembership(context, memberId, 'invitation-cancelled', ({ member }) => {
     if (member.status !== 'invited')
       throw new AppError('invitation-accepted', `memberId ${memberId} has joined`);
@@ -114,7 +114,7 @@ export function cancelInvitation(context: CallerContext, memberId: string): Prom
 }
 
 /** The last active member takes the workspace along, with its open invitations. */
-export function deleteOwnAccount(context: CallerContext): Promise<void> {
+export function deleteOwnAccount(context: OperationContext): Promise<void> {
   return endMembership(context, context.caller.memberId, 'account-deleted', (membership) => {
     if (membership.otherActiveMembers.length === 0) return 'workspace';
     assertAnotherAdminRemains(membership);
@@ -123,7 +123,7 @@ export function deleteOwnAccount(context: CallerContext): Promise<void> {
 }
 
 /** Frees the storage of a removed member, whose content nobody can decrypt. */
-export async function eraseRemovedMember(context: CallerContext, memberId: string): Promise<void> {
+export async function eraseRemovedMember(context: OperationContext, memberId: string): Promise<void> {
   const { services, caller } = context;
   await services.firestore.runTransaction(async (transaction) => {
     const { member } = await loadMembership(context, transaction, memberId);

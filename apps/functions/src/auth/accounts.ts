@@ -1,4 +1,3 @@
-import { createHash, timingSafeEqual } from 'node:crypto';
 import type { KeyLock, KeySalt, PassphraseLock } from '@waxwing/core/auth/keyLock';
 import type { KeyReset } from '@waxwing/core/auth/operations';
 import { getAddressDomain } from '@waxwing/core/emailAddress';
@@ -7,6 +6,7 @@ import type { Member } from '@waxwing/core/workspace/schema';
 import type { DocumentReference, DocumentSnapshot, Firestore, Transaction } from 'firebase-admin/firestore';
 import { isHostedDomain } from '../domains/mailDomains';
 import type { MemberReference } from '../feature';
+import { hashText } from '../hashing';
 import type { ServerServices } from '../services/serverServices';
 import { buildDocument } from '../sync/documents';
 import { buildNameFields } from '../workspace/members';
@@ -29,14 +29,6 @@ export interface Account extends MemberReference {
 type NewMember = MemberReference &
   Pick<Member, 'email' | 'displayName' | 'role' | 'status'> &
   Pick<Account, 'loginEmail'>;
-
-export function hashText(text: string): string {
-  return createHash('sha256').update(text).digest('hex');
-}
-
-export function matchesHash(text: string, expectedHash: string): boolean {
-  return timingSafeEqual(Buffer.from(hashText(text)), Buffer.from(expectedHash));
-}
 
 export function toStoredLock<Lock extends KeyLock | PassphraseLock>({
   verifier,

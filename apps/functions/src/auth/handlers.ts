@@ -1,15 +1,14 @@
 import type { authOperations } from '@waxwing/core/auth/operations';
 import { AppError } from '@waxwing/core/errors';
-import type { OperationHandlers } from '../feature';
+import type { OperationContext, OperationHandlers } from '../feature';
 import { loadAccount } from './accounts';
-import { withEmptyOutput, type CallerContext } from './callerContext';
 import { createWorkspace, requestWorkspaceCode } from './createWorkspace';
 import { getDeviceReference, writeRevocations } from './devices';
 import { getOwnKeyReset, requestKeyReset, writeResetCancellation } from './keyReset';
 import { completeKeyReset, setUpKeys, verifyDevice } from './keySetup';
 import { requestLoginCode, verifyLoginCode } from './signIn';
 
-async function signOutDevice(context: CallerContext): Promise<void> {
+async function signOutDevice(context: OperationContext): Promise<void> {
   const { firestore } = context.services;
   const { memberId, deviceId } = context.caller;
   await firestore.runTransaction(async (transaction) => {
@@ -25,9 +24,9 @@ export const authHandlers: OperationHandlers<typeof authOperations> = {
   verifyLoginCode: ({ services }, input) => verifyLoginCode(services, input),
   verifyDevice,
 
-  requestWorkspaceCode: withEmptyOutput(({ services }, form) => requestWorkspaceCode(services, form)),
-  requestLoginCode: withEmptyOutput(({ services }, { loginEmail }) => requestLoginCode(services, loginEmail)),
-  setUpKeys: withEmptyOutput(setUpKeys),
+  requestWorkspaceCode: ({ services }, form) => requestWorkspaceCode(services, form),
+  requestLoginCode: ({ services }, { loginEmail }) => requestLoginCode(services, loginEmail),
+  setUpKeys,
 
   async checkDeviceRevoked({ services }, { deviceId }) {
     const device = await getDeviceReference(services.firestore, deviceId).get();
@@ -45,7 +44,7 @@ export const authHandlers: OperationHandlers<typeof authOperations> = {
     return { reset: getOwnKeyReset(context, account) };
   },
 
-  requestKeyReset: withEmptyOutput(requestKeyReset),
-  completeKeyReset: withEmptyOutput(completeKeyReset),
-  signOutDevice: withEmptyOutput(signOutDevice),
+  requestKeyReset,
+  completeKeyReset,
+  signOutDevice,
 };

@@ -4,10 +4,10 @@ import { DAY_MS, limits } from '@waxwing/core/limits';
 import type { Transaction } from 'firebase-admin/firestore';
 import { writeAuditEntry } from '../admin/auditLog';
 import { consumeRateLimit } from '../dispatch/rateLimit';
+import type { OperationContext } from '../feature';
 import { createPushService } from '../push/pushService';
 import { loadMember, loadMembers } from '../workspace/members';
 import { loadAccount, updateAccount, type Account } from './accounts';
-import type { CallerContext } from './callerContext';
 import { loadActiveDevice, writeRevocations } from './devices';
 import { announceSecurityEvent } from './securityAlerts';
 
@@ -15,7 +15,7 @@ const requestLimit = { name: 'keyResetRequests', maxCount: 5, windowMs: DAY_MS }
 
 /** Returns null unless the calling device asked for the account's reset. */
 export function getOwnKeyReset(
-  { services, caller }: CallerContext,
+  { services, caller }: OperationContext,
   { keyReset }: Account,
 ): OwnKeyReset | null {
   if (keyReset?.deviceId !== caller.deviceId) return null;
@@ -26,7 +26,7 @@ export function getOwnKeyReset(
 }
 
 export function writeResetCancellation(
-  context: CallerContext,
+  context: OperationContext,
   transaction: Transaction,
   memberId: string,
 ): void {
@@ -35,7 +35,7 @@ export function writeResetCancellation(
 }
 
 /** Replaces another device's request, so the approval and the delay start again. */
-export async function requestKeyReset(context: CallerContext): Promise<void> {
+export async function requestKeyReset(context: OperationContext): Promise<void> {
   const { services, caller } = context;
   const { firestore, clock } = services;
   const { memberId, workspaceId, deviceId } = caller;
@@ -69,7 +69,7 @@ export async function requestKeyReset(context: CallerContext): Promise<void> {
 }
 
 export async function approveKeyReset(
-  context: CallerContext,
+  context: OperationContext,
   { memberId, deviceId }: { memberId: string; deviceId: string },
 ): Promise<void> {
   const { services, caller } = context;
@@ -99,7 +99,7 @@ export async function approveKeyReset(
 }
 
 /** Also revokes the device that asked, which may be an attacker's. */
-export async function cancelKeyReset(context: CallerContext, memberId: string): Promise<void> {
+export async function cancelKeyReset(context: OperationContext, memberId: string): Promise<void> {
   const { firestore } = context.services;
   await loadMember(firestore, context.caller.workspaceId, memberId);
   await firestore.runTransaction(async (transaction) => {

@@ -4,8 +4,7 @@ import { decodeBase64 } from '@waxwing/core/encoding';
 import { AppError } from '@waxwing/core/errors';
 import type { Transaction } from 'firebase-admin/firestore';
 import { writeAuditEntry } from '../admin/auditLog';
-import type { Caller } from '../feature';
-import type { CallerContext } from './callerContext';
+import type { Caller, OperationContext } from '../feature';
 import { handOverUnreadableFilesJob } from '../files/removeMember';
 import { nodeCrypto } from '../services/nodeCrypto';
 import type { ServerServices } from '../services/serverServices';
@@ -46,7 +45,7 @@ async function writeNewKeys(
   });
 }
 
-export async function setUpKeys(context: CallerContext, keys: NewKeys): Promise<void> {
+export async function setUpKeys(context: OperationContext, keys: NewKeys): Promise<void> {
   const { services, caller } = context;
   const { firestore } = services;
   const { memberId } = caller;
@@ -65,7 +64,7 @@ export async function setUpKeys(context: CallerContext, keys: NewKeys): Promise<
 }
 
 export async function verifyDevice(
-  context: CallerContext,
+  context: OperationContext,
   { previousDeviceId, ...proof }: DeviceProof,
 ): Promise<{ encryptedPrivateKey: string }> {
   const { firestore } = context.services;
@@ -92,7 +91,7 @@ export async function verifyDevice(
   return { encryptedPrivateKey: lock.encryptedPrivateKey };
 }
 
-export async function completeKeyReset(context: CallerContext, keys: NewKeys): Promise<void> {
+export async function completeKeyReset(context: OperationContext, keys: NewKeys): Promise<void> {
   const { services, caller } = context;
   const { firestore } = services;
   const { memberId, deviceId } = caller;

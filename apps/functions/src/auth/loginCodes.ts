@@ -3,8 +3,8 @@ import { AppError, type ErrorCode } from '@waxwing/core/errors';
 import { DAY_MS, HOUR_MS, limits, MINUTE_MS } from '@waxwing/core/limits';
 import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
 import { consumeRateLimit, type RateLimit } from '../dispatch/rateLimit';
+import { hashText, matchesHash } from '../hashing';
 import type { ServerServices } from '../services/serverServices';
-import { hashText, matchesHash } from './accounts';
 import { sendSystemMail } from './systemMail';
 
 const codeRateLimits: RateLimit[] = [

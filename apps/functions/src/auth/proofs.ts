@@ -3,8 +3,9 @@ import { AppError } from '@waxwing/core/errors';
 import { HOUR_MS, limits } from '@waxwing/core/limits';
 import type { Transaction } from 'firebase-admin/firestore';
 import { consumeRateLimit, type RateLimit } from '../dispatch/rateLimit';
-import { loadAccount, matchesHash, type Account, type StoredLock } from './accounts';
-import type { CallerContext } from './callerContext';
+import type { OperationContext } from '../feature';
+import { matchesHash } from '../hashing';
+import { loadAccount, type Account, type StoredLock } from './accounts';
 import { getDeviceReference } from './devices';
 
 type Proof = Pick<DeviceProof, 'secret' | 'verifier'>;
@@ -20,14 +21,14 @@ const passphraseLimit: RateLimit = {
  * Pending and verified devices have separate counts. Otherwise whoever reads the login address could
  * use up the attempts that a verified device needs to change that address.
  */
-async function countPassphraseAttempt({ services, caller }: CallerContext): Promise<void> {
+async function countPassphraseAttempt({ services, caller }: OperationContext): Promise<void> {
   const device = await getDeviceReference(services.firestore, caller.deviceId).get();
   await consumeRateLimit(services, passphraseLimit, `${caller.memberId} ${device.get('status') as string}`);
 }
 
 /** Runs `applyChange` in a transaction in which the proof matched the caller's passphrase or recovery code. */
 export async function runWithProof<Result>(
-  context: CallerContext,
+  context: OperationContext,
   { secret, verifier }: Proof,
   applyChange: (transaction: Transaction, account: Account, lock: StoredLock) => Promise<Result>,
 ): Promise<Result> {
@@ -45,6 +46,6 @@ export async function runWithProof<Result>(
 }
 
 /** Resolves with the caller's account. */
-export function confirmPassphrase(context: CallerContext, verifier: string): Promise<Account> {
+export function confirmPassphrase(context: OperationContext, verifier: string): Promise<Account> {
   return runWithProof(context, { secret: 'passphrase', verifier }, async (_transaction, account) => account);
 }

@@ -1,11 +1,10 @@
 import { hasErrorCode } from '@waxwing/core/errors';
 import { securityEventSchema, type SecurityEvent } from '@waxwing/core/settings/schema';
 import { z } from 'zod';
-import type { MemberReference } from '../feature';
+import type { MemberReference, OperationContext } from '../feature';
 import { defineJob } from '../jobs/job';
 import type { ServerServices } from '../services/serverServices';
 import { buildDocument } from '../sync/documents';
-import type { CallerContext } from './callerContext';
 import { getDeviceReference, loadVerifiedDevices } from './devices';
 import { sendSystemMail, type MailText } from './systemMail';
 
@@ -75,7 +74,7 @@ export async function announceSecurityEvent(
 
 /** Announces what the calling device did to its own account. */
 export async function announceCallerAction(
-  { services, caller }: CallerContext,
+  { services, caller }: OperationContext,
   recipient: AlertRecipient,
   kind: SecurityEvent['kind'],
 ): Promise<void> {

@@ -53,12 +53,10 @@ export const blobsHandlers: OperationHandlers<typeof blobsOperations> = {
     const unheld = snapshots.filter((snapshot) => !parseBlobDocument(snapshot)?.holders.includes(holder));
     for (const snapshot of unheld) requireOwnBlob(snapshot, caller);
     await addBlobHolders(services, blobIds, [holder]);
-    return {};
   },
 
   // A missing document has no owner to check, so the daily purge releases what it holds.
   async releaseBlobs(context, { holder, blobIds }) {
     if (await authorizeHolder(context, holder)) await releaseBlobHolder(context.services, holder, blobIds);
-    return {};
   },
 };

@@ -4,20 +4,8 @@ import { leaveEvent, respondToEvent, setInviteeReminder } from './attendance';
 import { publishEvent } from './publishEvent';
 
 export const calendarHandlers: OperationHandlers<typeof calendarOperations> = {
-  async publishEvent({ services, caller }, { eventId }) {
-    await publishEvent(services, caller, eventId);
-    return {};
-  },
-  async respondToEvent({ services, caller }, input) {
-    await respondToEvent(services, caller, input);
-    return {};
-  },
-  async setInviteeReminder({ services, caller }, input) {
-    await setInviteeReminder(services, caller.memberId, input);
-    return {};
-  },
-  async leaveEvent({ services, caller }, { eventId }) {
-    await leaveEvent(services, caller.memberId, eventId);
-    return {};
-  },
+  publishEvent: ({ services, caller }, { eventId }) => publishEvent(services, caller, eventId),
+  respondToEvent: ({ services, caller }, input) => respondToEvent(services, caller, input),
+  setInviteeReminder: ({ services, caller }, input) => setInviteeReminder(services, caller.memberId, input),
+  leaveEvent: ({ services, caller }, { eventId }) => leaveEvent(services, caller.memberId, eventId),
 };

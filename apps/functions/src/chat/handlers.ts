@@ -5,24 +5,10 @@ import { changeGroup, createDirectConversation } from './conversations';
 import { acknowledgeMessages, setConversationMuted } from './memberState';
 
 export const chatHandlers: OperationHandlers<typeof chatOperations> = {
-  async registerPushToken({ services, caller }, { token }) {
-    await createPushService(services).register(caller.deviceId, token);
-    return {};
-  },
-  async createDirectConversation(context, { memberId }) {
-    await createDirectConversation(context, memberId);
-    return {};
-  },
-  async changeGroup(context, input) {
-    await changeGroup(context, input);
-    return {};
-  },
-  async acknowledgeChatMessages(context, acknowledgement) {
-    await acknowledgeMessages(context, acknowledgement);
-    return {};
-  },
-  async setConversationMuted(context, input) {
-    await setConversationMuted(context, input);
-    return {};
-  },
+  registerPushToken: ({ services, caller }, { token }) =>
+    createPushService(services).register(caller.deviceId, token),
+  createDirectConversation: (context, { memberId }) => createDirectConversation(context, memberId),
+  changeGroup,
+  acknowledgeChatMessages: acknowledgeMessages,
+  setConversationMuted,
 };

@@ -33,8 +33,9 @@ async function runOperation(services: ServerServices, request: CallableRequest<u
       ? null
       : await authorizeCaller(services, request.auth?.token, contract.access);
   const handler = operationHandlers[name] as UntypedHandler;
+  const output = await handler({ services, caller }, parseInput(contract.input, input));
   // Parsing the output strips any field that the contract does not name.
-  return contract.output.parse(await handler({ services, caller }, parseInput(contract.input, input)));
+  return contract.output.parse(output ?? {});
 }
 
 export async function handleOperation(

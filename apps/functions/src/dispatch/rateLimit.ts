@@ -1,5 +1,5 @@
-import { createHash } from 'node:crypto';
 import { AppError, type ErrorCode } from '@waxwing/core/errors';
+import { hashText } from '../hashing';
 import type { ServerServices } from '../services/serverServices';
 
 export interface RateLimit {
@@ -20,7 +20,7 @@ export async function consumeRateLimit(
   subject: string,
   count = 1,
 ): Promise<void> {
-  const reference = firestore.doc(`rateLimits/${name}-${createHash('sha256').update(subject).digest('hex')}`);
+  const reference = firestore.doc(`rateLimits/${name}-${hashText(subject)}`);
   await firestore.runTransaction(async (transaction) => {
     const now = clock.now();
     const storedTimes = ((await transaction.get(reference)).get('usedAt') ?? []) as number[];

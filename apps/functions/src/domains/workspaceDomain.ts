@@ -4,8 +4,8 @@ import { DAY_MS, HOUR_MS } from '@waxwing/core/limits';
 import type { Transaction } from 'firebase-admin/firestore';
 import { writeAuditEntry, type ActorContext } from '../admin/auditLog';
 import { loadWorkspaceAccounts } from '../auth/accounts';
-import type { CallerContext } from '../auth/callerContext';
 import { consumeRateLimit } from '../dispatch/rateLimit';
+import type { OperationContext } from '../feature';
 import type { ServerServices } from '../services/serverServices';
 import { buildUpdate, iterateDocuments } from '../sync/documents';
 import { loadWorkspace } from '../workspace/members';
@@ -24,7 +24,7 @@ import {
 const changeLimit = { name: 'domainChanges', maxCount: 20, windowMs: DAY_MS };
 const checkLimit = { name: 'domainChecks', maxCount: 300, windowMs: HOUR_MS };
 
-async function loadClaim({ services, caller }: CallerContext): Promise<DomainClaim | undefined> {
+async function loadClaim({ services, caller }: OperationContext): Promise<DomainClaim | undefined> {
   return (await getClaimReference(services.firestore, caller.workspaceId).get()).data() as
     DomainClaim | undefined;
 }
@@ -39,7 +39,7 @@ function writeMailDomain(
 }
 
 /** One of the workspace's own domains takes effect at once and ends a claim. Any other becomes the claim. */
-export async function setMailDomain(context: CallerContext, domain: string): Promise<void> {
+export async function setMailDomain(context: OperationContext, domain: string): Promise<void> {
   const { services, caller } = context;
   const { firestore } = services;
   const { workspaceId } = caller;
@@ -85,7 +85,7 @@ async function releaseDomain(services: ServerServices, { domain, workspaceId }: 
   });
 }
 
-async function proveClaim(context: CallerContext, claim: DomainClaim): Promise<DomainStatus['state']> {
+async function proveClaim(context: OperationContext, claim: DomainClaim): Promise<DomainStatus['state']> {
   const { services } = context;
   const { firestore, dnsResolver } = services;
   const ownership = await checkRecord(dnsResolver, buildOwnershipRecord(claim));
@@ -109,7 +109,7 @@ async function proveClaim(context: CallerContext, claim: DomainClaim): Promise<D
 }
 
 async function resolveDomainState(
-  context: CallerContext,
+  context: OperationContext,
 ): Promise<Pick<DomainStatus, 'domain' | 'state'> & { expectedRecords: DnsRecord[] }> {
   const { services, caller } = context;
   const claim = await loadClaim(context);
@@ -132,7 +132,7 @@ async function resolveDomainState(
   };
 }
 
-export async function checkMailDomain(context: CallerContext): Promise<DomainStatus> {
+export async function checkMailDomain(context: OperationContext): Promise<DomainStatus> {
   const { services, caller } = context;
   await consumeRateLimit(services, checkLimit, caller.workspaceId);
   const { domain, state, expectedRecords } = await resolveDomainState(context);

@@ -5,22 +5,11 @@ import { unshareFile } from './fileAccess';
 import { rewriteFile } from './rewriteFile';
 
 export const filesHandlers: OperationHandlers<typeof filesOperations> = {
-  async rewriteFile(context, rewrite) {
-    await rewriteFile(context, rewrite);
-    return {};
-  },
+  rewriteFile,
 
-  async unshareFile({ services, caller }, { fileId, memberId }) {
-    await unshareFile(
-      services.firestore,
-      { fileId, ownerId: caller.memberId, memberId },
-      services.clock.now(),
-    );
-    return {};
-  },
+  unshareFile: ({ services, caller }, { fileId, memberId }) =>
+    unshareFile(services.firestore, { fileId, ownerId: caller.memberId, memberId }, services.clock.now()),
 
-  async deleteFile({ services, caller }, { fileId }) {
-    await deleteTrashedFile(services, { fileId, ownerId: caller.memberId, trashedBefore: Infinity });
-    return {};
-  },
+  deleteFile: ({ services, caller }, { fileId }) =>
+    deleteTrashedFile(services, { fileId, ownerId: caller.memberId, trashedBefore: Infinity }),
 };

@@ -31,10 +31,7 @@ function tombstoneMessages({ services, caller }: OperationContext, messageIds: s
 }
 
 export const mailHandlers: OperationHandlers<typeof mailOperations> = {
-  async sendMail(context, input) {
-    await sendMail(context, input);
-    return {};
-  },
+  sendMail,
 
   async cancelMail({ services, caller }, { messageId }) {
     return { isDraft: await cancelMail(services, caller.memberId, messageId) };
@@ -45,23 +42,13 @@ export const mailHandlers: OperationHandlers<typeof mailOperations> = {
       for (const path of await tombstoneMessages(context, batch))
         await releaseBlobHolder(context.services, path);
     }
-    return {};
   },
 
-  async endSnoozes({ services, caller }, { endAt }) {
-    await endSnoozes(services, caller.memberId, endAt);
-    return {};
-  },
+  endSnoozes: ({ services, caller }, { endAt }) => endSnoozes(services, caller.memberId, endAt),
 
-  async saveMailAlias(context, { aliasId, alias }) {
-    await saveMailAlias(context, aliasId, alias);
-    return {};
-  },
+  saveMailAlias: (context, { aliasId, alias }) => saveMailAlias(context, aliasId, alias),
 
-  async deleteMailAlias(context, { aliasId }) {
-    await deleteMailAlias(context, aliasId);
-    return {};
-  },
+  deleteMailAlias: (context, { aliasId }) => deleteMailAlias(context, aliasId),
 
   async recheckMailSender({ services, caller }, { address }) {
     const { firestore, clock } = services;
@@ -76,6 +63,5 @@ export const mailHandlers: OperationHandlers<typeof mailOperations> = {
       const update = buildUpdate({ phishFlag: false, phishWarning: null }, clock.now());
       await snapshot.ref.update(update, { lastUpdateTime: snapshot.updateTime });
     }
-    return {};
   },
 };

@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import type { EncryptedItem } from '@waxwing/core/crypto/item';
 import { getMessagePath, type MailDocument } from '@waxwing/core/mail/schema';
 import type { RecordFields } from '@waxwing/core/sync/document';
@@ -10,6 +9,7 @@ import {
 } from 'firebase-admin/firestore';
 import { addBlobHolders } from '../blobs/holders';
 import type { MemberReference } from '../feature';
+import { deriveId } from '../hashing';
 import type { ServerServices } from '../services/serverServices';
 import { buildDocument } from '../sync/documents';
 import type { EncryptedMail } from './encryptMail';
@@ -31,10 +31,6 @@ export interface NewMessage {
   threadId?: string;
   mail: EncryptedMail;
   blobIds: string[];
-}
-
-export function hashText(text: string): string {
-  return createHash('sha256').update(text).digest('hex').slice(0, 32);
 }
 
 export function getMessageId(memberId: string, fingerprint: string): string {
@@ -93,7 +89,7 @@ async function findThreadId(
       .get();
     if (related.docs[0]) return related.docs[0].get('threadId') as string;
   }
-  return hashText(references[0] ?? fields.providerMessageId);
+  return deriveId(references[0] ?? fields.providerMessageId);
 }
 
 /** Returns false when the mailbox has the message already, or had it and the member deleted it. */

@@ -1,4 +1,3 @@
-import { createHash, timingSafeEqual } from 'node:crypto';
 import { promisify } from 'node:util';
 import { gunzip } from 'node:zlib';
 import { hasErrorCode } from '@waxwing/core/errors';
@@ -6,6 +5,7 @@ import { limits } from '@waxwing/core/limits';
 import type { Request } from 'firebase-functions/https';
 import { z } from 'zod';
 import type { HttpHandler } from '../feature';
+import { hashText, matchesHash } from '../hashing';
 import type { ServerServices } from '../services/serverServices';
 import { deliverInboundMail } from './inbound/deliverInboundMail';
 import { InboundRefusal } from './inbound/inboundRefusal';
@@ -21,11 +21,7 @@ const envelopeSchema: z.ZodType<InboundEnvelope> = recipientSchema.extend({
 });
 
 function isAuthorized({ config }: ServerServices, request: Request): boolean {
-  const hashText = (text: string): Buffer => createHash('sha256').update(text).digest();
-  return timingSafeEqual(
-    hashText(request.get('Authorization') ?? ''),
-    hashText(`Bearer ${config.inboundMailSecret}`),
-  );
+  return matchesHash(request.get('Authorization') ?? '', hashText(`Bearer ${config.inboundMailSecret}`));
 }
 
 function parseQuery<Query>(schema: z.ZodType<Query>, request: Request): Query {

@@ -28,7 +28,7 @@ function getMessage(error: Error): string {
 }
 
 /** The name, code, redacted message, stack and causes. Other properties can hold a whole request. */
-export function describeError(error: unknown, depth = 0): string {
+export function formatRedactedError(error: unknown, depth = 0): string {
   if (!(error instanceof Error)) return `A thrown ${typeof error}`;
   const code = 'code' in error ? ` (${String(error.code)})` : '';
   const frames = error.stack?.replace(error.message, '').match(/^ {4}at .*/gm) ?? [];
@@ -36,10 +36,12 @@ export function describeError(error: unknown, depth = 0): string {
   return [
     redactText(`${error.name}${code}: ${getMessage(error)}`),
     ...frames,
-    ...(hasCause ? [`Caused by ${describeError(error.cause, depth + 1)}`] : []),
+    ...(hasCause ? [`Caused by ${formatRedactedError(error.cause, depth + 1)}`] : []),
   ].join('\n');
 }
 
 export function createRedactingLogger(writeEntry: (text: string) => void): Logger {
-  return { logError: (message, error) => writeEntry(`${redactText(message)}\n${describeError(error)}`) };
+  return {
+    logError: (message, error) => writeEntry(`${redactText(message)}\n${formatRedactedError(error)}`),
+  };
 }

@@ -12,21 +12,21 @@ import {
   toStoredLock,
   updateAccount,
 } from '../auth/accounts';
-import type { CallerContext } from '../auth/callerContext';
 import { loadActiveDevices, writeRevocations } from '../auth/devices';
 import { writeResetCancellation } from '../auth/keyReset';
 import { redeemCode, sendCode } from '../auth/loginCodes';
 import { confirmPassphrase, runWithProof } from '../auth/proofs';
 import { announceCallerAction } from '../auth/securityAlerts';
+import type { OperationContext } from '../feature';
 
-export async function requestPassphraseCode({ services, caller }: CallerContext): Promise<void> {
+export async function requestPassphraseCode({ services, caller }: OperationContext): Promise<void> {
   const { loginEmail } = await loadAccount(services.firestore, caller.memberId);
   await sendCode(services, { purpose: 'reset-passphrase', loginEmail });
 }
 
 /** The salt, verifier and encrypted key change in one write, so exactly one passphrase works at any time. */
 export async function setPassphrase(
-  context: CallerContext,
+  context: OperationContext,
   { lock, proof }: PassphraseChange,
 ): Promise<void> {
   const { services, caller } = context;
@@ -49,7 +49,7 @@ export async function setPassphrase(
 }
 
 export async function setRecoveryCode(
-  context: CallerContext,
+  context: OperationContext,
   { verifier, lock }: { verifier: string; lock: KeyLock },
 ): Promise<void> {
   const account = await runWithProof(
@@ -66,7 +66,7 @@ export async function setRecoveryCode(
 }
 
 export async function requestLoginAddressCode(
-  context: CallerContext,
+  context: OperationContext,
   { verifier, loginEmail }: NewLoginAddress,
 ): Promise<void> {
   await assertLoginAddressNotHosted(context.services, loginEmail);
@@ -76,7 +76,7 @@ export async function requestLoginAddressCode(
 
 /** Also ends whatever was started with a code sent to the old address, which may be compromised. */
 export async function changeLoginAddress(
-  context: CallerContext,
+  context: OperationContext,
   { verifier, loginEmail, ...proof }: LoginAddressChange,
 ): Promise<void> {
   const { services, caller } = context;

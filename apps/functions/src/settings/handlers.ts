@@ -2,7 +2,6 @@ import type { settingsOperations } from '@waxwing/core/settings/operations';
 import { clampEditTime } from '@waxwing/core/sync/mergeFields';
 import { deleteOwnAccount } from '../admin/membership';
 import { loadAccount } from '../auth/accounts';
-import { withEmptyOutput } from '../auth/callerContext';
 import { loadVerifiedDevices, revokeDevice } from '../auth/devices';
 import { cancelKeyReset } from '../auth/keyReset';
 import { confirmPassphrase } from '../auth/proofs';
@@ -18,12 +17,12 @@ import {
 } from './credentials';
 
 export const settingsHandlers: OperationHandlers<typeof settingsOperations> = {
-  requestPassphraseCode: withEmptyOutput(requestPassphraseCode),
-  setPassphrase: withEmptyOutput(setPassphrase),
-  setRecoveryCode: withEmptyOutput(setRecoveryCode),
-  requestLoginAddressCode: withEmptyOutput(requestLoginAddressCode),
-  changeLoginAddress: withEmptyOutput(changeLoginAddress),
-  cancelKeyReset: withEmptyOutput((context) => cancelKeyReset(context, context.caller.memberId)),
+  requestPassphraseCode,
+  setPassphrase,
+  setRecoveryCode,
+  requestLoginAddressCode,
+  changeLoginAddress,
+  cancelKeyReset: (context) => cancelKeyReset(context, context.caller.memberId),
 
   async getAccountSecurity({ services, caller }) {
     const { loginEmail, recoveryLock, keyReset } = await loadAccount(services.firestore, caller.memberId);
@@ -40,7 +39,6 @@ export const settingsHandlers: OperationHandlers<typeof settingsOperations> = {
         clampEditTime(editedAt, clock.now()),
       );
     });
-    return {};
   },
 
   listDevices: async ({ services, caller }) => ({
@@ -51,12 +49,10 @@ export const settingsHandlers: OperationHandlers<typeof settingsOperations> = {
     await firestore.runTransaction((transaction) =>
       revokeDevice(firestore, transaction, { memberId, deviceId }),
     );
-    return {};
   },
 
   async deleteAccount(context, { verifier }) {
     await confirmPassphrase(context, verifier);
     await deleteOwnAccount(context);
-    return {};
   },
 };

@@ -36,14 +36,13 @@ async function startImport(
   context: OperationContext,
   { importId, sourceName }: { importId: string; sourceName: string },
   prepareSource: () => Promise<ImportSource>,
-): Promise<Record<string, never>> {
+): Promise<void> {
   const { services, caller } = context;
   assertOwnImport(context, importId);
   if (!(await services.firestore.doc(getImportPath(importId)).get()).exists) {
     await createImport(services, caller, { importId, sourceName, source: await prepareSource() });
   }
   await importMailJob.schedule(services, { importId });
-  return {};
 }
 
 export const transferHandlers: OperationHandlers<typeof transferOperations> = {
@@ -73,6 +72,5 @@ export const transferHandlers: OperationHandlers<typeof transferOperations> = {
   async cancelMailImport(context, { importId }) {
     assertOwnImport(context, importId);
     await endImport(context.services, importId, { status: 'cancelled' });
-    return {};
   },
 };

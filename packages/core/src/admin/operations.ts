@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { emptySchema, keyResetSchema } from '../auth/operations';
+import { keyResetSchema } from '../auth/operations';
 import { idSchema } from '../ids';
-import type { OperationContracts } from '../operationContract';
+import { emptySchema, type OperationContracts } from '../operationContract';
 import { deviceSummarySchema } from '../settings/schema';
 import { memberSchema } from '../workspace/schema';
 import { auditEntrySchema, domainFormSchema, domainStatusSchema, invitationFormSchema } from './schema';

@@ -1,11 +1,9 @@
 import { z } from 'zod';
 import { emailAddressSchema } from '../emailAddress';
 import { idSchema } from '../ids';
-import type { OperationContracts } from '../operationContract';
+import { emptySchema, type OperationContracts } from '../operationContract';
 import { loginCodeSchema, signInFormSchema, workspaceFormSchema } from './forms';
 import { keySaltSchema, passphraseLockSchema, verifierSchema } from './keyLock';
-
-export const emptySchema = z.object({});
 
 /** The system supplies these labels, so an odd one is cleaned instead of blocking the sign-in. */
 const deviceLabelSchema = z.string().transform((label) => label.replace(/\p{Cc}/gu, ' ').slice(0, 60));

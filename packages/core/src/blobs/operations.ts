@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idSchema } from '../ids';
 import { limits } from '../limits';
-import type { OperationContracts } from '../operationContract';
+import { emptySchema, type OperationContracts } from '../operationContract';
 import { holderSchema } from './schema';
 
 const blobIdsSchema = z.array(idSchema).max(limits.inboundPartCount);
@@ -20,12 +20,12 @@ export const blobsOperations = {
   holdBlobs: {
     access: 'member',
     input: z.object({ holder: holderSchema, blobIds: blobIdsSchema }),
-    output: z.object({}),
+    output: emptySchema,
   },
   /** Without `blobIds` it releases everything that `holder` holds. */
   releaseBlobs: {
     access: 'member',
     input: z.object({ holder: holderSchema, blobIds: blobIdsSchema.optional() }),
-    output: z.object({}),
+    output: emptySchema,
   },
 } satisfies OperationContracts;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { wrappedKeySchema } from '../crypto/keyWrapping';
 import { idSchema } from '../ids';
-import type { OperationContracts } from '../operationContract';
+import { emptySchema, type OperationContracts } from '../operationContract';
 import { editTimeSchema } from '../sync/document';
 import { groupChangeSchema } from './group';
 
@@ -21,12 +21,12 @@ export const chatOperations = {
   registerPushToken: {
     access: 'member',
     input: z.object({ token: z.string().min(1).max(1024) }),
-    output: z.object({}),
+    output: emptySchema,
   },
   createDirectConversation: {
     access: 'member',
     input: z.object({ memberId: idSchema }),
-    output: z.object({}),
+    output: emptySchema,
   },
   /** Stores the change and its encrypted group event together. */
   changeGroup: {
@@ -39,12 +39,12 @@ export const chatOperations = {
       cipherBody: z.string().max(40_000),
       ciphertexts: z.record(idSchema, wrappedKeySchema),
     }),
-    output: z.object({}),
+    output: emptySchema,
   },
-  acknowledgeChatMessages: { access: 'member', input: acknowledgementSchema, output: z.object({}) },
+  acknowledgeChatMessages: { access: 'member', input: acknowledgementSchema, output: emptySchema },
   setConversationMuted: {
     access: 'member',
     input: z.object({ conversationId: idSchema, isMuted: z.boolean(), editedAt: editTimeSchema }),
-    output: z.object({}),
+    output: emptySchema,
   },
 } satisfies OperationContracts;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { encryptedItemSchema } from '../crypto/item';
 import { idSchema } from '../ids';
-import type { OperationContracts } from '../operationContract';
+import { emptySchema, type OperationContracts } from '../operationContract';
 import { MAX_FILE_CIPHER_BODY_LENGTH, MAX_SHARE_COUNT } from './schema';
 
 export const filesOperations = {
@@ -22,14 +22,14 @@ export const filesOperations = {
       sharedWith: z.array(idSchema).max(MAX_SHARE_COUNT),
       blobId: idSchema.nullable(),
     }),
-    output: z.object({}),
+    output: emptySchema,
   },
   /** Ends the access that this share gave, to everything in a folder too. It needs no keys. */
   unshareFile: {
     access: 'member',
     input: z.object({ fileId: idSchema, memberId: idSchema }),
-    output: z.object({}),
+    output: emptySchema,
   },
   /** Deletes a trashed item with its contents and blobs. An item that was restored meanwhile stays. */
-  deleteFile: { access: 'member', input: z.object({ fileId: idSchema }), output: z.object({}) },
+  deleteFile: { access: 'member', input: z.object({ fileId: idSchema }), output: emptySchema },
 } satisfies OperationContracts;

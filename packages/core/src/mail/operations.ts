@@ -3,7 +3,7 @@ import { encryptedItemSchema } from '../crypto/item';
 import { emailAddressSchema } from '../emailAddress';
 import { idSchema } from '../ids';
 import { KB, limits } from '../limits';
-import type { OperationContracts } from '../operationContract';
+import { emptySchema, type OperationContracts } from '../operationContract';
 import { aliasFormSchema } from './aliases';
 import { toHeaderText } from './headerText';
 import { MAX_MESSAGE_ID_LENGTH, MAX_REFERENCE_COUNT } from './threading';
@@ -46,7 +46,7 @@ export const mailOperations = {
       attachmentBlobIds: z.array(idSchema).max(limits.inboundPartCount),
       bodyBlobId: idSchema.nullable(),
     }),
-    output: z.object({}),
+    output: emptySchema,
   },
   /** Turns a queued message back into a draft, unless its delivery has begun. */
   cancelMail: {
@@ -58,23 +58,23 @@ export const mailOperations = {
   deleteMail: {
     access: 'member',
     input: z.object({ messageIds: z.array(idSchema).max(MAX_DELETED_MESSAGE_COUNT) }),
-    output: z.object({}),
+    output: emptySchema,
   },
   /** Repeats the look-alike check for the flagged mail from an address, after the contacts changed. */
   recheckMailSender: {
     access: 'member',
     input: z.object({ address: z.string().max(320) }),
-    output: z.object({}),
+    output: emptySchema,
   },
   /** At `endAt`, or at once if that has passed, returns the caller's snoozed mail that is due to the inbox. */
-  endSnoozes: { access: 'member', input: z.object({ endAt: z.number() }), output: z.object({}) },
+  endSnoozes: { access: 'member', input: z.object({ endAt: z.number() }), output: emptySchema },
   /** Creates or replaces an alias or a group address. */
   saveMailAlias: {
     access: 'admin',
     input: z.object({ aliasId: z.uuid(), alias: aliasFormSchema }),
-    output: z.object({}),
+    output: emptySchema,
   },
-  deleteMailAlias: { access: 'admin', input: z.object({ aliasId: idSchema }), output: z.object({}) },
+  deleteMailAlias: { access: 'admin', input: z.object({ aliasId: idSchema }), output: emptySchema },
 } satisfies OperationContracts;
 
 export type MailEnvelope = z.output<typeof mailEnvelopeSchema>;

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { displayNameSchema, loginCodeSchema } from '../auth/forms';
 import { keyLockSchema, passphraseLockSchema, verifierSchema } from '../auth/keyLock';
-import { emptySchema, keyResetSchema } from '../auth/operations';
+import { keyResetSchema } from '../auth/operations';
 import { emailAddressSchema } from '../emailAddress';
 import { idSchema } from '../ids';
-import type { OperationContracts } from '../operationContract';
+import { emptySchema, type OperationContracts } from '../operationContract';
 import { editTimeSchema } from '../sync/document';
 import { deviceSummarySchema } from './schema';
 

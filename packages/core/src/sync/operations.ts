@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import type { OperationContracts } from '../operationContract';
+import { emptySchema, type OperationContracts } from '../operationContract';
 
 export const syncOperations = {
-  getServerTime: { access: 'member', input: z.object({}), output: z.object({ serverTime: z.number() }) },
+  getServerTime: { access: 'member', input: emptySchema, output: z.object({ serverTime: z.number() }) },
 } satisfies OperationContracts;

@@ -1,11 +1,10 @@
 import { z } from 'zod';
 import { idSchema } from '../ids';
 import { editTimeSchema } from '../sync/document';
-import type { OperationContracts } from '../operationContract';
+import { emptySchema, type OperationContracts } from '../operationContract';
 import { taskEditSchema, taskFieldsSchema, taskTitleSchema } from './schema';
 
 const memberIdsSchema = z.array(idSchema).max(1000);
-const emptyOutput = z.object({});
 
 export const createTaskInputSchema = z.object({
   taskId: idSchema,
@@ -27,9 +26,9 @@ export const shareTaskListInputSchema = z.object({
 export const deleteTaskListInputSchema = z.object({ listId: idSchema });
 
 export const tasksOperations = {
-  createTask: { access: 'member', input: createTaskInputSchema, output: emptyOutput },
-  updateTask: { access: 'member', input: updateTaskInputSchema, output: emptyOutput },
-  deleteTask: { access: 'member', input: deleteTaskInputSchema, output: emptyOutput },
-  shareTaskList: { access: 'member', input: shareTaskListInputSchema, output: emptyOutput },
-  deleteTaskList: { access: 'member', input: deleteTaskListInputSchema, output: emptyOutput },
+  createTask: { access: 'member', input: createTaskInputSchema, output: emptySchema },
+  updateTask: { access: 'member', input: updateTaskInputSchema, output: emptySchema },
+  deleteTask: { access: 'member', input: deleteTaskInputSchema, output: emptySchema },
+  shareTaskList: { access: 'member', input: shareTaskListInputSchema, output: emptySchema },
+  deleteTaskList: { access: 'member', input: deleteTaskListInputSchema, output: emptySchema },
 } satisfies OperationContracts;

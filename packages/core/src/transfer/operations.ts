@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { blobReferenceSchema } from '../crypto/blob';
 import { idSchema } from '../ids';
-import type { OperationContracts } from '../operationContract';
+import { emptySchema, type OperationContracts } from '../operationContract';
 import { imapAccountSchema, MAX_SOURCE_NAME_LENGTH } from './schema';
 
 export const startFileImportInputSchema = z.object({
@@ -17,8 +17,8 @@ export const transferOperations = {
   startImapImport: {
     access: 'member',
     input: z.object({ importId: idSchema, account: imapAccountSchema }),
-    output: z.object({}),
+    output: emptySchema,
   },
-  startFileImport: { access: 'member', input: startFileImportInputSchema, output: z.object({}) },
-  cancelMailImport: { access: 'member', input: z.object({ importId: idSchema }), output: z.object({}) },
+  startFileImport: { access: 'member', input: startFileImportInputSchema, output: emptySchema },
+  cancelMailImport: { access: 'member', input: z.object({ importId: idSchema }), output: emptySchema },
 } satisfies OperationContracts;

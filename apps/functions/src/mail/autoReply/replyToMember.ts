@@ -2,10 +2,10 @@ import { getAddressDomain } from '@waxwing/core/emailAddress';
 import { createMailBody } from '@waxwing/core/mail/body';
 import { convertTextToHtml } from '@waxwing/core/mail/mailHtml';
 import type { MailDocument } from '@waxwing/core/mail/schema';
+import { deriveId } from '../../hashing';
 import type { ServerServices } from '../../services/serverServices';
 import { loadMember, loadPublicKey } from '../../workspace/members';
 import { ingestMail } from '../inbound/ingestMail';
-import { hashText } from '../mailbox';
 import { chooseFiling } from '../organizing/chooseFiling';
 import type { OutboxEntry } from '../outbound/outbox';
 import { sendAutoReply, type AutoReplyMail } from './sendAutoReply';
@@ -21,7 +21,7 @@ async function storeReply(
   const publicKey = await loadPublicKey(firestore, sender);
   if (sender.status !== 'active' || publicKey === null) return;
 
-  const fingerprint = hashText(`autoReply/${replyHeaders.fromAddr}/${headers.providerMessageId}`);
+  const fingerprint = deriveId(`autoReply/${replyHeaders.fromAddr}/${headers.providerMessageId}`);
   const deliveredTo = headers.fromAddr;
   const reply = {
     ...replyHeaders,

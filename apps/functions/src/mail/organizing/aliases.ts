@@ -4,8 +4,7 @@ import { mailAliasSchema, type AliasForm } from '@waxwing/core/mail/aliases';
 import type { MailAddressRoute } from '@waxwing/core/workspace/schema';
 import type { DocumentSnapshot, Firestore, Query, Transaction } from 'firebase-admin/firestore';
 import { writeAuditEntry } from '../../admin/auditLog';
-import type { CallerContext } from '../../auth/callerContext';
-import type { MemberReference } from '../../feature';
+import type { MemberReference, OperationContext } from '../../feature';
 import type { ServerServices } from '../../services/serverServices';
 import { buildDocument, buildTombstone, buildUpdate, parseRecord } from '../../sync/documents';
 import { getAddressReference, loadWorkspace } from '../../workspace/members';
@@ -16,7 +15,7 @@ function queryAliasRoutes(firestore: Firestore, aliasId: string): Query {
 
 /** An alias of another workspace is reported like one that does not exist. */
 async function readAlias(
-  { services, caller }: CallerContext,
+  { services, caller }: OperationContext,
   transaction: Transaction,
   aliasId: string,
 ): Promise<DocumentSnapshot> {
@@ -29,7 +28,7 @@ async function readAlias(
 
 /** A member without keys would make the MTA defer, and finally bounce, the whole group's mail. */
 async function assertMembersActive(
-  { services, caller }: CallerContext,
+  { services, caller }: OperationContext,
   transaction: Transaction,
   memberIds: string[],
 ): Promise<void> {
@@ -45,7 +44,7 @@ async function assertMembersActive(
 
 /** The address at each of the workspace's domains. Throws `address-taken`. */
 async function readAvailableAddresses(
-  { services: { firestore }, caller }: CallerContext,
+  { services: { firestore }, caller }: OperationContext,
   transaction: Transaction,
   aliasId: string,
   localPart: string,
@@ -62,7 +61,11 @@ async function readAvailableAddresses(
   return addresses;
 }
 
-export async function saveMailAlias(context: CallerContext, aliasId: string, form: AliasForm): Promise<void> {
+export async function saveMailAlias(
+  context: OperationContext,
+  aliasId: string,
+  form: AliasForm,
+): Promise<void> {
   const { firestore, clock } = context.services;
   const { workspaceId } = context.caller;
   const { mailDomain } = await loadWorkspace(firestore, workspaceId);
@@ -91,7 +94,7 @@ export async function saveMailAlias(context: CallerContext, aliasId: string, for
   });
 }
 
-export async function deleteMailAlias(context: CallerContext, aliasId: string): Promise<void> {
+export async function deleteMailAlias(context: OperationContext, aliasId: string): Promise<void> {
   const { firestore, clock } = context.services;
   const { mailDomain } = await loadWorkspace(firestore, context.caller.workspaceId);
   await firestore.runTransaction(async (transaction) => {

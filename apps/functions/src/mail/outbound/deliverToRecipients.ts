@@ -1,8 +1,9 @@
 import type { FailedRecipient } from '@waxwing/core/mail/schema';
+import { deriveId } from '../../hashing';
 import type { ServerServices } from '../../services/serverServices';
 import { loadMember } from '../../workspace/members';
 import { autoReplyToMember } from '../autoReply/replyToMember';
-import { hashText, storeMessage } from '../mailbox';
+import { storeMessage } from '../mailbox';
 import { notifyNewMail } from '../notifyNewMail';
 import { chooseFiling } from '../organizing/chooseFiling';
 import { composeMime } from './composeMime';
@@ -31,7 +32,7 @@ async function storeMembersCopy(
     services,
     { memberId, workspaceId },
     {
-      fingerprint: hashText(headers.providerMessageId),
+      fingerprint: deriveId(headers.providerMessageId),
       references,
       mail,
       blobIds,

@@ -3,9 +3,9 @@ import { encodeBase64 } from '@waxwing/core/encoding';
 import { createMailBody, summarizeBody } from '@waxwing/core/mail/body';
 import { convertTextToHtml } from '@waxwing/core/mail/mailHtml';
 import type { Member } from '@waxwing/core/workspace/schema';
+import { deriveId } from '../../hashing';
 import type { ServerServices } from '../../services/serverServices';
 import { encryptMail } from '../encryptMail';
-import { hashText } from '../mailbox';
 import { deliverOutgoingMailJob } from './deliveryJob';
 import { getOutboxReference, type OutboxEntry } from './outbox';
 import { countOutsideRecipients } from './outsideLimit';
@@ -62,7 +62,7 @@ async function buildEntry(itemId: string, mailToSend: MemberMail, now: number): 
  */
 export async function sendMailAsMember(services: ServerServices, mail: MemberMail): Promise<void> {
   const { firestore, clock } = services;
-  const itemId = hashText(`${mail.member.id}/${mail.id}`);
+  const itemId = deriveId(`${mail.member.id}/${mail.id}`);
   const reference = getOutboxReference(firestore, `${mail.member.id}_${itemId}`);
   if (!(await reference.get()).exists) {
     await countOutsideRecipients(services, mail.member.id, mail.to.length);
