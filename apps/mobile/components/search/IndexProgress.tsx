@@ -1,4 +1,4 @@
-import { Banner, ProgressBar, Stack, Text } from '@waxwing/ui';
+import { Banner, ProgressBar, Row, Spinner, Stack, Text } from '@waxwing/ui';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
@@ -11,7 +11,7 @@ const MIN_SHOWN_PENDING_COUNT = 200;
 export function IndexProgress(): ReactElement | null {
   const { search } = useSession();
   const { formatNumber } = useFormatters();
-  const { pendingCount, indexedCount, hasFailed } = useStore(search.status);
+  const { isLoading, pendingCount, indexedCount, hasFailed } = useStore(search.status);
   const totalCount = indexedCount + pendingCount;
 
   if (hasFailed) {
@@ -24,6 +24,16 @@ export function IndexProgress(): ReactElement | null {
           actions={[{ label: 'Retry', onPress: search.retry }]}
         />
       </Stack>
+    );
+  }
+  if (isLoading) {
+    return (
+      <Row gap="sm" paddingX="gutter" paddingY="sm">
+        <Spinner label="Loading" />
+        <Text variant="footnote" color="textSecondary">
+          Loading older items. More results may appear.
+        </Text>
+      </Row>
     );
   }
   if (pendingCount < MIN_SHOWN_PENDING_COUNT) return null;

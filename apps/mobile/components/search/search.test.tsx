@@ -81,6 +81,14 @@ describe('Search', () => {
     expect(await screen.findByText(/^Type the year, month and day/)).toBeOnTheScreen();
   });
 
+  it('says that results may be missing while the records load', async () => {
+    const app = await openSearch();
+
+    act(() => app.session.search.status.setState({ isLoading: true }));
+
+    expect(await screen.findByText(/^Loading older items/)).toBeOnTheScreen();
+  });
+
   it('shows the progress of a large backlog', async () => {
     const app = await openSearch();
 

@@ -3,7 +3,6 @@ import { createNodeSqlService } from '@waxwing/dev/fakes/nodeSql';
 import { beforeEach, describe, expect, it } from 'vitest';
 import type { SqlDatabase } from '../services';
 import { createTables, findRowids, readHits, replaceEntries } from './indexTables';
-import { buildMatchExpression } from './matchExpression';
 import { ATTACHMENT_TAG, getAuthorTag, getLabelTag, type SearchDocument } from './searchDocument';
 
 const NAMED_RECORDS = {
@@ -27,12 +26,7 @@ function indexDocuments(documents: Record<string, Partial<SearchDocument>>): Pro
 }
 
 async function findIds(text: string): Promise<string[]> {
-  const query = parseQuery(text);
-  const rowids = await findRowids(
-    database,
-    { ...query, matchExpression: buildMatchExpression(query, NAMED_RECORDS) },
-    50,
-  );
+  const rowids = await findRowids(database, parseQuery(text), NAMED_RECORDS, 50);
   return (await readHits(database, 'mail', rowids.mail)).map(({ id }) => id);
 }
 
@@ -54,6 +48,19 @@ describe('matching', () => {
     await indexDocuments({ match: { text }, other: { text: 'unrelated' } });
 
     expect(await findIds(queryText)).toEqual(['match']);
+  });
+
+  it.each([2, 12, 13, 40])('finds each of %i words that start with a long prefix', async (wordCount) => {
+    const words = Array.from({ length: wordCount }, (_, index) => `report${index || ''}`);
+    await indexDocuments(Object.fromEntries([...words, 'repose'].map((text) => [text, { text }])));
+
+    expect((await findIds('report')).sort()).toEqual(words.sort());
+  });
+
+  it('completes a long prefix with a letter outside ASCII', async () => {
+    await indexDocuments({ match: { text: 'встречаемся' }, other: { text: 'встретить' } });
+
+    expect(await findIds('встреч')).toEqual(['match']);
   });
 
   it('does not find a Japanese word in its scattered characters', async () => {
@@ -83,6 +90,15 @@ describe('operators', () => {
     await indexDocuments({ sent: { recipients: 'amir@khan.example' }, received: { sender: 'Amir Khan' } });
 
     expect([await findIds('from:amir'), await findIds('to:amir')]).toEqual([['received'], ['sent']]);
+  });
+
+  it('completes a long prefix only in the field of its operator', async () => {
+    await indexDocuments({
+      sent: { recipients: 'amir@partners.example' },
+      mention: { text: 'amir partnership' },
+    });
+
+    expect(await findIds('to:amir@partner')).toEqual(['sent']);
   });
 
   it('finds what a member wrote by their current name', async () => {

@@ -1,27 +1,26 @@
 import { SECOND_MS } from '@waxwing/core/limits';
+import type { SearchQuery } from '@waxwing/core/search/query';
 import { foldForSearch } from '@waxwing/core/search/tokens';
 import type { SqlDatabase, SqlValue } from '../services';
+import { buildMatchExpression, type Completions, type NamedRecords } from './matchExpression';
 import { SEARCH_KINDS, type SearchDocument, type SearchKind } from './searchDocument';
 
 /** Increase it when the tables, the folding or the indexed fields change. The index then rebuilds. */
-export const INDEX_FORMAT_VERSION = 1;
+export const INDEX_FORMAT_VERSION = 2;
 
 // A rowid is the item's time in seconds followed by a sequence number, within JavaScript's 53 bits. FTS5
 // yields rows in rowid order, so the newest results need no sort and a date is a rowid range.
 const ROWIDS_PER_SECOND = 2 ** 19;
 const MAX_SECONDS = 2 ** 34 - 1;
 
+const INDEXED_PREFIX_LENGTHS = [1, 2, 3, 4];
+const MAX_COMPLETION_COUNT = 12;
+
 export interface IndexEntry {
   id: string;
   /** Changes whenever the document does. */
   version: string;
   document: SearchDocument;
-}
-
-export interface IndexQuery {
-  matchExpression: string;
-  startAt: number | null;
-  endAt: number | null;
 }
 
 export interface SearchHit {
@@ -41,11 +40,13 @@ export function createTables(database: SqlDatabase): Promise<void> {
       CREATE TABLE ${kind}_texts (rowid INTEGER PRIMARY KEY, text TEXT NOT NULL);
       CREATE VIRTUAL TABLE ${kind}_tokens USING fts5(
         title, text, keywords, sender, recipients,
-        content = '', contentless_delete = 1, tokenize = 'ascii', prefix = '1 2 3 4'
+        content = '', contentless_delete = 1, tokenize = 'ascii', prefix = '${INDEXED_PREFIX_LENGTHS.join(' ')}'
       );`,
   );
   return database.execute(
-    `BEGIN; ${statements.join('')} PRAGMA user_version = ${INDEX_FORMAT_VERSION}; COMMIT;`,
+    `BEGIN; ${statements.join('')}
+     CREATE VIRTUAL TABLE mail_vocabulary USING fts5vocab(mail_tokens, instance);
+     PRAGMA user_version = ${INDEX_FORMAT_VERSION}; COMMIT;`,
   );
 }
 
@@ -134,35 +135,76 @@ export async function replaceEntries(
   await database.execute('COMMIT');
 }
 
-/** The rowids of up to `limit` matches of each kind, newest first. */
-export function findRowids(
-  database: SqlDatabase,
-  { matchExpression, startAt, endAt }: IndexQuery,
-  limit: number,
-): Promise<Record<SearchKind, number[]>> {
-  const conditions = [
-    `rowid >= ${getFirstRowid(startAt ?? 0)}`,
-    ...(endAt === null ? [] : [`rowid < ${getFirstRowid(endAt)}`]),
-  ].join(' AND ');
-  const columns = SEARCH_KINDS.map((kind) => {
-    const source = matchExpression === '' ? `${kind}_entries` : `${kind}_tokens(?2)`;
-    return `'${kind}', (SELECT json_group_array(rowid ORDER BY rowid DESC) FROM (
-      SELECT rowid FROM ${source} WHERE ${conditions} ORDER BY rowid DESC LIMIT ?1))`;
-  });
-  const parameters = matchExpression === '' ? [limit] : [limit, matchExpression];
-  return queryJson(database, `json_object(${columns.join(', ')})`, parameters);
+/**
+ * For a prefix without an index, FTS5 merges every occurrence before it yields the first row, whereas it
+ * reads whole tokens lazily. Only mail has enough text for that to matter. Each completion costs one seek.
+ */
+async function findMailCompletions(database: SqlDatabase, query: SearchQuery): Promise<Completions> {
+  const selectFirstFrom = (start: string): string =>
+    `SELECT term FROM mail_vocabulary WHERE term BETWEEN ${start} AND ?1 || char(0x10ffff) LIMIT 1`;
+  const completions = new Map<string, string[]>();
+  for (const { tokens, isPrefix } of [...query.phrases, ...query.senders, ...query.recipients]) {
+    const prefix = tokens.at(-1) ?? '';
+    if (!isPrefix || INDEXED_PREFIX_LENGTHS.includes(prefix.length)) continue;
+    const foundTokens = await queryJson<string[]>(
+      database,
+      `WITH RECURSIVE found(token) AS (
+         SELECT (${selectFirstFrom('?1')}) UNION ALL
+         SELECT (${selectFirstFrom('token || char(1)')}) FROM found WHERE token NOT NULL LIMIT ?2
+       ) SELECT json_group_array(token) FROM found WHERE token NOT NULL`,
+      [prefix, MAX_COMPLETION_COUNT + 1],
+    );
+    if (foundTokens.length <= MAX_COMPLETION_COUNT) completions.set(prefix, foundTokens);
+  }
+  return completions;
 }
 
-export function readHits(
+/** The rowids of up to `limit` matches of each kind, newest first. */
+export async function findRowids(
+  database: SqlDatabase,
+  query: SearchQuery,
+  namedRecords: NamedRecords,
+  limit: number,
+): Promise<Record<SearchKind, number[]>> {
+  const expression = buildMatchExpression(query, namedRecords);
+  const mailExpression = buildMatchExpression(
+    query,
+    namedRecords,
+    await findMailCompletions(database, query),
+  );
+  const conditions = [
+    'TRUE',
+    ...(query.startAt === null ? [] : [`rowid >= ${getFirstRowid(query.startAt)}`]),
+    ...(query.endAt === null ? [] : [`rowid < ${getFirstRowid(query.endAt)}`]),
+  ].join(' AND ');
+  const columns = SEARCH_KINDS.map((kind) => {
+    const source = expression === '' ? `${kind}_entries` : `${kind}_tokens(${kind === 'mail' ? '?2' : '?3'})`;
+    return `'${kind}', (SELECT json_group_array(rowid) FROM (
+      SELECT rowid FROM ${source} WHERE ${conditions} ORDER BY rowid DESC LIMIT ?1))`;
+  });
+  const parameters = expression === '' ? [limit] : [limit, mailExpression, expression];
+  const rowids = await queryJson<Record<SearchKind, number[]>>(
+    database,
+    `json_object(${columns.join(', ')})`,
+    parameters,
+  );
+  // An aggregate has no guaranteed order, and ordering it in SQLite costs a temporary table.
+  for (const kind of SEARCH_KINDS) rowids[kind].sort((first, second) => second - first);
+  return rowids;
+}
+
+/** Newest first. */
+export async function readHits(
   database: SqlDatabase,
   kind: SearchKind,
   rowids: readonly number[],
 ): Promise<SearchHit[]> {
-  return queryJson(
+  const rows = await queryJson<[rowid: number, id: string, text: string][]>(
     database,
-    `SELECT json_group_array(json_object('id', id, 'text', text) ORDER BY entry.rowid DESC)
+    `SELECT json_group_array(json_array(entry.rowid, id, text))
      FROM ${kind}_entries AS entry JOIN ${kind}_texts AS texts ON texts.rowid = entry.rowid
      WHERE entry.rowid IN (SELECT value FROM json_each(?))`,
     [JSON.stringify(rowids)],
   );
+  return rows.sort(([first], [second]) => second - first).map(([, id, text]) => ({ id, text }));
 }

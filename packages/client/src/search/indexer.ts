@@ -15,6 +15,8 @@ const MAX_BATCH_READ_MS = 12;
 const STATUS_INTERVAL_MS = 500;
 
 export interface IndexStatus {
+  /** Stored records are still loading after a start, and a result shows only once its record has. */
+  isLoading: boolean;
   /** Items that wait to be indexed. */
   pendingCount: number;
   /** Items indexed since the index was last current. */
@@ -54,6 +56,7 @@ export function startIndexer(context: SessionContext, sources: Record<SearchKind
     state: 'loading',
   }));
   const status = createStore<IndexStatus>(() => ({
+    isLoading: true,
     pendingCount: 0,
     indexedCount: 0,
     isCurrent: false,
@@ -78,6 +81,7 @@ export function startIndexer(context: SessionContext, sources: Record<SearchKind
     if (isCurrent) indexedCount = 0;
     publishedAt = Date.now();
     status.setState(({ revision }) => ({
+      isLoading: queues.some(({ state }) => state === 'loading'),
       pendingCount,
       indexedCount,
       isCurrent,
@@ -190,6 +194,7 @@ export function startIndexer(context: SessionContext, sources: Record<SearchKind
       requestIndexing();
     });
     queue.state = 'unchecked';
+    publishStatus();
     requestIndexing();
   }
 

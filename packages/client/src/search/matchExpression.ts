@@ -12,6 +12,9 @@ export interface NamedRecords {
   labels: readonly { id: string; name: string }[];
 }
 
+/** Every indexed token that starts with a prefix, by that prefix. */
+export type Completions = ReadonlyMap<string, readonly string[]>;
+
 /** Replaces `me` in `from:me` and `to:me` with the member's address. */
 export function resolveOwnAddress(query: SearchQuery, ownAddress: string): SearchQuery {
   const ownTokens = splitIntoTokens(ownAddress);
@@ -27,16 +30,18 @@ export function resolveOwnAddress(query: SearchQuery, ownAddress: string): Searc
 }
 
 /** A token has no ASCII punctuation, and inside quotes FTS5 reads no keyword, so input stays text. */
-function quotePhrase({ tokens, isPrefix }: Phrase): string {
-  return `"${tokens.join(' ')}"${isPrefix ? '*' : ''}`;
+function quotePhrase({ tokens, isPrefix }: Phrase, completions: Completions): string {
+  const lastTokens = isPrefix ? completions.get(tokens.at(-1) ?? '') : undefined;
+  if (!lastTokens?.length) return `"${tokens.join(' ')}"${isPrefix ? '*' : ''}`;
+  return `(${lastTokens.map((token) => `"${[...tokens.slice(0, -1), token].join(' ')}"`).join(' OR ')})`;
 }
 
-function buildSenderExpression(phrase: Phrase, members: readonly Person[]): string {
+function buildSenderExpression(phrase: Phrase, members: readonly Person[], completions: Completions): string {
   const isMatch = createMatcher([phrase]);
   const authorTags = members
     .filter(({ displayName, email }) => isMatch(`${displayName} ${email}`))
     .map(({ id }) => `"${getAuthorTag(id)}"`);
-  return `(${[`sender:${quotePhrase(phrase)}`, ...authorTags].join(' OR ')})`;
+  return `(${[`sender:${quotePhrase(phrase, completions)}`, ...authorTags].join(' OR ')})`;
 }
 
 function buildLabelExpression(phrase: Phrase, labels: NamedRecords['labels']): string {
@@ -47,11 +52,15 @@ function buildLabelExpression(phrase: Phrase, labels: NamedRecords['labels']): s
 }
 
 /** The FTS5 expression for everything but the dates. It is empty for a query of dates alone. */
-export function buildMatchExpression(query: SearchQuery, { members, labels }: NamedRecords): string {
+export function buildMatchExpression(
+  query: SearchQuery,
+  { members, labels }: NamedRecords,
+  completions: Completions = new Map(),
+): string {
   return [
-    ...query.phrases.map(quotePhrase),
-    ...query.senders.map((phrase) => buildSenderExpression(phrase, members)),
-    ...query.recipients.map((phrase) => `recipients:${quotePhrase(phrase)}`),
+    ...query.phrases.map((phrase) => quotePhrase(phrase, completions)),
+    ...query.senders.map((phrase) => buildSenderExpression(phrase, members, completions)),
+    ...query.recipients.map((phrase) => `recipients:${quotePhrase(phrase, completions)}`),
     ...query.labels.map((phrase) => buildLabelExpression(phrase, labels)),
     ...(query.hasAttachment ? [`"${ATTACHMENT_TAG}"`] : []),
   ].join(' AND ');

@@ -4,7 +4,6 @@ import { buildTextArbitrary, PROPERTY_OPTIONS } from '@waxwing/dev/testing/arbit
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { createTables, findRowids } from './indexTables';
-import { buildMatchExpression } from './matchExpression';
 
 const MEMBERS = [{ id: 'member-1', displayName: 'Dana Whitfield', email: 'dana@alder.example' }];
 
@@ -46,12 +45,7 @@ describe('any typed query', () => {
 
     await fc.assert(
       fc.asyncProperty(queryTextArbitrary, async (text) => {
-        const query = parseQuery(text);
-        const rowids = await findRowids(
-          database,
-          { ...query, matchExpression: buildMatchExpression(query, { members: MEMBERS, labels: [] }) },
-          50,
-        );
+        const rowids = await findRowids(database, parseQuery(text), { members: MEMBERS, labels: [] }, 50);
         expect(Object.values(rowids).flat()).toEqual([]);
       }),
       { ...PROPERTY_OPTIONS, numRuns: 300 },

@@ -3,7 +3,7 @@ import { metadataQuerySchema, type SearchQuery } from '@waxwing/core/search/quer
 import type { SessionContext } from '../sessionContext';
 import { startIndexer, type Indexer } from './indexer';
 import { findRowids, readHits, type SearchHit } from './indexTables';
-import { buildMatchExpression, resolveOwnAddress } from './matchExpression';
+import { resolveOwnAddress } from './matchExpression';
 import { SEARCH_KINDS, type SearchKind } from './searchDocument';
 import { createSearchSources, type SearchedFeatures } from './searchSources';
 
@@ -47,13 +47,13 @@ export function createSearchFeature(context: SessionContext & SearchedFeatures):
   }
 
   function findOnDevice(query: SearchQuery, options: SearchOptions): Promise<ResultGroup[]> {
-    const matchExpression = buildMatchExpression(resolveQuery(query), {
+    const namedRecords = {
       members: query.senders.length > 0 ? members.getAll() : [],
       labels: labels.getAll(),
-    });
+    };
     return runOnIndex(async (database) => {
       const rowidLimit = Math.max(MAX_EXACT_COUNT, options.limit) + 1;
-      const rowids = await findRowids(database, { ...query, matchExpression }, rowidLimit);
+      const rowids = await findRowids(database, resolveQuery(query), namedRecords, rowidLimit);
       const groups: ResultGroup[] = [];
       for (const kind of SEARCH_KINDS.filter((candidate) => rowids[candidate].length > 0)) {
         const isRead = options.kind === null || options.kind === kind;
