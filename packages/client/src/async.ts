@@ -37,18 +37,28 @@ export function getBackoffMs(failureCount: number, maxBackoffMs = 5 * MINUTE_MS)
   return Math.min(SECOND_MS * 2 ** (failureCount - 1), maxBackoffMs);
 }
 
+/** Checks `predicate` now, and after each change of one of `stores`. */
+export function waitForStores(
+  stores: readonly { subscribe(listener: () => void): () => void }[],
+  predicate: () => boolean,
+): Promise<void> {
+  return new Promise((resolve) => {
+    if (predicate()) return resolve();
+    const unsubscribers = stores.map((store) =>
+      store.subscribe(() => {
+        if (!predicate()) return;
+        for (const unsubscribe of unsubscribers) unsubscribe();
+        resolve();
+      }),
+    );
+  });
+}
+
 export function waitForState<State>(
   store: StoreApi<State>,
   predicate: (state: State) => boolean,
 ): Promise<void> {
-  return new Promise((resolve) => {
-    if (predicate(store.getState())) return resolve();
-    const unsubscribe = store.subscribe((state) => {
-      if (!predicate(state)) return;
-      unsubscribe();
-      resolve();
-    });
-  });
+  return waitForStores([store], () => predicate(store.getState()));
 }
 
 /** Rejects with `offline` after `timeoutMs`. The request itself continues, so it must be idempotent. */

@@ -1,4 +1,4 @@
-import type { ThreadSelection } from '@waxwing/client/mail/mailActions';
+import type { ThreadSelection } from '@waxwing/client/mail/mailEditor';
 import { useToast } from '@waxwing/ui';
 import TagIcon from 'lucide-react-native/icons/tag';
 import { useState, type ReactElement } from 'react';

@@ -1,4 +1,5 @@
-import type { MoveTarget, ThreadSelection } from '@waxwing/client/mail/mailActions';
+import type { MoveTarget } from '@waxwing/client/mail/mailActions';
+import type { ThreadSelection } from '@waxwing/client/mail/mailEditor';
 import type { MailScope } from '@waxwing/client/mail/threadIndex';
 import { useDialogs, useToast, type IconComponent, type SheetAction } from '@waxwing/ui';
 import FolderInput from 'lucide-react-native/icons/folder-input';

@@ -78,8 +78,7 @@ export function createBodyStore(context: MailContext, messages: Collection<MailM
     draft: DraftContent,
     readQuoted: (messageId: string) => Promise<MailBody | null>,
   ): Promise<MailBody> {
-    await messages.waitUntilLoaded();
-    const quoted = draft.quote && messages.get(draft.quote.messageId);
+    const quoted = draft.quote && (await messages.waitForRecord(draft.quote.messageId));
     return buildOutgoingBody(draft, (quoted && (await readQuoted(quoted.id))?.bodyHtml) ?? null);
   }
 

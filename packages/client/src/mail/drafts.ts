@@ -81,8 +81,7 @@ export function createDrafts(
   }
 
   async function requireMessage(messageId: string): Promise<MailMessage> {
-    if (!messages.get(messageId)) await messages.waitUntilLoaded();
-    const message = messages.get(messageId);
+    const message = await messages.waitForRecord(messageId);
     if (!message) throw new AppError('not-found', `messageId ${messageId} is not on this device`);
     return message;
   }

@@ -4,15 +4,10 @@ import type { MailFolder, MailMessage } from '@waxwing/core/mail/schema';
 import { z } from 'zod';
 import type { Collection } from '../sync/collection';
 import type { MailContext } from './mailContext';
-import { getListKey, getShownMessages, isInScope, type MailScope, type ThreadIndex } from './threadIndex';
+import type { MailEditor, MessageEdit, ThreadSelection } from './mailEditor';
+import { getFolderMessages, type ThreadIndex } from './threadIndex';
 
 export type MoveTarget = Extract<MailFolder, 'inbox' | 'archive' | 'spam' | 'trash'>;
-
-/** Threads as one folder lists them. */
-export interface ThreadSelection {
-  folder: MailScope;
-  threadIds: readonly string[];
-}
 
 export interface MoveResult {
   /** Drafts and queued messages stay where they are. */
@@ -33,7 +28,6 @@ export interface MailActions {
   emptyFolder(folder: 'trash' | 'spam'): Promise<void>;
 }
 
-type ThreadScope = 'folder' | 'shown';
 type Flags = Partial<Pick<MailMessage, 'folder' | 'read' | 'starred' | 'labelIds'>>;
 
 /** One's own messages return to Sent, and are never spam. */
@@ -47,58 +41,35 @@ function getDestination({ status, folder }: MailMessage, target: MoveTarget): Ma
 export function createMailActions(
   { api, sync, blobs }: MailContext,
   messages: Collection<MailMessage>,
-  { lists, messagesByThread }: ThreadIndex,
+  index: ThreadIndex,
+  { editMessages, editThreads, getNewestMessages }: MailEditor,
 ): MailActions {
   const enqueueDeletion = sync.defineAction('deleteMail', z.array(z.string()), (messageIds) =>
     api.callOperation('deleteMail', { messageIds }),
   );
 
-  /** One list per thread: the messages in the selection's folder, or all that the opened thread shows. */
-  function getLoadedThreads({ folder, threadIds }: ThreadSelection, scope: ThreadScope): MailMessage[][] {
-    return threadIds.map((threadId) => {
-      const thread = messagesByThread.getGroup(threadId).filter(({ id }) => messages.get(id));
-      return scope === 'shown'
-        ? getShownMessages(thread, folder)
-        : thread.filter((message) => isInScope(message, folder));
-    });
-  }
-
-  async function getThreads(selection: ThreadSelection, scope: ThreadScope): Promise<MailMessage[][]> {
-    await messages.waitUntilLoaded();
-    return getLoadedThreads(selection, scope);
-  }
-
-  /**
-   * A large account loads for seconds after a start. The loaded messages change at once, so that the list
-   * answers, and the rest of their threads once it has loaded. Resolves with the messages as they were.
-   */
-  async function updateWholeThreads(
-    selection: ThreadSelection,
-    scope: ThreadScope,
-    needsUpdate: (message: MailMessage) => boolean,
-    getFlags: (message: MailMessage) => Flags,
-  ): Promise<MailMessage[]> {
-    const wasLoaded = messages.status.getState().isLoaded;
-    const loaded = getLoadedThreads(selection, scope).flat().filter(needsUpdate);
-    await updateMessages(loaded, getFlags);
-    if (wasLoaded) return loaded;
-    const remaining = (await getThreads(selection, scope)).flat().filter(needsUpdate);
-    await updateMessages(remaining, getFlags);
-    return [...loaded, ...remaining];
-  }
-
   function updateMessages(
     targets: readonly MailMessage[],
     getFlags: (message: MailMessage) => Flags,
   ): Promise<void> {
-    const existing = targets.filter(({ id }) => messages.get(id));
-    return sync.commit(existing.map((message) => messages.buildUpdate(message.id, getFlags(message))));
+    return sync.commit(targets.map((message) => messages.buildUpdate(message.id, getFlags(message))));
   }
 
-  async function deleteMessages(messageIds: readonly string[]): Promise<void> {
-    await messages.waitUntilLoaded();
-    for (const batch of splitIntoBatches(messageIds, MAX_DELETED_MESSAGE_COUNT)) {
-      const deleted = batch.flatMap((id) => messages.get(id) ?? []);
+  async function setThreadsFlag(
+    selection: ThreadSelection,
+    scope: 'newest' | 'shown',
+    name: 'read' | 'starred',
+    value: boolean,
+  ): Promise<void> {
+    const isTarget = (message: MailMessage): boolean => message[name] !== value;
+    const apply: MessageEdit['apply'] = (targets) => updateMessages(targets, () => ({ [name]: value }));
+    if (scope === 'newest') await apply((await getNewestMessages(selection)).filter(isTarget));
+    else await editThreads(selection, scope, { isTarget, apply });
+  }
+
+  async function deleteLoadedMessages(targets: readonly MailMessage[]): Promise<void> {
+    for (const batch of splitIntoBatches(targets, MAX_DELETED_MESSAGE_COUNT)) {
+      const deleted = batch.flatMap(({ id }) => messages.get(id) ?? []);
       if (deleted.length === 0) continue;
       const changes = deleted.map(({ id }) => messages.buildDelete(id));
       await enqueueDeletion(
@@ -110,68 +81,48 @@ export function createMailActions(
     }
   }
 
-  async function deleteThreads(selection: ThreadSelection): Promise<void> {
-    await deleteMessages((await getThreads(selection, 'folder')).flat().map(({ id }) => id));
-  }
-
   return {
-    deleteMessages,
-    deleteThreads,
-
     async moveThreads(selection, target) {
       const staysInSent = ({ folder }: MailMessage): boolean =>
         selection.folder === 'labelled' && folder === 'sent' && target !== 'trash';
-      const moved = await updateWholeThreads(
-        selection,
-        // Trash takes the whole conversation. Archiving leaves one's own replies in Sent.
-        target === 'trash' ? 'shown' : 'folder',
-        (message) => getDestination(message, target) !== message.folder && !staysInSent(message),
-        (message) => ({ folder: getDestination(message, target) }),
-      );
-      return { movedCount: moved.length, undo: () => updateMessages(moved, ({ folder }) => ({ folder })) };
+      // Trash takes the whole conversation. Archiving leaves one's own replies in Sent.
+      const { editedCount, undo } = await editThreads(selection, target === 'trash' ? 'shown' : 'folder', {
+        isTarget: (message) => getDestination(message, target) !== message.folder && !staysInSent(message),
+        apply: (targets) =>
+          updateMessages(targets, (message) => ({ folder: getDestination(message, target) })),
+      });
+      return {
+        movedCount: editedCount,
+        undo: () => undo(({ id, folder }) => messages.buildUpdate(id, { folder })),
+      };
     },
 
-    async setThreadsRead(selection, read) {
-      if (read) {
-        await updateWholeThreads(
-          selection,
-          'shown',
-          (message) => !message.read,
-          () => ({ read }),
-        );
-        return;
-      }
-      const newestMessages = (await getThreads(selection, 'folder')).flatMap((thread) => thread.slice(-1));
-      await updateMessages(
-        newestMessages.filter((message) => message.read),
-        () => ({ read }),
-      );
-    },
+    setThreadsRead: (selection, read) => setThreadsFlag(selection, read ? 'shown' : 'newest', 'read', read),
 
-    async setThreadsStarred(selection, starred) {
-      const threads = await getThreads(selection, starred ? 'folder' : 'shown');
-      const candidates = threads.flatMap((thread) => (starred ? thread.slice(-1) : thread));
-      await updateMessages(
-        candidates.filter((message) => message.starred !== starred),
-        () => ({ starred }),
-      );
-    },
+    setThreadsStarred: (selection, starred) =>
+      setThreadsFlag(selection, starred ? 'newest' : 'shown', 'starred', starred),
 
     async setThreadsLabel(selection, labelId, isApplied) {
-      const targets = (await getThreads(selection, 'shown'))
-        .flat()
-        .filter(({ status, labelIds }) => status !== 'draft' && labelIds.includes(labelId) !== isApplied);
-      await updateMessages(targets, ({ labelIds }) => ({
-        labelIds: isApplied ? [...labelIds, labelId] : labelIds.filter((id) => id !== labelId),
-      }));
+      await editThreads(selection, 'shown', {
+        isTarget: ({ status, labelIds }) => status !== 'draft' && labelIds.includes(labelId) !== isApplied,
+        apply: (targets) =>
+          updateMessages(targets, ({ labelIds }) => ({
+            labelIds: isApplied ? [...labelIds, labelId] : labelIds.filter((id) => id !== labelId),
+          })),
+      });
+    },
+
+    async deleteThreads(selection) {
+      await editThreads(selection, 'folder', { apply: deleteLoadedMessages });
+    },
+
+    async deleteMessages(messageIds) {
+      const loaded = await Promise.all(messageIds.map(messages.waitForRecord));
+      await deleteLoadedMessages(loaded.flatMap((message) => message ?? []));
     },
 
     async emptyFolder(folder) {
-      await messages.waitUntilLoaded();
-      await deleteThreads({
-        folder,
-        threadIds: lists.getGroup(getListKey(folder, 'all')).map(({ threadId }) => threadId),
-      });
+      await editMessages(() => getFolderMessages(index, folder), { apply: deleteLoadedMessages });
     },
   };
 }

@@ -7,6 +7,7 @@ import { createBodyStore, type BodyStore } from './bodyStore';
 import { createDrafts, type Drafts } from './drafts';
 import { createMailActions, type MailActions } from './mailActions';
 import type { MailContext } from './mailContext';
+import { createMailEditor } from './mailEditor';
 import { createMailIndexes, type MailIndexes } from './mailIndexes';
 import { createMessageCollection } from './messageCollection';
 import { createAliases, type Aliases } from './organizing/aliases';
@@ -41,6 +42,7 @@ export function createMailFeature(context: MailContext): MailFeature {
   const { connection, sync } = context;
   const messages = createMessageCollection(context);
   const indexes = createMailIndexes(context, messages);
+  const editor = createMailEditor(context, messages, indexes);
   const bodies = createBodyStore(context, messages);
   const aliases = createAliases(context);
   const rules = createRules(context, messages, indexes);
@@ -50,8 +52,8 @@ export function createMailFeature(context: MailContext): MailFeature {
 
   return {
     ...indexes,
-    ...createMailActions(context, messages, indexes),
-    ...createSnooze(context, messages, indexes),
+    ...createMailActions(context, messages, indexes, editor),
+    ...createSnooze(context, messages, indexes, editor),
     messages,
     bodies,
     drafts,

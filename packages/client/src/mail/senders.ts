@@ -71,7 +71,7 @@ export function createSenders(
       if (!message.isAuthenticated)
         throw new AppError('no-access', `The sender of messageId ${message.id} is not authenticated`);
       const contactId = await addToContacts(message);
-      await messages.waitUntilLoaded();
+      await messages.waitForRecord(message.id);
       await enqueueRecheck(message.fromAddr, {
         description: `Trust ${message.fromAddr}`,
         changes: [messages.buildUpdate(message.id, { phishFlag: false, phishWarning: null })],

@@ -1,6 +1,7 @@
 import { KB } from '@waxwing/core/limits';
 import { nodeCrypto as crypto } from '@waxwing/functions/services/nodeCrypto';
 import { describe, expect, it } from 'vitest';
+import { createConfirmedRecords } from '../sync/confirmedRecords';
 import { createEncryptedStorage } from './encryptedStorage';
 import { createSegmentStore } from './segmentStore';
 
@@ -151,5 +152,75 @@ describe('segment store', () => {
     disk.values.delete('member/notes/1');
 
     await expect(disk.openSegments()).rejects.toMatchObject({ code: 'decryption-failed' });
+  });
+
+  it('is empty after a damaged store is cleared', async () => {
+    const disk = createDisk();
+    await fillSegments(disk, 200);
+    disk.values.delete('member/notes/1');
+    const segments = createSegmentStore(disk.openStorage(), 'notes');
+    await expect(segments.load()).rejects.toMatchObject({ code: 'decryption-failed' });
+
+    segments.clear();
+    await segments.flush();
+
+    expect((await disk.openSegments()).getIds()).toEqual([]);
+  });
+});
+
+describe('a write before the records have loaded', () => {
+  function openRecords(disk) {
+    const options = { definition: { name: 'notes' }, storage: disk.openStorage(), onChange: () => undefined };
+    return createConfirmedRecords(options);
+  }
+
+  async function loadRecords(disk) {
+    const records = openRecords(disk);
+    await records.load();
+    return records;
+  }
+
+  /** 200 records at revision 1, in several segments. */
+  async function createFilledDisk() {
+    const disk = createDisk();
+    const record = { text: 'x'.repeat(KB) };
+    await openRecords(disk).applyVersions(
+      Array.from({ length: 200 }, (_, index) => ({ id: `id-${index}`, revision: 1, record })),
+    );
+    return disk;
+  }
+
+  it('is durable', async () => {
+    const disk = await createFilledDisk();
+
+    await openRecords(disk).applyVersions([{ id: 'id-3', revision: 2, record: { text: 'edited' } }]);
+
+    expect((await loadRecords(disk)).get('id-3')).toEqual({ text: 'edited' });
+  });
+
+  it('keeps the unloaded records', async () => {
+    const disk = await createFilledDisk();
+
+    await openRecords(disk).applyVersions([{ id: 'new', revision: 1, record: { text: 'new' } }]);
+
+    expect((await loadRecords(disk)).get('id-199')).toBeDefined();
+  });
+
+  it('is not undone by the load', async () => {
+    const records = openRecords(await createFilledDisk());
+    await records.applyVersions([{ id: 'id-3', revision: 2, record: { text: 'edited' } }]);
+
+    await records.load();
+
+    expect(records.get('id-3')).toEqual({ text: 'edited' });
+  });
+
+  it('removes a record that loads after its deletion', async () => {
+    const records = openRecords(await createFilledDisk());
+    await records.applyVersions([{ id: 'id-3', revision: 2, record: null }]);
+
+    await records.load();
+
+    expect(records.get('id-3')).toBeUndefined();
   });
 });

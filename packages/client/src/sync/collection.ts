@@ -3,7 +3,7 @@ import type { RecordFields, SyncedRecord } from '@waxwing/core/sync/document';
 import { doc, getDocFromServer } from 'firebase/firestore';
 import type { StoreApi } from 'zustand/vanilla';
 import { callFirebase } from '../api/firebaseErrors';
-import { waitForState } from '../async';
+import { waitForState, waitForStores } from '../async';
 import { createChangeBuilder, type ChangeBuilder, type CreateOptions } from './changeBuilder';
 import { toStoredDocument, type CollectionDefinition, type StoredDocument } from './collectionDefinition';
 import { createCollectionSync, type BackfillPosition, type CollectionStatus } from './collectionSync';
@@ -31,6 +31,8 @@ export interface Collection<Item extends SyncedRecord> extends RecordSource<Item
   /** Null before the first page of the first sync, and after its last. */
   getBackfillPosition(): BackfillPosition | null;
   waitUntilLoaded(): Promise<void>;
+  /** Resolves as soon as the record is in memory, or with undefined once the load has ended without it. */
+  waitForRecord(id: string): Promise<Item | undefined>;
   /** Resolves when the device holds everything that the server has, which needs a connection. */
   waitUntilSynced(): Promise<void>;
   /** As `waitUntilSynced`, but rejects with `offline` when syncing stops: a replay must not wait for that. */
@@ -92,22 +94,19 @@ export function createCollection<Item extends SyncedRecord>(
     return waitForState(sync.status, ({ isLoaded }) => isLoaded);
   }
 
-  async function applyVersions(versions: readonly RecordVersion<Item>[]): Promise<void> {
-    await waitUntilLoaded();
-    await confirmed.applyVersions(versions);
-  }
-
   async function enqueueChange(change: Change): Promise<void> {
     await queue.enqueue({ description: change.description, changes: [change] });
   }
 
-  /** At start-up a record can be edited, from a notification for example, before it is in memory. */
-  async function waitForRecord(id: string): Promise<void> {
-    if (records.get(id) === undefined) await waitUntilLoaded();
+  async function waitForRecord(id: string): Promise<Item | undefined> {
+    await waitForStores(
+      [records.store, sync.status],
+      () => records.get(id) !== undefined || sync.status.getState().isLoaded,
+    );
+    return records.get(id);
   }
 
   async function fetchRecord(id: string): Promise<Item | undefined> {
-    await waitUntilLoaded();
     const document = await fetchDocument(context, definition.name, id);
     // Without a document the record stays: a revocation or a tombstone says when to remove it.
     if (document === null) return undefined;
@@ -159,9 +158,10 @@ export function createCollection<Item extends SyncedRecord>(
     retrySync: sync.restart,
     getBackfillPosition: sync.getBackfillPosition,
     waitUntilLoaded,
+    waitForRecord,
     requireSynced,
     waitUntilSynced: () => waitForState(sync.status, ({ isComplete, isCurrent }) => isComplete && isCurrent),
   };
 
-  return { definition, collection, applyVersions, refreshRecords, stop: sync.stop };
+  return { definition, collection, applyVersions: confirmed.applyVersions, refreshRecords, stop: sync.stop };
 }

@@ -26,7 +26,10 @@ export interface RecordVersion<Item> {
 export interface ConfirmedRecords<Item> {
   load(): Promise<void>;
   get(id: string): Item | undefined;
-  /** Resolves when the versions are durable. */
+  /**
+   * Resolves when the versions are durable. It does not wait for `load`: a version that the server has
+   * just returned is at least as new as a stored one, and the listener repeats it after the load.
+   */
   applyVersions(versions: readonly RecordVersion<Item>[]): Promise<void>;
   applyDocuments(documents: readonly StoredDocument[]): Promise<void>;
   clear(): Promise<void>;
@@ -44,7 +47,7 @@ export function createConfirmedRecords<Item extends SyncedRecord>(
 ): ConfirmedRecords<Item> {
   const { definition, storage, logger, onChange } = options;
   const segments = createSegmentStore<Omit<RecordVersion<Item>, 'id'>>(storage, `records/${definition.name}`);
-  // Keeps a response that was already under way from restoring a removed record.
+  // Keeps a response that was already under way, or a segment that loads later, from restoring a removed record.
   const removedRevisions = new Map<string, number>();
 
   function isNewer({ id, revision, isProvisional }: Omit<RecordVersion<Item>, 'record'>): boolean {
@@ -75,6 +78,10 @@ export function createConfirmedRecords<Item extends SyncedRecord>(
   }
 
   function publishLoaded(ids: string[]): void {
+    for (const id of ids) {
+      const revision = removedRevisions.get(id);
+      if (revision !== undefined) applyVersion({ id, revision, record: null });
+    }
     // With the ids in front, a record's own id becomes the string that the maps hold as its key.
     shareEqualValues([ids, ...ids.flatMap((id) => segments.get(id)?.record ?? [])]);
     onChange(ids);
@@ -94,6 +101,7 @@ export function createConfirmedRecords<Item extends SyncedRecord>(
   }
 
   async function applyDocuments(documents: readonly StoredDocument[]): Promise<void> {
+    await segments.open();
     const newerDocuments = documents.filter(({ id, revision }) => isNewer({ id, revision }));
     const decoded: RecordVersion<Item>[] = [];
     let reportAt = Date.now() + REPORT_INTERVAL_MS;
@@ -111,14 +119,15 @@ export function createConfirmedRecords<Item extends SyncedRecord>(
   return {
     load: () => segments.load(publishLoaded),
     get: (id) => segments.get(id)?.record ?? undefined,
-    applyVersions(versions) {
+    async applyVersions(versions) {
+      await segments.open();
       onChange(applyInMemory(versions));
-      return segments.flush();
+      await segments.flush();
     },
     applyDocuments,
     clear() {
       const ids = segments.getIds();
-      for (const id of ids) segments.delete(id);
+      segments.clear();
       onChange(ids);
       return segments.flush();
     },

@@ -1,4 +1,4 @@
-import type { ThreadSelection } from '@waxwing/client/mail/mailActions';
+import type { ThreadSelection } from '@waxwing/client/mail/mailEditor';
 import { getLabelIds, getShownMessages } from '@waxwing/client/mail/threadIndex';
 import { getErrorMessage } from '@waxwing/core/errors';
 import type { MailLabel } from '@waxwing/core/mail/labels';

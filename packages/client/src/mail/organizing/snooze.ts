@@ -5,9 +5,10 @@ import { getSnoozeEndings } from '@waxwing/core/mail/snooze';
 import { z } from 'zod';
 import type { Collection } from '../../sync/collection';
 import type { Change } from '../../sync/mutation';
-import type { MoveResult, ThreadSelection } from '../mailActions';
+import type { MoveResult } from '../mailActions';
 import type { MailContext } from '../mailContext';
-import { getFolderMessages, isInScope, type ThreadIndex } from '../threadIndex';
+import type { MailEditor, ThreadSelection } from '../mailEditor';
+import { getFolderMessages, type ThreadIndex } from '../threadIndex';
 
 const CHECK_INTERVAL_MS = 30 * SECOND_MS;
 
@@ -22,6 +23,7 @@ export function createSnooze(
   { api, sync, connection, runInBackground, onStop }: MailContext,
   messages: Collection<MailMessage>,
   index: ThreadIndex,
+  { editThreads }: MailEditor,
 ): Snooze {
   // An action instead of a write, so that a late replay cannot undo what another device did since.
   const enqueueEnd = sync.defineAction('endSnoozes', z.number(), (endAt) =>
@@ -36,28 +38,25 @@ export function createSnooze(
     await enqueueEnd(0, { description: 'Snoozed mail', changes });
   }
 
-  async function snoozeThreads(
-    { folder, threadIds }: ThreadSelection,
-    snoozedUntil: number,
-  ): Promise<MoveResult> {
-    if (snoozedUntil > connection.getServerTime() + limits.scheduledSendMs)
-      throw new AppError('mail-schedule-too-far', `snoozedUntil ${snoozedUntil} is more than 30 days ahead`);
-    await messages.waitUntilLoaded();
-    const targets = threadIds
-      .flatMap(index.messagesByThread.getGroup)
-      .filter((message) => message.status === 'received' && isInScope(message, folder));
+  async function snoozeMessages(targets: readonly MailMessage[], snoozedUntil: number): Promise<void> {
     const changes = targets.map(({ id }) => messages.buildUpdate(id, { folder: 'snoozed', snoozedUntil }));
     await sync.commit(changes);
     await enqueueEnd(snoozedUntil, {
       description: 'Snoozed mail',
       dependencyKeys: changes.flatMap(({ dependencyKeys }) => dependencyKeys),
     });
+  }
+
+  async function snoozeThreads(selection: ThreadSelection, snoozedUntil: number): Promise<MoveResult> {
+    if (snoozedUntil > connection.getServerTime() + limits.scheduledSendMs)
+      throw new AppError('mail-schedule-too-far', `snoozedUntil ${snoozedUntil} is more than 30 days ahead`);
+    const { editedCount, undo } = await editThreads(selection, 'folder', {
+      isTarget: ({ status }) => status === 'received',
+      apply: (targets) => snoozeMessages(targets, snoozedUntil),
+    });
     const buildUndo = (message: MailMessage): Change =>
       messages.buildUpdate(message.id, { folder: message.folder, snoozedUntil: message.snoozedUntil });
-    return {
-      movedCount: targets.length,
-      undo: () => sync.commit(targets.filter(({ id }) => messages.get(id)).map(buildUndo)),
-    };
+    return { movedCount: editedCount, undo: () => undo(buildUndo) };
   }
 
   const timer = setInterval(() => runInBackground('Ending snoozes', endDueSnoozes), CHECK_INTERVAL_MS);
