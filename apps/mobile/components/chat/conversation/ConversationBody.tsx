@@ -18,7 +18,8 @@ import { useMarkRead } from './useMarkRead';
 import { useTimeline } from './useTimeline';
 import { useTimelineScroll } from './useTimelineScroll';
 
-const KEEP_POSITION = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
+const KEEP_POSITION = { startRenderingFromBottom: true };
+const FOLLOW_LATEST = { ...KEEP_POSITION, autoscrollToBottomThreshold: 0.2 };
 
 interface ConversationBodyProps {
   conversation: ConversationView;
@@ -91,9 +92,11 @@ export function ConversationBody({ conversation, initialMessageId }: Conversatio
             getItemType={({ kind }) => kind}
             renderItem={renderRow}
             initialScrollIndex={scroll.initialScrollIndex}
-            maintainVisibleContentPosition={KEEP_POSITION}
+            maintainVisibleContentPosition={timeline.hasLaterMessages ? KEEP_POSITION : FOLLOW_LATEST}
             onStartReached={timeline.showEarlierMessages}
             onStartReachedThreshold={1}
+            onEndReached={timeline.showLaterMessages}
+            onEndReachedThreshold={1}
             onScroll={scroll.handleScroll}
             keyboardDismissMode="interactive"
             keyboardShouldPersistTaps="handled"

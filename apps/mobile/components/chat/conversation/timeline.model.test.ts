@@ -4,6 +4,7 @@ import { describe, expect, it } from 'vitest';
 import {
   buildTimeline,
   getUnreadRange,
+  getWindowEnd,
   getWindowStart,
   type Notice,
   type TimelineRow,
@@ -85,6 +86,14 @@ describe('a long history', () => {
 
   it('extends to the first message', () => {
     expect(getWindowStart(messages, NOON + 30)).toBe(0);
+  });
+
+  it('ends a page after an old message', () => {
+    expect(getWindowEnd(messages, NOON + 30)).toBe(NOON + 91);
+  });
+
+  it('stays open to new messages once it reaches the latest', () => {
+    expect(getWindowEnd(messages, NOON + 49_990)).toBe(Infinity);
   });
 
   it('counts as unread only what arrived before the conversation opened', () => {

@@ -89,6 +89,11 @@ export function getWindowStart(messages: readonly ChatMessage[], time: number): 
   return messages[findFirstIndexAfter(messages, time) - PAGE_SIZE - 1]?.sentAt ?? 0;
 }
 
+/** Returns the time until which the timeline shows messages: a page after `time`, or Infinity for all. */
+export function getWindowEnd(messages: readonly ChatMessage[], time: number): number {
+  return messages[findFirstIndexAfter(messages, time) + PAGE_SIZE]?.sentAt ?? Infinity;
+}
+
 /** The messages that were unread when the conversation opened. Later ones do not move the divider. */
 export function getUnreadRange(
   incoming: readonly ChatMessage[],

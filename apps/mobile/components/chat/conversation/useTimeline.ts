@@ -2,17 +2,26 @@ import { findFirstIndexAfter } from '@waxwing/core/chat/message';
 import { useCallback, useMemo, useState } from 'react';
 import { useGroup } from '../../../hooks/useRecords';
 import { useSession } from '../../../hooks/useSession';
-import { buildTimeline, getUnreadRange, getWindowStart, type TimelineRow } from './timeline.model';
+import {
+  buildTimeline,
+  getUnreadRange,
+  getWindowEnd,
+  getWindowStart,
+  type TimelineRow,
+} from './timeline.model';
 import { useNotices } from './useNotices';
 
 export interface Timeline {
   rows: TimelineRow[];
+  /** `rows` end before the latest message. */
+  hasLaterMessages: boolean;
   showEarlierMessages(): void;
-  /** Extends `rows` back to a message. */
-  includeMessage(messageId: string): void;
+  showLaterMessages(): void;
+  /** Replaces `rows` with those around a message, or with the latest for undefined. */
+  showMessage(messageId: string | undefined): void;
 }
 
-/** Builds rows for the latest messages only, so that a long history costs nothing until it is scrolled to. */
+/** Builds rows for a window of messages only, so that a long history costs nothing until it is scrolled to. */
 export function useTimeline(
   conversationId: string,
   isGroup: boolean,
@@ -27,34 +36,34 @@ export function useTimeline(
     openedAt: Math.max(connection.getServerTime(), incoming.at(-1)?.sentAt ?? 0),
   }));
 
-  const getStartFor = useCallback(
-    (messageId: string | undefined): number =>
-      getWindowStart(
-        chat.messagesByConversation.getGroup(conversationId),
-        chat.messages.get(messageId ?? '')?.sentAt ?? openedAt,
-      ),
-    [chat, conversationId, openedAt],
+  const getWindowAround = useCallback(
+    (messageId: string | undefined): { start: number; end: number } => {
+      const currentMessages = chat.messagesByConversation.getGroup(conversationId);
+      const time = chat.messages.get(messageId ?? '')?.sentAt ?? Number.MAX_SAFE_INTEGER;
+      return { start: getWindowStart(currentMessages, time), end: getWindowEnd(currentMessages, time) };
+    },
+    [chat, conversationId],
   );
-  const [windowStart, setWindowStart] = useState(() =>
-    getStartFor(initialMessageId ?? getUnreadRange(incoming, readUntil, openedAt)?.firstMessageId),
+  const [{ start, end }, setWindow] = useState(() =>
+    getWindowAround(initialMessageId ?? getUnreadRange(incoming, readUntil, openedAt)?.firstMessageId),
   );
 
   const rows = useMemo(
     () =>
       buildTimeline(
-        messages.slice(findFirstIndexAfter(messages, windowStart)),
-        notices.filter(({ time }) => time > windowStart),
+        messages.slice(findFirstIndexAfter(messages, start), findFirstIndexAfter(messages, end)),
+        notices.filter(({ time }) => time > start && time <= end),
         getUnreadRange(incoming, readUntil, openedAt),
       ),
-    [messages, incoming, notices, windowStart, readUntil, openedAt],
+    [messages, incoming, notices, start, end, readUntil, openedAt],
   );
 
   return {
     rows,
-    showEarlierMessages: () => setWindowStart((start) => getWindowStart(messages, start)),
-    includeMessage: useCallback(
-      (messageId) => setWindowStart((start) => Math.min(start, getStartFor(messageId))),
-      [getStartFor],
-    ),
+    hasLaterMessages: end < Infinity,
+    showEarlierMessages: () =>
+      setWindow((shown) => ({ ...shown, start: getWindowStart(messages, shown.start) })),
+    showLaterMessages: () => setWindow((shown) => ({ ...shown, end: getWindowEnd(messages, shown.end) })),
+    showMessage: useCallback((messageId) => setWindow(getWindowAround(messageId)), [getWindowAround]),
   };
 }

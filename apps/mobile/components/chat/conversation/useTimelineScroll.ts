@@ -21,7 +21,7 @@ export interface TimelineScroll {
 }
 
 export function useTimelineScroll(
-  { rows, includeMessage }: Timeline,
+  { rows, hasLaterMessages, showMessage }: Timeline,
   initialMessageId: string | undefined,
 ): TimelineScroll {
   const listRef = useRef<FlashListRef<TimelineRow>>(null);
@@ -34,7 +34,8 @@ export function useTimelineScroll(
     () => initialMessageId ?? (findRowIndex(UNREAD_ROW_KEY) === undefined ? '' : UNREAD_ROW_KEY),
   );
   const [highlightedMessageId, setHighlightedMessageId] = useState(initialMessageId);
-  const [isNearEnd, setIsNearEnd] = useState(true);
+  const [isNearLastRow, setIsNearLastRow] = useState(true);
+  const isNearEnd = isNearLastRow && !hasLaterMessages;
 
   useEffect(() => {
     if (highlightedMessageId === undefined) return undefined;
@@ -48,11 +49,18 @@ export function useTimelineScroll(
       setHighlightedMessageId(messageId);
       if (index >= 0)
         return void listRef.current?.scrollToIndex({ index, viewPosition: 0.4, animated: true });
-      includeMessage(messageId);
+      showMessage(messageId);
       setListKey(messageId);
     },
-    [includeMessage],
+    [showMessage],
   );
+
+  function scrollToLatest(): void {
+    if (!hasLaterMessages) return listRef.current?.scrollToEnd({ animated: true });
+    showMessage(undefined);
+    setListKey('');
+    setIsNearLastRow(true);
+  }
 
   return {
     listRef,
@@ -61,9 +69,9 @@ export function useTimelineScroll(
     highlightedMessageId,
     isNearEnd,
     scrollToMessage,
-    scrollToLatest: () => listRef.current?.scrollToEnd({ animated: true }),
+    scrollToLatest,
     handleScroll: ({ nativeEvent: { contentSize, contentOffset, layoutMeasurement } }) =>
-      setIsNearEnd(contentSize.height - contentOffset.y - layoutMeasurement.height < NEAR_END_DISTANCE),
+      setIsNearLastRow(contentSize.height - contentOffset.y - layoutMeasurement.height < NEAR_END_DISTANCE),
     // The keyboard and a growing composer shrink the list, which would hide the latest message.
     handleLayout({ nativeEvent: { layout } }) {
       const hasShrunk = layout.height < heightRef.current;

@@ -1,0 +1,163 @@
+import { screen } from '@testing-library/react-native';
+import { getDirectConversationId } from '@waxwing/core/chat/conversationId';
+import type { ChatMessage, MessageContent } from '@waxwing/core/chat/schema';
+import { buildEvent } from '@waxwing/dev/testing/calendar';
+import { buildContact } from '@waxwing/dev/testing/contacts';
+import { buildMailMessage } from '@waxwing/dev/testing/mailMessage';
+import { createTestApp, type TestApp } from '@waxwing/dev/testing/screens/testApp';
+import { buildTask } from '@waxwing/dev/testing/tasks';
+
+const TITLES = ['Item 1', 'Item 2', 'Item 3'];
+const EDITED_TITLE = 'Item 2 edited';
+
+const renderText = jest.spyOn(require('../../../packages/ui/src/base/Text'), 'Text');
+
+/** The title of each row that renders during `edit`, once per render. */
+async function listRowRenders(edit: () => Promise<void>): Promise<string[]> {
+  await screen.findByText('Item 3');
+  renderText.mockClear();
+  await edit();
+  return renderText.mock.calls
+    .flatMap(([{ children }]) => children)
+    .filter((text): text is string => typeof text === 'string' && text.startsWith('Item '));
+}
+
+function buildChatMessage({ members }: TestApp, peerId: string, id: string, text: string): ChatMessage {
+  const content: MessageContent = {
+    text,
+    attachments: [],
+    replyToId: null,
+    composedAt: 1,
+    editedAt: null,
+    isDeleted: false,
+  };
+  return {
+    id,
+    ownerId: 'maya',
+    readerIds: ['maya', peerId],
+    updatedAt: 1,
+    conversationId: getDirectConversationId('maya', peerId),
+    senderId: 'maya',
+    clientId: id,
+    sentAt: 1,
+    content,
+    authorKeyId: members.maya.keyId,
+  };
+}
+
+describe('an edit from another device renders one row, once', () => {
+  it('in the inbox', async () => {
+    const app = await createTestApp();
+    const { messages } = app.session.mail;
+    const records = TITLES.map((id) => buildMailMessage({ id, threadId: id, subject: id }));
+    await app.receiveRecords(messages, records);
+    await app.renderScreen('Home');
+
+    const renders = await listRowRenders(() =>
+      app.receiveRecords(messages, [{ ...records[1], subject: EDITED_TITLE }]),
+    );
+
+    expect(renders).toEqual([EDITED_TITLE]);
+  });
+
+  it('in Contacts', async () => {
+    const app = await createTestApp();
+    const { records } = app.session.contacts;
+    const contacts = TITLES.map((id) => buildContact({ id, name: id }));
+    await app.receiveRecords(records, contacts);
+    await app.renderScreen('Contacts');
+
+    const renders = await listRowRenders(() =>
+      app.receiveRecords(records, [{ ...contacts[1], name: EDITED_TITLE }]),
+    );
+
+    expect(renders).toEqual([EDITED_TITLE]);
+  });
+
+  it('in a task list', async () => {
+    const app = await createTestApp();
+    const { records } = app.session.tasks;
+    const tasks = TITLES.map((id) => buildTask({ id, title: id }));
+    await app.receiveRecords(records, tasks);
+    await app.renderScreen('TaskList', {});
+
+    const renders = await listRowRenders(() =>
+      app.receiveRecords(records, [{ ...tasks[1], title: EDITED_TITLE }]),
+    );
+
+    expect(renders).toEqual([EDITED_TITLE]);
+  });
+
+  it('in Notes', async () => {
+    const app = await createTestApp();
+    const { records, saveText } = app.session.notes;
+    for (const title of TITLES) await saveText(title, { title, bodyHtml: '' }, {});
+    await app.renderScreen('Notes');
+
+    const renders = await listRowRenders(() =>
+      app.receiveRecords(records, [{ ...records.get('Item 2'), isPinned: false }]),
+    );
+
+    expect(renders).toEqual(['Item 2']);
+  });
+
+  it('in Files', async () => {
+    const app = await createTestApp();
+    const { records, createFolder } = app.session.files;
+    for (const name of TITLES) await createFolder(name);
+    const folder = records.getAll().find(({ name }) => name === 'Item 2');
+    await app.renderScreen('Home', { screen: 'Files' });
+
+    const renders = await listRowRenders(() =>
+      app.receiveRecords(records, [{ ...folder, name: EDITED_TITLE }]),
+    );
+
+    expect(renders).toEqual([EDITED_TITLE]);
+  });
+
+  it('in the calendar', async () => {
+    const app = await createTestApp();
+    const { events } = app.session.calendar;
+    const records = TITLES.map((id) => buildEvent({ id, title: id, ownerId: 'maya', startAt: Date.now() }));
+    await app.receiveRecords(events, records);
+    await app.renderScreen('Home', { screen: 'Calendar' });
+
+    const renders = await listRowRenders(() =>
+      app.receiveRecords(events, [{ ...records[1], title: EDITED_TITLE }]),
+    );
+
+    expect(renders).toEqual([EDITED_TITLE]);
+  });
+
+  it('in the chat list', async () => {
+    const app = await createTestApp();
+    const { messages } = app.session.chat;
+    await app.receiveRecords(messages, [
+      buildChatMessage(app, 'dana', 'Item 2', 'Item 2'),
+      buildChatMessage(app, 'priya', 'Item 3', 'Item 3'),
+    ]);
+    await app.renderScreen('Home', { screen: 'Chat' });
+
+    const renders = await listRowRenders(() =>
+      app.receiveRecords(messages, [buildChatMessage(app, 'dana', 'Item 2', EDITED_TITLE)]),
+    );
+
+    expect(renders).toEqual([EDITED_TITLE]);
+  });
+
+  it('in a conversation', async () => {
+    const app = await createTestApp();
+    const { messages } = app.session.chat;
+    await app.receiveRecords(
+      messages,
+      TITLES.map((id) => buildChatMessage(app, 'dana', id, id)),
+    );
+    await app.renderScreen('Conversation', { memberId: 'dana' });
+
+    const renders = await listRowRenders(() =>
+      app.receiveRecords(messages, [buildChatMessage(app, 'dana', 'Item 2', EDITED_TITLE)]),
+    );
+
+    expect(renders).toEqual([EDITED_TITLE]);
+  });
+});
