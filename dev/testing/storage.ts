@@ -2,7 +2,7 @@ import { readdirSync, statSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
 import type { FileDirectory } from '@waxwing/client/services';
-import { addToUsage, getUsedBytes, readUsage } from '@waxwing/functions/blobs/storageUsage';
+import { addToUsage, getUsedBytes, loadUsage } from '@waxwing/functions/blobs/storageUsage';
 
 import type { TestBackend } from './testBackend';
 import type { MemberDevice } from './testDevice';
@@ -18,7 +18,7 @@ export async function addUsedBytes(
   byteCount: number,
 ): Promise<void> {
   await firestore.runTransaction(async (transaction) => {
-    const usage = await readUsage(firestore, transaction, account.workspaceId);
+    const usage = await loadUsage(firestore, transaction, account.workspaceId);
     addToUsage(transaction, usage, { ...account, byteCount }, Date.now());
   });
 }

@@ -90,7 +90,7 @@ const kinds = {
     update: ({ device }, id, name) => device.session.files.rename(id, name),
     async remove({ device }, id) {
       await device.session.files.trash([id]);
-      await device.session.files.deleteForever([id]);
+      await device.session.files.deletePermanently([id]);
     },
   },
 

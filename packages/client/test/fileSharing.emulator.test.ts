@@ -14,7 +14,7 @@ import type { MemberDevice } from '@waxwing/dev/testing/testDevice';
 import { addDevice, addMember, createTestWorkspace } from '@waxwing/dev/testing/testWorkspace';
 import { waitUntil } from '@waxwing/dev/testing/waitUntil';
 import { readBlob } from '@waxwing/functions/blobs/serverBlobs';
-import { handOverUnreadableFilesJob } from '@waxwing/functions/files/removeMember';
+import { transferUnreadableFilesJob } from '@waxwing/functions/files/removeMember';
 import { buildUpdate } from '@waxwing/functions/sync/documents';
 import { afterAll, afterEach, beforeAll, describe, expect, it } from 'vitest';
 
@@ -324,7 +324,7 @@ it('hands a shared file to its reader after the owner resets their keys', async 
   const { fileId } = await shareFile(owner, dana);
   await replaceKeyId(owner);
 
-  await handOverUnreadableFilesJob.run(backend.services, { memberId: owner.account.memberId });
+  await transferUnreadableFilesJob.run(backend.services, { memberId: owner.account.memberId });
 
   expect(await loadStoredFile(fileId)).toMatchObject({
     ownerId: dana.account.memberId,

@@ -171,7 +171,7 @@ describe('trash', () => {
     const blobId = String(await loadField(fileId, 'blobId'));
     await phone.session.files.trash([folderId]);
 
-    await phone.session.files.deleteForever([folderId]);
+    await phone.session.files.deletePermanently([folderId]);
     await phone.waitUntilReplayed();
 
     expect(backend.blobStore.blobs.has(blobId)).toBe(false);
@@ -184,7 +184,7 @@ describe('trash', () => {
     await phone.session.files.trash([folderId]);
     await waitUntil(() => tablet.session.files.entries.get(folderId)?.isInTrash);
     tablet.goOffline();
-    await tablet.session.files.deleteForever([folderId]);
+    await tablet.session.files.deletePermanently([folderId]);
     await phone.session.files.restore([folderId]);
     await phone.waitUntilReplayed();
 

@@ -9,6 +9,10 @@ export const emailAddressSchema = z
   .regex(z.regexes.html5Email, 'Enter a valid email address')
   .regex(/@.+\./, 'Enter a valid email address');
 
+export function isValidAddress(address: string): boolean {
+  return emailAddressSchema.safeParse(address).success;
+}
+
 export function getLocalPart(address: string): string {
   return address.replace(/@[^@]*$/, '');
 }

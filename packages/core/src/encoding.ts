@@ -1,14 +1,11 @@
 // Expo's TextDecoder and most base64 packages loop over every byte in JavaScript. This library uses what
 // each engine has natively, which matters without a JIT: every stored record passes through here.
 export { fromBase64 as decodeBase64, toBase64 as encodeBase64 } from '@exodus/bytes/base64.js';
+export { toHex as encodeHex } from '@exodus/bytes/hex.js';
 export { utf8toStringLoose as decodeUtf8 } from '@exodus/bytes/utf8.js';
 
 export function encodeUtf8(text: string): Uint8Array {
   return new TextEncoder().encode(text);
-}
-
-export function encodeHex(bytes: Uint8Array): string {
-  return Array.from(bytes, (byte) => byte.toString(16).padStart(2, '0')).join('');
 }
 
 export function concatBytes(parts: readonly Uint8Array[]): Uint8Array {

@@ -1,7 +1,6 @@
 import type { InvitationForm } from '@waxwing/core/admin/schema';
 import { AppError, hasErrorCode } from '@waxwing/core/errors';
 import { DAY_MS } from '@waxwing/core/limits';
-import { workspaceSchema } from '@waxwing/core/workspace/schema';
 import {
   assertLoginAddressNotHosted,
   getLoginAddressReference,
@@ -16,7 +15,7 @@ import type { OperationContext } from '../feature';
 import { loadMember, loadWorkspace } from '../workspace/members';
 import { writeAuditEntry } from './auditLog';
 
-const invitationLimit = { name: 'invitationsPerDay', maxCount: 200, windowMs: DAY_MS };
+const INVITATION_LIMIT = { name: 'invitationsPerDay', maxCount: 200, windowMs: DAY_MS };
 
 async function sendInvitation({ services, caller }: OperationContext, memberId: string): Promise<void> {
   const { firestore } = services;
@@ -56,7 +55,7 @@ export async function inviteMember(
   const { workspaceId } = caller;
   const member = { memberId, workspaceId };
   await assertLoginAddressNotHosted(services, loginEmail);
-  await consumeRateLimit(services, invitationLimit, workspaceId);
+  await consumeRateLimit(services, INVITATION_LIMIT, workspaceId);
   await firestore.runTransaction(async (transaction) => {
     const sameLogin = await transaction.get(
       firestore
@@ -71,8 +70,7 @@ export async function inviteMember(
     if ((await transaction.get(firestore.doc(`members/${memberId}`))).exists) {
       throw new AppError('invalid-input', `memberId ${memberId} belongs to another member`);
     }
-    const snapshot = await transaction.get(firestore.doc(`workspaces/${workspaceId}`));
-    const workspace = workspaceSchema.parse({ ...snapshot.data(), id: workspaceId });
+    const workspace = await loadWorkspace(firestore, workspaceId, transaction);
     const addresses = getMemberAddresses(workspace, localPart);
     await assertAddressesAvailable(firestore, transaction, addresses);
 
@@ -88,7 +86,7 @@ export async function resendInvitation(context: OperationContext, memberId: stri
   const { services, caller } = context;
   const { firestore, clock } = services;
   await loadMember(firestore, caller.workspaceId, memberId);
-  await consumeRateLimit(services, invitationLimit, caller.workspaceId);
+  await consumeRateLimit(services, INVITATION_LIMIT, caller.workspaceId);
   await firestore.runTransaction(async (transaction) => {
     const { invitedAt } = await loadAccount(firestore, memberId, transaction);
     if (invitedAt === null) throw new AppError('invitation-accepted', `memberId ${memberId} has joined`);

@@ -1,12 +1,13 @@
 import type { AuditEvent } from '@waxwing/core/admin/schema';
 import { AppError } from '@waxwing/core/errors';
-import { memberSchema, type Member } from '@waxwing/core/workspace/schema';
+import type { Member } from '@waxwing/core/workspace/schema';
 import type { Transaction } from 'firebase-admin/firestore';
 import { getAccountReference, getLoginAddressReference, loadAccount } from '../auth/accounts';
 import { loadActiveDevices, writeRevocations } from '../auth/devices';
 import { loadMemberRoutes, writeRouteRemovals } from '../domains/addresses';
 import type { OperationContext } from '../feature';
-import { buildUpdate, parseRecord } from '../sync/documents';
+import { buildUpdate } from '../sync/documents';
+import { loadMembers } from '../workspace/members';
 import { writeAuditEntry } from './auditLog';
 import { memberCleanupJob, writeCleanupRequest, type CleanupScope } from './memberCleanup';
 
@@ -21,10 +22,7 @@ async function loadMembership(
   transaction: Transaction,
   memberId: string,
 ): Promise<Membership> {
-  const result = await transaction.get(
-    services.firestore.collection('members').where('workspaceId', '==', caller.workspaceId),
-  );
-  const members = result.docs.flatMap((snapshot) => parseRecord(snapshot, memberSchema) ?? []);
+  const members = await loadMembers(services.firestore, caller.workspaceId, transaction);
   const member = members.find(({ id }) => id === memberId);
   if (!member)
     throw new AppError('not-found', `memberId ${memberId} is not in workspaceId ${caller.workspaceId}`);
@@ -113,7 +111,7 @@ export function cancelInvitation(context: OperationContext, memberId: string): P
   });
 }
 
-/** The last active member takes the workspace along, with its open invitations. */
+/** For the last active member, it also deletes the workspace and its open invitations. */
 export function deleteOwnAccount(context: OperationContext): Promise<void> {
   return endMembership(context, context.caller.memberId, 'account-deleted', (membership) => {
     if (membership.otherActiveMembers.length === 0) return 'workspace';

@@ -9,9 +9,9 @@ import { createPushService } from '../push/pushService';
 import { loadMember, loadMembers } from '../workspace/members';
 import { loadAccount, updateAccount, type Account } from './accounts';
 import { loadActiveDevice, writeRevocations } from './devices';
-import { announceSecurityEvent } from './securityAlerts';
+import { notifyOfSecurityEvent } from './securityAlerts';
 
-const requestLimit = { name: 'keyResetRequests', maxCount: 5, windowMs: DAY_MS };
+const REQUEST_LIMIT = { name: 'keyResetRequests', maxCount: 5, windowMs: DAY_MS };
 
 /** Returns null unless the calling device asked for the account's reset. */
 export function getOwnKeyReset(
@@ -39,7 +39,7 @@ export async function requestKeyReset(context: OperationContext): Promise<void> 
   const { services, caller } = context;
   const { firestore, clock } = services;
   const { memberId, workspaceId, deviceId } = caller;
-  await consumeRateLimit(services, requestLimit, memberId);
+  await consumeRateLimit(services, REQUEST_LIMIT, memberId);
   const otherAdminIds = (await loadMembers(firestore, workspaceId))
     .filter(({ id, role, status }) => id !== memberId && role === 'admin' && status === 'active')
     .map(({ id }) => id);
@@ -62,7 +62,7 @@ export async function requestKeyReset(context: OperationContext): Promise<void> 
 
   const event = { kind: 'key-reset-requested', memberId, deviceId, deviceName } as const;
   for (const recipientId of [memberId, ...otherAdminIds]) {
-    await announceSecurityEvent(services, await loadAccount(firestore, recipientId), event);
+    await notifyOfSecurityEvent(services, await loadAccount(firestore, recipientId), event);
     // Whoever asked can read the login address and delete the mail, and the app may stay closed for days.
     await createPushService(services).send(recipientId, { title: 'New message' });
   }
@@ -90,7 +90,7 @@ export async function approveKeyReset(
     }
     return { account, deviceName: keyReset.deviceName };
   });
-  await announceSecurityEvent(services, account, {
+  await notifyOfSecurityEvent(services, account, {
     kind: 'key-reset-approved',
     memberId,
     deviceId,

@@ -5,7 +5,7 @@ import { AppError } from '@waxwing/core/errors';
 import type { Transaction } from 'firebase-admin/firestore';
 import { writeAuditEntry } from '../admin/auditLog';
 import type { Caller, OperationContext } from '../feature';
-import { handOverUnreadableFilesJob } from '../files/removeMember';
+import { transferUnreadableFilesJob } from '../files/removeMember';
 import { nodeCrypto } from '../services/nodeCrypto';
 import type { ServerServices } from '../services/serverServices';
 import { buildDocument, buildUpdate } from '../sync/documents';
@@ -19,7 +19,7 @@ import {
 import { getDeviceReference, loadActiveDevice, loadActiveDevices, writeRevocations } from './devices';
 import { getOwnKeyReset, writeResetCancellation } from './keyReset';
 import { runWithProof } from './proofs';
-import { announceCallerAction } from './securityAlerts';
+import { notifyOfCallerAction } from './securityAlerts';
 
 /** Publishes the member's key and verifies the calling device. */
 async function writeNewKeys(
@@ -86,7 +86,7 @@ export async function verifyDevice(
   });
   if (device.status === 'pending') {
     const kind = proof.secret === 'passphrase' ? 'device-verified' : 'recovery-code-used';
-    await announceCallerAction(context, account, kind);
+    await notifyOfCallerAction(context, account, kind);
   }
   return { encryptedPrivateKey: lock.encryptedPrivateKey };
 }
@@ -110,6 +110,6 @@ export async function completeKeyReset(context: OperationContext, keys: NewKeys)
     writeAuditEntry(context, transaction, 'keys-reset', memberId);
     return account;
   });
-  await handOverUnreadableFilesJob.schedule(services, { memberId });
-  await announceCallerAction(context, account, 'keys-reset');
+  await transferUnreadableFilesJob.schedule(services, { memberId });
+  await notifyOfCallerAction(context, account, 'keys-reset');
 }

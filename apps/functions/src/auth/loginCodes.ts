@@ -7,7 +7,7 @@ import { hashText, matchesHash } from '../hashing';
 import type { ServerServices } from '../services/serverServices';
 import { sendSystemMail } from './systemMail';
 
-const codeRateLimits: RateLimit[] = [
+const CODE_LIMITS: RateLimit[] = [
   {
     name: 'loginCodesPerHour',
     maxCount: limits.loginCodesPerHour,
@@ -55,7 +55,7 @@ function getCodeReference(firestore: Firestore, { purpose, loginEmail }: CodeTar
 
 /** Replaces the target's earlier code. */
 export async function issueCode(services: ServerServices, target: CodeTarget): Promise<string> {
-  for (const limit of codeRateLimits) await consumeRateLimit(services, limit, target.loginEmail);
+  for (const limit of CODE_LIMITS) await consumeRateLimit(services, limit, target.loginEmail);
   const code = String(randomInt(10 ** limits.loginCodeLength)).padStart(limits.loginCodeLength, '0');
   const stored: StoredCode = {
     codeHash: hashText(code),

@@ -10,7 +10,7 @@ import { getDeviceReference } from './devices';
 
 type Proof = Pick<DeviceProof, 'secret' | 'verifier'>;
 
-const passphraseLimit: RateLimit = {
+const PASSPHRASE_LIMIT: RateLimit = {
   name: 'passphraseAttempts',
   maxCount: limits.passphraseAttemptsPerHour,
   windowMs: HOUR_MS,
@@ -21,9 +21,9 @@ const passphraseLimit: RateLimit = {
  * Pending and verified devices have separate counts. Otherwise whoever reads the login address could
  * use up the attempts that a verified device needs to change that address.
  */
-async function countPassphraseAttempt({ services, caller }: OperationContext): Promise<void> {
+async function consumePassphraseLimit({ services, caller }: OperationContext): Promise<void> {
   const device = await getDeviceReference(services.firestore, caller.deviceId).get();
-  await consumeRateLimit(services, passphraseLimit, `${caller.memberId} ${device.get('status') as string}`);
+  await consumeRateLimit(services, PASSPHRASE_LIMIT, `${caller.memberId} ${device.get('status') as string}`);
 }
 
 /** Runs `applyChange` in a transaction in which the proof matched the caller's passphrase or recovery code. */
@@ -34,7 +34,7 @@ export async function runWithProof<Result>(
 ): Promise<Result> {
   const { services, caller } = context;
   // Counted before the check, so that parallel guesses cannot pass the limit.
-  if (secret === 'passphrase') await countPassphraseAttempt(context);
+  if (secret === 'passphrase') await consumePassphraseLimit(context);
   return services.firestore.runTransaction(async (transaction) => {
     const account = await loadAccount(services.firestore, caller.memberId, transaction);
     const lock = secret === 'passphrase' ? account.passphraseLock : account.recoveryLock;

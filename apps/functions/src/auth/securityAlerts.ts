@@ -57,7 +57,7 @@ export const securityMailJob = defineJob(
 );
 
 /** Tells the recipient's other devices and their login address. */
-export async function announceSecurityEvent(
+export async function notifyOfSecurityEvent(
   services: ServerServices,
   { memberId, workspaceId, loginEmail }: AlertRecipient,
   event: SecurityEvent,
@@ -73,12 +73,12 @@ export async function announceSecurityEvent(
 }
 
 /** Announces what the calling device did to its own account. */
-export async function announceCallerAction(
+export async function notifyOfCallerAction(
   { services, caller }: OperationContext,
   recipient: AlertRecipient,
   kind: SecurityEvent['kind'],
 ): Promise<void> {
   const { memberId, deviceId } = caller;
   const deviceName = (await getDeviceReference(services.firestore, deviceId).get()).get('name') as string;
-  await announceSecurityEvent(services, recipient, { kind, memberId, deviceId, deviceName });
+  await notifyOfSecurityEvent(services, recipient, { kind, memberId, deviceId, deviceName });
 }

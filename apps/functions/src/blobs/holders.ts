@@ -9,7 +9,7 @@ import {
   parseBlobDocument,
   type BlobDocument,
 } from './blobDocuments';
-import { addToUsage, readUsage } from './storageUsage';
+import { addToUsage, loadUsage } from './storageUsage';
 import { USAGE_TRANSACTION_OPTIONS } from './uploads';
 
 /** Also how long a holder that is registered ahead of its document may stay missing. */
@@ -45,7 +45,7 @@ async function markDeleting(
   blobId: string,
   { workspaceId, uploaderId, sizeBytes }: BlobDocument,
 ): Promise<void> {
-  const usage = await readUsage(firestore, transaction, workspaceId);
+  const usage = await loadUsage(firestore, transaction, workspaceId);
   // A deleted workspace has no usage left to reduce.
   if (usage.exists) {
     addToUsage(transaction, usage, { workspaceId, memberId: uploaderId, byteCount: -sizeBytes }, clock.now());

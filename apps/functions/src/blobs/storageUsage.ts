@@ -3,7 +3,7 @@ import type { DocumentSnapshot, Firestore, Transaction } from 'firebase-admin/fi
 import type { MemberReference } from '../feature';
 import { buildDocument, buildUpdate, parseRecord } from '../sync/documents';
 
-export function readUsage(
+export function loadUsage(
   firestore: Firestore,
   transaction: Transaction,
   workspaceId: string,

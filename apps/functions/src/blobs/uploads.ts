@@ -11,7 +11,7 @@ import {
   UNHELD_LIFETIME_MS,
   type BlobDocument,
 } from './blobDocuments';
-import { addToUsage, getUsedBytes, readUsage } from './storageUsage';
+import { addToUsage, getUsedBytes, loadUsage } from './storageUsage';
 
 /** Every upload of a workspace writes its one usage document. */
 export const USAGE_TRANSACTION_OPTIONS = { maxAttempts: 15 };
@@ -43,7 +43,7 @@ export async function reserveBlob(
       return findMissingChunkIndex(blob) ?? getChunkCount(sizeBytes);
     }
 
-    const usage = await readUsage(firestore, transaction, workspaceId);
+    const usage = await loadUsage(firestore, transaction, workspaceId);
     if (getUsedBytes(usage) + sizeBytes > maxBytes) {
       throw new AppError(
         'storage-full',

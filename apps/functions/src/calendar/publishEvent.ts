@@ -56,10 +56,10 @@ function computeAttendance(
   previous: EventFields | null,
   audience: Audience,
 ): Pick<EventFields, 'responses' | 'invitees'> {
-  const keepsAnswers = previous !== null && !isRescheduled(previous, event);
+  const keepsResponses = previous !== null && !isRescheduled(previous, event);
   const responses = Object.fromEntries(
     Object.entries(event.responses).filter(
-      ([email]) => keepsAnswers && event.attendees.some((attendee) => attendee.email === email),
+      ([email]) => keepsResponses && event.attendees.some((attendee) => attendee.email === email),
     ),
   );
   const invitees = [...audience.memberAddresses]
@@ -168,7 +168,7 @@ function recordPublication(
   });
 }
 
-function forgetSentMails(
+function removeSentMails(
   { firestore }: ServerServices,
   eventId: string,
   sentMails: CalendarMail[],
@@ -196,5 +196,5 @@ export async function publishEvent(
   for (const mail of mails) {
     await sendMailAsMember(services, { ...mail, workspaceId: owner.workspaceId, member: owner.member });
   }
-  await forgetSentMails(services, eventId, mails);
+  await removeSentMails(services, eventId, mails);
 }

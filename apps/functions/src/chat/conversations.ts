@@ -1,9 +1,8 @@
 import { removeDuplicates } from '@waxwing/core/arrays';
 import { getAuthoredId, getDirectConversationId } from '@waxwing/core/chat/conversationId';
-import { applyGroupChange, EMPTY_GROUP, type GroupChange } from '@waxwing/core/chat/group';
+import { applyGroupChange, assertGroupFits, EMPTY_GROUP, type GroupChange } from '@waxwing/core/chat/group';
 import { conversationSchema, type Conversation } from '@waxwing/core/chat/schema';
 import { AppError } from '@waxwing/core/errors';
-import { limits } from '@waxwing/core/limits';
 import type { OperationInput } from '@waxwing/core/operations';
 import { FieldValue, type DocumentData, type Firestore } from 'firebase-admin/firestore';
 import type { MemberReference, OperationContext } from '../feature';
@@ -93,9 +92,7 @@ export async function changeGroup(
       );
     }
     const group = applyGroupChange(current ?? EMPTY_GROUP, change);
-    if (group.memberIds.length > limits.groupMemberCount) {
-      throw new AppError('group-full', `memberCount ${group.memberIds.length} exceeds the group limit`);
-    }
+    assertGroupFits(group);
     const readerIds = Object.keys(ciphertexts);
     if (!readerIds.every((id) => group.memberIds.includes(id) || current?.memberIds.includes(id))) {
       throw new AppError(

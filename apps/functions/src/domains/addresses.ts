@@ -1,5 +1,5 @@
 import { removeDuplicates } from '@waxwing/core/arrays';
-import { getAddressDomain } from '@waxwing/core/emailAddress';
+import { getAddressDomain, getLocalPart } from '@waxwing/core/emailAddress';
 import { AppError } from '@waxwing/core/errors';
 import { mailAliasSchema, type MailAlias } from '@waxwing/core/mail/aliases';
 import type { MailAddressRoute, Workspace } from '@waxwing/core/workspace/schema';
@@ -105,7 +105,7 @@ export async function moveAddressesToMailDomain(
   const moves = members
     .filter(({ email, status }) => status !== 'removed' && getAddressDomain(email) !== mailDomain)
     .map(({ id, email }) =>
-      moveMemberAddress(services, { memberId: id, workspaceId }, email.replace(/@.*$/, `@${mailDomain}`)),
+      moveMemberAddress(services, { memberId: id, workspaceId }, `${getLocalPart(email)}@${mailDomain}`),
     );
   await Promise.all(moves);
   const aliases = services.firestore.collection('mailAliases').where('workspaceId', '==', workspaceId);

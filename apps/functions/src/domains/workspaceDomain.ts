@@ -21,8 +21,8 @@ import {
   type DomainClaim,
 } from './mailDomains';
 
-const changeLimit = { name: 'domainChanges', maxCount: 20, windowMs: DAY_MS };
-const checkLimit = { name: 'domainChecks', maxCount: 300, windowMs: HOUR_MS };
+const CHANGE_LIMIT = { name: 'domainChanges', maxCount: 20, windowMs: DAY_MS };
+const CHECK_LIMIT = { name: 'domainChecks', maxCount: 300, windowMs: HOUR_MS };
 
 async function loadClaim({ services, caller }: OperationContext): Promise<DomainClaim | undefined> {
   return (await getClaimReference(services.firestore, caller.workspaceId).get()).data() as
@@ -43,7 +43,7 @@ export async function setMailDomain(context: OperationContext, domain: string): 
   const { services, caller } = context;
   const { firestore } = services;
   const { workspaceId } = caller;
-  await consumeRateLimit(services, changeLimit, workspaceId);
+  await consumeRateLimit(services, CHANGE_LIMIT, workspaceId);
   if ((await loadClaim(context))?.domain === domain) return;
   const isOwnDomain = (await loadMailDomain(firestore, domain))?.workspaceId === workspaceId;
   if (!isOwnDomain) assertCustomDomainAllowed(services, domain);
@@ -134,7 +134,7 @@ async function resolveDomainState(
 
 export async function checkMailDomain(context: OperationContext): Promise<DomainStatus> {
   const { services, caller } = context;
-  await consumeRateLimit(services, checkLimit, caller.workspaceId);
+  await consumeRateLimit(services, CHECK_LIMIT, caller.workspaceId);
   const { domain, state, expectedRecords } = await resolveDomainState(context);
   // On every check, so that a move which a crash interrupted is completed.
   await moveAddressesToMailDomain(services, caller.workspaceId);

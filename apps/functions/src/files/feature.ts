@@ -1,10 +1,10 @@
 import type { ServerFeature } from '../feature';
 import { purgeTrash } from './deleteFiles';
-import { handOverUnreadableFilesJob, removeMemberFromFiles } from './removeMember';
+import { transferUnreadableFilesJob, removeMemberFromFiles } from './removeMember';
 
 export const filesFeature: ServerFeature = {
   collections: ['files'],
-  jobs: [handOverUnreadableFilesJob],
+  jobs: [transferUnreadableFilesJob],
   purgeExpiredData: purgeTrash,
   removeMember: removeMemberFromFiles,
 };

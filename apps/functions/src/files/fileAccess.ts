@@ -1,15 +1,9 @@
 import { splitIntoBatches } from '@waxwing/core/arrays';
+import { getAllowedReaderIds } from '@waxwing/core/files/readers';
 import type { FileDocument } from '@waxwing/core/files/schema';
 import type { DocumentSnapshot, Firestore, Transaction } from 'firebase-admin/firestore';
 import { updateReaders } from '../sync/documents';
-import {
-  getAllowedReaderIds,
-  getFileReference,
-  iterateChildren,
-  parseFile,
-  parseOwnFile,
-  readAncestors,
-} from './fileTree';
+import { getFileReference, iterateChildren, loadAncestors, parseFile, parseOwnFile } from './fileTree';
 
 /** A file's document can take 130 KB, and one commit 10 MiB. */
 const FILES_PER_TRANSACTION = 50;
@@ -49,7 +43,7 @@ async function restrictChildren(
   editedAt: number,
 ): Promise<void> {
   await firestore.runTransaction(async (transaction) => {
-    const ancestors = await readAncestors(firestore, transaction, {
+    const ancestors = await loadAncestors(firestore, transaction, {
       ownerId: folder.ownerId,
       parentId: folder.id,
     });
@@ -95,7 +89,7 @@ export async function unshareFile(
     const sharedWith = current.sharedWith.filter((id) => id !== memberId);
     const allowedIds = getAllowedReaderIds(
       { ownerId, sharedWith },
-      await readAncestors(firestore, transaction, current),
+      await loadAncestors(firestore, transaction, current),
     );
     restrictReaders(transaction, snapshot, allowedIds, { sharedWith }, editedAt);
     return current;

@@ -1,4 +1,3 @@
-import { removeDuplicates } from '@waxwing/core/arrays';
 import { AppError } from '@waxwing/core/errors';
 import { fileDocumentSchema, type FileDocument } from '@waxwing/core/files/schema';
 import type { DocumentReference, DocumentSnapshot, Firestore, Transaction } from 'firebase-admin/firestore';
@@ -21,7 +20,7 @@ export function parseOwnFile(snapshot: DocumentSnapshot, memberId: string): File
 }
 
 /** The folders above an item, outermost first. The chain ends at a parent that is deleted or another member's. */
-export async function readAncestors(
+export async function loadAncestors(
   firestore: Firestore,
   transaction: Transaction,
   { ownerId, parentId }: Pick<FileDocument, 'ownerId' | 'parentId'>,
@@ -36,14 +35,6 @@ export async function readAncestors(
     id = folder.parentId;
   }
   return ancestors;
-}
-
-/** The owner, then the members of each share from the outermost folder inwards. */
-export function getAllowedReaderIds(
-  { ownerId, sharedWith }: Pick<FileDocument, 'ownerId' | 'sharedWith'>,
-  ancestors: readonly FileDocument[],
-): string[] {
-  return removeDuplicates([ownerId, ...ancestors.flatMap((folder) => folder.sharedWith), ...sharedWith]);
 }
 
 export async function* iterateChildren(

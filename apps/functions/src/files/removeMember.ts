@@ -14,7 +14,7 @@ function getNextOwnerId({ ownerId, readerIds }: FileDocument, removedId: string)
 }
 
 /** An item that parts from its folder keeps the readers that the folder gave it, as shares of its own. */
-async function readNextShares(
+async function loadNextShares(
   firestore: Firestore,
   transaction: Transaction,
   file: FileDocument,
@@ -43,7 +43,7 @@ async function removeReader(
         transaction.update(snapshot.ref, buildUpdate({ trashedAt: clock.now() }, clock.now()));
       return;
     }
-    const shares = await readNextShares(firestore, transaction, file, memberId);
+    const shares = await loadNextShares(firestore, transaction, file, memberId);
     const sharedWith = shares.filter((id) => id !== memberId && id !== ownerId);
     const readerIds = file.readerIds.filter((id) => id !== memberId);
     restrictReaders(transaction, snapshot, readerIds, { ownerId, sharedWith }, clock.now());
@@ -59,8 +59,8 @@ export async function removeMemberFromFiles(
 }
 
 /** After a key reset an owner can neither open nor unshare their earlier items, which pass on as a removed member's do. */
-export const handOverUnreadableFilesJob = defineJob(
-  'handOverUnreadableFiles',
+export const transferUnreadableFilesJob = defineJob(
+  'transferUnreadableFiles',
   z.object({ memberId: z.string() }),
   async (services, { memberId }) => {
     const { firestore } = services;

@@ -1,4 +1,5 @@
 import { AppError } from '@waxwing/core/errors';
+import { getAllowedReaderIds } from '@waxwing/core/files/readers';
 import type { FileDocument } from '@waxwing/core/files/schema';
 import type { OperationInput } from '@waxwing/core/operations';
 import type { Transaction } from 'firebase-admin/firestore';
@@ -7,7 +8,7 @@ import { releaseBlobHolder } from '../blobs/holders';
 import type { OperationContext } from '../feature';
 import { getMetadata, updateReaders } from '../sync/documents';
 import { restrictDescendants } from './fileAccess';
-import { getAllowedReaderIds, getFileReference, parseOwnFile, readAncestors } from './fileTree';
+import { getFileReference, loadAncestors, parseOwnFile } from './fileTree';
 
 const MAX_REQUEST_ID_COUNT = 50;
 
@@ -44,14 +45,14 @@ async function assertReplacementBlob(
 }
 
 /** The transaction reads every folder above the destination, so of two moves that form a cycle one fails. */
-async function readNewReaderIds(
+async function loadNewReaderIds(
   context: OperationContext,
   transaction: Transaction,
   file: FileDocument,
   rewrite: Rewrite,
 ): Promise<string[]> {
   const moved = { ownerId: file.ownerId, parentId: rewrite.parentId, sharedWith: rewrite.sharedWith };
-  const ancestors = await readAncestors(context.services.firestore, transaction, moved);
+  const ancestors = await loadAncestors(context.services.firestore, transaction, moved);
   if (ancestors.some(({ id }) => id === file.id)) {
     throw new AppError('folder-cycle', `parentId ${rewrite.parentId} is inside fileId ${file.id}`);
   }
@@ -85,7 +86,7 @@ export async function rewriteFile(context: OperationContext, rewrite: Rewrite): 
     if (requestId !== undefined && earlierRequestIds.includes(requestId)) return null;
     const appliedRequestIds = earlierRequestIds.concat(requestId ?? []).slice(-MAX_REQUEST_ID_COUNT);
 
-    const readerIds = await readNewReaderIds(context, transaction, file, rewrite);
+    const readerIds = await loadNewReaderIds(context, transaction, file, rewrite);
     const hasNewBlob = fields.blobId !== file.blobId;
     if (hasNewBlob) await assertReplacementBlob(context, transaction, file, fields.blobId);
 

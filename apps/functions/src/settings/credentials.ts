@@ -16,7 +16,7 @@ import { loadActiveDevices, writeRevocations } from '../auth/devices';
 import { writeResetCancellation } from '../auth/keyReset';
 import { redeemCode, sendCode } from '../auth/loginCodes';
 import { confirmPassphrase, runWithProof } from '../auth/proofs';
-import { announceCallerAction } from '../auth/securityAlerts';
+import { notifyOfCallerAction } from '../auth/securityAlerts';
 import type { OperationContext } from '../feature';
 
 export async function requestPassphraseCode({ services, caller }: OperationContext): Promise<void> {
@@ -45,7 +45,7 @@ export async function setPassphrase(
       updateAccount(firestore, transaction, caller.memberId, fields),
     );
   }
-  await announceCallerAction(context, account, 'passphrase-changed');
+  await notifyOfCallerAction(context, account, 'passphrase-changed');
 }
 
 export async function setRecoveryCode(
@@ -62,7 +62,7 @@ export async function setRecoveryCode(
       return account;
     },
   );
-  await announceCallerAction(context, account, 'recovery-code-created');
+  await notifyOfCallerAction(context, account, 'recovery-code-created');
 }
 
 export async function requestLoginAddressCode(
@@ -102,5 +102,5 @@ export async function changeLoginAddress(
       updateAccount(firestore, transaction, memberId, { loginEmail });
     },
   );
-  await announceCallerAction(context, previousAccount, 'login-address-changed');
+  await notifyOfCallerAction(context, previousAccount, 'login-address-changed');
 }

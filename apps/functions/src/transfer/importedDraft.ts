@@ -1,5 +1,5 @@
+import { isValidAddress } from '@waxwing/core/emailAddress';
 import { KB, limits } from '@waxwing/core/limits';
-import { isValidAddress } from '@waxwing/core/mail/composeForm';
 import { MAX_DRAFT_BYTES, type DraftContent } from '@waxwing/core/mail/schema';
 import type { ExportState } from '@waxwing/core/transfer/exportState';
 import type { Firestore } from 'firebase-admin/firestore';

@@ -11,7 +11,7 @@ import {
   type Member,
   type Workspace,
 } from '@waxwing/core/workspace/schema';
-import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
+import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
 import { parseRecord } from '../sync/documents';
 
 /** Write a member's name only through this: the look-alike check finds members by `nameAnagramKey`. */
@@ -19,8 +19,16 @@ export function buildNameFields(displayName: string): { displayName: string; nam
   return { displayName, nameAnagramKey: getAnagramKey(getNameKey(displayName)) };
 }
 
-export async function loadWorkspace(firestore: Firestore, workspaceId: string): Promise<Workspace> {
-  const workspace = parseRecord(await firestore.doc(`workspaces/${workspaceId}`).get(), workspaceSchema);
+export async function loadWorkspace(
+  firestore: Firestore,
+  workspaceId: string,
+  transaction?: Transaction,
+): Promise<Workspace> {
+  const reference = firestore.doc(`workspaces/${workspaceId}`);
+  const workspace = parseRecord(
+    await (transaction ? transaction.get(reference) : reference.get()),
+    workspaceSchema,
+  );
   if (workspace === null) throw new AppError('not-found', `workspaceId ${workspaceId} does not exist`);
   return workspace;
 }
@@ -40,8 +48,13 @@ export async function loadMember(
 }
 
 /** Includes invited and removed members. */
-export async function loadMembers(firestore: Firestore, workspaceId: string): Promise<Member[]> {
-  const result = await firestore.collection('members').where('workspaceId', '==', workspaceId).get();
+export async function loadMembers(
+  firestore: Firestore,
+  workspaceId: string,
+  transaction?: Transaction,
+): Promise<Member[]> {
+  const query = firestore.collection('members').where('workspaceId', '==', workspaceId);
+  const result = await (transaction ? transaction.get(query) : query.get());
   return result.docs.flatMap((snapshot) => parseRecord(snapshot, memberSchema) ?? []);
 }
 

@@ -1,5 +1,4 @@
-import { getPeerId } from '@waxwing/client/chat/summaries';
-import { getChatStateId, getDirectMemberIds } from '@waxwing/core/chat/conversationId';
+import { getChatStateId, getDirectMemberIds, getPeerId } from '@waxwing/core/chat/conversationId';
 import { getMessageForCode } from '@waxwing/core/errors';
 import { useMember } from '../../hooks/useDirectory';
 import { useRecord } from '../../hooks/useRecords';

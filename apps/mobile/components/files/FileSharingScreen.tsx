@@ -1,4 +1,4 @@
-import { getChosenReaderIds } from '@waxwing/client/files/fileTree';
+import { getAllowedReaderIds } from '@waxwing/core/files/readers';
 import type { FileItem } from '@waxwing/core/files/schema';
 import {
   BottomBar,
@@ -98,7 +98,7 @@ export function FileSharingScreen({ navigation, route }: ScreenProps<'FileSharin
   if (file === undefined) return <MissingItemScreen />;
 
   const isOwner = file.ownerId === identity.memberId;
-  const readerIds = isOwner ? getChosenReaderIds(file, files.getAncestors(file)) : file.readerIds;
+  const readerIds = isOwner ? getAllowedReaderIds(file, files.getAncestors(file)) : file.readerIds;
   const footer =
     file.kind === 'folder'
       ? 'They can view everything in this folder, also what is added later. Only the owner can change it.'

@@ -83,7 +83,7 @@ export function useFileActions(): FileActions {
       confirmLabel: 'Delete forever',
       isDestructive: true,
     });
-    if (isConfirmed) await files.deleteForever(getIds(entries));
+    if (isConfirmed) await files.deletePermanently(getIds(entries));
   }
 
   async function saveCopy({ id, thumbnail }: FileEntry): Promise<void> {

@@ -2,7 +2,7 @@ import type { BlobReference } from '@waxwing/core/crypto/blob';
 import { limits, MB } from '@waxwing/core/limits';
 import type { SyncContext } from '../sync/syncContext';
 import type { LocalChunks } from './localChunks';
-import { createStoredRecords, type StoredRecords } from './storedRecords';
+import { createStoredRecords, type StoredRecords } from '../storage/storedRecords';
 
 const MAX_UNPINNED_BYTES = 200 * MB;
 

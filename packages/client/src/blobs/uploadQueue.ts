@@ -11,7 +11,7 @@ import { assertNotCancelled } from './cancellation';
 import type { Downloads } from './downloads';
 import { createHttpBlobStore } from './httpBlobStore';
 import type { LocalChunks } from './localChunks';
-import { createStoredRecords } from './storedRecords';
+import { createStoredRecords } from '../storage/storedRecords';
 import {
   createBytesReader,
   createFileReader,

@@ -11,6 +11,7 @@ import {
 import type { MessageSource } from '@waxwing/core/messageSource';
 import { z } from 'zod';
 import type { SessionContext } from '../sessionContext';
+import { toActionOptions } from '../sync/actionOptions';
 import type { Collection } from '../sync/collection';
 import type { Change } from '../sync/mutation';
 
@@ -20,7 +21,7 @@ export interface EventEditing {
   /** Resolves with the id of the event that now holds the occurrence, which is a new one after a split. */
   editEvent(occurrence: Occurrence, form: EventForm, scope: EditScope): Promise<string>;
   deleteEvent(occurrence: Occurrence, scope: EditScope): Promise<void>;
-  /** Undoes `deleteEvent`, given the record from before it. */
+  /** Undoes `deleteEvent`, given the record from before it. Not for an event whose attendees got a cancellation. */
   restoreEvent(event: CalendarEvent): Promise<void>;
 }
 
@@ -53,10 +54,9 @@ export function createEventEditing(
   );
 
   async function commitChanges(changes: Change[], versions: EventFields[]): Promise<void> {
-    const [first] = changes;
+    const [first, ...others] = changes;
     if (first === undefined) return;
-    if (versions.some(sendsInvitations))
-      await enqueuePublication(null, { description: first.description, changes });
+    if (versions.some(sendsInvitations)) await enqueuePublication(null, toActionOptions(first, ...others));
     else await sync.commit(changes);
   }
 

@@ -1,3 +1,4 @@
+import { removeDuplicates } from '@waxwing/core/arrays';
 import type { DayRange } from '@waxwing/core/calendar/days';
 import {
   compareOccurrences,
@@ -48,7 +49,7 @@ export function expandGroups(
   timeZone: string,
 ): Occurrence[] {
   const [windowStartAt, windowEndAt] = getTimeWindow(range);
-  return [...new Set(groups.flat())]
+  return removeDuplicates(groups.flat())
     .filter((event) => {
       const { startAt, endAt } = getEventBounds(event);
       return startAt <= windowEndAt && endAt >= windowStartAt;

@@ -1,7 +1,6 @@
 import { deriveEventId } from '@waxwing/core/calendar/event';
 import type { CalendarEvent, EventFields, Person } from '@waxwing/core/calendar/schema';
 import { getDeviceTimeZone } from '@waxwing/core/calendar/timeZones';
-import { encodeUtf8 } from '@waxwing/core/encoding';
 import { AppError } from '@waxwing/core/errors';
 import { limits } from '@waxwing/core/limits';
 import { mapInSlices, type ProgressOptions } from '../async';
@@ -9,6 +8,7 @@ import type { LocalFile } from '../services';
 import type { SessionContext } from '../sessionContext';
 import type { Collection } from '../sync/collection';
 import type { GroupIndex } from '../sync/groupIndex';
+import { writeTemporaryFile } from '../temporaryFile';
 import { readCalendarContents, writeCalendarText, type CalendarContents } from './calendarFiles';
 
 const EXPORT_FILE_NAME = 'Calendar.ics';
@@ -77,10 +77,11 @@ export function createImportExport(
     },
     exportText,
     async exportFile() {
-      const bytes = encodeUtf8(await exportText());
-      const uri = fileSystem.getUri('temporary', crypto.createId(), EXPORT_FILE_NAME);
-      await fileSystem.appendBytes(uri, bytes);
-      return { uri, name: EXPORT_FILE_NAME, mime: 'text/calendar', sizeBytes: bytes.length };
+      return writeTemporaryFile(services, {
+        name: EXPORT_FILE_NAME,
+        mime: 'text/calendar',
+        text: await exportText(),
+      });
     },
   };
 }

@@ -6,10 +6,10 @@ import { calendarOperations } from '@waxwing/core/calendar/operations';
 import type { CalendarEvent, EventFields, ReminderMinutes } from '@waxwing/core/calendar/schema';
 import { AppError } from '@waxwing/core/errors';
 import type { SessionContext } from '../sessionContext';
+import { toActionOptions } from '../sync/actionOptions';
 import type { Collection } from '../sync/collection';
 import { createGroupIndex, type GroupIndex } from '../sync/groupIndex';
-import { getActionEditTime, type Change } from '../sync/mutation';
-import type { ActionOptions } from '../sync/syncEngine';
+import { getActionEditTime } from '../sync/mutation';
 import type { EventIndex } from './eventIndex';
 
 export const UNANSWERED_KEY = 'unanswered';
@@ -57,15 +57,13 @@ export function createInvitations(
     return { event, email: invitee.email };
   }
 
-  const showChange = (change: Change): ActionOptions => ({
-    description: change.description,
-    changes: [change],
-  });
-
   async function respond(eventId: string, response: 'accepted' | 'declined'): Promise<void> {
     const { event, email } = requireInvitation(eventId);
     const change = events.buildUpdate(eventId, { responses: { ...event.responses, [email]: response } });
-    await enqueueResponse({ eventId, response, requestId: services.crypto.createId() }, showChange(change));
+    await enqueueResponse(
+      { eventId, response, requestId: services.crypto.createId() },
+      toActionOptions(change),
+    );
   }
 
   return {
@@ -86,12 +84,12 @@ export function createInvitations(
       const change = events.buildUpdate(eventId, {
         invitees: { ...event.invitees, [memberId]: { email, reminderMin } },
       });
-      await enqueueReminder({ eventId, reminderMin }, showChange(change));
+      await enqueueReminder({ eventId, reminderMin }, toActionOptions(change));
     },
     async removeInvitation(eventId) {
       const { event } = requireInvitation(eventId);
       if (event.ownerId !== memberId) {
-        await enqueueLeave({ eventId }, showChange(events.buildDelete(eventId)));
+        await enqueueLeave({ eventId }, toActionOptions(events.buildDelete(eventId)));
         return;
       }
       // A reply to an unanswered invitation would confirm the address to whoever sent it.

@@ -1,6 +1,7 @@
 import type { CalendarEvent } from '@waxwing/core/calendar/schema';
 import { getDeviceTimeZone } from '@waxwing/core/calendar/timeZones';
 import { HOUR_MS } from '@waxwing/core/limits';
+import pLimit from 'p-limit';
 import type { SessionContext } from '../sessionContext';
 import type { SettingsFeature } from '../settings/settingsFeature';
 import type { Collection } from '../sync/collection';
@@ -26,7 +27,7 @@ export function createReminders(
   const { notifications, clock } = services;
   /** What each notification held when this session scheduled it. */
   let scheduledContents = new Map<string, string>();
-  let lastRun: Promise<unknown> = Promise.resolve();
+  const runExclusively = pLimit(1);
   let timer: ReturnType<typeof setTimeout> | undefined;
   let isStopped = false;
 
@@ -54,14 +55,12 @@ export function createReminders(
 
   async function refresh(): Promise<void> {
     await Promise.all([events.waitUntilLoaded(), settings.waitUntilLoaded()]);
-    const run = lastRun.then(async () => {
+    await runExclusively(async () => {
       if (isStopped) return;
       await applyPlan(
         settings.store.getState().notifyReminders && (await notifications.getPermission()) === 'granted',
       );
     });
-    lastRun = Promise.allSettled([run]);
-    await run;
   }
 
   function scheduleRefresh(delayMs: number): void {
@@ -80,7 +79,7 @@ export function createReminders(
   context.onStop(async () => {
     isStopped = true;
     clearTimeout(timer);
-    await lastRun;
+    await runExclusively(() => undefined);
   });
   context.onErase(async () => {
     await applyPlan(false);

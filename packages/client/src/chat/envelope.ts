@@ -62,20 +62,20 @@ export async function openEnvelope<Content>(
  * text by the same author and key replaces it.
  */
 export function mergeEnvelope<Content>(
-  held: Envelope<Content> | undefined,
+  confirmed: Envelope<Content> | undefined,
   received: Envelope<Content>,
-  isNewer: (received: Content, held: Content) => boolean = () => false,
+  isNewer: (received: Content, confirmed: Content) => boolean = () => false,
 ): Envelope<Content> {
-  if (!held?.content) return received;
+  if (!confirmed?.content) return received;
   const isEdit =
     received.content !== null &&
-    received.authorKeyId === held.authorKeyId &&
-    isNewer(received.content, held.content);
+    received.authorKeyId === confirmed.authorKeyId &&
+    isNewer(received.content, confirmed.content);
   return {
-    ...held,
+    ...confirmed,
     readerIds: received.readerIds,
     updatedAt: received.updatedAt,
-    sentAt: held.sentAt ?? received.sentAt,
-    content: isEdit ? received.content : held.content,
+    sentAt: confirmed.sentAt ?? received.sentAt,
+    content: isEdit ? received.content : confirmed.content,
   };
 }

@@ -1,6 +1,7 @@
 import { getAuthoredId } from '@waxwing/core/chat/conversationId';
 import {
   applyGroupChange,
+  assertGroupFits,
   EMPTY_GROUP,
   groupChangeSchema,
   isConfirmingChange,
@@ -10,7 +11,6 @@ import {
   type GroupState,
 } from '@waxwing/core/chat/group';
 import { AppError } from '@waxwing/core/errors';
-import { limits } from '@waxwing/core/limits';
 import { z } from 'zod';
 import type { SessionContext } from '../sessionContext';
 import { sealEnvelope } from './envelope';
@@ -97,9 +97,7 @@ export function createGroups(context: SessionContext, membership: Membership): G
     const parsed = groupChangeSchema.safeParse(uncheckedChange);
     const change = parsed.data ?? uncheckedChange;
     const group = applyGroupChange(conversations.get(conversationId) ?? EMPTY_GROUP, change);
-    if (group.memberIds.length > limits.groupMemberCount) {
-      throw new AppError('group-full', `memberCount ${group.memberIds.length} exceeds the group limit`);
-    }
+    assertGroupFits(group);
     if (!parsed.success)
       throw new AppError('invalid-input', `Invalid change for conversationId ${conversationId}`);
     const optimisticChange =

@@ -39,8 +39,8 @@ export function getReactionKey(conversationId: string, messageId: string): strin
   return `${conversationId}/${messageId}`;
 }
 
-function isLaterEdit(received: MessageContent, held: MessageContent): boolean {
-  return (received.editedAt ?? 0) > (held.editedAt ?? 0);
+function isLaterEdit(received: MessageContent, confirmed: MessageContent): boolean {
+  return (received.editedAt ?? 0) > (confirmed.editedAt ?? 0);
 }
 
 /** A deletion is final, also against a later edit from another device. */
@@ -128,14 +128,14 @@ export function createMessageStore(context: ChatContext, membership: Membership)
 
   const receipts: Collection<ChatReceipt> = sync.addCollection<ChatReceipt>({
     name: 'chatReceipts',
-    // Joining with the held receipt means that a tick never moves backwards.
+    // Joining with the confirmed receipt means that a tick never moves backwards.
     decode(document) {
       const received = chatReceiptSchema.parse(document);
-      const held = receipts.getConfirmed(document.id);
+      const confirmed = receipts.getConfirmed(document.id);
       return {
         ...received,
-        deliveredTo: removeDuplicates([...(held?.deliveredTo ?? []), ...received.deliveredTo]),
-        readBy: removeDuplicates([...(held?.readBy ?? []), ...received.readBy]),
+        deliveredTo: removeDuplicates([...(confirmed?.deliveredTo ?? []), ...received.deliveredTo]),
+        readBy: removeDuplicates([...(confirmed?.readBy ?? []), ...received.readBy]),
       };
     },
   });

@@ -1,4 +1,4 @@
-import { getAuthoredId, getDirectMemberIds } from '@waxwing/core/chat/conversationId';
+import { getAuthoredId, getDirectMemberIds, getPeerId } from '@waxwing/core/chat/conversationId';
 import { assertSendable } from '@waxwing/core/chat/message';
 import type { Envelope, MessageContent } from '@waxwing/core/chat/schema';
 import { AppError, type ErrorCode } from '@waxwing/core/errors';
@@ -59,7 +59,7 @@ export function createSending(
       { id: conversationId },
     );
     await enqueueDirectConversation(
-      { memberId: memberIds.find((id) => id !== ownId) ?? ownId },
+      { memberId: getPeerId(conversationId, ownId) ?? ownId },
       { description: 'New chat', changes: [change] },
     );
   }

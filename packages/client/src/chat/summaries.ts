@@ -1,4 +1,4 @@
-import { getDirectMemberIds } from '@waxwing/core/chat/conversationId';
+import { getPeerId } from '@waxwing/core/chat/conversationId';
 import { getMessageTime } from '@waxwing/core/chat/message';
 import type { ChatMessage } from '@waxwing/core/chat/schema';
 import { shallow } from 'zustand/vanilla/shallow';
@@ -33,12 +33,6 @@ export interface Summaries {
 }
 
 type SummarySources = Membership & MessageStore & ReadState & { drafts: ChatDrafts };
-
-/** Returns null for a group, and `ownId` for the member's chat with themselves. */
-export function getPeerId(conversationId: string, ownId: string): string | null {
-  const memberIds = getDirectMemberIds(conversationId);
-  return memberIds && (memberIds.find((id) => id !== ownId) ?? ownId);
-}
 
 function getFilters({ peerId, unreadCount }: ConversationSummary): ConversationFilter[] {
   const filters: ConversationFilter[] = ['all'];

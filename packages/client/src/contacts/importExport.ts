@@ -1,16 +1,14 @@
 import { serializeVCard } from '@waxwing/core/contacts/files/vCard';
 import { getContactName, type Contact } from '@waxwing/core/contacts/schema';
-import { encodeHex, encodeUtf8 } from '@waxwing/core/encoding';
 import { AppError } from '@waxwing/core/errors';
-import { toSafeFileName } from '@waxwing/core/files/fileName';
+import { deriveOwnedId } from '@waxwing/core/ids';
 import { limits } from '@waxwing/core/limits';
 import { mapInSlices, type ProgressOptions } from '../async';
 import type { LocalFile } from '../services';
 import type { SessionContext } from '../sessionContext';
 import type { Collection } from '../sync/collection';
+import { writeTemporaryFile } from '../temporaryFile';
 import { buildImportPreview, type ImportPreview, type NewContact } from './importPreview';
-
-const ID_DIGEST_BYTES = 16;
 
 export interface ContactImportExport {
   /** Reads a vCard or CSV file and changes nothing. */
@@ -29,10 +27,8 @@ export function createImportExport(
 ): ContactImportExport {
   const { fileSystem, crypto } = services;
 
-  async function deriveId(identityKey: string): Promise<string> {
-    const digest = await crypto.hashSha256(encodeUtf8(identityKey));
-    return `${identity.memberId}_${encodeHex(digest.slice(0, ID_DIGEST_BYTES))}`;
-  }
+  const deriveId = (identityKey: string): Promise<string> =>
+    deriveOwnedId(crypto, identity.memberId, identityKey);
 
   async function exportText(): Promise<string> {
     await records.waitUntilLoaded();
@@ -61,11 +57,9 @@ export function createImportExport(
     },
     exportText,
     async exportFile(contact) {
-      const bytes = encodeUtf8(contact ? serializeVCard(contact) : await exportText());
-      const name = toSafeFileName(`${contact ? getContactName(contact) : 'Contacts'}.vcf`);
-      const uri = fileSystem.getUri('temporary', crypto.createId(), name);
-      await fileSystem.appendBytes(uri, bytes);
-      return { uri, name, mime: 'text/vcard', sizeBytes: bytes.length };
+      const text = contact ? serializeVCard(contact) : await exportText();
+      const name = `${contact ? getContactName(contact) : 'Contacts'}.vcf`;
+      return writeTemporaryFile(services, { name, mime: 'text/vcard', text });
     },
   };
 }

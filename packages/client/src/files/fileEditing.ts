@@ -40,7 +40,7 @@ export interface FileEditing {
   trash(fileIds: readonly string[]): Promise<void>;
   /** An item whose folder is still in the trash goes to the top level. */
   restore(fileIds: readonly string[]): Promise<void>;
-  deleteForever(fileIds: readonly string[]): Promise<void>;
+  deletePermanently(fileIds: readonly string[]): Promise<void>;
   share(fileId: string, memberIds: readonly string[]): Promise<void>;
   unshare(fileId: string, memberId: string): Promise<void>;
 }
@@ -234,7 +234,7 @@ export function createFileEditing(
       await setTrashedAt(files, null);
     },
 
-    async deleteForever(fileIds) {
+    async deletePermanently(fileIds) {
       for (const { id: fileId, name } of fileIds.map(requireOwnFile)) {
         const treeIds = [fileId, ...tree.getDescendantIds(fileId)];
         for (const id of treeIds) await cancelUpload(id);

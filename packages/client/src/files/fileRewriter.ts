@@ -1,8 +1,9 @@
 import { hasErrorCode } from '@waxwing/core/errors';
+import { getAllowedReaderIds } from '@waxwing/core/files/readers';
 import type { FileItem } from '@waxwing/core/files/schema';
 import { fetchDocument } from '../sync/collection';
 import { FILES_COLLECTION, type FileCodec, type FilesContext } from './fileCodec';
-import { getChosenReaderIds, isParentOf } from './fileTree';
+import { isParentOf } from './fileTree';
 
 const MAX_ATTEMPT_COUNT = 5;
 
@@ -47,7 +48,7 @@ export function createFileRewriter(context: FilesContext, codec: FileCodec): Fil
   }
 
   function isOutdated(file: FileItem, ancestors: readonly FileItem[]): boolean {
-    const readerIds = getChosenReaderIds(file, ancestors).filter(isActive);
+    const readerIds = getAllowedReaderIds(file, ancestors).filter(isActive);
     const hasCurrentKey = (id: string): boolean => {
       const keyId = file.readerKeyIds[id];
       return keyId !== undefined && keyId === (keyring.pins.getPin(id)?.keyId ?? keyId);
@@ -76,7 +77,7 @@ export function createFileRewriter(context: FilesContext, codec: FileCodec): Fil
       ...edited,
       blobId: edited.blob?.blobId ?? null,
       sharedWith: edited.sharedWith.filter(isActive),
-      encryptedForIds: getChosenReaderIds(edited, ancestors).filter(isActive),
+      encryptedForIds: getAllowedReaderIds(edited, ancestors).filter(isActive),
     };
     const { parentId, sharedWith, blobId } = file;
     const item = await codec.encrypt(file);

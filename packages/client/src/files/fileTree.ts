@@ -55,11 +55,6 @@ export function findAncestors(file: FileItem, getFile: (id: string) => FileItem 
   return ancestors;
 }
 
-/** The owner, and everyone that the item or a folder above it is shared with. */
-export function getChosenReaderIds(file: FileItem, ancestors: readonly FileItem[]): string[] {
-  return removeDuplicates([file.ownerId, ...[...ancestors, file].flatMap(({ sharedWith }) => sharedWith)]);
-}
-
 function compareEntries(first: FileEntry, second: FileEntry, { field, isDescending }: FileSortOrder): number {
   if (first.kind !== second.kind) return first.kind === 'folder' ? -1 : 1;
   const order =

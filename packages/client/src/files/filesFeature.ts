@@ -2,7 +2,7 @@ import type { Attachment } from '@waxwing/core/blobs/schema';
 import { AppError, hasErrorCode } from '@waxwing/core/errors';
 import type { FileItem } from '@waxwing/core/files/schema';
 import type { TemporaryFile, TransferOptions } from '../blobs/downloads';
-import { createStoredRecords, type StoredRecords } from '../blobs/storedRecords';
+import { createStoredRecords, type StoredRecords } from '../storage/storedRecords';
 import type { Collection } from '../sync/collection';
 import { createFileCodec, FILES_COLLECTION, type FilesContext } from './fileCodec';
 import { createFileEditing, type FileEditing, type NewFileOptions } from './fileEditing';

@@ -1,7 +1,7 @@
 import { hasErrorCode } from '@waxwing/core/errors';
 import type { FileItem } from '@waxwing/core/files/schema';
 import { waitForState } from '../async';
-import { createStoredRecords } from '../blobs/storedRecords';
+import { createStoredRecords } from '../storage/storedRecords';
 import type { Collection } from '../sync/collection';
 import { createRecordMap, type RecordSource } from '../sync/recordMap';
 import type { FilesContext } from './fileCodec';

@@ -1,3 +1,4 @@
+import { removeDuplicates } from '@waxwing/core/arrays';
 import { AppError } from '@waxwing/core/errors';
 import { recordSchema, type SyncedRecord } from '@waxwing/core/sync/document';
 import { z } from 'zod';
@@ -57,7 +58,7 @@ export function createKeyPins(
 
   function createPinFields(memberId: string, keyId: string): z.infer<typeof pinFieldsSchema> {
     const history = publicKeys.getAll().filter(({ ownerId }) => ownerId === memberId);
-    const acceptedKeyIds = [...new Set([...history.map(({ id }) => id), keyId])];
+    const acceptedKeyIds = removeDuplicates([...history.map(({ id }) => id), keyId]);
     return { memberId, keyId, acceptedKeyIds, verifiedKeyId: null };
   }
 
@@ -96,7 +97,7 @@ export function createKeyPins(
     async acceptKey(memberId, keyId, { isVerified } = { isVerified: false }) {
       await records.waitUntilLoaded();
       const defaults = createPinFields(memberId, keyId);
-      const acceptedKeyIds = [...new Set([...(getPin(memberId) ?? defaults).acceptedKeyIds, keyId])];
+      const acceptedKeyIds = removeDuplicates([...(getPin(memberId) ?? defaults).acceptedKeyIds, keyId]);
       await records.upsert(getPinId(memberId), defaults, {
         keyId,
         acceptedKeyIds,

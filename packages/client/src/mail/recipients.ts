@@ -1,4 +1,4 @@
-import { removeAddressTag } from '@waxwing/core/emailAddress';
+import { getAddressDomain, getLocalPart, removeAddressTag } from '@waxwing/core/emailAddress';
 import type { MailAlias } from '@waxwing/core/mail/aliases';
 import type { Member } from '@waxwing/core/workspace/schema';
 import type { MailContext } from './mailContext';
@@ -43,11 +43,12 @@ export function createRecipients(
     if (alias) return alias.kind === 'alias' ? members.get(alias.memberIds[0] ?? '') : undefined;
     const address = removeAddressTag(taggedAddress);
     const workspace = workspaces.get(identity.workspaceId);
-    const [localPart, domain] = address.split('@');
-    const isAtDefaultDomain = workspace !== undefined && domain === workspace.defaultMailDomain;
+
+    const isAtDefaultDomain =
+      workspace !== undefined && getAddressDomain(address) === workspace.defaultMailDomain;
     return (
       findMemberAt(address) ??
-      (isAtDefaultDomain ? findMemberAt(`${localPart}@${workspace.mailDomain}`) : undefined)
+      (isAtDefaultDomain ? findMemberAt(`${getLocalPart(address)}@${workspace.mailDomain}`) : undefined)
     );
   }
 

@@ -21,9 +21,9 @@ import {
   type TaskList,
 } from '@waxwing/core/tasks/schema';
 import type { SessionContext } from '../sessionContext';
+import { toActionOptions } from '../sync/actionOptions';
 import type { Collection } from '../sync/collection';
 import { getActionEditTime, getRecordKey, type Change } from '../sync/mutation';
-import type { ActionOptions } from '../sync/syncEngine';
 import { createTaskIndex, getTaskGroupKey, type TaskIndex } from './taskIndex';
 
 export type NewTask = Pick<TaskFields, 'title'> & Partial<Omit<TaskFields, 'createdAt'>>;
@@ -45,10 +45,6 @@ export interface TasksFeature extends TaskIndex {
   shareList(listId: string, sharedWith: string[]): Promise<void>;
   leaveList(listId: string): Promise<void>;
   deleteList(listId: string): Promise<void>;
-}
-
-function toActionOptions(change: Change, ...furtherChanges: Change[]): ActionOptions {
-  return { description: change.description, changes: [change, ...furtherChanges] };
 }
 
 export function createTasksFeature({ sync, api, identity, connection }: SessionContext): TasksFeature {

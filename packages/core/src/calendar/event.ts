@@ -1,6 +1,6 @@
 import type { CryptoProvider } from '../crypto/cryptoProvider';
-import { encodeHex, encodeUtf8 } from '../encoding';
 import { AppError } from '../errors';
+import { deriveOwnedId } from '../ids';
 import {
   eventFieldsSchema,
   eventLimits,
@@ -9,8 +9,6 @@ import {
   type EventFields,
   type ReminderMinutes,
 } from './schema';
-
-const ID_DIGEST_BYTES = 16;
 
 export function createEventFields(
   fields: Pick<EventFields, 'uid' | 'startAt' | 'endAt'> & Partial<EventFields>,
@@ -52,9 +50,8 @@ export function validateEventFields(fields: EventFields): EventFields {
 }
 
 /** The id follows from the UID, so an import, a mail and a second device all reach the same document. */
-export async function deriveEventId(crypto: CryptoProvider, memberId: string, uid: string): Promise<string> {
-  const digest = await crypto.hashSha256(encodeUtf8(uid));
-  return `${memberId}_${encodeHex(digest.slice(0, ID_DIGEST_BYTES))}`;
+export function deriveEventId(crypto: CryptoProvider, memberId: string, uid: string): Promise<string> {
+  return deriveOwnedId(crypto, memberId, uid);
 }
 
 export function isSeries(event: EventFields): boolean {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { emailAddressSchema } from '../emailAddress';
-import { DAY_MS } from '../limits';
+import { DAY_MS, SECOND_MS } from '../limits';
 import { getDay, getDayStart } from './days';
 import { countOccurrencesBefore } from './recurrence';
 import type { Occurrence } from './occurrences';
@@ -60,7 +60,7 @@ export function getStartDay({ startAt, allDay }: EventTimes, timeZone: string): 
 
 /** The last instant of `day`, or its only one for an all-day series. */
 export function getUntilAt(day: number, allDay: boolean, timeZone: string): number {
-  return allDay ? day * DAY_MS : getDayStart(day + 1, timeZone) - 1000;
+  return allDay ? day * DAY_MS : getDayStart(day + 1, timeZone) - SECOND_MS;
 }
 
 /** How many occurrences of a series come before this one, excluded ones included, as COUNT includes them. */

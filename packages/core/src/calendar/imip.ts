@@ -90,10 +90,10 @@ function applyCancellation(current: EventFields, component: EventComponent): Eve
   const cancelled = { ...current, isCancelled: true, sequence, stampedAt };
   if (recurrenceId === null) return cancelled;
   const occurrence = getOccurrence(current, alignToSeries(recurrenceId, current));
-  const isEverything = current.isPartial
+  const isWholeEvent = current.isPartial
     ? current.overrides.every(({ originalStartAt }) => originalStartAt === occurrence.originalStartAt)
     : component.includesFollowing && occurrence.originalStartAt <= current.startAt;
-  if (isEverything) return cancelled;
+  if (isWholeEvent) return cancelled;
   return deleteOccurrence(occurrence, component.includesFollowing ? 'following' : 'this') ?? cancelled;
 }
 
@@ -101,12 +101,12 @@ function applySeriesRequest(current: EventFields, update: EventFields, recipient
   const invited = createInvitedEvent(update, recipient);
   const invitee = current.invitees[recipient.memberId];
   if (invitee === undefined) return { ...invited, organizer: current.organizer };
-  const keepsAnswer = !current.isCancelled && !isRescheduled(current, update);
-  const response = (keepsAnswer && current.responses[invitee.email]) || 'pending';
+  const keepsResponse = !current.isCancelled && !isRescheduled(current, update);
+  const response = (keepsResponse && current.responses[invitee.email]) || 'pending';
   // Outlook sends changed occurrences in mails of their own, and leaves them out of a later series update.
   const separateOverrides = current.overrides.filter(
     ({ originalStartAt }) =>
-      keepsAnswer &&
+      keepsResponse &&
       !update.overrides.some((other) => other.originalStartAt === originalStartAt) &&
       originalStartAt <= (update.recurrence?.untilAt ?? Infinity),
   );

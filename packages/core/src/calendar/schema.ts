@@ -28,7 +28,7 @@ const locationSchema = z.string().max(eventLimits.locationLength);
 const descriptionSchema = z.string().max(eventLimits.descriptionLength);
 
 export const reminderSchema = z.literal(REMINDER_MINUTES).nullable();
-export const responseSchema = z.enum(['pending', 'accepted', 'declined']);
+export const attendeeResponseSchema = z.enum(['pending', 'accepted', 'declined']);
 export const personSchema = z.object({ email: z.string().max(254), name: z.string().max(200) });
 
 /** For an all-day event, `startAt` and `endAt` are UTC midnight of its first and last date. */
@@ -73,7 +73,7 @@ export const eventSchema = recordSchema.extend({
   organizer: personSchema.nullable(),
   // Once the document exists, only the server changes the fields below.
   /** By attendee address. An attendee without an entry has not answered. */
-  responses: z.record(z.string(), responseSchema),
+  responses: z.record(z.string(), attendeeResponseSchema),
   /** By member id: the address at which each member was invited, and that member's own reminder. */
   invitees: z.record(z.string(), z.object({ email: z.string(), reminderMin: reminderSchema })),
   /** iCalendar's SEQUENCE and DTSTAMP, which order the organizer's messages. */
@@ -88,7 +88,7 @@ export type EventTimes = z.infer<typeof eventTimesSchema>;
 export type Recurrence = z.infer<typeof recurrenceSchema>;
 export type Override = z.infer<typeof overrideSchema>;
 export type Person = z.infer<typeof personSchema>;
-export type AttendeeResponse = z.infer<typeof responseSchema>;
+export type AttendeeResponse = z.infer<typeof attendeeResponseSchema>;
 export type ReminderMinutes = z.infer<typeof reminderSchema>;
 
 export const eventFieldsSchema = eventSchema.omit({

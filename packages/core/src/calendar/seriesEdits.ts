@@ -1,4 +1,4 @@
-import { DAY_MS } from '../limits';
+import { DAY_MS, SECOND_MS } from '../limits';
 import { createEventFields, isSeries, validateEventFields } from './event';
 import {
   countEarlierOccurrences,
@@ -76,7 +76,7 @@ function filterExceptions(event: EventFields, isKept: (originalStartAt: number) 
 }
 
 function endSeriesBefore({ event, originalStartAt }: AnyOccurrence): EventFields {
-  const lastAt = originalStartAt - (event.allDay ? DAY_MS : 1000);
+  const lastAt = originalStartAt - (event.allDay ? DAY_MS : SECOND_MS);
   const recurrence = event.recurrence && {
     rule: event.recurrence.rule,
     count: null,
@@ -98,25 +98,34 @@ function startSeriesAt({ event, originalStartAt }: AnyOccurrence, uid: string): 
   };
 }
 
-function overrideOccurrence({ event, originalStartAt }: AnyOccurrence, form: EventForm): EventFields {
+/** Replaces one occurrence's times and texts. A text that equals the series' keeps following the series. */
+export function setOverride(
+  event: EventFields,
+  originalStartAt: number,
+  fields: EventTimes & Pick<EventFields, 'title' | 'location' | 'description' | 'sequence'>,
+): EventFields {
   const getChangedText = (name: 'title' | 'location' | 'description'): string | null =>
-    form[name] === event[name] ? null : form[name];
+    fields[name] === event[name] ? null : fields[name];
   const override: Override = {
     originalStartAt,
-    startAt: form.startAt,
-    endAt: form.endAt,
-    allDay: form.allDay,
+    startAt: fields.startAt,
+    endAt: fields.endAt,
+    allDay: fields.allDay,
     title: getChangedText('title'),
     location: getChangedText('location'),
     description: getChangedText('description'),
-    sequence: event.sequence,
+    sequence: fields.sequence,
   };
   const otherOverrides = event.overrides.filter((other) => other.originalStartAt !== originalStartAt);
+  return { ...event, overrides: [...otherOverrides, override] };
+}
+
+function overrideOccurrence({ event, originalStartAt }: AnyOccurrence, form: EventForm): EventFields {
+  const { attendees, reminderMin } = form;
   return {
-    ...event,
-    overrides: [...otherOverrides, override],
-    attendees: form.attendees,
-    reminderMin: form.reminderMin,
+    ...setOverride(event, originalStartAt, { ...form, sequence: event.sequence }),
+    attendees,
+    reminderMin,
   };
 }
 
@@ -176,8 +185,8 @@ function moveSeries(event: EventFields, occurrence: AnyOccurrence, form: EventFo
 
 /** Drops the exceptions to occurrences that the series no longer has. */
 function pruneExceptions(event: EventFields): EventFields {
-  const bareSeries = { ...event, excludedStartAts: [], overrides: [] };
-  return filterExceptions(event, (startAt) => findOccurrence(bareSeries, startAt) !== null);
+  const seriesWithoutExceptions = { ...event, excludedStartAts: [], overrides: [] };
+  return filterExceptions(event, (startAt) => findOccurrence(seriesWithoutExceptions, startAt) !== null);
 }
 
 function editSeries(occurrence: AnyOccurrence, form: EventForm): EventFields {

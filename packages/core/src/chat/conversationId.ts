@@ -13,6 +13,12 @@ export function getDirectMemberIds(conversationId: string): string[] | null {
   return removeDuplicates(conversationId.slice(DIRECT_PREFIX.length).split('_'));
 }
 
+/** Returns null for a group, and `ownId` for the member's chat with themselves. */
+export function getPeerId(conversationId: string, ownId: string): string | null {
+  const memberIds = getDirectMemberIds(conversationId);
+  return memberIds && (memberIds.find((id) => id !== ownId) ?? ownId);
+}
+
 /** The id of a message, reaction or group. Its prefix keeps other members from occupying it. */
 export function getAuthoredId(authorId: string, clientId: string): string {
   return `${authorId}_${clientId}`;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { removeDuplicates } from '../arrays';
+import { AppError } from '../errors';
 import { idSchema } from '../ids';
 import { limits } from '../limits';
 
@@ -59,6 +60,12 @@ export function applyGroupChange({ title, memberIds }: GroupState, change: Group
       return { title, memberIds: memberIds.filter((memberId) => !change.memberIds.includes(memberId)) };
     case 'confirmed':
       return { title, memberIds };
+  }
+}
+
+export function assertGroupFits({ memberIds }: GroupState): void {
+  if (memberIds.length > limits.groupMemberCount) {
+    throw new AppError('group-full', `memberCount ${memberIds.length} exceeds groupMemberCount`);
   }
 }
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { removeDuplicates } from '../arrays';
-import { emailAddressSchema, getAddressDomain, removeAddressTag } from '../emailAddress';
+import { getAddressDomain, isValidAddress, removeAddressTag } from '../emailAddress';
 
 /** Keeps the list within the 30 values of a Firestore `in` filter. */
 const MAX_DOMAIN_LABEL_COUNT = 20;
@@ -14,9 +14,7 @@ export const addressPatternSchema = z
   .string()
   .transform((text) => text.trim().toLowerCase().replace(/^\*?@/, ''))
   .refine(
-    (pattern) =>
-      pattern === '' ||
-      emailAddressSchema.safeParse(isDomainPattern(pattern) ? `name@${pattern}` : pattern).success,
+    (pattern) => pattern === '' || isValidAddress(isDomainPattern(pattern) ? `name@${pattern}` : pattern),
     'Enter an email address or a domain',
   );
 

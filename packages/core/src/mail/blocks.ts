@@ -3,9 +3,9 @@ import { recordSchema } from '../sync/document';
 import { getMatchingPatterns, isDomainPattern } from './addressPattern';
 
 /** `mailBlocks/{id}`: mail from this address or domain goes to Spam. */
-export const mailBlockSchema = recordSchema.extend({ sender: z.string() });
+export const senderBlockSchema = recordSchema.extend({ sender: z.string() });
 
-export type MailBlock = z.infer<typeof mailBlockSchema>;
+export type SenderBlock = z.infer<typeof senderBlockSchema>;
 
 /** A blocked domain exempts members: the default subdomains of all workspaces share one parent. */
 export function getBlockingPatterns(fromAddr: string, isFromMember: boolean): string[] {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { removeDuplicates } from '../arrays';
-import { emailAddressSchema } from '../emailAddress';
+import { isValidAddress } from '../emailAddress';
 import { getMessageForCode } from '../errors';
 import { limits } from '../limits';
 import { parseAddressList } from './addressList';
@@ -12,10 +12,6 @@ export const RECIPIENT_FIELD_NAMES = ['to', 'cc', 'bcc'] as const;
 const recipientFieldSchema = z.object({ entries: z.array(z.string()), text: z.string() });
 
 export type RecipientFieldValue = z.infer<typeof recipientFieldSchema>;
-
-export function isValidAddress(entry: string): boolean {
-  return emailAddressSchema.safeParse(entry).success;
-}
 
 /** The field's entries with its typed text added. */
 export function getRecipientEntries({ entries, text }: RecipientFieldValue): string[] {

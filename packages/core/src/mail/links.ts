@@ -25,7 +25,7 @@ export function getUrlHost(url: string): string {
 }
 
 /** The domain that one organization controls: `news.shop.example` belongs to `shop.example`. */
-export function getSite(host: string): string {
+export function getRegistrableDomain(host: string): string {
   return parseHostname(host, { allowPrivateDomains: true }).domain ?? host;
 }
 
@@ -53,6 +53,6 @@ export function checkWebLink(html: string, url: string): LinkCheck {
   const candidates = [exactLinks, linksToHost].find(({ length }) => length > 0) ?? links;
   const claimedHost = candidates
     .flatMap((link) => getNamedHosts(link.text))
-    .find((namedHost) => getSite(namedHost) !== getSite(host));
+    .find((namedHost) => getRegistrableDomain(namedHost) !== getRegistrableDomain(host));
   return { host, claimedHost: claimedHost ?? null };
 }

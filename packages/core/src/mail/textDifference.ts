@@ -1,6 +1,6 @@
 export interface TextDifference {
-  commonStart: string;
-  commonEnd: string;
+  commonPrefix: string;
+  commonSuffix: string;
   /** The characters of each text between the common start and end. */
   firstRest: string[];
   secondRest: string[];
@@ -8,18 +8,18 @@ export interface TextDifference {
 
 export function diffTexts(first: string, second: string): TextDifference {
   const difference = {
-    commonStart: '',
-    commonEnd: '',
+    commonPrefix: '',
+    commonSuffix: '',
     firstRest: Array.from(first),
     secondRest: Array.from(second),
   };
   const { firstRest, secondRest } = difference;
   while (firstRest.length > 0 && firstRest[0] === secondRest[0]) {
-    difference.commonStart += firstRest.shift();
+    difference.commonPrefix += firstRest.shift();
     secondRest.shift();
   }
   while (firstRest.length > 0 && firstRest.at(-1) === secondRest.at(-1)) {
-    difference.commonEnd = firstRest.pop() + difference.commonEnd;
+    difference.commonSuffix = firstRest.pop() + difference.commonSuffix;
     secondRest.pop();
   }
   return difference;

@@ -1,4 +1,4 @@
-import { emailAddressSchema } from '@waxwing/core/emailAddress';
+import { isValidAddress } from '@waxwing/core/emailAddress';
 import type { MailFolder } from '@waxwing/core/mail/schema';
 import type { MemberReference } from '../../feature';
 import type { ServerServices } from '../../services/serverServices';
@@ -21,7 +21,7 @@ export async function autoReplyToOutsider(
   { parsed, envelopeSender, deliveredTo, folder }: InboundMessage,
 ): Promise<void> {
   const senderAddress = envelopeSender.trim();
-  if (isAutomaticMail(senderAddress, parsed) || !emailAddressSchema.safeParse(senderAddress).success) return;
+  if (isAutomaticMail(senderAddress, parsed) || !isValidAddress(senderAddress)) return;
   const message = { ...parsed, references: parsed.body.references, senderAddress, deliveredTo, folder };
   await sendAutoReply(services, recipient, message, ({ fromAddr, fromName, subject, text, references }) =>
     sendMailAsMember(services, {

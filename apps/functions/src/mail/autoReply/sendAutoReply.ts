@@ -15,7 +15,7 @@ const SENDER_LIMIT = { name: 'autoRepliesPerSender', maxCount: 1, windowMs: 7 * 
 /** Leaves most of the member's hourly sending limit to them when mail floods in. */
 const MEMBER_LIMIT = { name: 'autoReplies', maxCount: 100, windowMs: HOUR_MS };
 
-export interface AnsweredMessage extends Pick<
+export interface OriginalMessage extends Pick<
   MailDocument,
   'to' | 'cc' | 'deliveredTo' | 'subject' | 'providerMessageId' | 'folder'
 > {
@@ -34,7 +34,7 @@ export interface AutoReplyMail {
 
 async function isAddressedPersonally(
   { firestore }: ServerServices,
-  { deliveredTo, to, cc }: AnsweredMessage,
+  { deliveredTo, to, cc }: OriginalMessage,
 ): Promise<boolean> {
   const isNamed = [...to, ...cc].map(removeAddressTag).includes(removeAddressTag(deliveredTo));
   return isNamed && (await loadAddressRoute(firestore, deliveredTo))?.groupName === undefined;
@@ -44,7 +44,7 @@ async function isAddressedPersonally(
 async function claimAutoReply(
   services: ServerServices,
   { memberId, workspaceId }: MemberReference,
-  message: AnsweredMessage,
+  message: OriginalMessage,
 ): Promise<AutoReplyMail | null> {
   const { firestore, clock } = services;
   if (message.folder === 'spam' || message.folder === 'trash') return null;
@@ -68,7 +68,7 @@ async function claimAutoReply(
 export async function sendAutoReply(
   services: ServerServices,
   member: MemberReference,
-  message: AnsweredMessage,
+  message: OriginalMessage,
   deliver: (reply: AutoReplyMail) => Promise<void>,
 ): Promise<void> {
   try {

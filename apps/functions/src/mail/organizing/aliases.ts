@@ -14,7 +14,7 @@ function queryAliasRoutes(firestore: Firestore, aliasId: string): Query {
 }
 
 /** An alias of another workspace is reported like one that does not exist. */
-async function readAlias(
+async function loadAlias(
   { services, caller }: OperationContext,
   transaction: Transaction,
   aliasId: string,
@@ -43,7 +43,7 @@ async function assertMembersActive(
 }
 
 /** The address at each of the workspace's domains. Throws `address-taken`. */
-async function readAvailableAddresses(
+async function loadAvailableAddresses(
   { services: { firestore }, caller }: OperationContext,
   transaction: Transaction,
   aliasId: string,
@@ -74,13 +74,13 @@ export async function saveMailAlias(
   const groupName = kind === 'group' ? form.groupName : '';
 
   await firestore.runTransaction(async (transaction) => {
-    const snapshot = await readAlias(context, transaction, aliasId);
+    const snapshot = await loadAlias(context, transaction, aliasId);
     if (snapshot.get('deletedAt')) throw new AppError('not-found', `aliasId ${aliasId} is deleted`);
     if (snapshot.exists && snapshot.get('localPart') !== localPart)
       throw new AppError('invalid-input', `localPart of aliasId ${aliasId} cannot change`);
     await assertMembersActive(context, transaction, memberIds);
 
-    for (const address of await readAvailableAddresses(context, transaction, aliasId, localPart)) {
+    for (const address of await loadAvailableAddresses(context, transaction, aliasId, localPart)) {
       const route: MailAddressRoute = { address, workspaceId, memberIds, aliasId };
       transaction.set(getAddressReference(firestore, address), groupName ? { ...route, groupName } : route);
     }
@@ -98,7 +98,7 @@ export async function deleteMailAlias(context: OperationContext, aliasId: string
   const { firestore, clock } = context.services;
   const { mailDomain } = await loadWorkspace(firestore, context.caller.workspaceId);
   await firestore.runTransaction(async (transaction) => {
-    const snapshot = await readAlias(context, transaction, aliasId);
+    const snapshot = await loadAlias(context, transaction, aliasId);
     const alias = parseRecord(snapshot, mailAliasSchema);
     if (alias === null) return;
     const routes = await transaction.get(queryAliasRoutes(firestore, aliasId));

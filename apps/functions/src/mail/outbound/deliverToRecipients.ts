@@ -11,7 +11,7 @@ import type { OutboxEntry } from './outbox';
 import { signMime } from './signMime';
 
 /** Returns false when the member left, or reset their key, after the message was encrypted. */
-async function storeMembersCopy(
+async function storeMemberCopy(
   services: ServerServices,
   entry: OutboxEntry,
   { memberId, address: deliveredTo }: OutboxEntry['memberRecipients'][number],
@@ -64,7 +64,7 @@ export async function deliverToMembers(
   const failures: FailedRecipient[] = [];
   for (const { address, memberId } of entry.memberRecipients) {
     try {
-      if (!(await storeMembersCopy(services, entry, { address, memberId })))
+      if (!(await storeMemberCopy(services, entry, { address, memberId })))
         failures.push({ address, isPermanent: true });
     } catch (error) {
       services.logger.logError(`Storing a copy for memberId ${memberId} failed`, error);

@@ -16,7 +16,7 @@ const RETRY_DELAYS_MS = [10 * SECOND_MS, 60 * SECOND_MS, 5 * MINUTE_MS];
 const ATTEMPT_LEASE_MS = 10 * MINUTE_MS;
 
 /** Returns null when the entry has no sender's copy, or the sender deleted it. */
-async function readSendersCopy(
+async function loadSenderCopy(
   { firestore }: ServerServices,
   transaction: Transaction,
   { messageId }: OutboxEntry,
@@ -39,16 +39,16 @@ async function isSenderRemoved(
 function replaceDraft(
   { firestore, clock }: ServerServices,
   transaction: Transaction,
-  sendersCopy: DocumentSnapshot,
+  senderCopy: DocumentSnapshot,
   { mail, ownerId, workspaceId }: OutboxEntry,
 ): void {
   const now = clock.now();
   transaction.update(
-    sendersCopy.ref,
+    senderCopy.ref,
     buildUpdate({ ...buildSummaryFields(mail, ownerId), receivedAt: now, sendAt: null }, now),
   );
   transaction.set(
-    getBodyReference(firestore, sendersCopy.id),
+    getBodyReference(firestore, senderCopy.id),
     buildBodyDocument(mail, { memberId: ownerId, workspaceId }, now),
   );
 }
@@ -63,13 +63,13 @@ function claimAttempt(services: ServerServices, outboxId: string): Promise<Outbo
     if (entry.dueAt > clock.now()) return entry.dueAt;
 
     if (entry.attemptCount === 0 && entry.messageId !== null) {
-      const sendersCopy = await readSendersCopy(services, transaction, entry);
+      const senderCopy = await loadSenderCopy(services, transaction, entry);
       // Deleting a message before it leaves cancels it, and so does removing its sender.
-      if (sendersCopy === null || (await isSenderRemoved(services, transaction, entry))) {
+      if (senderCopy === null || (await isSenderRemoved(services, transaction, entry))) {
         endEntry(transaction, snapshot, clock.now());
         return null;
       }
-      replaceDraft(services, transaction, sendersCopy, entry);
+      replaceDraft(services, transaction, senderCopy, entry);
     }
     const claim = { attemptCount: entry.attemptCount + 1, dueAt: clock.now() + ATTEMPT_LEASE_MS };
     transaction.update(snapshot.ref, claim);
@@ -87,10 +87,10 @@ async function endDelivery(
   const reference = getOutboxReference(firestore, outboxId);
   await firestore.runTransaction(async (transaction) => {
     const snapshot = await transaction.get(reference);
-    const sendersCopy = await readSendersCopy(services, transaction, entry);
+    const senderCopy = await loadSenderCopy(services, transaction, entry);
     const status = failedRecipients.length > 0 ? 'failed' : 'sent';
-    if (sendersCopy)
-      transaction.update(sendersCopy.ref, buildUpdate({ status, failedRecipients }, clock.now()));
+    if (senderCopy)
+      transaction.update(senderCopy.ref, buildUpdate({ status, failedRecipients }, clock.now()));
     if (snapshot.exists) endEntry(transaction, snapshot, clock.now());
   });
   if (entry.blobIds.length > 0) await releaseBlobHolder(services, reference.path);

@@ -10,7 +10,7 @@ const OUTSIDE_LIMIT: RateLimit = {
 };
 
 /** Throws `mail-hourly-limit`. */
-export async function countOutsideRecipients(
+export async function consumeOutsideLimit(
   services: ServerServices,
   memberId: string,
   recipientCount: number,

@@ -8,7 +8,7 @@ import type { ServerServices } from '../../services/serverServices';
 import { encryptMail } from '../encryptMail';
 import { deliverOutgoingMailJob } from './deliveryJob';
 import { getOutboxReference, type OutboxEntry } from './outbox';
-import { countOutsideRecipients } from './outsideLimit';
+import { consumeOutsideLimit } from './outsideLimit';
 
 export interface MemberMail {
   /** Any text. A member's second call with the same id sends nothing. */
@@ -65,7 +65,7 @@ export async function sendMailAsMember(services: ServerServices, mail: MemberMai
   const itemId = deriveId(`${mail.member.id}/${mail.id}`);
   const reference = getOutboxReference(firestore, `${mail.member.id}_${itemId}`);
   if (!(await reference.get()).exists) {
-    await countOutsideRecipients(services, mail.member.id, mail.to.length);
+    await consumeOutsideLimit(services, mail.member.id, mail.to.length);
     const entry = await buildEntry(itemId, mail, clock.now());
     await firestore.runTransaction(async (transaction) => {
       if (!(await transaction.get(reference)).exists) transaction.create(reference, entry);

@@ -13,7 +13,7 @@ import { routeRecipient } from '../inbound/routeRecipient';
 import { getMessageReference } from '../mailbox';
 import { deliverOutgoingMailJob } from './deliveryJob';
 import { getOutboxReference, parseActiveEntry, type OutboxEntry } from './outbox';
-import { countOutsideRecipients } from './outsideLimit';
+import { consumeOutsideLimit } from './outsideLimit';
 import { resolveSender } from './resolveSender';
 
 type Recipients = Pick<OutboxEntry, 'memberRecipients' | 'outsideRecipients'>;
@@ -147,7 +147,7 @@ async function queueMessage(
   if (!isSendable(message)) return;
 
   const entry = await buildEntry(context, message, input);
-  await countOutsideRecipients(services, caller.memberId, entry.outsideRecipients.length);
+  await consumeOutsideLimit(services, caller.memberId, entry.outsideRecipients.length);
   // The sender may delete their copy while a retry still needs the attachments.
   await addBlobHolders(services, entry.blobIds, [outboxReference.path]);
 

@@ -1,5 +1,6 @@
+import { isValidAddress } from '@waxwing/core/emailAddress';
 import { getMessageForCode } from '@waxwing/core/errors';
-import { getRecipientEntries, isValidAddress, RECIPIENT_FIELD_NAMES } from '@waxwing/core/mail/composeForm';
+import { getRecipientEntries, RECIPIENT_FIELD_NAMES } from '@waxwing/core/mail/composeForm';
 import { Banner, createStyles, Icon, IconButton, Row, spacing, Stack, Text } from '@waxwing/ui';
 import Clock from 'lucide-react-native/icons/clock';
 import Folder from 'lucide-react-native/icons/folder';

@@ -1,4 +1,5 @@
-import { isValidAddress, type ComposeForm, type RecipientFieldValue } from '@waxwing/core/mail/composeForm';
+import { isValidAddress } from '@waxwing/core/emailAddress';
+import type { ComposeForm, RecipientFieldValue } from '@waxwing/core/mail/composeForm';
 import {
   Avatar,
   Chip,

@@ -16,7 +16,7 @@ const toAddress = (text: string): WarningPart => ({ text, style: 'address' });
 /** The sender's address and the end of the sentence. A small difference is easy to miss, so it is marked. */
 function describeActualAddress(actual: string, expected: string): WarningPart[] {
   const domain = getAddressDomain(actual);
-  const { commonStart, firstRest, secondRest, commonEnd } = diffTexts(domain, getAddressDomain(expected));
+  const { commonPrefix, firstRest, secondRest, commonSuffix } = diffTexts(domain, getAddressDomain(expected));
   const differenceLength = Math.max(firstRest.length, secondRest.length);
   if (differenceLength === 0 || differenceLength > MAX_MARKED_LENGTH) {
     const hasForeignLetters = /(^|\.)xn--|[^ -~]/.test(domain);
@@ -26,9 +26,9 @@ function describeActualAddress(actual: string, expected: string): WarningPart[] 
     ];
   }
   return [
-    toAddress(actual.slice(0, -domain.length) + commonStart),
+    toAddress(actual.slice(0, -domain.length) + commonPrefix),
     { text: firstRest.join(''), style: 'difference' },
-    toAddress(commonEnd),
+    toAddress(commonSuffix),
     toPlain(differenceLength === 1 ? ', which differs by one letter.' : ', which differs by two letters.'),
   ];
 }

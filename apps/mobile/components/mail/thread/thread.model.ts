@@ -5,7 +5,7 @@ import {
   type MailFolder,
   type MailMessage,
 } from '@waxwing/core/mail/schema';
-import { getSite } from '@waxwing/core/mail/links';
+import { getRegistrableDomain } from '@waxwing/core/mail/links';
 
 /** Each expanded message is a web view. */
 const MAX_EXPANDED_UNREAD_COUNT = 3;
@@ -56,7 +56,8 @@ export function getForeignReplyAddresses(
   { replyTo }: Pick<MailBody, 'replyTo'>,
 ): string[] {
   return replyTo.filter(
-    (address) => getSite(getAddressDomain(address)) !== getSite(getAddressDomain(fromAddr)),
+    (address) =>
+      getRegistrableDomain(getAddressDomain(address)) !== getRegistrableDomain(getAddressDomain(fromAddr)),
   );
 }
 

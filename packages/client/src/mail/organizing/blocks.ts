@@ -1,12 +1,12 @@
 import { SERVER_AUTHOR_ID } from '@waxwing/core/crypto/item';
-import { getBlockingPatterns, mailBlockSchema, type MailBlock } from '@waxwing/core/mail/blocks';
+import { getBlockingPatterns, senderBlockSchema, type SenderBlock } from '@waxwing/core/mail/blocks';
 import type { MailMessage } from '@waxwing/core/mail/schema';
 import type { Collection } from '../../sync/collection';
 import { createGroupIndex } from '../../sync/groupIndex';
 import type { MailContext } from '../mailContext';
 
 /** A sender is a lower-case address or domain. */
-export interface Blocks extends Collection<MailBlock> {
+export interface Blocks extends Collection<SenderBlock> {
   block(senders: readonly string[]): Promise<void>;
   unblock(senders: readonly string[]): Promise<void>;
   /** The blocked address or domain that covers the message's sender. */
@@ -16,7 +16,7 @@ export interface Blocks extends Collection<MailBlock> {
 export function createBlocks({ sync }: MailContext): Blocks {
   const blocks = sync.addCollection({
     name: 'mailBlocks',
-    decode: (document) => mailBlockSchema.parse(document),
+    decode: (document) => senderBlockSchema.parse(document),
     describe: ({ sender }) => `Block of ${sender}`,
   });
   const blocksBySender = createGroupIndex(blocks, { getKeys: ({ sender }) => [sender], compare: () => 0 });

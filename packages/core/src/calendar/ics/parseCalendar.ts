@@ -1,9 +1,10 @@
 import ICAL from 'ical.js';
+import { groupBy } from '../../arrays';
 import { decodeFileText } from '../../decodeFileText';
 import { AppError, getErrorCode, type ErrorCode } from '../../errors';
 import { validateEventFields } from '../event';
-import type { EventFields, Override } from '../schema';
-import { excludeOccurrence } from '../seriesEdits';
+import type { EventFields } from '../schema';
+import { excludeOccurrence, setOverride } from '../seriesEdits';
 import { alignToSeries, readEventComponent, type EventComponent, type ReadContext } from './readEvent';
 import { createTimeResolver, findZoneByName } from './resolveTimeZone';
 
@@ -115,13 +116,7 @@ export function isSkippedEvent(result: object): result is SkippedEvent {
 }
 
 export function groupByUid(components: readonly EventComponent[]): EventComponent[][] {
-  const groups = new Map<string, EventComponent[]>();
-  for (const component of components) {
-    const group = groups.get(component.uid) ?? [];
-    group.push(component);
-    groups.set(component.uid, group);
-  }
-  return [...groups.values()];
+  return [...groupBy(components, ({ uid }) => uid).values()];
 }
 
 /** Applies a VEVENT that has a RECURRENCE-ID to its series. */
@@ -132,20 +127,7 @@ export function applyOccurrenceComponent(event: EventFields, component: EventCom
   if (component.isCancelled) return excludeOccurrence(event, originalStartAt);
   if (fields === null) return event;
 
-  const getChangedText = (name: 'title' | 'location' | 'description'): string | null =>
-    fields[name] === event[name] || (name === 'title' && fields.title === '') ? null : fields[name];
-  const override: Override = {
-    originalStartAt,
-    startAt: fields.startAt,
-    endAt: fields.endAt,
-    allDay: fields.allDay,
-    title: getChangedText('title'),
-    location: getChangedText('location'),
-    description: getChangedText('description'),
-    sequence: fields.sequence,
-  };
-  const otherOverrides = event.overrides.filter((other) => other.originalStartAt !== originalStartAt);
-  return { ...event, overrides: [...otherOverrides, override] };
+  return setOverride(event, originalStartAt, { ...fields, title: fields.title || event.title });
 }
 
 /** Joins the VEVENTs of one UID into one record. Of several versions, the highest SEQUENCE wins. */

@@ -1,5 +1,5 @@
 import { removeDuplicates } from '../../arrays';
-import { emailAddressSchema } from '../../emailAddress';
+import { isValidAddress } from '../../emailAddress';
 import { contactFormSchema, phoneNumberSchema, toContactFormValues } from '../contactForm';
 import { foldText, getPhoneDigits } from '../matching';
 import { getContactName, type ContactFields } from '../schema';
@@ -57,7 +57,7 @@ export function readRecord({ position, read }: FileRecord): ImportedContact | Sk
     email.replace(ADDRESS_IN_BRACKETS, '$1'),
   );
   const phones = cleanValues(values.phones, /^tel:/i);
-  const invalidEmails = emails.filter((email) => !emailAddressSchema.safeParse(email).success);
+  const invalidEmails = emails.filter((email) => !isValidAddress(email));
   const invalidPhones = phones.filter((phone) => !phoneNumberSchema.safeParse(phone).success);
   const noteLines = [
     values.notes.trim(),

@@ -1,5 +1,5 @@
-import type { EncryptedStorage } from '../storage/encryptedStorage';
-import { createSegmentStore } from '../storage/segmentStore';
+import type { EncryptedStorage } from './encryptedStorage';
+import { createSegmentStore } from './segmentStore';
 import { createRecordMap, type RecordSource } from '../sync/recordMap';
 
 /** Records that persist on this device and do not sync. */
