@@ -54,7 +54,7 @@ async function runSequence(
 }
 
 // A sequence mostly waits for backoff timers, so workspaces run side by side.
-describe.concurrent.for(splitIntoBatches(seeds, SEQUENCES_PER_WORKSPACE).map((batch) => ({ batch })))(
+describe.concurrent.each(splitIntoBatches(seeds, SEQUENCES_PER_WORKSPACE).map((batch) => ({ batch })))(
   'three devices in workspace %$',
   ({ batch }) => {
     let workspace: Workspace | undefined;
