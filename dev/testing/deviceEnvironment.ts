@@ -5,7 +5,7 @@ import path from 'node:path';
 
 import type { ClientServices, FileSystem, LocalFile } from '@waxwing/client/services';
 import { deleteApp, type FirebaseApp } from 'firebase/app';
-import { setLogLevel } from 'firebase/firestore';
+import { enableNetwork, setLogLevel, type Firestore } from 'firebase/firestore';
 
 import { createAdjustableClock, type AdjustableClock } from '../fakes/adjustableClock';
 import { connectToEmulators, type BackendAddress } from '../fakes/emulatorFirebase';
@@ -46,6 +46,11 @@ export interface DeviceEnvironment {
   /** Writes a file as if the user had picked it. */
   createLocalFile(name: string, content: string | Uint8Array, mime?: string): Promise<LocalFile>;
   dispose(): Promise<void>;
+}
+
+/** Firestore's build for Node parses them at its first use. A phone's build has none, so a benchmark leaves that out. */
+export function loadGrpcDefinitions(firestore: Firestore): Promise<void> {
+  return enableNetwork(firestore);
 }
 
 export async function createDeviceEnvironment(

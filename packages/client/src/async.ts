@@ -1,6 +1,7 @@
 import { splitIntoBatches } from '@waxwing/core/arrays';
 import { AppError } from '@waxwing/core/errors';
 import { MINUTE_MS, SECOND_MS } from '@waxwing/core/limits';
+import pLimit from 'p-limit';
 import type { StoreApi } from 'zustand/vanilla';
 
 const SLICE_SIZE = 100;
@@ -11,9 +12,14 @@ export interface ProgressOptions {
   signal?: AbortSignal;
 }
 
-/** Lets touches and frames run between two slices of long work. */
+const runInTurn = pLimit(1);
+
+/**
+ * Lets touches and frames run between two slices of long work. Callers resume one per turn of the event
+ * loop, since the slices of every collection that loads would otherwise add up to one long task.
+ */
 export function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
+  return runInTurn(() => new Promise<void>((resolve) => setTimeout(resolve, 0)));
 }
 
 /** Maps in slices, between which the screen stays responsive. Throws `cancelled` once `signal` aborts. */

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -63,6 +63,11 @@ interface PagerProps {
 /** Endless horizontal paging. It has the height of the current page. */
 export function Pager({ state, renderPage, style, testID }: PagerProps): ReactElement {
   const { pageIndex, position, onPageChange } = state;
+  // A neighbour mounts in a deferred render, which React splits into short tasks.
+  const deferredPageIndex = useDeferredValue(pageIndex, Infinity);
+  const mountedIndexes = [pageIndex - 1, pageIndex, pageIndex + 1].filter(
+    (index) => index === pageIndex || Math.abs(index - deferredPageIndex) <= 1,
+  );
   const width = useSharedValue(1);
   const swipe = Gesture.Pan()
     .withTestId(`${testID}-swipe`)
@@ -83,7 +88,7 @@ export function Pager({ state, renderPage, style, testID }: PagerProps): ReactEl
         style={[styles.viewport, style]}
         onLayout={({ nativeEvent }) => width.set(nativeEvent.layout.width)}
       >
-        {[pageIndex - 1, pageIndex, pageIndex + 1].map((index) => (
+        {mountedIndexes.map((index) => (
           <Page key={index} index={index} isCurrent={index === pageIndex} position={position}>
             {renderPage(index)}
           </Page>

@@ -9,7 +9,7 @@ const SEGMENT_LENGTH = 48 * KB;
 
 const LOAD_SLICE_MS = 5;
 /** Each report of loaded ids renders the lists, so reports double in size up to this many ids. */
-const MAX_REPORT_SIZE = 400;
+const MAX_REPORT_SIZE = 150;
 
 type StoredSegment<Value> = [id: string, length: number, value: Value][];
 
