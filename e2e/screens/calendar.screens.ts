@@ -35,10 +35,7 @@ defineScreens('calendar', [
   },
   {
     name: 'week',
-    open: async (app) =>
-      getEventButton(await openView(app, 'Week'), 'Team stand-up')
-        .first()
-        .waitFor(),
+    open: async (app) => getEventButton(await openView(app, 'Week'), 'Forecast review').waitFor(),
   },
   { name: 'month', open: (app) => openView(app, 'Month') },
   {

@@ -33,7 +33,10 @@ export interface Screen {
 }
 
 // Every screen shares one company, so `open` leaves its data as other screens expect it.
-const test = appTest.extend<object, { company: Company; withSharedApp: WithSharedApp }>({
+const test = appTest.extend<
+  object,
+  { company: Company; withSharedApp: WithSharedApp; layoutProblems: string[] }
+>({
   company: [
     // oxlint-disable-next-line no-empty-pattern -- Playwright reads the dependencies from the pattern.
     async ({}, provide) => {
@@ -46,6 +49,16 @@ const test = appTest.extend<object, { company: Company; withSharedApp: WithShare
   ],
   withSharedApp: [
     ({ browser, company }, provide) => provide(createSharedApp(browser, company.maya)),
+    { scope: 'worker' },
+  ],
+  // Asserted after the last screen: a failed test ends its worker, and the next one seeds the company again.
+  layoutProblems: [
+    // oxlint-disable-next-line no-empty-pattern -- Playwright reads the dependencies from the pattern.
+    async ({}, provide) => {
+      const problems: string[] = [];
+      await provide(problems);
+      expect(problems).toEqual([]);
+    },
     { scope: 'worker' },
   ],
   backend: ({ company }, provide) => provide(company.backend),
@@ -76,16 +89,18 @@ async function captureVariants(app: PreviewApp, screen: Screen, outputDirectory:
 /** Registers a test for each screen: the `screenshots` project captures it, `layout` audits it. */
 export function defineScreens(feature: string, screens: Screen[]): void {
   const outputDirectory = path.join(repositoryRoot, 'screenshots', feature);
-  // Asserted after the last screen: a failed test ends its worker, and the next one seeds the company again.
-  const layoutProblems: string[] = [];
 
   for (const screen of screens) {
-    test(`${feature}: ${screen.name}`, async ({ openApp, withSharedApp, company }, { project }) => {
+    test(`${feature}: ${screen.name}`, async ({ openApp, withSharedApp, company, layoutProblems }, {
+      project,
+    }) => {
       async function visitScreen(app: PreviewApp): Promise<void> {
         await screen.open(app, company);
         if (project.name !== 'layout') await captureVariants(app, screen, outputDirectory);
         if (project.name !== 'screenshots') {
-          layoutProblems.push(...(await auditScreen(app)).map((problem) => `${screen.name}, ${problem}`));
+          layoutProblems.push(
+            ...(await auditScreen(app)).map((problem) => `${feature}: ${screen.name}, ${problem}`),
+          );
         }
       }
 
@@ -95,7 +110,6 @@ export function defineScreens(feature: string, screens: Screen[]): void {
   }
 
   test.afterAll(async ({ browser }, { project }) => {
-    expect(layoutProblems).toEqual([]);
     if (project.name === 'layout') return;
     const imagePaths = screens.flatMap((screen) =>
       VARIANTS.map(({ name }) => getImagePath(outputDirectory, screen, name)),

@@ -1,4 +1,4 @@
-import { expect, type Browser } from '@playwright/test';
+import { expect, type Browser, type Page } from '@playwright/test';
 import type { TestDevice } from '@waxwing/dev/testing/testDevice';
 
 import { waitUntilSettled } from './auditScreen';
@@ -9,14 +9,26 @@ const VIEWPORT = { width: 390, height: 844 };
 /** Runs `visit` on the app's first screen. */
 export type WithSharedApp = (visit: (app: PreviewApp) => Promise<void>) => Promise<void>;
 
+/** Closes a sheet that belongs to no screen, or confirms discarding an edited form. */
+async function closeDialog(page: Page): Promise<void> {
+  const dialog = page.getByRole('dialog');
+  if ((await dialog.count()) === 0) return;
+  const discardButton = dialog.getByRole('button', { name: 'Discard', exact: true });
+  await ((await discardButton.isVisible()) ? discardButton.click() : page.keyboard.press('Escape'));
+  await waitUntilSettled(page);
+}
+
 /** Resolves to false if a dialog or a toast outlives its screen, which leaves the app unfit for reuse. */
 async function resetApp({ page, goOnline, setFontScale }: PreviewApp): Promise<boolean> {
   await page.evaluate(() => window.waxwingPreview.resetNavigation());
-  await goOnline();
-  await page.emulateMedia({ colorScheme: 'light' });
-  await page.setViewportSize(VIEWPORT);
-  await setFontScale(1);
+  await Promise.all([
+    goOnline(),
+    page.emulateMedia({ colorScheme: 'light' }),
+    page.setViewportSize(VIEWPORT),
+    setFontScale(1),
+  ]);
   await waitUntilSettled(page);
+  await closeDialog(page);
   return (await page.locator('[role=dialog], [role=status]').count()) === 0;
 }
 

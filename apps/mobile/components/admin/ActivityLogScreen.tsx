@@ -17,9 +17,11 @@ import {
   useIsLargeText,
   type IconComponent,
 } from '@waxwing/ui';
+import AtSign from 'lucide-react-native/icons/at-sign';
 import Globe from 'lucide-react-native/icons/globe';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
+import Send from 'lucide-react-native/icons/send';
 import User from 'lucide-react-native/icons/user';
 import type { ReactElement } from 'react';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -30,7 +32,9 @@ import { describeAuditEvent } from './ActivityLogScreen.model';
 
 function getEntryIcon({ kind }: AuditEntry): IconComponent {
   if (kind.startsWith('domain')) return Globe;
-  return kind.startsWith('key') ? KeyRound : User;
+  if (kind.startsWith('address')) return AtSign;
+  if (kind.startsWith('key')) return KeyRound;
+  return kind.includes('invit') ? Send : User;
 }
 
 function EntryRow({ entry }: { entry: AuditEntry }): ReactElement {

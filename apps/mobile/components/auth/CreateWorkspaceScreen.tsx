@@ -42,7 +42,7 @@ export function CreateWorkspaceScreen({ navigation }: AuthScreenProps<'CreateWor
       onBack={navigation.goBack}
     >
       <FormTextField
-        {...getNextFieldProps('subdomain')}
+        {...getNextFieldProps(hasCustomDomain ? 'customDomain' : 'subdomain')}
         control={control}
         name="name"
         label="Workspace name"
@@ -50,19 +50,10 @@ export function CreateWorkspaceScreen({ navigation }: AuthScreenProps<'CreateWor
         onChangeText={(name) => suggestValue('subdomain', suggestSubdomain(name))}
       />
       <SegmentedControl options={DOMAIN_OPTIONS} value={domainKind} onChange={changeDomainKind} />
-      <FormTextField
-        {...ADDRESS_INPUT_PROPS}
-        {...getNextFieldProps(hasCustomDomain ? 'customDomain' : 'displayName')}
-        control={control}
-        name="subdomain"
-        label="Subdomain"
-        suffix={serviceDomain && `.${serviceDomain}`}
-        hint={hasCustomDomain ? 'Your mail uses it until your own domain is verified.' : undefined}
-      />
       {hasCustomDomain && (
         <FormTextField
           {...ADDRESS_INPUT_PROPS}
-          {...getNextFieldProps('displayName')}
+          {...getNextFieldProps('subdomain')}
           control={control}
           name="customDomain"
           label="Mail domain"
@@ -70,6 +61,15 @@ export function CreateWorkspaceScreen({ navigation }: AuthScreenProps<'CreateWor
           hint="You will prove that it is yours in Workspace admin."
         />
       )}
+      <FormTextField
+        {...ADDRESS_INPUT_PROPS}
+        {...getNextFieldProps('displayName')}
+        control={control}
+        name="subdomain"
+        label="Subdomain"
+        suffix={serviceDomain && `.${serviceDomain}`}
+        hint={hasCustomDomain ? 'Your mail uses it until your own domain is verified.' : undefined}
+      />
       <SectionTitle title="About you" />
       <FormTextField
         {...getNextFieldProps('localPart')}
@@ -93,7 +93,7 @@ export function CreateWorkspaceScreen({ navigation }: AuthScreenProps<'CreateWor
         control={control}
         name="loginEmail"
         label="Sign-in email"
-        hint="An address that you already have. Your sign-in codes go there."
+        hint="Your usual email. Sign-in codes go there."
         returnKeyType="send"
         onSubmitEditing={submission.submit}
       />

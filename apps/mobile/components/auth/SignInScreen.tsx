@@ -35,7 +35,7 @@ export function SignInScreen({ navigation, route }: AuthScreenProps<'SignIn'>): 
         control={form.control}
         name="loginEmail"
         label="Sign-in email"
-        hint="Your address outside Waxwing, not your Waxwing address."
+        hint="Your usual email, not your Waxwing address."
         autoFocus
         returnKeyType="send"
         onSubmitEditing={submission.submit}

@@ -1,5 +1,6 @@
 import { parseInvitationChoice } from '@waxwing/core/auth/invitationChoice';
 import { Text, useDialogs } from '@waxwing/ui';
+import Building from 'lucide-react-native/icons/building';
 import type { ReactElement } from 'react';
 import { useClient } from '../../hooks/useClient';
 import { useRunAction } from '../../hooks/useRunAction';
@@ -29,6 +30,7 @@ export function LoginCodeScreen({ navigation, route }: AuthScreenProps<'LoginCod
       dialogs.showActions(
         invitations.map(({ memberId, workspaceName, email }) => ({
           label: workspaceName,
+          icon: Building,
           description: `Join as ${email}`,
           onPress: () => runAction(() => client.verifyLoginCode(loginEmail, code, memberId)),
         })),

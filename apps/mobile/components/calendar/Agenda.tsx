@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { DayRange } from '@waxwing/core/calendar/days';
 import { Divider, SectionTitle, sizes, Spacer, Stack, Text } from '@waxwing/ui';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSession } from '../../hooks/useSession';
 import { ListState } from '../shared/ListState';
@@ -15,10 +15,12 @@ interface AgendaProps {
   /** Scrolls away with the list. */
   header: ReactElement;
   emptyTitle: string;
+  /** A control above the first day. */
+  leadingAction?: ReactNode;
 }
 
 /** The items of `range`, under a title for each day that has any. */
-export function Agenda({ range, header, emptyTitle }: AgendaProps): ReactElement {
+export function Agenda({ range, header, emptyTitle, leadingAction }: AgendaProps): ReactElement {
   const { events } = useSession().calendar;
   const formatters = useFormatters();
   const entries = buildAgendaEntries(useCalendarItems(range), range, formatters.locale.timeZone);
@@ -41,6 +43,7 @@ export function Agenda({ range, header, emptyTitle }: AgendaProps): ReactElement
           {header}
           <Spacer size="xs" />
           <Divider />
+          {leadingAction}
         </>
       }
       ListEmptyComponent={

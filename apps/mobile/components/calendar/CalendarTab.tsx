@@ -19,6 +19,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { useCollectionState } from '../../hooks/useCollectionState';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useServices } from '../../hooks/useServices';
@@ -51,7 +52,7 @@ function InvitationsChip(): ReactElement | null {
     <Chip
       icon={Inbox}
       tone="accent"
-      label={isLargeText ? String(invitationCount) : label}
+      label={isLargeText ? label : String(invitationCount)}
       aria-label={label}
       onPress={() => navigation.navigate('Invitations')}
     />
@@ -102,7 +103,12 @@ export function CalendarTab(): ReactElement {
   return (
     <Screen header={header}>
       <Stack paddingX="gutter" gap="sm" style={styles.controls}>
-        <SegmentedControl options={VIEW_OPTIONS} value={view} onChange={setView} />
+        <Row gap="sm" stacksAtLargeText>
+          <View style={styles.views}>
+            <SegmentedControl options={VIEW_OPTIONS} value={view} onChange={setView} />
+          </View>
+          <InvitationsChip />
+        </Row>
         {syncState.status === 'error' && (
           <Banner
             tone="danger"
@@ -120,7 +126,6 @@ export function CalendarTab(): ReactElement {
       <Row gap="sm" style={styles.shortcuts}>
         {(isBusy || syncState.status === 'loading') && <Spinner label="Loading events" />}
         {selectedDay !== today && <Chip label="Today" isSelected onPress={showToday} />}
-        <InvitationsChip />
       </Row>
       <FloatingButton icon={Plus} label="New event" onPress={createEvent} />
       <GoToDateSheet visible={isPickingDate} onClose={() => setIsPickingDate(false)} {...selection} />
@@ -130,6 +135,7 @@ export function CalendarTab(): ReactElement {
 
 const useStyles = createStyles(() => ({
   controls: { paddingBottom: spacing.xs },
+  views: { flexGrow: 1 },
   shortcuts: {
     position: 'absolute',
     end: spacing.gutter + sizes.floatingButton + spacing.md,

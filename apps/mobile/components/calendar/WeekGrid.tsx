@@ -143,8 +143,8 @@ const useStyles = createStyles(({ colors }) => ({
   overlay: { position: 'absolute', start: 0, end: 0, pointerEvents: 'none' },
   column: { flex: 1 },
   date: { height: DATE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
-  hours: { height: GRID_HEIGHT, marginHorizontal: spacing.xxs },
-  slot: { position: 'absolute', paddingHorizontal: 1, paddingVertical: 0.5 },
+  hours: { height: GRID_HEIGHT, borderStartWidth: 1, borderColor: colors.border },
+  slot: { position: 'absolute', paddingHorizontal: 1.5, paddingVertical: 0.5 },
   mark: { flex: 1, borderStartWidth: 3, borderRadius: 3 },
   unanswered: {
     borderWidth: 1,

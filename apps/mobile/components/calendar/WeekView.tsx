@@ -1,4 +1,6 @@
-import type { ReactElement } from 'react';
+import { Button } from '@waxwing/ui';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useState, type ReactElement } from 'react';
 import { useFormatters } from '../../hooks/useFormatters';
 import { Agenda } from './Agenda';
 import { getPageRange, type DaySelection } from './CalendarTab.model';
@@ -14,10 +16,25 @@ interface WeekViewProps extends DaySelection {
 export function WeekView({ onOpenDay, ...selection }: WeekViewProps): ReactElement {
   const { firstWeekday } = useFormatters().locale;
   const pager = useWeekPager(selection);
+  const [showsPastDays, setShowsPastDays] = useState(false);
+  const { today } = selection;
+  const week = getPageRange('week', pager.pageIndex, firstWeekday);
+  const startsToday = !showsPastDays && today > week.firstDay && today <= week.lastDay;
   return (
     <Agenda
-      range={getPageRange('week', pager.pageIndex, firstWeekday)}
-      emptyTitle="No events this week"
+      range={startsToday ? { ...week, firstDay: today } : week}
+      emptyTitle={startsToday ? 'No more events this week' : 'No events this week'}
+      leadingAction={
+        startsToday && (
+          <Button
+            variant="plain"
+            size="small"
+            icon={ChevronUp}
+            label="Show earlier days"
+            onPress={() => setShowsPastDays(true)}
+          />
+        )
+      }
       header={
         <Pager
           testID="week-dates"
@@ -25,7 +42,7 @@ export function WeekView({ onOpenDay, ...selection }: WeekViewProps): ReactEleme
           renderPage={(pageIndex) => (
             <WeekGrid
               {...getPageRange('week', pageIndex, firstWeekday)}
-              today={selection.today}
+              today={today}
               onOpenDay={onOpenDay}
             />
           )}

@@ -31,7 +31,7 @@ describe('Calendar', () => {
     expect(app.getCurrentRoute()).toMatchObject({ name: 'TaskEditor', params: { taskId } });
   });
 
-  it('lists the events of the week under their day', async () => {
+  it('lists an event of today in the week', async () => {
     const startAt = Date.now();
     const app = await createAppWithEvents(buildEvent({ ownerId: 'maya', startAt, endAt: startAt + 1 }));
     await app.renderScreen('Home', { screen: 'Calendar' });

@@ -5,8 +5,8 @@ export function describeKeyReset(
   { deviceName, requestedAt, effectiveAt }: KeyReset,
   { formatDateTime }: Pick<Formatters, 'formatDateTime'>,
 ): string {
-  const request = `Asked from “${deviceName}” (${formatDateTime(requestedAt)}).`;
+  const request = `Requested on “${deviceName}” (${formatDateTime(requestedAt)}).`;
   return effectiveAt === null
-    ? `${request} It waits for an admin’s approval.`
+    ? `${request} An admin has to approve it.`
     : `${request} It can be completed from ${formatDateTime(effectiveAt)}.`;
 }

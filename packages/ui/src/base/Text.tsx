@@ -4,7 +4,7 @@ import { useTheme } from '../theme/ThemeProvider';
 import type { ColorName, TintName } from '../theme/tokens';
 import {
   fontFamilies,
-  useIsLargeText,
+  useHasShortLines,
   useTextStyle,
   type FontWeight,
   type TextVariant,
@@ -46,7 +46,7 @@ export function Text({
   const isSelectable = textProps.selectable ?? parentText === 'selectable';
   const variantStyle = useTextStyle(variant ?? 'body', maxScale);
   // Selectable text stays as it is, because a copy would include the invisible characters.
-  const needsBreaks = useIsLargeText() && !isSelectable;
+  const needsBreaks = useHasShortLines() && !isSelectable;
   return (
     <ParentTextContext value={isSelectable ? 'selectable' : 'plain'}>
       <NativeText

@@ -40,7 +40,8 @@ export function Banner({
   const { fill } = useColorPair(tone);
   const isLargeText = useIsLargeText();
   const color = getToneColorName(tone, title ? 'textPrimary' : 'textSecondary');
-  const iconElement = icon && <Icon icon={icon} size={19} color={color} isInline />;
+  // Large text leaves the width to the words, as rows do.
+  const iconElement = icon && !isLargeText && <Icon icon={icon} size={19} color={color} isInline />;
   const role = tone === 'danger' ? 'alert' : undefined;
   const containerStyle = [styles.banner, { backgroundColor: fill }, style];
 

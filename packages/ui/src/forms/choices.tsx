@@ -8,6 +8,8 @@ import { createStyles } from '../theme/ThemeProvider';
 import { radii } from '../theme/tokens';
 
 const THUMB_TRAVEL = 18;
+const THUMB_OFF_SCALE = 0.7;
+const THUMB_ANIMATION = { duration: 150 };
 
 type ChoiceRowProps = Pick<
   CardRowProps,
@@ -54,7 +56,12 @@ export function RadioRow({
 function SwitchMark({ isOn }: { isOn: boolean }): ReactElement {
   const styles = useStyles();
   const thumbStyle = useAnimatedStyle(
-    () => ({ transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: 150 }) }] }),
+    () => ({
+      transform: [
+        { translateX: withTiming(isOn ? THUMB_TRAVEL : 0, THUMB_ANIMATION) },
+        { scale: withTiming(isOn ? 1 : THUMB_OFF_SCALE, THUMB_ANIMATION) },
+      ],
+    }),
     [isOn],
   );
   return (
@@ -91,8 +98,8 @@ const useStyles = createStyles(({ colors }) => ({
   checked: { borderColor: colors.textPrimary, backgroundColor: colors.textPrimary },
   track: {
     width: 46,
-    padding: 2,
-    borderWidth: 2,
+    padding: 2.5,
+    borderWidth: 1.5,
     borderRadius: radii.pill,
     borderColor: colors.textTertiary,
   },

@@ -11,6 +11,7 @@ const MAX_FONT_SCALE = 2;
 /** A header's title shares its row with the actions, so both grow less than body text. */
 export const MAX_HEADER_SCALE = 1.4;
 const LARGE_TEXT_FONT_SCALE = 1.5;
+const SHORT_LINE_WIDTH = 360;
 
 interface TextMetrics {
   fontSize: number;
@@ -44,6 +45,12 @@ export function useFontScale(): number {
 /** True when side-by-side content should stack. */
 export function useIsLargeText(): boolean {
   return useFontScale() >= LARGE_TEXT_FONT_SCALE;
+}
+
+/** True on a narrow phone or with enlarged text, where an address may be longer than a line. */
+export function useHasShortLines(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < SHORT_LINE_WIDTH;
 }
 
 export type ScaledTextStyle = TextStyle & { fontFamily: string; fontSize: number; lineHeight: number };
