@@ -22,11 +22,13 @@ export async function encryptMail(
   content: { summary: MailSummary; body: StoredBody },
   readers: ReaderKeys,
 ): Promise<{ mail: EncryptedMail; bodyKey: Uint8Array }> {
-  const author = createEphemeralAuthor(nodeCrypto, await generateNodeKeyPair());
+  const author = generateNodeKeyPair().then((keyPair) => createEphemeralAuthor(nodeCrypto, keyPair));
   const authorId = SERVER_AUTHOR_ID;
   const encryptPart = (kind: string, privateFields: unknown): ReturnType<typeof encryptItem> =>
     encryptItem(nodeCrypto, author, { context: { kind, itemId, authorId }, privateFields, readers });
-  const summary = await encryptPart(SUMMARY_KIND, content.summary);
-  const body = await encryptPart(BODY_KIND, content.body);
+  const [summary, body] = await Promise.all([
+    encryptPart(SUMMARY_KIND, content.summary),
+    encryptPart(BODY_KIND, content.body),
+  ]);
   return { mail: { itemId, authorId, summary: summary.item, body: body.item }, bodyKey: body.itemKey };
 }

@@ -51,9 +51,10 @@ function encodeContext({ kind, itemId, authorId, conversationId }: ItemContext):
   return encodeUtf8(JSON.stringify([ITEM_FORMAT_VERSION, kind, itemId, authorId, conversationId ?? null]));
 }
 
+/** `pendingAuthor` is awaited last, so its key pair can be generated while the body is encrypted. */
 export async function encryptItem(
   crypto: CryptoProvider,
-  author: KeyWrapper,
+  pendingAuthor: KeyWrapper | Promise<KeyWrapper>,
   { context, privateFields, readers }: ItemToEncrypt,
 ): Promise<EncryptionResult> {
   const itemKey = crypto.getRandomBytes(KEY_BYTES);
@@ -62,6 +63,7 @@ export async function encryptItem(
   const body = concatBytes([Uint8Array.of(ITEM_FORMAT_VERSION), sealed]);
   // Sealing the digest with the key stops one reader from writing another body under the same key.
   const secret = concatBytes([itemKey, await crypto.hashSha256(body)]);
+  const author = await pendingAuthor;
   const wrappedKeys = Object.fromEntries(
     Object.entries(readers).map(([memberId, reader]) => [memberId, author.wrapSecret(secret, reader)]),
   );

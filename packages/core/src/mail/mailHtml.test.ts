@@ -22,6 +22,10 @@ describe('createSnippet', () => {
     ).toBe('Yes please');
   });
 
+  it('leaves out a long style sheet', () => {
+    expect(createSnippet(`<style>${'p{color:red}'.repeat(1000)}</style><p>Hello</p>`)).toBe('Hello');
+  });
+
   it('finds text after a long run of layout markup', () => {
     expect(createSnippet(`${'<div></div>'.repeat(2000)}<p>Hello</p>`)).toBe('Hello');
   });

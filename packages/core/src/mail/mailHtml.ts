@@ -1,5 +1,5 @@
 // Reads and writes the canonical HTML of `sanitizeMailHtml`, which needs no parser.
-import { TRACKER_CLASS } from './trackingPixels';
+import { TRACKER_TAG } from './sanitizer/trackingPixels';
 
 const SNIPPET_LENGTH = 140;
 const LEADING_MARKUP_LENGTH = 8000;
@@ -52,12 +52,11 @@ export function getHtmlText(html: string): string {
     .trim();
 }
 
-/** Enough text for a snippet, without reading all of a long message. */
-function getLeadingText(html: string): string {
-  const markup = removeStyleSheets(html);
-  const end = markup.indexOf('<', LEADING_MARKUP_LENGTH);
-  const text = end < 0 ? '' : getHtmlText(markup.slice(0, end));
-  return text.length >= SNIPPET_LENGTH ? text : getHtmlText(markup);
+/** The start of `html`, cut before a tag and outside a style sheet. */
+function getLeadingHtml(html: string): string {
+  const end = html.indexOf('<', LEADING_MARKUP_LENGTH);
+  if (end < 0) return html;
+  return html.slice(0, html.startsWith('</style>', end) ? end + '</style>'.length : end);
 }
 
 function getUnquotedHtml(html: string): string {
@@ -68,11 +67,16 @@ function getUnquotedHtml(html: string): string {
 /** True when the message has text of its own followed by a quoted one. */
 export function hasFoldableQuote(html: string): boolean {
   const unquotedHtml = getUnquotedHtml(html);
-  return unquotedHtml.length < html.length && getLeadingText(unquotedHtml) !== '';
+  return unquotedHtml.length < html.length && getHtmlText(unquotedHtml) !== '';
 }
 
 export function createSnippet(html: string): string {
-  const text = getLeadingText(getUnquotedHtml(html)) || getLeadingText(html);
+  // The start of a long message usually has enough text.
+  const leadingText = getHtmlText(getUnquotedHtml(getLeadingHtml(html)));
+  const text =
+    leadingText.length >= SNIPPET_LENGTH
+      ? leadingText
+      : getHtmlText(getUnquotedHtml(html)) || getHtmlText(html);
   return Array.from(text.slice(0, 2 * SNIPPET_LENGTH))
     .slice(0, SNIPPET_LENGTH)
     .join('');
@@ -83,7 +87,7 @@ export function hasRemoteImages(html: string): boolean {
 }
 
 export function countTrackers(html: string): number {
-  return html.split(`<img class="${TRACKER_CLASS}"`).length - 1;
+  return html.split(TRACKER_TAG).length - 1;
 }
 
 /** Replaces the source of each image, or removes the source where `resolveSource` returns null. */
@@ -121,30 +125,34 @@ export function getLinks(html: string): { url: string; text: string }[] {
   return links.map((link) => ({ url: link.url, text: getHtmlText(link.html) }));
 }
 
-function convertLineToHtml(line: string): string {
-  // `matchAll` copies its pattern on each call, and most lines have no URL.
-  if (!line.includes('://')) return escapeHtml(line);
+function linkUrls(text: string): string {
   let html = '';
   let offset = 0;
-  for (const { 0: url, index } of line.matchAll(WEB_URL)) {
-    html += `${escapeHtml(line.slice(offset, index))}<a href="${escapeHtml(url)}">${escapeHtml(url)}</a>`;
+  for (const { 0: url, index } of text.matchAll(WEB_URL)) {
+    const escapedUrl = escapeHtml(url);
+    html += `${escapeHtml(text.slice(offset, index))}<a href="${escapedUrl}">${escapedUrl}</a>`;
     offset = index + url.length;
   }
-  return html + escapeHtml(line.slice(offset));
+  return html + escapeHtml(text.slice(offset));
+}
+
+/** Every line of `block` is quoted, or none is. */
+function convertBlockToHtml(block: string): string {
+  const isQuoted = block.startsWith('>');
+  const lines = linkUrls(isQuoted ? block.replace(/(^|\n)> ?/g, '$1') : block);
+  const html = `<div style="white-space:pre-wrap">${lines.replaceAll('\n', '<br />')}</div>`;
+  return isQuoted ? `<blockquote type="cite">${html}</blockquote>` : html;
 }
 
 /** Returns canonical HTML in which URLs are links and lines that start with `>` are a quote. */
 export function convertTextToHtml(text: string): string {
-  const blocks: { isQuoted: boolean; lines: string[] }[] = [];
-  for (const line of text.trimEnd().split(/\r?\n/)) {
-    const isQuoted = line.startsWith('>');
-    if (blocks.at(-1)?.isQuoted !== isQuoted) blocks.push({ isQuoted, lines: [] });
-    blocks.at(-1)?.lines.push(convertLineToHtml(isQuoted ? line.replace(/^> ?/, '') : line));
-  }
-  return blocks
-    .map(({ isQuoted, lines }) => {
-      const html = `<div style="white-space:pre-wrap">${lines.join('<br />')}</div>`;
-      return isQuoted ? `<blockquote type="cite">${html}</blockquote>` : html;
-    })
-    .join('');
+  const lines = text.trimEnd().replaceAll('\r\n', '\n');
+  let html = '';
+  let start = 0;
+  do {
+    const blockLength = lines.slice(start).search(lines[start] === '>' ? /\n(?!>)|$/ : /\n>|$/);
+    html += convertBlockToHtml(lines.slice(start, start + blockLength));
+    start += blockLength + 1;
+  } while (start < lines.length);
+  return html;
 }

@@ -166,6 +166,20 @@ it.each([
   );
 });
 
+it('closes every element that it opens, and no other', () => {
+  fc.assert(
+    fc.property(nestingArbitrary, (html) => {
+      const openNames: (string | undefined)[] = [];
+      for (const [tag, name] of sanitizeMailHtml(html).matchAll(/<\/?(\w+)[^>]*>/g)) {
+        if (tag.startsWith('</')) expect(openNames.pop()).toBe(name);
+        else if (!tag.endsWith(' />')) openNames.push(name);
+      }
+      expect(openNames).toEqual([]);
+    }),
+    PROPERTY_OPTIONS,
+  );
+});
+
 // A quadratic pattern would not finish these within the test's timeout.
 it.each([
   ['open tags', '', '<b>'],

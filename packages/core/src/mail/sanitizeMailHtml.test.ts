@@ -83,6 +83,30 @@ describe('sanitizeMailHtml', () => {
     expect(onDepthLimit).toHaveBeenCalledTimes(1);
   });
 
+  it.each([
+    ['paragraphs', '<p>a<p>b', '<p>a</p><p>b</p>'],
+    ['list items', '<ul><li>a<li>b</ul>', '<ul><li>a</li><li>b</li></ul>'],
+    ['rows', '<table><tr><td>a<tr><td>b</table>', '<table><tr><td>a</td></tr><tr><td>b</td></tr></table>'],
+  ])('adds the omitted end tags of %s', (_name, html, expected) => {
+    expect(sanitizeMailHtml(html)).toBe(expected);
+  });
+
+  it('ignores an end tag that would reach out of a table', () => {
+    expect(sanitizeMailHtml('<div><table><tr><td>a</div>b')).toBe(
+      '<div><table><tr><td>ab</td></tr></table></div>',
+    );
+  });
+
+  it('keeps the text after SVG with a self-closed title', () => {
+    expect(sanitizeMailHtml('<svg><title/></svg>Hi')).toBe('Hi');
+  });
+
+  it('uses the first of a repeated attribute, as a browser does', () => {
+    expect(sanitizeMailHtml('<a href="https://a.example" HREF="https://b.example">Hi</a>')).toBe(
+      '<a href="https://a.example">Hi</a>',
+    );
+  });
+
   it('writes no end tag for a start tag that is cut off', () => {
     expect(sanitizeMailHtml('<p>Hi<a href="https://a.example')).toBe('<p>Hi</p>');
   });

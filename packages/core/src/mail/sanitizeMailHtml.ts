@@ -1,158 +1,113 @@
-import { Parser, type Handler } from 'htmlparser2';
+import { decodeHTML } from 'entities/decode';
 import { escapeHtml } from './mailHtml';
-import { getFlexibleWidthCss, MAX_FIXED_WIDTH_PX, sanitizeCss } from './sanitizeCss';
-import {
-  addStyleSheet,
-  isHiddenElement,
-  isTrackingPixel,
-  TRACKER_CLASS,
-  type Attributes,
-  type StyleSheetVisibility,
-} from './trackingPixels';
+import { ElementStack } from './sanitizer/elementStack';
+import { ELEMENT_TYPES, type ContentKind } from './sanitizer/htmlElements';
+import { HtmlReader, type TokenHandler } from './sanitizer/htmlReader';
+import { OutputBuffer } from './sanitizer/outputBuffer';
+import { sanitizeCss } from './sanitizer/sanitizeCss';
+import { sanitizeStartTag, type SanitizedTag } from './sanitizer/sanitizeStartTag';
+import { addStyleSheet, type StyleSheetVisibility } from './sanitizer/trackingPixels';
 
-function createNameSet(names: string): ReadonlySet<string> {
-  return new Set(names.split(/\s+/));
-}
-
-/** `style` is written separately, because its content is CSS. Any other element is replaced by its content. */
-const ALLOWED_TAGS = createNameSet(
-  `a abbr address article aside b bdi bdo big blockquote br caption center cite code col colgroup dd del dfn
-  div dl dt em figcaption figure font footer h1 h2 h3 h4 h5 h6 header hr i img ins kbd li main mark nav ol p
-  pre q s samp section small span strike strong sub sup table tbody td tfoot th thead time tr tt u ul var wbr`,
-);
-const VOID_TAGS = createNameSet('br col hr img wbr');
-/** Removed together with their content. */
-const OPAQUE_TAGS = createNameSet('script title textarea option xmp svg math iframe object template');
-/** A browser shrinks these below their stated width by itself. */
-const SHRINKABLE_TAGS = createNameSet('td th col colgroup img');
-
-/** None of these can fetch or run, once `style` has passed `sanitizeCss`. */
-const LAYOUT_ATTRIBUTES = createNameSet(
-  `align bgcolor border cellpadding cellspacing class color colspan dir face height id lang rowspan size span
-  start style title type valign width`,
-);
-
-const LINK_URL = /^(https?:\/\/|mailto:|tel:)/i;
-const REMOTE_URL = /^https?:\/\//i;
-const EMBEDDED_IMAGE_URL = /^(cid:|data:image\/(png|gif|jpeg|webp)[;,])/i;
-const PIXEL_WIDTH = /^\d+(px)?$/;
 /** Input from the first element that is nested deeper is discarded, which bounds memory and layout time. */
 const MAX_ELEMENT_DEPTH = 1000;
-
-interface OpenElement {
-  tagName: string;
-  /** Empty for an element that is void or not written. */
-  endTag: string;
-  /** Inherited by descendants, like `isHidden`. */
-  contentKind: 'markup' | 'css' | 'discarded';
-  isHidden: boolean;
-}
-
-const ROOT_ELEMENT: OpenElement = { tagName: '', endTag: '', contentKind: 'markup', isHidden: false };
-
-/** Sanitizes `style`, and turns a fixed width into a maximum width. Mutates `attributes`. */
-function adjustLayout(tagName: string, attributes: Attributes): void {
-  const isWidthFitted = !SHRINKABLE_TAGS.has(tagName);
-  const { style, width } = attributes;
-  if (style) attributes.style = sanitizeCss(style, { isWidthFitted });
-  if (!isWidthFitted || width === undefined || !PIXEL_WIDTH.test(width)) return;
-  const widthPx = Number.parseInt(width, 10);
-  if (widthPx <= MAX_FIXED_WIDTH_PX) return;
-  attributes.style = `${getFlexibleWidthCss(`${widthPx}px`)};${attributes.style ?? ''}`;
-  attributes.width = undefined;
-}
-
-function serializeAttribute(name: string, value: string): string {
-  return ` ${name}="${escapeHtml(value)}"`;
-}
-
-function serializeLayoutAttributes(tagName: string, attributes: Attributes): string {
-  let html = '';
-  for (const name in attributes) {
-    const value = attributes[name];
-    if (value && LAYOUT_ATTRIBUTES.has(name)) html += serializeAttribute(name, value);
-    else if (name === 'alt' && tagName === 'img') html += serializeAttribute(name, value ?? '');
-  }
-  return html;
-}
-
-function serializeImage(attributes: Attributes, isHidden: boolean): string {
-  const url = attributes.src?.trim() ?? '';
-  const isRemote = REMOTE_URL.test(url);
-  if (isRemote && (isHidden || isTrackingPixel(url, attributes))) return `<img class="${TRACKER_CLASS}" />`;
-  const source = isRemote || EMBEDDED_IMAGE_URL.test(url) ? serializeAttribute('src', url) : '';
-  return `<img${source}${serializeLayoutAttributes('img', attributes)} />`;
-}
-
-function serializeStartTag(tagName: string, attributes: Attributes, isHidden: boolean): string {
-  if (tagName === 'img') return serializeImage(attributes, isHidden);
-  const url = tagName === 'a' ? attributes.href?.trim() : undefined;
-  const target = url !== undefined && LINK_URL.test(url) ? serializeAttribute('href', url) : '';
-  const tagEnd = VOID_TAGS.has(tagName) ? ' />' : '>';
-  return `<${tagName}${target}${serializeLayoutAttributes(tagName, attributes)}${tagEnd}`;
-}
+const MAX_CACHED_TAG_COUNT = 5000;
+/** Matches any text that decoding and escaping would change. */
+const NON_CANONICAL_TEXT = /[<>"]|&(?!(?:amp|lt|gt|quot);)/;
 
 /**
- * Writes new HTML from the parser's events, and copies no markup from the input: names come from the
- * allow-lists, and every value and text is escaped. So input that a browser would parse differently than
- * htmlparser2 can change the layout, but cannot add an element or an attribute.
+ * Writes new HTML from the input's tokens: names come from allow-lists, and every value and text is escaped.
+ * So input that a browser would parse differently can change the layout, but cannot add an element or an
+ * attribute. Every element that it opens it also closes, so the output can be embedded in other HTML.
  */
-class SanitizingHandler implements Partial<Handler> {
-  html = '';
+class Sanitizer implements TokenHandler {
   isTruncated = false;
-  private css = '';
-  private parser: Parser | null = null;
-  private current = ROOT_ELEMENT;
-  private readonly ancestors: OpenElement[] = [];
+  private readonly reader: HtmlReader;
+  private readonly output: OutputBuffer;
+  private readonly stack = new ElementStack();
   private readonly visibility: StyleSheetVisibility = { hiddenNames: new Set(), shownNames: new Set() };
+  /** Mail has inline styles, so it repeats the same long tags. */
+  private readonly tagsBySource = new Map<string, SanitizedTag>();
+  private css = '';
 
-  onparserinit(parser: Parser): void {
-    this.parser = parser;
+  constructor(html: string) {
+    this.reader = new HtmlReader(html, this);
+    this.output = new OutputBuffer(html);
   }
 
-  onopentag(tagName: string, attributes: Attributes): void {
-    if (this.ancestors.length === MAX_ELEMENT_DEPTH) return this.truncate();
-    const parent = this.current;
-    this.ancestors.push(parent);
-    this.current = { tagName, endTag: '', contentKind: parent.contentKind, isHidden: parent.isHidden };
-    if (parent.contentKind !== 'markup') return;
-    if (tagName === 'style') this.current.contentKind = 'css';
-    else if (OPAQUE_TAGS.has(tagName)) this.current.contentKind = 'discarded';
-    else this.writeStartTag(tagName === 'body' ? 'div' : tagName, attributes);
+  sanitizeSource(): string {
+    this.reader.readTokens();
+    while (this.stack.current) this.closeElement();
+    return this.output.getText();
   }
 
-  ontext(text: string): void {
-    if (this.current.contentKind === 'markup') this.html += escapeHtml(text);
-    else if (this.current.contentKind === 'css') this.css += text;
+  handleStartTag(source: string, index: number, isSelfClosing: boolean): void {
+    const tag = this.tagsBySource.get(source) ?? this.readStartTag(source);
+    if (tag === undefined) return;
+    const { type } = tag;
+    while (this.stack.current && type.closedNames.includes(this.stack.current.type.name)) this.closeElement();
+    if (this.stack.getDepth() === MAX_ELEMENT_DEPTH) {
+      this.isTruncated = true;
+      return this.reader.stopReading();
+    }
+
+    const parent = this.stack.current;
+    const contentKind = !parent || parent.contentKind === 'markup' ? type.contentKind : 'discarded';
+    const isHidden = tag.isHidden || (parent?.isHidden ?? false);
+    const isForeign = type.isForeign || this.isInForeignElement();
+    if (contentKind === 'markup') this.output.append(isHidden ? tag.htmlIfHidden : tag.html, index);
+    if (type.isVoid || (isSelfClosing && isForeign)) return;
+    this.stack.push({ type, contentKind, isHidden, isForeign });
   }
 
-  onclosetag(tagName: string): void {
-    // The parser also closes an element whose start tag the end of the input cut off.
-    if (tagName !== this.current.tagName) return;
-    if (this.current.contentKind === 'css') this.writeStyleSheet();
-    this.html += this.current.endTag;
-    this.current = this.ancestors.pop() ?? ROOT_ELEMENT;
+  handleEndTag(name: string, index: number): void {
+    if (name === this.stack.current?.type.name) return this.closeElement(index);
+    const type = ELEMENT_TYPES.get(name.toLowerCase());
+    if (type === undefined) return;
+    const depth = this.stack.findDepth(type.name);
+    // As in a browser, an end tag does not reach out of a table.
+    if (depth > 0 && depth >= this.stack.findDepth('table')) {
+      while (this.stack.getDepth() >= depth) this.closeElement();
+    } else if (type.strayEndTagHtml !== '' && this.getContentKind() === 'markup') {
+      this.output.append(type.strayEndTagHtml);
+    }
   }
 
-  private writeStartTag(tagName: string, attributes: Attributes): void {
-    if (!ALLOWED_TAGS.has(tagName)) return;
-    adjustLayout(tagName, attributes);
-    this.current.isHidden ||= isHiddenElement(attributes, this.visibility);
-    this.html += serializeStartTag(tagName, attributes, this.current.isHidden);
-    if (!VOID_TAGS.has(tagName)) this.current.endTag = `</${tagName}>`;
+  handleText(text: string, index: number): void {
+    const contentKind = this.getContentKind();
+    if (contentKind === 'css') this.css += text;
+    if (contentKind !== 'markup') return;
+    this.output.append(NON_CANONICAL_TEXT.test(text) ? escapeHtml(decodeHTML(text)) : text, index);
+  }
+
+  isInForeignElement(): boolean {
+    return this.stack.current?.isForeign ?? false;
+  }
+
+  private getContentKind(): ContentKind {
+    return this.stack.current?.contentKind ?? 'markup';
+  }
+
+  private readStartTag(source: string): SanitizedTag | undefined {
+    const type = ELEMENT_TYPES.get(this.reader.readTagName());
+    if (type === undefined) return undefined;
+    const tag = sanitizeStartTag(type, this.reader.readAttributes(), this.visibility);
+    if (this.tagsBySource.size < MAX_CACHED_TAG_COUNT) this.tagsBySource.set(source, tag);
+    return tag;
+  }
+
+  private closeElement(sourceIndex?: number): void {
+    const element = this.stack.pop();
+    if (element?.contentKind === 'markup') this.output.append(element.type.endTag, sourceIndex);
+    else if (element?.contentKind === 'css') this.writeStyleSheet();
   }
 
   private writeStyleSheet(): void {
     const css = sanitizeCss(this.css, { isWidthFitted: true });
-    addStyleSheet(this.visibility, css);
-    this.html += `<style>${css}</style>`;
     this.css = '';
-  }
-
-  private truncate(): void {
-    this.isTruncated = true;
-    this.parser?.pause();
-    while (this.ancestors.length > 0) this.onclosetag(this.current.tagName);
+    this.output.append(`<style>${css}</style>`);
+    addStyleSheet(this.visibility, css);
+    // The new rules can change whether a cached tag is hidden.
+    this.tagsBySource.clear();
   }
 }
 
@@ -163,8 +118,8 @@ class SanitizingHandler implements Partial<Handler> {
  * Calls `onDepthLimit` when the output is truncated because the nesting exceeds `MAX_ELEMENT_DEPTH`.
  */
 export function sanitizeMailHtml(html: string, onDepthLimit?: () => void): string {
-  const handler = new SanitizingHandler();
-  new Parser(handler).end(html);
-  if (handler.isTruncated) onDepthLimit?.();
-  return handler.html.trim();
+  const sanitizer = new Sanitizer(html);
+  const sanitizedHtml = sanitizer.sanitizeSource().trim();
+  if (sanitizer.isTruncated) onDepthLimit?.();
+  return sanitizedHtml;
 }

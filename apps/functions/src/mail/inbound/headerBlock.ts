@@ -5,8 +5,10 @@ const MAX_REPAIRED_BYTES = 64 * KB;
 
 /** The index of the empty line that ends the headers. */
 export function findHeaderEnd(raw: Buffer): number {
-  const indexes = [raw.indexOf('\r\n\r\n'), raw.indexOf('\n\n')].filter((index) => index >= 0);
-  return Math.min(raw.length, ...indexes);
+  const crlfIndex = raw.indexOf('\r\n\r\n');
+  const headers = crlfIndex < 0 ? raw : raw.subarray(0, crlfIndex);
+  const lfIndex = headers.indexOf('\n\n');
+  return lfIndex < 0 ? headers.length : lfIndex;
 }
 
 /** Writes the 8-bit bytes inside an encoded word as escapes, so that the word's own charset applies. */

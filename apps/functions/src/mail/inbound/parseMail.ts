@@ -137,6 +137,7 @@ function getFileName({ filename }: Attachment): string | null {
 }
 
 function parseAttachments({ attachments }: Email, bodyHtml: string): ParsedAttachment[] {
+  if (attachments.length === 0) return [];
   const shownContentIds = getContentIds(bodyHtml);
   const calendarPart = attachments.find(isCalendarPart);
   return attachments

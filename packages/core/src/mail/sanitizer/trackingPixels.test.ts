@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { hasRemoteImages } from './mailHtml';
-import { sanitizeMailHtml } from './sanitizeMailHtml';
+import { countTrackers, hasRemoteImages } from '../mailHtml';
+import { sanitizeMailHtml } from '../sanitizeMailHtml';
 
 const IMAGE = '<img src="https://a.example/a.png" width="300">';
 
@@ -53,6 +53,10 @@ describe('a remote image is removed', () => {
   ])('at %s without a size or a description', (url) => {
     expect(isImageKept(`<img src="${url}" alt="">`)).toBe(false);
   });
+});
+
+it('judges each of two equal images by its own ancestors', () => {
+  expect(countTrackers(sanitizeMailHtml(`${IMAGE}<div hidden>${IMAGE}</div>${IMAGE}`))).toBe(1);
 });
 
 describe('a remote image is kept', () => {

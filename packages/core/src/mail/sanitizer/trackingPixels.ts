@@ -1,4 +1,4 @@
-export type Attributes = Record<string, string | undefined>;
+import type { Attributes } from './htmlReader';
 
 /** The classes and ids that a message's style sheets hide, and those that a rule may show again. */
 export interface StyleSheetVisibility {
@@ -7,7 +7,7 @@ export interface StyleSheetVisibility {
 }
 
 /** What stays where a tracking pixel was, so that the reader can be told how many were removed. */
-export const TRACKER_CLASS = 'waxwing-tracker';
+export const TRACKER_TAG = '<img class="waxwing-tracker" />';
 
 const MAX_TRACKER_SIZE_PX = 3;
 
