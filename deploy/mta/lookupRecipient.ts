@@ -10,7 +10,7 @@ async function getAction(recipient: string): Promise<string> {
   return `${statusCode.startsWith('5') ? 550 : 451} ${statusCode} ${text}`;
 }
 
-async function answerRequests(): Promise<void> {
+async function handleRequests(): Promise<void> {
   let recipient = '';
   for await (const line of createInterface({ input: process.stdin })) {
     if (line.startsWith(RECIPIENT_PREFIX)) recipient = line.slice(RECIPIENT_PREFIX.length);
@@ -18,4 +18,4 @@ async function answerRequests(): Promise<void> {
   }
 }
 
-void answerRequests();
+void handleRequests();

@@ -27,6 +27,7 @@ export async function fetchSpamScore(
     signal: AbortSignal.timeout(SCAN_TIMEOUT_MS),
   });
   const { score } = (await response.json()) as { score?: unknown };
-  if (typeof score !== 'number') throw new Error(`Rspamd answered status ${response.status} without a score`);
+  if (typeof score !== 'number')
+    throw new Error(`Rspamd responded with status ${response.status} without a score`);
   return score;
 }

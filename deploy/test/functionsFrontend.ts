@@ -4,7 +4,7 @@ import { startHttpServer, type RunningHttpServer } from '@waxwing/dev/support/ht
 
 interface FrontendState {
   functionsUrl: string;
-  /** The frontend's own answer to each delivery, which then never reaches the functions. */
+  /** The frontend's own response to each delivery, which then never reaches the functions. */
   deliveryStatus: number | null;
   /** Drops the connection instead of every nth response to a delivery. */
   lostResponseInterval: number;
@@ -17,7 +17,7 @@ export interface FunctionsFrontend extends RunningHttpServer {
   reset(): void;
 }
 
-/** Stands where the platform's load balancer does: it keeps one address, and answers 503 for a stopped function. */
+/** Simulates the platform's load balancer: it keeps one address, and answers 503 for a stopped function. */
 export async function startFunctionsFrontend(functionsUrl: string): Promise<FunctionsFrontend> {
   const initialState: FrontendState = {
     functionsUrl,
@@ -33,16 +33,16 @@ export async function startFunctionsFrontend(functionsUrl: string): Promise<Func
     const body = isDelivery ? await buffer(request) : undefined;
     if (isDelivery && state.deliveryStatus !== null)
       return void response.writeHead(state.deliveryStatus).end();
-    const answer = await fetch(`${state.functionsUrl}${request.url}`, {
+    const upstreamResponse = await fetch(`${state.functionsUrl}${request.url}`, {
       method: request.method,
       headers: { Authorization: request.headers.authorization ?? '', 'Content-Type': 'application/gzip' },
       body,
     });
-    const text = await answer.text();
+    const text = await upstreamResponse.text();
     if (isDelivery && ++state.deliveryCount % state.lostResponseInterval === 0)
       return void response.destroy();
-    if (isDelivery && answer.ok) state.acknowledgedCount++;
-    response.writeHead(answer.status, Object.fromEntries(answer.headers)).end(text);
+    if (isDelivery && upstreamResponse.ok) state.acknowledgedCount++;
+    response.writeHead(upstreamResponse.status, Object.fromEntries(upstreamResponse.headers)).end(text);
   }
 
   const server = await startHttpServer((request, response) => {

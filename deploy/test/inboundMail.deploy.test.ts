@@ -188,7 +188,7 @@ describe('the spam score', () => {
     expect(await waitForStoredMail(maya, 'Unscored')).toMatchObject({ folder: 'inbox' });
   });
 
-  it('takes no DNS query', async () => {
+  it('makes no DNS query', async () => {
     await sendMail({ subject: 'Link', html: '<a href="https://shop.example/offer">Our offer</a>' });
     await waitForStoredMail(maya, 'Link');
 

@@ -16,7 +16,7 @@ export interface RspamdServer {
   stop(): Promise<void>;
 }
 
-async function isAnswering(url: string): Promise<boolean> {
+async function isResponding(url: string): Promise<boolean> {
   return fetch(`${url}/ping`).then(
     ({ ok }) => ok,
     () => false,
@@ -55,7 +55,7 @@ export async function startRspamd(): Promise<RspamdServer> {
     { readyPattern: /starting normal process/ },
   );
   const url = `http://${LOOPBACK_HOST}:${port}`;
-  await waitUntil(() => isAnswering(url));
+  await waitUntil(() => isResponding(url));
 
   return {
     url,

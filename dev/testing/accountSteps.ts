@@ -2,7 +2,8 @@ import type { ClientState } from '@waxwing/client/auth/client';
 import type { OperationName } from '@waxwing/core/operations';
 
 import type { TestBackend } from './testBackend';
-import type { TestDevice } from './testDevice';
+import type { MemberDevice, TestDevice } from './testDevice';
+import { createTestWorkspace, startPendingDevice } from './testWorkspace';
 import { waitUntil } from './waitUntil';
 
 export function getStatus({ client }: TestDevice): ClientState['status'] {
@@ -32,4 +33,30 @@ export function loseNextResponse(device: TestDevice, name: OperationName): void 
 
 export function getSubjects({ smtpSink }: TestBackend, address: string): string[] {
   return smtpSink.getMessagesTo(address).map(({ parsed }) => parsed.subject ?? '');
+}
+
+/** Signs up the only member of a new workspace. */
+export async function createMember(backend: TestBackend): Promise<MemberDevice> {
+  return (await createTestWorkspace(backend)).devices[0];
+}
+
+/** Resolves with a pending device of the same member. */
+export function startNewDevice(backend: TestBackend, { account }: MemberDevice): Promise<TestDevice> {
+  return startPendingDevice(backend, account.loginEmail, 'New phone');
+}
+
+export function getAlertKinds({ session }: TestDevice): string[] {
+  return session.settings.securityAlerts.store.getState().alerts.map(({ kind }) => kind);
+}
+
+export function getKeyId({ session }: TestDevice): string {
+  return session.keyring.ownKey.keyId;
+}
+
+/** Each device replays its whole queue before the next one goes online. */
+export async function reconnectInOrder(...devices: TestDevice[]): Promise<void> {
+  for (const device of devices) {
+    device.goOnline();
+    await device.waitUntilReplayed();
+  }
 }

@@ -16,7 +16,7 @@ export function waitForMail(device: MemberDevice, subject: string): Promise<Mail
   );
 }
 
-export function waitForStatus(
+export function waitForMailStatus(
   device: MemberDevice,
   messageId: string,
   ...statuses: MailMessage['status'][]
@@ -31,7 +31,7 @@ export function waitForStatus(
 export async function sendMail(device: MemberDevice, fields: Partial<Draft>): Promise<MailMessage> {
   const draft = await writeDraft(device, fields);
   await device.session.mail.outbox.send(draft, { sendAt: 0 });
-  return waitForStatus(device, draft.id, 'sent', 'failed');
+  return waitForMailStatus(device, draft.id, 'sent', 'failed');
 }
 
 /** Delivers over SMTP, and resolves once the device has the message. The subject must be unique. */
@@ -50,4 +50,19 @@ export async function loadOutboxEntry(
 ): Promise<Record<string, unknown>> {
   const message = await backend.firestore.doc(`mailMessages/${messageId}`).get();
   return (await backend.firestore.doc(`mailOutbox/${String(message.get('outboxId'))}`).get()).data() ?? {};
+}
+
+/** Calls `receiveMail` directly, as the MTA does. */
+export function postInboundMail(
+  { functionsUrl, services }: Pick<TestBackend, 'functionsUrl' | 'services'>,
+  envelope: { recipient: string; sender?: string; spamScore?: string },
+  gzippedMessage: Uint8Array<ArrayBuffer>,
+  secret = services.config.inboundMailSecret,
+): Promise<Response> {
+  const query = new URLSearchParams({ sender: '', clientIp: '127.0.0.1', helo: 'mx.example', ...envelope });
+  return fetch(`${functionsUrl}/receiveMail?${query}`, {
+    method: 'POST',
+    headers: { Authorization: `Bearer ${secret}`, 'Content-Type': 'application/gzip' },
+    body: gzippedMessage,
+  });
 }

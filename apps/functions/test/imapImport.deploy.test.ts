@@ -103,7 +103,7 @@ describe('an import from Dovecot', () => {
       .toEqual(['Kunden/Müller']);
   });
 
-  it('does not take a nested folder for a special one because of its name', async () => {
+  it('does not treat a nested folder as special because of its name', async () => {
     expect((await waitForMail(maya, 'Waste contract')).folder).toBe('archive');
   });
 

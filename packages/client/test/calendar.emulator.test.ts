@@ -5,7 +5,7 @@ import type { CalendarEvent, Person } from '@waxwing/core/calendar/schema';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@waxwing/core/limits';
 import type { OutsideMail } from '@waxwing/dev/smtp/outsideSender';
 import { buildCalendarText, buildEventForm } from '@waxwing/dev/testing/calendar';
-import { startTestBackend, type TestBackend } from '@waxwing/dev/testing/testBackend';
+import { startTestBackend } from '@waxwing/dev/testing/testBackend';
 import type { MemberDevice } from '@waxwing/dev/testing/testDevice';
 import { addDevice, addMember, createTestWorkspace } from '@waxwing/dev/testing/testWorkspace';
 import { waitUntil } from '@waxwing/dev/testing/waitUntil';
@@ -13,14 +13,9 @@ import { afterAll, assert, beforeAll, describe, expect, it } from 'vitest';
 
 const ORGANIZER = 'noor@harbor.example';
 
-let backend: TestBackend;
-let maya: MemberDevice;
-let dana: MemberDevice;
-
-beforeAll(async () => {
-  backend = await startTestBackend();
-  [maya, dana] = (await createTestWorkspace(backend, { members: ['Maya Okafor', 'Dana Whitfield'] })).devices;
-});
+const backend = await startTestBackend();
+const [maya, dana] = (await createTestWorkspace(backend, { members: ['Maya Okafor', 'Dana Whitfield'] }))
+  .devices;
 afterAll(() => backend.stop());
 
 const toPerson = ({ account }: MemberDevice): Person => ({ email: account.email, name: account.displayName });
@@ -101,11 +96,17 @@ describe('an invited member', () => {
     await waitUntil(() => getEvent(maya, id)?.responses[dana.account.email] === 'accepted');
   }
 
-  it('gets the invitation in the app and no mail', async () => {
+  it('gets the invitation in the app', async () => {
     const id = await inviteDana();
+
     expect(dana.session.calendar.unansweredIndex.getGroup('unanswered').map((event) => event.id)).toContain(
       id,
     );
+  });
+
+  it('gets no mail', async () => {
+    await inviteDana();
+
     expect(await readMailedMessages(dana.account.email)).toEqual([]);
   });
 
@@ -117,14 +118,14 @@ describe('an invited member', () => {
     await expect.poll(() => getEvent(maya, id)?.responses).toEqual({ [dana.account.email]: 'declined' });
   });
 
-  it('keeps the answer when the title changes', async () => {
+  it('keeps the response when the title changes', async () => {
     const id = await inviteDana();
     await acceptAsDana(id);
     await editEvent(id, { title: 'Renamed' });
     expect(requireEvent(maya, id).responses).toEqual({ [dana.account.email]: 'accepted' });
   });
 
-  it('is asked again when the time changes', async () => {
+  it('has the response reset when the time changes', async () => {
     const id = await inviteDana();
     await acceptAsDana(id);
     await postponeEvent(id);
@@ -139,7 +140,7 @@ describe('an invited member', () => {
       .toMatchObject({ reminderMin: 15, invitees: { [dana.account.memberId]: { reminderMin: 60 } } });
   });
 
-  it('loses the event when taken off it', async () => {
+  it('loses the event when removed from its attendees', async () => {
     const id = await inviteDana();
     await editEvent(id, { attendees: [] });
     await expect.poll(() => getEvent(dana, id)).toBeUndefined();
@@ -151,7 +152,7 @@ describe('an invited member', () => {
     await expect.poll(() => getEvent(dana, id)).toBeUndefined();
   });
 
-  it('stays out after removing the event, through a later rename', async () => {
+  it('is not invited again by a rename after removing the event', async () => {
     const id = await inviteDana();
     await dana.session.calendar.removeInvitation(id);
     await dana.waitUntilReplayed();

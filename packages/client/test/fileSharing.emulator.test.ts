@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { BlobReference } from '@waxwing/core/crypto/blob';
 import { limits } from '@waxwing/core/limits';
+import { getMemberIds } from '@waxwing/dev/testing/chatBuilders';
 import {
   addUsedBytes,
   listDeviceFiles,
@@ -9,7 +10,7 @@ import {
   readTextFile,
   uploadTextFile,
 } from '@waxwing/dev/testing/storage';
-import { startTestBackend, type TestBackend } from '@waxwing/dev/testing/testBackend';
+import { startTestBackend } from '@waxwing/dev/testing/testBackend';
 import type { MemberDevice } from '@waxwing/dev/testing/testDevice';
 import { addDevice, addMember, createTestWorkspace } from '@waxwing/dev/testing/testWorkspace';
 import { waitUntil } from '@waxwing/dev/testing/waitUntil';
@@ -31,20 +32,11 @@ interface StoredFile {
   needsReencryption: boolean;
 }
 
-let backend: TestBackend;
-let maya: MemberDevice;
-let dana: MemberDevice;
-let priya: MemberDevice;
-
-beforeAll(async () => {
-  backend = await startTestBackend();
-  const members = ['Maya Okafor', 'Dana Whitfield', 'Priya Raman'] as const;
-  [maya, dana, priya] = (await createTestWorkspace(backend, { members })).devices;
-});
+const backend = await startTestBackend();
+const members = ['Maya Okafor', 'Dana Whitfield', 'Priya Raman'] as const;
+const [maya, dana, priya] = (await createTestWorkspace(backend, { members })).devices;
 afterAll(() => backend.stop());
 afterEach(() => void (backend.blobStore.mode = 'accept'));
-
-const getIds = (...devices: MemberDevice[]): string[] => devices.map(({ account }) => account.memberId);
 
 async function loadStoredFile(fileId: string): Promise<StoredFile> {
   return (await backend.firestore.doc(`files/${fileId}`).get()).data() as StoredFile;
@@ -73,7 +65,7 @@ async function shareFile(
   ...readers: MemberDevice[]
 ): Promise<{ fileId: string; blob: BlobReference }> {
   const fileId = await uploadTextFile(owner, `${randomUUID()}.txt`, 'budget');
-  await owner.session.files.share(fileId, getIds(...readers));
+  await owner.session.files.share(fileId, getMemberIds(...readers));
   await Promise.all(readers.map((reader) => waitForAccess(reader, fileId)));
   return { fileId, blob: await waitForAccess(owner, fileId) };
 }
@@ -90,17 +82,22 @@ async function shareFolder(
     'budget',
     await owner.session.files.createFolder('Q1', folderId),
   );
-  await owner.session.files.share(folderId, getIds(...readers));
+  await owner.session.files.share(folderId, getMemberIds(...readers));
   for (const { session } of readers)
     await waitUntil(() => session.files.getDescendantIds(folderId).length === 2);
   return { folderId, fileId, blob: await waitForAccess(owner, fileId) };
 }
 
 describe('sharing', () => {
-  it('lists a shared file under "Shared with me" and opens it', async () => {
+  it('lists a shared file under "Shared with me"', async () => {
     const { fileId } = await shareFile(maya, dana);
 
     expect(dana.session.files.entries.get(fileId)?.listingKey).toBe(ROOT_LISTINGS.shared);
+  });
+
+  it('lets the reader open a shared file', async () => {
+    const { fileId } = await shareFile(maya, dana);
+
     expect(await readTextFile(dana, fileId)).toBe('budget');
   });
 
@@ -115,13 +112,15 @@ describe('sharing', () => {
 
   it('does not encrypt to a reader whom only the server lists', async () => {
     const { fileId } = await shareFile(maya, dana);
-    const forgedLists = { sharedWith: getIds(dana, priya), readerIds: getIds(maya, dana, priya) };
+    const forgedLists = { sharedWith: getMemberIds(dana, priya), readerIds: getMemberIds(maya, dana, priya) };
     await backend.firestore.doc(`files/${fileId}`).update(buildUpdate(forgedLists, Date.now()));
 
     await maya.session.files.rename(fileId, 'renamed.txt');
     await maya.waitUntilReplayed();
 
-    expect(Object.keys((await loadStoredFile(fileId)).wrappedKeys).sort()).toEqual(getIds(maya, dana).sort());
+    expect(Object.keys((await loadStoredFile(fileId)).wrappedKeys).sort()).toEqual(
+      getMemberIds(maya, dana).sort(),
+    );
   });
 
   it('does not share a file that only the server placed in a shared folder', async () => {
@@ -129,10 +128,10 @@ describe('sharing', () => {
     const fileId = await uploadTextFile(maya, 'private.txt', 'salaries');
     await backend.firestore.doc(`files/${fileId}`).update(buildUpdate({ parentId: folderId }, Date.now()));
 
-    await maya.session.files.share(fileId, getIds(priya));
+    await maya.session.files.share(fileId, getMemberIds(priya));
     await maya.waitUntilReplayed();
 
-    expect((await loadStoredFile(fileId)).readerIds).toEqual(getIds(maya, priya));
+    expect((await loadStoredFile(fileId)).readerIds).toEqual(getMemberIds(maya, priya));
   });
 
   it.each(['unshareFile', 'deleteFile'] as const)('refuses %s from a reader', async (operation) => {
@@ -174,39 +173,68 @@ describe('unsharing', () => {
     });
   });
 
-  it("fails the former reader's next open and deletes their offline copy", async () => {
-    const { fileId, blob } = await shareFile(maya, dana);
-    await dana.session.files.offline.pin(fileId);
-    await waitUntil(() => dana.session.files.offline.pins.get(fileId)?.downloadedBlobId);
+  describe('a file that its reader keeps offline', () => {
+    let fileId: string;
+    let blob: BlobReference;
 
-    await maya.session.files.unshare(fileId, dana.account.memberId);
-    await maya.waitUntilReplayed();
+    beforeAll(async () => {
+      ({ fileId, blob } = await shareFile(maya, dana));
+      await dana.session.files.offline.pin(fileId);
+      await waitUntil(() => dana.session.files.offline.pins.get(fileId)?.downloadedBlobId);
+      await maya.session.files.unshare(fileId, dana.account.memberId);
+      await maya.waitUntilReplayed();
+    });
 
-    await expect(dana.session.files.openFile(fileId)).rejects.toMatchObject({ code: 'no-access' });
-    await expect.poll(() => listDeviceFiles(dana, 'documents').join()).not.toContain(blob.blobId);
+    it('no longer opens', async () => {
+      await expect(dana.session.files.openFile(fileId)).rejects.toMatchObject({ code: 'no-access' });
+    });
+
+    it('is deleted from their device', async () => {
+      await expect.poll(() => listDeviceFiles(dana, 'documents').join()).not.toContain(blob.blobId);
+    });
   });
 
-  it('leaves nothing stored that the old key opens, also after a rename queued offline', async () => {
-    const [owner, reader] = (await createTestWorkspace(backend, { members: ['Owen Lee', 'Rita Moss'] }))
-      .devices;
-    const { fileId, blob } = await shareFile(owner, reader);
-    const tablet = await addDevice(owner);
-    await waitForAccess(tablet, fileId);
-    tablet.goOffline();
-    await tablet.session.files.rename(fileId, 'renamed.txt');
-    await owner.session.files.unshare(fileId, reader.account.memberId);
-    await waitForNewBlob(fileId, blob);
+  describe('a file with a rename that was queued offline', () => {
+    let owner: MemberDevice;
+    let fileId: string;
+    let blob: BlobReference;
 
-    tablet.goOnline();
-    await tablet.waitUntilReplayed();
-
-    const { blobId, wrappedKeys } = await loadStoredFile(fileId);
-    expect(Object.keys(wrappedKeys)).toEqual(getIds(owner));
-    await expect(readBlob(backend.services, { ...blob, blobId })).rejects.toMatchObject({
-      code: 'decryption-failed',
+    beforeAll(async () => {
+      const { devices } = await createTestWorkspace(backend, { members: ['Owen Lee', 'Rita Moss'] });
+      const reader = devices[1];
+      owner = devices[0];
+      ({ fileId, blob } = await shareFile(owner, reader));
+      const tablet = await addDevice(owner);
+      await waitForAccess(tablet, fileId);
+      tablet.goOffline();
+      await tablet.session.files.rename(fileId, 'renamed.txt');
+      await owner.session.files.unshare(fileId, reader.account.memberId);
+      await waitForNewBlob(fileId, blob);
+      tablet.goOnline();
+      await tablet.waitUntilReplayed();
     });
-    await expect.poll(() => owner.session.files.entries.get(fileId)?.name).toBe('renamed.txt');
-    expect(await readTextFile(owner, fileId)).toBe('budget');
+
+    it('has no key for the former reader', async () => {
+      expect(Object.keys((await loadStoredFile(fileId)).wrappedKeys)).toEqual(getMemberIds(owner));
+    });
+
+    it('has a blob that the old key does not open', async () => {
+      const { blobId } = await loadStoredFile(fileId);
+
+      await expect(readBlob(backend.services, { ...blob, blobId })).rejects.toMatchObject({
+        code: 'decryption-failed',
+      });
+    });
+
+    it('keeps the rename', async () => {
+      await expect.poll(() => owner.session.files.entries.get(fileId)?.name).toBe('renamed.txt');
+    });
+
+    it('still opens for its owner', async () => {
+      await owner.session.files.records.fetch(fileId);
+
+      expect(await readTextFile(owner, fileId)).toBe('budget');
+    });
   });
 
   it("keeps a remaining reader's offline copy current", async () => {
@@ -266,12 +294,12 @@ describe('unsharing', () => {
     await maya.session.files.unshare(fileId, reader.account.memberId);
     await maya.waitUntilReplayed();
 
-    expect((await loadStoredFile(fileId)).readerIds).toEqual(getIds(maya));
+    expect((await loadStoredFile(fileId)).readerIds).toEqual(getMemberIds(maya));
   });
 
   it('keeps access that a share of the file itself gives', async () => {
     const { folderId, fileId } = await shareFolder(maya, dana);
-    await maya.session.files.share(fileId, getIds(dana));
+    await maya.session.files.share(fileId, getMemberIds(dana));
 
     await maya.session.files.unshare(folderId, dana.account.memberId);
 
@@ -297,17 +325,17 @@ describe('removing a member', () => {
   it('re-encrypts what was shared with them', async () => {
     await waitForNewBlob(receivedFile.fileId, receivedFile.blob);
 
-    expect((await loadStoredFile(receivedFile.fileId)).readerIds).toEqual(getIds(maya));
+    expect((await loadStoredFile(receivedFile.fileId)).readerIds).toEqual(getMemberIds(maya));
   });
 
-  it('hands what they shared to a reader, who re-encrypts it for the others', async () => {
+  it('transfers what they shared to a reader, who re-encrypts it for the others', async () => {
     await waitForNewBlob(sharedFolder.fileId, sharedFolder.blob);
 
     const { memberId } = dana.account;
     expect(await loadStoredFile(sharedFolder.fileId)).toMatchObject({
       ownerId: memberId,
       authorId: memberId,
-      readerIds: getIds(dana, priya),
+      readerIds: getMemberIds(dana, priya),
     });
     expect(await readTextFile(priya, sharedFolder.fileId)).toBe('budget');
   });
@@ -319,7 +347,7 @@ describe('removing a member', () => {
   });
 });
 
-it('hands a shared file to its reader after the owner resets their keys', async () => {
+it('transfers a shared file to its reader after the owner resets their keys', async () => {
   const owner = await addMember(maya, 'Noor Haddad');
   const { fileId } = await shareFile(owner, dana);
   await replaceKeyId(owner);
@@ -328,7 +356,7 @@ it('hands a shared file to its reader after the owner resets their keys', async 
 
   expect(await loadStoredFile(fileId)).toMatchObject({
     ownerId: dana.account.memberId,
-    readerIds: getIds(dana),
+    readerIds: getMemberIds(dana),
   });
 });
 
@@ -343,7 +371,7 @@ describe('a share whose response was lost', () => {
       maya.goOffline();
       throw new TypeError('Network request failed');
     };
-    await maya.session.files.share(fileId, getIds(dana));
+    await maya.session.files.share(fileId, getMemberIds(dana));
     await waitUntil(() => tablet.session.files.entries.get(fileId)?.sharedWith.length === 1);
     await tablet.session.files.unshare(fileId, dana.account.memberId);
     await tablet.waitUntilReplayed();
@@ -351,6 +379,6 @@ describe('a share whose response was lost', () => {
     maya.goOnline();
     await maya.waitUntilReplayed();
 
-    expect((await loadStoredFile(fileId)).readerIds).toEqual(getIds(maya));
+    expect((await loadStoredFile(fileId)).readerIds).toEqual(getMemberIds(maya));
   });
 });

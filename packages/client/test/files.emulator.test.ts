@@ -2,23 +2,17 @@ import { randomUUID } from 'node:crypto';
 
 import { DAY_MS } from '@waxwing/core/limits';
 import { listDeviceFiles, loadUsedBytes, readTextFile, uploadTextFile } from '@waxwing/dev/testing/storage';
-import { startTestBackend, type TestBackend } from '@waxwing/dev/testing/testBackend';
+import { startTestBackend } from '@waxwing/dev/testing/testBackend';
 import type { MemberDevice } from '@waxwing/dev/testing/testDevice';
 import { addDevice, createTestWorkspace } from '@waxwing/dev/testing/testWorkspace';
 import { waitUntil } from '@waxwing/dev/testing/waitUntil';
-import { afterAll, afterEach, beforeAll, describe, expect, it } from 'vitest';
+import { afterAll, afterEach, describe, expect, it } from 'vitest';
 
 import { ROOT_LISTINGS } from '../src/files/fileTree';
 
-let backend: TestBackend;
-let phone: MemberDevice;
-let tablet: MemberDevice;
-
-beforeAll(async () => {
-  backend = await startTestBackend();
-  [phone] = (await createTestWorkspace(backend)).devices;
-  tablet = await addDevice(phone);
-});
+const backend = await startTestBackend();
+const [phone] = (await createTestWorkspace(backend)).devices;
+const tablet = await addDevice(phone);
 afterAll(() => backend.stop());
 afterEach(() => {
   backend.blobStore.mode = 'accept';
@@ -73,7 +67,7 @@ describe('upload', () => {
     expect(listNames(phone, folderId).sort()).toEqual(['Report.txt', 'report (2).txt']);
   });
 
-  it('does not hold up other queued changes', async () => {
+  it('does not block other queued changes', async () => {
     backend.blobStore.mode = 'fail';
     const fileId = await phone.session.files.uploadFile(await phone.createLocalFile('stalled.txt', 'text'));
 

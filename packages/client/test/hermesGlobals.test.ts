@@ -64,7 +64,7 @@ beforeAll(async () => {
   });
   evaluateCode('globalThis.window = globalThis.self = globalThis.global = globalThis');
   evaluateCode(MISSING_BUILT_INS.map((name) => `delete globalThis.${name};`).join(''));
-  evaluateCode(outputFiles[0].text);
+  evaluateCode(outputFiles[0]?.text ?? '');
 }, 120_000);
 
 describe("with only a phone's globals", () => {

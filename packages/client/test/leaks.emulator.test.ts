@@ -9,6 +9,7 @@ import { dumpFirestore } from '@waxwing/dev/testing/firestoreDump';
 import { METADATA_MARKERS, PRIVATE_MARKERS, writeMarkedContent } from '@waxwing/dev/testing/markedContent';
 import { listDeviceFiles, readTextFile } from '@waxwing/dev/testing/storage';
 import { startTestBackend } from '@waxwing/dev/testing/testBackend';
+import type { MemberDevice } from '@waxwing/dev/testing/testDevice';
 import { addDevice, createTestWorkspace, TEST_PASSPHRASE } from '@waxwing/dev/testing/testWorkspace';
 import { waitUntil } from '@waxwing/dev/testing/waitUntil';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
@@ -42,7 +43,7 @@ function findMarkers(markers: string[], contents: unknown[]): string[] {
   );
 }
 
-function listAllFiles(device): string[] {
+function listAllFiles(device: MemberDevice): string[] {
   return (['documents', 'cache', 'temporary'] as const).flatMap((directory) =>
     listDeviceFiles(device, directory),
   );
@@ -50,7 +51,7 @@ function listAllFiles(device): string[] {
 
 async function readAllContent(): Promise<void> {
   const { search, transfer } = maya.session;
-  await readTextFile(dana, dana.session.files.records.getAll()[0].id);
+  await readTextFile(dana, dana.session.files.records.getAll()[0]?.id ?? '');
   await search.waitUntilCurrent();
   await search.findOnDevice(parseQuery(PRIVATE_MARKERS.noteBody), { kind: null, limit: 5 });
   await (await transfer.exportData(EXPORT_KINDS)).remove();
@@ -79,7 +80,7 @@ async function causeFailures(): Promise<void> {
 
 beforeAll(async () => {
   maya.fetch = (input, init) => {
-    requests.push({ url: input as string, body: init.body });
+    requests.push({ url: input as string, body: init?.body });
     return fetch(input, init);
   };
   await writeMarkedContent(backend, maya, dana);
@@ -173,7 +174,7 @@ describe("a picker's plaintext copy", () => {
 
     await tablet.session.blobs.discardPickedFiles([file]);
 
-    await expect.poll(() => tablet.session.blobs.uploads.get(blob.blobId).status).toBe('waiting');
+    await expect.poll(() => tablet.session.blobs.uploads.get(blob.blobId)?.status).toBe('waiting');
   });
 
   it('is deleted at sign-out, as is every export', async () => {

@@ -74,7 +74,7 @@ describe('receiving', () => {
     expect((await waitForMail(dana, 'To the alias')).isEndToEndEncrypted).toBe(true);
   });
 
-  it('does not call a member’s mail to a group end-to-end encrypted', async () => {
+  it('does not mark a member’s mail to a group as end-to-end encrypted', async () => {
     await sendMail(maya, { to: [info.address], subject: 'To the group' });
 
     expect((await waitForMail(yuki, 'To the group')).isEndToEndEncrypted).toBe(false);
@@ -159,7 +159,7 @@ describe('an admin', () => {
     expect((await waitForMail(dana, 'For Lena')).deliveredTo).toBe(address);
   });
 
-  it('takes a removed member out of their groups', async () => {
+  it('removes a removed member from their groups', async () => {
     await removeNewMember('Omar Aziz', (omar) =>
       createAlias(maya, { localPart: 'sales', members: [omar, dana], groupName: 'Sales' }),
     );

@@ -5,7 +5,7 @@ import { startTestBackend } from '@waxwing/dev/testing/testBackend';
 import type { MemberDevice } from '@waxwing/dev/testing/testDevice';
 import { createTestWorkspace } from '@waxwing/dev/testing/testWorkspace';
 import { loadDkimKey } from '@waxwing/functions/domains/mailDomains';
-import { afterAll, afterEach, describe, expect, it } from 'vitest';
+import { afterAll, afterEach, beforeAll, describe, expect, it } from 'vitest';
 
 const backend = await startTestBackend();
 afterEach(() => resetBackend(backend));
@@ -25,27 +25,49 @@ async function fetchAddress({ session, account }: MemberDevice): Promise<string 
 }
 
 describe('an unproven domain', () => {
-  it('shows its records without MX, and neither sends nor receives', async () => {
-    const maya = await createAdmin();
+  describe('that an admin has claimed', () => {
+    let maya: MemberDevice;
+    let statuses: Record<string, string>;
+    let address: string | undefined;
 
-    await claimDomain(maya, 'ash.example');
-
-    expect(await checkRecords(maya)).toEqual({
-      ownership: 'missing',
-      spf: 'missing',
-      dkim: 'missing',
-      dmarc: 'missing',
+    beforeAll(async () => {
+      maya = await createAdmin();
+      await claimDomain(maya, 'ash.example');
+      statuses = await checkRecords(maya);
+      address = await fetchAddress(maya);
     });
-    expect(await fetchAddress(maya)).toBe(maya.account.email);
-    await expect(loadDkimKey(backend.services, 'ash.example')).rejects.toMatchObject({ code: 'no-access' });
+
+    it('shows its records without MX', () => {
+      expect(statuses).toEqual({ ownership: 'missing', spf: 'missing', dkim: 'missing', dmarc: 'missing' });
+    });
+
+    it('changes no address', () => {
+      expect(address).toBe(maya.account.email);
+    });
+
+    it('signs no mail', async () => {
+      await expect(loadDkimKey(backend.services, 'ash.example')).rejects.toMatchObject({ code: 'no-access' });
+    });
   });
 
-  it('neither blocks its owner nor profits from their record', async () => {
-    const [squatter, owner] = await Promise.all([createAdmin(), createAdmin()]);
-    await claimDomain(squatter, 'beech.example');
+  describe('that its owner proves for another workspace', () => {
+    let ownerStatus: unknown;
+    let claimantStatus: unknown;
 
-    expect(await proveDomain(owner, backend.dns, 'beech.example')).toMatchObject({ state: 'proven' });
-    expect(await squatter.session.admin.checkMailDomain()).toMatchObject({ state: 'unproven' });
+    beforeAll(async () => {
+      const [claimant, owner] = await Promise.all([createAdmin(), createAdmin()]);
+      await claimDomain(claimant, 'beech.example');
+      ownerStatus = await proveDomain(owner, backend.dns, 'beech.example');
+      claimantStatus = await claimant.session.admin.checkMailDomain();
+    });
+
+    it('is proven for the owner', () => {
+      expect(ownerStatus).toMatchObject({ state: 'proven' });
+    });
+
+    it('stays unproven for the first claimant', () => {
+      expect(claimantStatus).toMatchObject({ state: 'unproven' });
+    });
   });
 
   it('cannot be the subdomain of another workspace', async () => {
@@ -58,17 +80,31 @@ describe('an unproven domain', () => {
 });
 
 describe('a proven domain', () => {
-  it('gives members new addresses while the earlier ones keep receiving', async () => {
-    const maya = await createAdmin();
-    await proveDomain(maya, backend.dns, 'elm.example');
-    await proveDomain(maya, backend.dns, 'fir.example');
+  describe('that replaces another', () => {
+    let maya: MemberDevice;
+    let address: string | undefined;
 
-    for (const to of [maya.account.email, 'maya@elm.example', 'maya@fir.example']) {
-      await backend.deliverMail({ from: 'amir@outside.example', to, subject: to, html: '<p>Hello</p>' });
-    }
+    beforeAll(async () => {
+      maya = await createAdmin();
+      await proveDomain(maya, backend.dns, 'elm.example');
+      await proveDomain(maya, backend.dns, 'fir.example');
+      address = await fetchAddress(maya);
+    });
 
-    expect(await fetchAddress(maya)).toBe('maya@fir.example');
-    await expect.poll(() => maya.session.mail.messages.getAll()).toHaveLength(3);
+    it('gives members new addresses', () => {
+      expect(address).toBe('maya@fir.example');
+    });
+
+    it('keeps the earlier addresses receiving', async () => {
+      for (const to of [maya.account.email, 'maya@elm.example', 'maya@fir.example']) {
+        await backend.deliverMail({ from: 'amir@outside.example', to, subject: to, html: '<p>Hello</p>' });
+      }
+
+      const stored = backend.firestore
+        .collection('mailMessages')
+        .where('ownerId', '==', maya.account.memberId);
+      expect((await stored.get()).size).toBe(3);
+    });
   });
 
   it('verifies the published records', async () => {
@@ -115,13 +151,13 @@ describe('a proven domain', () => {
   });
 
   it('stays with its workspace while that ownership record is published', async () => {
-    const [holder, rival] = await Promise.all([createAdmin(), createAdmin()]);
+    const [holder, claimant] = await Promise.all([createAdmin(), createAdmin()]);
     const holderRecord = await claimDomain(holder, 'juniper.example');
-    const competingRecord = await claimDomain(rival, 'juniper.example');
+    const competingRecord = await claimDomain(claimant, 'juniper.example');
     backend.dns.setTxtRecords(holderRecord.hostname, holderRecord.value, competingRecord.value);
     await holder.session.admin.checkMailDomain();
 
-    expect(await rival.session.admin.checkMailDomain()).toMatchObject({ state: 'contested' });
+    expect(await claimant.session.admin.checkMailDomain()).toMatchObject({ state: 'contested' });
   });
 
   it('passes to a new owner who replaces the ownership record', async () => {

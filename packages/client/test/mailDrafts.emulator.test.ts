@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { limits, MB } from '@waxwing/core/limits';
 import type { OperationInput } from '@waxwing/core/operations';
 import { loadOutboxEntry, sendMail, waitForMail, writeDraft } from '@waxwing/dev/testing/mail';
-import { startTestBackend, type TestBackend } from '@waxwing/dev/testing/testBackend';
+import { startTestBackend } from '@waxwing/dev/testing/testBackend';
 import type { MemberDevice } from '@waxwing/dev/testing/testDevice';
 import { addDevice, addMember, createTestWorkspace } from '@waxwing/dev/testing/testWorkspace';
 import { mailFeature } from '@waxwing/functions/mail/feature';
@@ -11,14 +11,9 @@ import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
 const AMIR = 'amir@northwind.example';
 
-let backend: TestBackend;
-let maya: MemberDevice;
-let dana: MemberDevice;
-
-beforeAll(async () => {
-  backend = await startTestBackend();
-  [maya, dana] = (await createTestWorkspace(backend, { members: ['Maya Okafor', 'Dana Whitfield'] })).devices;
-});
+const backend = await startTestBackend();
+const [maya, dana] = (await createTestWorkspace(backend, { members: ['Maya Okafor', 'Dana Whitfield'] }))
+  .devices;
 afterAll(() => backend.stop());
 
 describe('drafts', () => {
@@ -27,7 +22,7 @@ describe('drafts', () => {
     secondDevice = await addDevice(dana);
   });
 
-  it('open whole on another device, attachments included', async () => {
+  it('open with every field on another device, attachments included', async () => {
     const file = await dana.createLocalFile('notes.txt', Buffer.from('Notes'));
     const attachments = await dana.session.mail.drafts.uploadAttachments({ attachments: [] }, [file]);
     const draft = await writeDraft(dana, {

@@ -6,7 +6,7 @@ import { EMPTY_RULE, type RuleFields } from '@waxwing/core/mail/rules';
 import type { MailMessage } from '@waxwing/core/mail/schema';
 import type { OutsideMail } from '@waxwing/dev/smtp/outsideSender';
 import type { CapturedMail } from '@waxwing/dev/smtp/smtpSink';
-import { receiveMail, sendMail, waitForMail } from '@waxwing/dev/testing/mail';
+import { postInboundMail, receiveMail, sendMail, waitForMail } from '@waxwing/dev/testing/mail';
 import { createAlias } from '@waxwing/dev/testing/mailAliases';
 import { startTestBackend } from '@waxwing/dev/testing/testBackend';
 import { createTestWorkspace } from '@waxwing/dev/testing/testWorkspace';
@@ -34,21 +34,8 @@ async function receiveFromMember(sender: typeof dana, subject: string = randomUU
 async function postWithScore(sender: string, spamScore: string): Promise<MailMessage> {
   const subject = randomUUID();
   const recipient = maya.account.email;
-  const query = new URLSearchParams({
-    sender,
-    recipient,
-    clientIp: '127.0.0.1',
-    helo: 'mx.example',
-    spamScore,
-  });
-  await fetch(`${backend.functionsUrl}/receiveMail?${query}`, {
-    method: 'POST',
-    headers: {
-      Authorization: `Bearer ${backend.services.config.inboundMailSecret}`,
-      'Content-Type': 'application/gzip',
-    },
-    body: new Uint8Array(gzipSync(`From: ${sender}\r\nTo: ${recipient}\r\nSubject: ${subject}\r\n\r\nHello`)),
-  });
+  const raw = `From: ${sender}\r\nTo: ${recipient}\r\nSubject: ${subject}\r\n\r\nHello`;
+  await postInboundMail(backend, { sender, recipient, spamScore }, gzipSync(raw));
   return waitForMail(maya, subject);
 }
 
@@ -82,9 +69,9 @@ describe('labels', () => {
   });
 
   it('finds an existing label by name on the server', async () => {
-    const labelId = await findOrCreateLabelId(backend.services, maya.account, 'Clients');
+    const labelId = await findOrCreateLabelId(backend.services, maya.account, { name: 'Clients' });
 
-    expect(await findOrCreateLabelId(backend.services, maya.account, ' clients')).toBe(labelId);
+    expect(await findOrCreateLabelId(backend.services, maya.account, { name: ' clients' })).toBe(labelId);
   });
 
   it('deletes a rule together with the label that is its only action', async () => {
@@ -269,7 +256,7 @@ describe('the auto-reply', () => {
 
   it.each<[string, Partial<OutsideMail>]>([
     ['list', { list: { id: 'news.never.example' } }],
-    ['robot', { headers: { 'Auto-Submitted': 'auto-replied' } }],
+    ['automatic', { headers: { 'Auto-Submitted': 'auto-replied' } }],
     ['bcc', { envelope: { from: 'bcc@never.example', to: maya.account.email }, to: 'someone@never.example' }],
   ])('does not answer %s mail', async (name, fields) => {
     await receiveFrom(`${name}@never.example`, fields);

@@ -4,25 +4,17 @@ import { getListKey } from '@waxwing/client/mail/threadIndex';
 import { getAddressDomain } from '@waxwing/core/emailAddress';
 import { limits } from '@waxwing/core/limits';
 import { devServerConfig } from '@waxwing/dev/fakes/serverConfig';
-import { receiveMail, waitForMail } from '@waxwing/dev/testing/mail';
-import { startTestBackend, type TestBackend } from '@waxwing/dev/testing/testBackend';
-import type { MemberDevice } from '@waxwing/dev/testing/testDevice';
+import { postInboundMail, receiveMail } from '@waxwing/dev/testing/mail';
+import { startTestBackend } from '@waxwing/dev/testing/testBackend';
 import { createTestWorkspace } from '@waxwing/dev/testing/testWorkspace';
 import { waitUntil } from '@waxwing/dev/testing/waitUntil';
 import { afterAll, afterEach, beforeAll, describe, expect, it } from 'vitest';
 
 const AMIR = 'Amir Khan <amir@khan.example>';
 
-let backend: TestBackend;
-let maya: MemberDevice;
-let dana: MemberDevice;
-
-beforeAll(async () => {
-  backend = await startTestBackend();
-  ({
-    devices: [maya, dana],
-  } = await createTestWorkspace(backend, { members: ['Maya Okafor', 'Dana Whitfield'] }));
-});
+const backend = await startTestBackend();
+const [maya, dana] = (await createTestWorkspace(backend, { members: ['Maya Okafor', 'Dana Whitfield'] }))
+  .devices;
 afterEach(() => {
   backend.dns.isTimingOut = false;
 });
@@ -32,18 +24,8 @@ async function countStored(subject: string): Promise<number> {
   return (await backend.firestore.collection('mailMessages').where('subject', '==', subject).get()).size;
 }
 
-function postMessage(raw: Uint8Array, secret = devServerConfig.inboundMailSecret): Promise<Response> {
-  const query = new URLSearchParams({
-    sender: '',
-    recipient: maya.account.email,
-    clientIp: '127.0.0.1',
-    helo: 'mx.example',
-  });
-  return fetch(`${backend.functionsUrl}/receiveMail?${query}`, {
-    method: 'POST',
-    headers: { Authorization: `Bearer ${secret}`, 'Content-Type': 'application/gzip' },
-    body: gzipSync(raw),
-  });
+function postMessage(raw: Uint8Array, secret?: string): Promise<Response> {
+  return postInboundMail(backend, { recipient: maya.account.email }, gzipSync(raw), secret);
 }
 
 describe('authentication', () => {
@@ -55,7 +37,7 @@ describe('authentication', () => {
     });
   });
 
-  it('gives no verdict to a message that passes DMARC by DKIM alone', async () => {
+  it('reports the verdict none for a message that passes DMARC by DKIM alone', async () => {
     const envelope = { from: 'list@forwarder.example', to: maya.account.email };
 
     expect(await receiveMail(backend, maya, { from: AMIR, subject: 'Forwarded', envelope })).toMatchObject({
@@ -64,7 +46,7 @@ describe('authentication', () => {
     });
   });
 
-  it('gives no verdict to a domain without a DMARC record', async () => {
+  it('reports the verdict none for a domain without a DMARC record', async () => {
     const message = await receiveMail(backend, maya, {
       from: 'a@plain.example',
       subject: 'Plain',
@@ -388,7 +370,7 @@ describe('on the device', () => {
   });
 
   it('shows the first inbox page and the counts before the records have loaded', async () => {
-    await waitForMail(maya, 'Not yours');
+    await receiveMail(backend, maya, { from: AMIR, subject: 'Before the restart' });
     const counts = maya.session.mail.counts.getState();
     const { getItem } = maya.keyValueStore;
     maya.keyValueStore.getItem = (key) =>

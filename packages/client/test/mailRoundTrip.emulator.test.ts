@@ -3,7 +3,7 @@ import { DAY_MS, HOUR_MS } from '@waxwing/core/limits';
 import type { MailAttachment } from '@waxwing/core/mail/schema';
 import { EXPORT_STATE_HEADER } from '@waxwing/core/transfer/exportState';
 import { buildRawMail } from '@waxwing/dev/fakes/imapServer';
-import { receiveMail, sendMail, waitForMail, waitForStatus, writeDraft } from '@waxwing/dev/testing/mail';
+import { receiveMail, sendMail, waitForMail, waitForMailStatus, writeDraft } from '@waxwing/dev/testing/mail';
 import { listDeviceFiles } from '@waxwing/dev/testing/storage';
 import { startTestBackend } from '@waxwing/dev/testing/testBackend';
 import type { MemberDevice } from '@waxwing/dev/testing/testDevice';
@@ -203,7 +203,7 @@ describe('an imported draft', () => {
 
     await mailbox.outbox.send({ ...draft, bodyHtml: '<p>Edited</p>' }, { sendAt: 0 });
 
-    await waitForStatus(freshAccount, draft.id, 'sent');
+    await waitForMailStatus(freshAccount, draft.id, 'sent');
     expect(backend.smtpSink.getMessagesTo('lena@birch.example').at(-1)?.parsed).toMatchObject({
       from: { address: freshAccount.account.email },
       subject: 'Draft to send',

@@ -1,18 +1,12 @@
 import { text as readText } from 'node:stream/consumers';
 
 import { startHttpServer } from '@waxwing/dev/support/httpServer';
-import { startTestBackend, type TestBackend } from '@waxwing/dev/testing/testBackend';
-import type { MemberDevice } from '@waxwing/dev/testing/testDevice';
+import { startTestBackend } from '@waxwing/dev/testing/testBackend';
 import { createTestWorkspace } from '@waxwing/dev/testing/testWorkspace';
-import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { afterAll, describe, expect, it } from 'vitest';
 
-let backend: TestBackend;
-let maya: MemberDevice;
-
-beforeAll(async () => {
-  backend = await startTestBackend();
-  [maya] = (await createTestWorkspace(backend)).devices;
-});
+const backend = await startTestBackend();
+const [maya] = (await createTestWorkspace(backend)).devices;
 afterAll(() => backend.stop());
 
 describe('senders', () => {

@@ -1,16 +1,17 @@
+import type { Draft } from '@waxwing/client/mail/drafts';
 import { limits, MB, MINUTE_MS, SECOND_MS } from '@waxwing/core/limits';
 import { UNDO_SEND_MS } from '@waxwing/core/mail/schema';
 import { publishOperatorRecords } from '@waxwing/dev/fakes/mailDnsRecords';
+import { loseNextResponse } from '@waxwing/dev/testing/accountSteps';
 import {
   loadOutboxEntry,
   receiveMail,
   sendMail,
   waitForMail,
-  waitForStatus,
+  waitForMailStatus,
   writeDraft,
 } from '@waxwing/dev/testing/mail';
-import { startTestBackend, type TestBackend } from '@waxwing/dev/testing/testBackend';
-import type { MemberDevice } from '@waxwing/dev/testing/testDevice';
+import { startTestBackend } from '@waxwing/dev/testing/testBackend';
 import { addMember, createTestWorkspace } from '@waxwing/dev/testing/testWorkspace';
 import { waitUntil } from '@waxwing/dev/testing/waitUntil';
 import type { CapturedMail } from '@waxwing/dev/smtp/smtpSink';
@@ -20,18 +21,11 @@ import { afterAll, afterEach, beforeAll, describe, expect, it, vi } from 'vitest
 
 const AMIR = 'amir@northwind.example';
 
-let backend: TestBackend;
-let maya: MemberDevice;
-let dana: MemberDevice;
-let yuki: MemberDevice;
-
-beforeAll(async () => {
-  backend = await startTestBackend();
-  await publishOperatorRecords(backend.dns, backend.services);
-  ({
-    devices: [maya, dana, yuki],
-  } = await createTestWorkspace(backend, { members: ['Maya Okafor', 'Dana Whitfield', 'Yuki Sato'] }));
-});
+const backend = await startTestBackend();
+await publishOperatorRecords(backend.dns, backend.services);
+const [maya, dana, yuki] = (
+  await createTestWorkspace(backend, { members: ['Maya Okafor', 'Dana Whitfield', 'Yuki Sato'] })
+).devices;
 afterEach(() => {
   backend.clock.offsetMs = 0;
   backend.smtpSink.failTemporarily(0);
@@ -129,26 +123,30 @@ describe('mail to an outside address', () => {
 });
 
 describe('mail between members', () => {
-  it('opens on the recipient’s device as end-to-end encrypted, with its attachment', async () => {
-    const file = await maya.createLocalFile('plan.txt', Buffer.from('The plan'));
-    const attachments = await maya.session.mail.drafts.uploadAttachments({ attachments: [] }, [file]);
-    await sendMail(maya, { to: [dana.account.email], subject: 'Plan', attachments });
+  it('arrives end-to-end encrypted from a verified sender', async () => {
+    await sendMail(maya, { to: [dana.account.email], subject: 'Encrypted' });
 
-    const message = await waitForMail(dana, 'Plan');
-    const body = await dana.session.mail.bodies.read(message.id);
-    const contents = await Promise.all(
-      body.attachments.map(({ blob }) => dana.session.blobs.downloadBytes(blob)),
-    );
-
-    expect(message).toMatchObject({
+    expect(await waitForMail(dana, 'Encrypted')).toMatchObject({
       isEndToEndEncrypted: true,
       fromAddr: maya.account.email,
       authVerdict: 'pass',
     });
+  });
+
+  it('carries its attachment', async () => {
+    const file = await maya.createLocalFile('plan.txt', Buffer.from('The plan'));
+    const attachments = await maya.session.mail.drafts.uploadAttachments({ attachments: [] }, [file]);
+
+    await sendMail(maya, { to: [dana.account.email], subject: 'Plan', attachments });
+
+    const body = await dana.session.mail.bodies.read((await waitForMail(dana, 'Plan')).id);
+    const contents = await Promise.all(
+      body.attachments.map(({ blob }) => dana.session.blobs.downloadBytes(blob)),
+    );
     expect(contents.map((bytes) => Buffer.from(bytes).toString())).toEqual(['The plan']);
   });
 
-  it('gives the server no key', async () => {
+  it('sends the server no key', async () => {
     const draft = await writeDraft(maya, { to: [dana.account.email], subject: 'Private' });
     await maya.session.mail.outbox.send(draft, { sendAt: Date.now() + limits.scheduledSendMs / 2 });
     await maya.waitUntilReplayed();
@@ -231,16 +229,24 @@ describe('undo and scheduled send', () => {
     expect((await waitForRelayed('Resumed')).parsed.subject).toBe('Resumed');
   });
 
-  it('gives the whole draft back and sends nothing after a cancel', async () => {
-    const draft = await writeDraft(maya, { to: [AMIR], subject: 'Undone', bodyHtml: '<p>Oops</p>' });
-    await maya.session.mail.outbox.send(draft, { sendAt: Date.now() + MINUTE_MS });
-    await maya.waitUntilReplayed();
+  describe('a cancelled message', () => {
+    let draft: Draft;
 
-    await maya.session.mail.outbox.cancel(draft.id);
-    await backend.advanceTime(2 * MINUTE_MS);
+    beforeAll(async () => {
+      draft = await writeDraft(maya, { to: [AMIR], subject: 'Undone', bodyHtml: '<p>Oops</p>' });
+      await maya.session.mail.outbox.send(draft, { sendAt: Date.now() + MINUTE_MS });
+      await maya.waitUntilReplayed();
+      await maya.session.mail.outbox.cancel(draft.id);
+      await backend.advanceTime(2 * MINUTE_MS);
+    });
 
-    expect(await maya.session.mail.drafts.open(draft.id)).toEqual(draft);
-    expect(getRelayed('Undone')).toEqual([]);
+    it('is the same draft again', async () => {
+      expect(await maya.session.mail.drafts.open(draft.id)).toEqual(draft);
+    });
+
+    it('is not sent', () => {
+      expect(getRelayed('Undone')).toEqual([]);
+    });
   });
 
   it('sends the edited draft once after a cancel', async () => {
@@ -254,7 +260,7 @@ describe('undo and scheduled send', () => {
     expect(getRelayed('Second try').map(({ parsed }) => parsed.text?.trim())).toEqual(['Second']);
   });
 
-  it('refuses to cancel a message that has left', async () => {
+  it('refuses to cancel a message that was delivered', async () => {
     const { id } = await sendMail(maya, { to: [AMIR], subject: 'Gone' });
 
     await expect(maya.session.mail.outbox.cancel(id)).rejects.toMatchObject({
@@ -289,13 +295,13 @@ describe('delivery failures', () => {
     }
 
     expect(delaysSeconds).toEqual([10, 60, 300]);
-    await waitForStatus(maya, messageId, 'failed');
+    await waitForMailStatus(maya, messageId, 'failed');
   });
 
   it('sends a failed message under its first Message-ID when the user retries', async () => {
     const messageId = await queueWhileRelayIsDown('Retried');
     await backend.advanceTime(7 * MINUTE_MS);
-    const { providerMessageId } = await waitForStatus(maya, messageId, 'failed');
+    const { providerMessageId } = await waitForMailStatus(maya, messageId, 'failed');
     backend.smtpSink.failTemporarily(0);
 
     await maya.session.mail.outbox.retry(messageId);
@@ -320,7 +326,7 @@ describe('delivery failures', () => {
     backend.smtpSink.refusedRecipients.clear();
 
     await maya.session.mail.outbox.retry(id);
-    await waitForStatus(maya, id, 'sent');
+    await waitForMailStatus(maya, id, 'sent');
 
     expect(getRelayed('Once each').map(({ recipients }) => recipients)).toEqual([
       [AMIR],
@@ -334,20 +340,14 @@ describe('sending once', () => {
     const draft = await writeDraft(maya, { to: [AMIR], subject: 'Tapped' });
 
     await Promise.all([1, 2].map(() => maya.session.mail.outbox.send(draft, { sendAt: Date.now() })));
-    await waitForStatus(maya, draft.id, 'sent');
+    await waitForMailStatus(maya, draft.id, 'sent');
     await maya.waitUntilReplayed();
 
     expect(getRelayed('Tapped')).toHaveLength(1);
   });
 
-  it('survives a lost response', async () => {
-    const { fetch } = maya;
-    maya.fetch = async (url, request) => {
-      const response = await fetch(url, request);
-      if (typeof request?.body !== 'string' || !request.body.includes('"sendMail"')) return response;
-      maya.fetch = fetch;
-      throw new TypeError('Network request failed');
-    };
+  it('sends one copy after a lost response', async () => {
+    loseNextResponse(maya, 'sendMail');
 
     await sendMail(maya, { to: [AMIR], subject: 'Lost' });
     await maya.waitUntilReplayed();
@@ -356,7 +356,7 @@ describe('sending once', () => {
     expect(getRelayed('Lost')).toHaveLength(1);
   });
 
-  it('survives a repeated job', async () => {
+  it('sends one copy for a repeated job', async () => {
     const draft = await writeDraft(maya, { to: [AMIR], subject: 'Repeated' });
     await maya.session.mail.outbox.send(draft, { sendAt: Date.now() + MINUTE_MS });
     await maya.waitUntilReplayed();
@@ -373,10 +373,10 @@ describe('sending once', () => {
     yuki.goOffline();
     await yuki.session.mail.outbox.send(draft, { sendAt: Date.now() });
     await yuki.restart();
-    await waitForStatus(yuki, draft.id, 'queued');
+    await waitForMailStatus(yuki, draft.id, 'queued');
 
     yuki.goOnline();
 
-    expect(await waitForStatus(yuki, draft.id, 'sent')).toMatchObject({ folder: 'sent' });
+    expect(await waitForMailStatus(yuki, draft.id, 'sent')).toMatchObject({ folder: 'sent' });
   });
 });

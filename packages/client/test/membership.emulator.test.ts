@@ -4,7 +4,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@waxwing/core/limits';
 import { getSubjects, resetBackend, waitForStatus } from '@waxwing/dev/testing/accountSteps';
 import { startDirectCaller, type DirectCaller } from '@waxwing/dev/testing/directCaller';
 import { findDocumentsMentioning } from '@waxwing/dev/testing/firestoreDump';
-import { receiveMail, waitForStatus as waitForMailStatus, writeDraft } from '@waxwing/dev/testing/mail';
+import { receiveMail, waitForMailStatus, writeDraft } from '@waxwing/dev/testing/mail';
 import { createSharedContent, type SharedContent } from '@waxwing/dev/testing/sharedContent';
 import { startTestBackend } from '@waxwing/dev/testing/testBackend';
 import type { MemberDevice } from '@waxwing/dev/testing/testDevice';
@@ -228,8 +228,11 @@ describe('a removed member, after a cleanup job that crashed half-way', () => {
     expect([401, 403]).toContain(response.status);
   });
 
-  it('is out of the group and the task assignment', async () => {
+  it('is removed from their groups', async () => {
     expect(await loadField(`conversations/${content.groupId}`, 'memberIds')).toEqual([maya.account.memberId]);
+  });
+
+  it('is unassigned from their tasks', async () => {
     expect(await loadField(`tasks/${content.taskId}`, 'assigneeId')).toBeNull();
   });
 

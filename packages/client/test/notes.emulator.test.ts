@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { createNoteEditor } from '@waxwing/client/notes/noteEditor';
+import { createNoteEditor, type NoteEditor } from '@waxwing/client/notes/noteEditor';
 import { DAY_MS, KB } from '@waxwing/core/limits';
+import type { Note } from '@waxwing/core/notes/schema';
+import { reconnectInOrder } from '@waxwing/dev/testing/accountSteps';
 import { startTestBackend } from '@waxwing/dev/testing/testBackend';
+import type { MemberDevice } from '@waxwing/dev/testing/testDevice';
 import { addDevice, createTestWorkspace } from '@waxwing/dev/testing/testWorkspace';
 import { waitUntil } from '@waxwing/dev/testing/waitUntil';
 import { afterAll, describe, expect, it } from 'vitest';
@@ -11,12 +14,15 @@ afterAll(() => backend.stop());
 const [phone] = (await createTestWorkspace(backend)).devices;
 const tablet = await addDevice(phone);
 
-const getNote = (device, noteId) => device.session.notes.records.get(noteId);
-const openEditor = (device, noteId) => createNoteEditor(device.session.notes, noteId);
-const readDocument = async (noteId) => (await backend.firestore.doc(`notes/${noteId}`).get()).data();
+const getNote = (device: MemberDevice, noteId: string): Note | undefined =>
+  device.session.notes.records.get(noteId);
+const openEditor = (device: MemberDevice, noteId: string): NoteEditor =>
+  createNoteEditor(device.session.notes, noteId);
+const loadDocument = async (noteId: string): Promise<Record<string, unknown>> =>
+  (await backend.firestore.doc(`notes/${noteId}`).get()).data() ?? {};
 
 /** The title is unique, so that a test finds its own conflict copies. */
-async function createSyncedNote() {
+async function createSyncedNote(): Promise<string> {
   const noteId = randomUUID();
   await phone.session.notes.saveText(noteId, { title: noteId, bodyHtml: '<p>first</p>' }, {});
   await phone.waitUntilReplayed();
@@ -24,14 +30,14 @@ async function createSyncedNote() {
   return noteId;
 }
 
-async function createNoteAndGoOffline() {
+async function createNoteAndGoOffline(): Promise<string> {
   const noteId = await createSyncedNote();
   phone.goOffline();
   tablet.goOffline();
   return noteId;
 }
 
-async function typeText(editor, text) {
+async function typeText(editor: NoteEditor, text: string): Promise<void> {
   const startedAt = Date.now();
   // Two devices' edits in one millisecond would have no order.
   await waitUntil(() => Date.now() > startedAt + 20);
@@ -39,14 +45,7 @@ async function typeText(editor, text) {
   await editor.save();
 }
 
-async function reconnectInOrder(...devices) {
-  for (const device of devices) {
-    device.goOnline();
-    await device.waitUntilReplayed();
-  }
-}
-
-function getCopies(device, noteId) {
+function getCopies(device: MemberDevice, noteId: string): Note[] {
   return device.session.notes.records.getAll().filter(({ originalTitle }) => originalTitle === noteId);
 }
 
@@ -58,7 +57,7 @@ describe('a note', () => {
       cipherBody: _cipherBody,
       wrappedKeys: _wrappedKeys,
       ...readableFields
-    } = await readDocument(noteId);
+    } = await loadDocument(noteId);
 
     expect(JSON.stringify(readableFields)).not.toMatch(new RegExp(`${noteId}|first`));
   });
@@ -91,13 +90,13 @@ describe('a note', () => {
   });
 });
 
-describe.each([
+describe.each<[string, [MemberDevice, MemberDevice]]>([
   ['earlier', [phone, tablet]],
   ['later', [tablet, phone]],
 ])('when the %s device reconnects first', (_title, devices) => {
   const [, lastDevice] = devices;
 
-  async function editOnBothDevices() {
+  async function editOnBothDevices(): Promise<string> {
     const noteId = await createNoteAndGoOffline();
     await typeText(openEditor(phone, noteId), 'earlier');
     await typeText(openEditor(tablet, noteId), 'later');
@@ -108,7 +107,7 @@ describe.each([
   it('keeps the later text in the note', async () => {
     const noteId = await editOnBothDevices();
 
-    expect(getNote(lastDevice, noteId).preview).toBe('later');
+    expect(getNote(lastDevice, noteId)?.preview).toBe('later');
   });
 
   it('keeps the earlier text in one conflict copy', async () => {
@@ -122,22 +121,24 @@ describe.each([
   it('keeps an edit against a later deletion', async () => {
     const noteId = await createNoteAndGoOffline();
     await typeText(openEditor(phone, noteId), 'edited');
-    await tablet.session.notes.deletePermanently([getNote(tablet, noteId)]);
+    await tablet.session.notes.deletePermanently([await waitUntil(() => getNote(tablet, noteId))]);
 
     await reconnectInOrder(...devices);
 
-    expect(getNote(lastDevice, noteId).preview).toBe('edited');
+    expect(getNote(lastDevice, noteId)?.preview).toBe('edited');
   });
 });
 
 describe('an open editor', () => {
-  async function editOnTabletWhilePhoneIsOpen(isFocused) {
+  async function editOnTabletWhilePhoneIsOpen(
+    isFocused: boolean,
+  ): Promise<{ editor: NoteEditor; noteId: string }> {
     const noteId = await createSyncedNote();
     const editor = openEditor(phone, noteId);
     editor.followRemoteEdits();
     editor.setFocused(isFocused);
     await typeText(openEditor(tablet, noteId), 'remote');
-    await waitUntil(() => getNote(phone, noteId).preview === 'remote');
+    await waitUntil(() => getNote(phone, noteId)?.preview === 'remote');
     return { editor, noteId };
   }
 
@@ -174,6 +175,6 @@ describe('the daily purge', () => {
 
     await backend.purgeExpiredData();
 
-    expect((await readDocument(noteId)).deletedAt !== null).toBe(isDeleted);
+    expect((await loadDocument(noteId)).deletedAt !== null).toBe(isDeleted);
   });
 });

@@ -9,7 +9,8 @@ import {
   type AccountFixture,
 } from '@waxwing/dev/fixtures/accountFixture';
 import { readDownloadedText, readStoredText } from '@waxwing/dev/fixtures/readAccount';
-import { startTestBackend } from '@waxwing/dev/testing/testBackend';
+import { startTestBackend, type TestBackend } from '@waxwing/dev/testing/testBackend';
+import type { MemberDevice } from '@waxwing/dev/testing/testDevice';
 import { addDevice } from '@waxwing/dev/testing/testWorkspace';
 import { nodeCrypto } from '@waxwing/functions/services/nodeCrypto';
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
@@ -24,8 +25,8 @@ const findMissing = (expectedTexts: string[], text: string): string[] =>
 
 describe.each(readdirSync(fixturesDirectory))('the account in %s', (fileName) => {
   const fixture = JSON.parse(readFileSync(path.join(fixturesDirectory, fileName), 'utf8')) as AccountFixture;
-  let backend;
-  let phone;
+  let backend: TestBackend;
+  let phone: MemberDevice;
 
   beforeEach(async () => {
     backend = await startTestBackend();
@@ -40,7 +41,7 @@ describe.each(readdirSync(fixturesDirectory))('the account in %s', (fileName) =>
     expect(phone.logger.entries).toEqual([]);
   });
 
-  it('opens whole on a new device once the phone has replayed its queue', async () => {
+  it('opens completely on a new device once the phone has replayed its queue', async () => {
     const expectedTexts = [...fixture.offlineTexts, ...fixture.downloadedTexts].filter(
       (text) => !DEVICE_ONLY_TEXTS.includes(text),
     );
@@ -49,7 +50,7 @@ describe.each(readdirSync(fixturesDirectory))('the account in %s', (fileName) =>
 
     const tablet = await addDevice(phone);
 
-    const readAllText = async () =>
+    const readAllText = async (): Promise<string> =>
       (await readStoredText(tablet.session)) + (await readDownloadedText(tablet.session));
     await expect
       .poll(async () => findMissing(expectedTexts, await readAllText()), { interval: 200 })

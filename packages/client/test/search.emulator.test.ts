@@ -120,7 +120,7 @@ describe('the index on the device', () => {
     expect(await countMatches(maya, 'robin')).toEqual({ chat: 1 });
   });
 
-  it('forgets a deleted chat message', async () => {
+  it('removes a deleted chat message', async () => {
     const messageId = await sendText(dana, getChatId(maya, dana), 'swift');
     await waitForMatches(maya, 'swift', { chat: 1 });
 
@@ -129,7 +129,7 @@ describe('the index on the device', () => {
     await waitForMatches(maya, 'swift', {});
   });
 
-  it('forgets a folder that is no longer shared', async () => {
+  it('removes a folder that is no longer shared', async () => {
     const folderId = await dana.session.files.createFolder('Curlew');
     await dana.session.files.share(folderId, [maya.account.memberId]);
     await waitForMatches(maya, 'curlew', { files: 1 });
@@ -184,7 +184,7 @@ describe('the index on the device', () => {
     await waitForMatches(maya, 'merlin', { notes: 1 });
   });
 
-  it('reports a failed write, and catches up on retry', async () => {
+  it('indexes a failed write on retry', async () => {
     const { search } = maya.session;
     const index = await openIndex(maya);
     await index.execute('PRAGMA query_only = ON');
@@ -252,7 +252,7 @@ describe('server search', () => {
     expect([first.messageIds.length, second]).toEqual([50, { messageIds: ['tern-1'], nextCursor: null }]);
   });
 
-  it('brings a matching mail to a device that lacks it', async () => {
+  it('downloads a matching mail that the device lacks', async () => {
     maya.goOffline();
     await backend.deliverMail({
       from: OUTSIDE_SENDER,

@@ -8,7 +8,7 @@ import { startTestBackend } from '@waxwing/dev/testing/testBackend';
 import { startTestDevice, type TestDevice } from '@waxwing/dev/testing/testDevice';
 import { receiveLoginCode, startPendingDevice, TEST_PASSPHRASE } from '@waxwing/dev/testing/testWorkspace';
 import { authenticate } from 'mailauth';
-import { afterAll, afterEach, describe, expect, it } from 'vitest';
+import { afterAll, afterEach, beforeAll, describe, expect, it } from 'vitest';
 
 const backend = await startTestBackend();
 afterEach(() => resetBackend(backend));
@@ -186,16 +186,29 @@ describe('login codes', () => {
     await expect(client.verifyLoginCode(loginEmail, code)).rejects.toMatchObject({ code: 'code-expired' });
   });
 
-  it('checks five of seven parallel guesses, and then not even the right code', async () => {
-    const { device, loginEmail, code, wrongCode } = await requestCode();
+  describe('after seven parallel guesses', () => {
+    let loginEmail: string;
+    let code: string;
+    let counts: Record<string, number>;
 
-    const counts = await countErrorCodes(
-      Array.from({ length: 7 }, () => device.client.verifyLoginCode(loginEmail, wrongCode)),
-    );
+    beforeAll(async () => {
+      const { device, wrongCode, ...request } = await requestCode();
+      ({ loginEmail, code } = request);
+      counts = await countErrorCodes(
+        Array.from({ length: 7 }, () => device.client.verifyLoginCode(loginEmail, wrongCode)),
+      );
+    });
 
-    expect(counts).toEqual({ 'code-incorrect': 5, 'code-attempts-exceeded': 2 });
-    await expect(device.client.verifyLoginCode(loginEmail, code)).rejects.toMatchObject({
-      code: 'code-attempts-exceeded',
+    it('has checked five', () => {
+      expect(counts).toEqual({ 'code-incorrect': 5, 'code-attempts-exceeded': 2 });
+    });
+
+    it('refuses the right code', async () => {
+      const { client } = await startTestDevice(backend);
+
+      await expect(client.verifyLoginCode(loginEmail, code)).rejects.toMatchObject({
+        code: 'code-attempts-exceeded',
+      });
     });
   });
 
@@ -221,7 +234,7 @@ describe('login codes', () => {
     });
   });
 
-  it('answers an unknown address as a known one, and tells only its mailbox', async () => {
+  it('responds for an unknown address as for a known one', async () => {
     const { client } = await startTestDevice(backend);
 
     await client.requestLoginCode('nobody@outside.example');
@@ -229,7 +242,14 @@ describe('login codes', () => {
     await expect(client.verifyLoginCode('nobody@outside.example', '123456')).rejects.toMatchObject({
       code: 'code-incorrect',
     });
-    expect(getSubjects(backend, 'nobody@outside.example')).toEqual(['No Waxwing account uses this address']);
+  });
+
+  it('mails an unknown address that it has no account', async () => {
+    const { client } = await startTestDevice(backend);
+
+    await client.requestLoginCode('unknown@outside.example');
+
+    expect(getSubjects(backend, 'unknown@outside.example')).toEqual(['No Waxwing account uses this address']);
   });
 
   it('reports an address that the relay refuses', async () => {

@@ -89,7 +89,7 @@ describe('a shared list', () => {
     await expect.poll(() => getTask(maya, taskId)).toBeUndefined();
   });
 
-  it('leaves the device of a member who is removed from it', async () => {
+  it('is deleted from the device of a member who is removed from it', async () => {
     const { listId, taskId } = await createSharedTask();
 
     await maya.session.tasks.shareList(listId, []);
@@ -107,7 +107,7 @@ describe('a shared list', () => {
     await expect.poll(() => getTask(maya, taskId)?.assigneeId).toBeNull();
   });
 
-  it('takes a task from its members when the task moves to a private list', async () => {
+  it('revokes the members’ access to a task when the task moves to a private list', async () => {
     const { taskId } = await createSharedTask();
 
     await maya.session.tasks.updateTask(taskId, { listId: 'personal' });

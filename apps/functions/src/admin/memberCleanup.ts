@@ -118,7 +118,7 @@ async function runCleanup(services: ServerServices, { scope, ...member }: Cleanu
   await services.firestore.doc(`members/${member.memberId}`).update(update);
 }
 
-/** Every step skips what is already done, so after a crash the job starts again from the top. */
+/** Every step skips what is already done, so after a crash the job can run again from its first step. */
 export const memberCleanupJob = defineJob(
   'cleanUpMember',
   z.object({ memberId: z.string() }),

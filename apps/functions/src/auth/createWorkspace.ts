@@ -24,7 +24,7 @@ import { writePendingDevice } from './devices';
 import { redeemCode, sendCode } from './loginCodes';
 import { createSignInResult } from './signIn';
 
-/** Names that the operator may need, or whose mail would pass for the service's own. */
+/** Names that the operator may need, or whose mail would look like the service's own. */
 const RESERVED_SUBDOMAIN_PATTERN =
   /^(abuse|accounts?|admin|api|app|autoconfig|autodiscover|billing|help|imap|login|mail|mta-sts|mx\d*|no-?reply|ns\d+|postmaster|relay|security|smtp|status|support|www|waxwing)$/;
 

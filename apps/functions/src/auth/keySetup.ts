@@ -80,7 +80,7 @@ export async function verifyDevice(
       );
     }
     transaction.update(getDeviceReference(firestore, deviceId), { status: 'verified' });
-    // The member found their passphrase or recovery code after all.
+    // A valid passphrase or recovery code makes this device's key reset unnecessary.
     if (account.keyReset?.deviceId === deviceId) writeResetCancellation(context, transaction, memberId);
     return { account, device, lock };
   });

@@ -57,7 +57,7 @@ async function markDeleting(
   });
 }
 
-/** Removes `holders` from a blob. If it has none afterwards, deletes it and gives its quota back. */
+/** Removes `holders` from a blob. If it has none afterwards, deletes it and releases its quota. */
 export async function collectBlob(
   services: ServerServices,
   blobId: string,

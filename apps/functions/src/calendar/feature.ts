@@ -6,7 +6,7 @@ import { leaveEvent } from './attendance';
 import { cancelInvitations, cancelInvitationsJob } from './cancelInvitations';
 import { getEventReference, loadEvent } from './eventDocuments';
 
-/** Takes an event off its invited members' calendars, since nobody could change or cancel it any more. */
+/** Removes an event from its invited members' calendars, since nobody could change or cancel it any more. */
 function withdrawEvent({ firestore, clock }: ServerServices, eventId: string): Promise<void> {
   return firestore.runTransaction(async (transaction) => {
     const { snapshot, event } = await loadEvent(transaction, getEventReference(firestore, eventId));

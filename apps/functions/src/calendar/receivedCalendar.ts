@@ -104,7 +104,7 @@ export async function applyReceivedCalendar(
       apply({ services, transaction, received, message, eventId }),
     );
   } catch (error) {
-    // A retry cannot help, and must not hold up the mail itself.
+    // A retry cannot help, and must not block the mail itself.
     if (!hasErrorCode(error, 'event-too-large', 'event-unreadable')) throw error;
     services.logger.logError(`A mailed update of eventId ${eventId} was not applied`, error);
   }

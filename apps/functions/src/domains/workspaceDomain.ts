@@ -62,7 +62,7 @@ export async function setMailDomain(context: OperationContext, domain: string): 
   await moveAddressesToMailDomain(services, workspaceId);
 }
 
-/** Takes a domain from a workspace that no longer controls it. The last step frees it, so a crash resumes. */
+/** Removes a domain from a workspace that no longer controls it. The last step frees it, so a crash resumes. */
 async function releaseDomain(services: ServerServices, { domain, workspaceId }: DomainClaim): Promise<void> {
   const { firestore } = services;
   const context = { services, caller: { workspaceId, memberId: null } };

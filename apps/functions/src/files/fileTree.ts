@@ -11,7 +11,7 @@ export function parseFile(snapshot: DocumentSnapshot): FileDocument | null {
   return parseRecord(snapshot, fileDocumentSchema);
 }
 
-/** Returns null for a deleted item, so that an operation queued before the deletion ends quietly. */
+/** Returns null for a deleted item, so that an operation queued before the deletion is a no-op. */
 export function parseOwnFile(snapshot: DocumentSnapshot, memberId: string): FileDocument | null {
   const file = parseFile(snapshot);
   if (file && file.ownerId !== memberId)

@@ -13,7 +13,7 @@ function getNextOwnerId({ ownerId, readerIds }: FileDocument, removedId: string)
   return ownerId === removedId ? readerIds.find((id) => id !== removedId) : ownerId;
 }
 
-/** An item that parts from its folder keeps the readers that the folder gave it, as shares of its own. */
+/** An item whose folder gets another owner keeps the readers that the folder gave it, as shares of its own. */
 async function loadNextShares(
   firestore: Firestore,
   transaction: Transaction,
@@ -38,7 +38,7 @@ async function removeReader(
     if (file === null) return;
     const ownerId = getNextOwnerId(file, memberId);
     if (ownerId === undefined) {
-      // Nobody else can read it, so the purge gives its quota back.
+      // Nobody else can read it, so the purge releases its quota.
       if (file.trashedAt === null)
         transaction.update(snapshot.ref, buildUpdate({ trashedAt: clock.now() }, clock.now()));
       return;
@@ -58,7 +58,7 @@ export async function removeMemberFromFiles(
   for await (const { id } of iterateDocuments(readable)) await removeReader(services, id, memberId);
 }
 
-/** After a key reset an owner can neither open nor unshare their earlier items, which pass on as a removed member's do. */
+/** After a key reset an owner can neither open nor unshare their earlier items, which are transferred as a removed member's are. */
 export const transferUnreadableFilesJob = defineJob(
   'transferUnreadableFiles',
   z.object({ memberId: z.string() }),

@@ -14,7 +14,7 @@ const MAX_REQUEST_ID_COUNT = 50;
 
 type Rewrite = OperationInput<'rewriteFile'>;
 
-/** Reading the members in the transaction keeps a share from slipping in behind a member's removal. */
+/** Reading the members in the transaction serializes a share with a concurrent removal of its member. */
 async function assertActiveMembers(
   { services, caller }: OperationContext,
   transaction: Transaction,

@@ -28,7 +28,7 @@ export const mailFeature: ServerFeature = {
   async removeMember(services, member) {
     const { memberId } = member;
     await removeMemberFromAliases(services, member);
-    // Scheduled mail must not leave in the name of someone who has left.
+    // Scheduled mail must not be sent in the name of a removed member.
     const messages = services.firestore.collection('mailMessages').where('ownerId', '==', memberId);
     for await (const { id } of iterateDocuments(messages.where('status', '==', 'queued'))) {
       await cancelMail(services, memberId, id);
@@ -39,7 +39,7 @@ export const mailFeature: ServerFeature = {
     const entries = firestore.collection('mailOutbox').where('ownerId', '==', memberId);
     for await (const snapshot of iterateDocuments(entries)) {
       const entry = parseActiveEntry(snapshot);
-      // A calendar CANCEL must still leave. Its content is erased when its delivery ends.
+      // A calendar CANCEL must still be sent. Its content is erased when its delivery ends.
       const isCalendarMail = entry?.messageId === null && !entry.isAutoReply;
       if (!isCalendarMail) await snapshot.ref.delete();
     }

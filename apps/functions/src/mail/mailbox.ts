@@ -72,7 +72,7 @@ export function buildBodyDocument(
 
 /**
  * The thread of a message that this one refers to. Otherwise the root's Message-ID names the thread, so
- * that messages which arrive out of order still meet.
+ * that messages which arrive out of order still share a thread.
  */
 async function findThreadId(
   firestore: Firestore,

@@ -51,7 +51,7 @@ export function createGorushGateway({ url, apnsTopic }: GorushOptions): PushGate
       body: JSON.stringify({ notifications: [buildNotification(token, platform, payload)] }),
       signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
     });
-    if (!response.ok) throw new Error(`The push gateway answered with status ${response.status}`);
+    if (!response.ok) throw new Error(`The push gateway responded with status ${response.status}`);
     const failure = responseSchema
       .parse(await response.json())
       .logs?.find(({ type }) => type === 'failed-push');

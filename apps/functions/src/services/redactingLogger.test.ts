@@ -41,10 +41,13 @@ describe('the redacting logger', () => {
     expect(getLogEntry(new Error('Failed'))).toMatch(/\n {4}at .*redactingLogger\.test\.ts/);
   });
 
-  it('keeps the code and no other property', () => {
-    const error = Object.assign(new Error('Failed'), { code: 'EAUTH', response: 'relay-password' });
+  it('keeps the code', () => {
+    expect(getSummary(Object.assign(new Error('Failed'), { code: 'EAUTH' }))).toBe('Error (EAUTH): Failed');
+  });
 
-    expect(getSummary(error)).toBe('Error (EAUTH): Failed');
+  it('omits every other property', () => {
+    const error = Object.assign(new Error('Failed'), { response: 'relay-password' });
+
     expect(getLogEntry(error)).not.toContain('relay-password');
   });
 

@@ -28,7 +28,7 @@ export function createS3BlobStore({ bucketUrl, ...credentials }: S3Config): Blob
     const content = await response.arrayBuffer();
     if (response.status === 404 && new TextDecoder().decode(content).includes('<Code>NoSuchKey</Code>'))
       throw new AppError('chunk-missing', `S3 has no object at path ${path}`);
-    if (!response.ok) throw new Error(`S3 answered ${method} ${path} with status ${response.status}`);
+    if (!response.ok) throw new Error(`S3 responded to ${method} ${path} with status ${response.status}`);
     return content;
   }
 

@@ -1,3 +1,4 @@
+import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { defaultPreferences } from '@waxwing/core/settings/schema';
 import {
   ALL_CALLERS,
@@ -95,7 +96,7 @@ describe('privileges', () => {
 
     const update = updateDoc(doc(rules.callers.owner, documentPath), buildSyncedUpdate(changedFields));
 
-    await expect(update).rejects.toMatchObject(DENIED);
+    await assertFails(update);
   });
 });
 
@@ -135,9 +136,8 @@ describe.each([
     const createAsCaller = (caller: CallerName): Promise<void> =>
       setDoc(doc(rules.callers[caller], documentPath), buildSyncedDocument(fields));
 
-    for (const caller of NON_OWNER_CALLERS)
-      await expect(createAsCaller(caller)).rejects.toMatchObject(DENIED);
-    await expect(createAsCaller('owner')).resolves.toBeUndefined();
+    for (const caller of NON_OWNER_CALLERS) await assertFails(createAsCaller(caller));
+    await assertSucceeds(createAsCaller('owner'));
   });
 
   it('is read by its owner alone', async () => {
@@ -151,9 +151,8 @@ describe.each([
     const updateAsCaller = (caller: CallerName): Promise<void> =>
       updateDoc(doc(rules.callers[caller], documentPath), buildSyncedUpdate(changedFields));
 
-    for (const caller of NON_OWNER_CALLERS)
-      await expect(updateAsCaller(caller)).rejects.toMatchObject(DENIED);
-    await expect(updateAsCaller('owner')).resolves.toBeUndefined();
+    for (const caller of NON_OWNER_CALLERS) await assertFails(updateAsCaller(caller));
+    await assertSucceeds(updateAsCaller('owner'));
   });
 
   it('cannot occupy the id of another member', async () => {
@@ -162,7 +161,7 @@ describe.each([
       buildSyncedDocument(fields),
     );
 
-    await expect(creation).rejects.toMatchObject(DENIED);
+    await assertFails(creation);
   });
 });
 
@@ -177,6 +176,6 @@ describe('settings fields', () => {
 
     const update = updateDoc(doc(rules.callers.owner, 'settings', OWNER_ID), buildSyncedUpdate(fields));
 
-    await expect(update).rejects.toMatchObject(DENIED);
+    await assertFails(update);
   });
 });

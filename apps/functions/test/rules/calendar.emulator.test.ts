@@ -11,17 +11,13 @@ import {
   startRulesTest,
   UNAUTHORIZED_CALLERS,
   type CallerName,
-  type RulesTest,
 } from '@waxwing/dev/testing/rulesTest';
 import { doc, getDoc, setDoc, updateDoc, type DocumentData } from 'firebase/firestore';
-import { afterAll, beforeAll, describe, it } from 'vitest';
+import { afterAll, describe, it } from 'vitest';
 
 const SHARED = { readerIds: [OWNER_ID, OTHER_MEMBER_ID] };
 
-let rules: RulesTest;
-beforeAll(async () => {
-  rules = await startRulesTest();
-});
+const rules = await startRulesTest();
 afterAll(() => rules.stop());
 
 const createPath = (prefix = OWNER_ID): string => `events/${prefix}_${crypto.randomUUID()}`;

@@ -83,7 +83,7 @@ describe.each(['chatMessages', 'chatReactions'])('%s', (collection) => {
     ['a time of its own', { sentAt: Timestamp.fromMillis(0) }],
     ['an id that is not its clientId', { clientId: randomUUID() }],
     ['a plaintext field', { text: 'hi' }],
-    ['its own ticks', { readBy: [OTHER_MEMBER_ID] }],
+    ['its own read receipts', { readBy: [OTHER_MEMBER_ID] }],
     ['an oversized body', { cipherBody: 'A'.repeat(400_001) }],
   ])('refuses %s', (_description, fields) => assertFails(createAs('owner', fields)));
 
@@ -130,10 +130,13 @@ describe('changing a chat message', () => {
     { readerIds: [...memberIds, OUTSIDER_ID] },
   ])('refuses the change %o', (fields) => assertFails(updateAs('owner', fields)));
 
-  it('refuses a deletion that leaves no mark', async () => {
+  it('refuses a deletion', async () => {
+    await assertFails(deleteDoc(doc(rules.callers.owner, await seedEnvelope('chatMessages'))));
+  });
+
+  it('refuses a tombstone', async () => {
     const reference = doc(rules.callers.owner, await seedEnvelope('chatMessages'));
 
-    await assertFails(deleteDoc(reference));
     await assertFails(setDoc(reference, buildSyncedTombstone({ readerIds: memberIds })));
   });
 });

@@ -11,12 +11,13 @@ import {
   OWNER_ID,
   startRulesTest,
   WORKSPACE_ID,
+  type CallerName,
 } from '@waxwing/dev/testing/rulesTest';
-import { doc, getDoc, setDoc, Timestamp } from 'firebase/firestore';
+import { doc, getDoc, setDoc, Timestamp, type DocumentData } from 'firebase/firestore';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
 /** The first section of the rules file. */
-const COMMON_RULES = readFirestoreRules().split(/^ *\/\/ --- .* ---$/m)[1];
+const COMMON_RULES = readFirestoreRules().split(/^ *\/\/ --- .* ---$/m)[1] ?? '';
 /** Collections that use the helpers and nothing else, so that no other condition explains a denial. */
 const PROBE_RULES = `
   match /items/{id} {
@@ -41,15 +42,27 @@ const ENCRYPTED = { cipherBody: 'AQ', wrappedKeys: {} };
 const DELETED = { deletedAt: 1 };
 const FIELD_TIMES_51 = Object.fromEntries(Array.from({ length: 51 }, (_, index) => [`field${index}`, 1]));
 
-/** `stored` is the existing document's fields, or null for none. Without `written`, the request is a read. */
+interface RequestOptions {
+  caller?: CallerName;
+  collection?: string;
+  idPrefix?: string;
+  /** The existing document's fields, or null for none. */
+  stored?: DocumentData | null;
+  /** Without it, the request is a read. */
+  written?: DocumentData;
+  merge?: boolean;
+}
+
+type SendRequest = () => Promise<unknown>;
+
 function buildRequest({
   caller = 'owner',
   collection = 'items',
   idPrefix = '',
-  stored = null,
-  written = null,
+  stored,
+  written,
   merge = false,
-}) {
+}: RequestOptions): SendRequest {
   return async () => {
     const documentPath = `${collection}/${idPrefix}${randomUUID()}`;
     if (stored) await rules.seedDocument(documentPath, buildSyncedDocument(stored));
@@ -58,14 +71,15 @@ function buildRequest({
   };
 }
 
-const buildRead = (caller, collection, stored) => buildRequest({ caller, collection, stored });
-const buildCreate = (fields, options = {}) =>
+const buildRead = (caller: CallerName, collection: string, stored: DocumentData | null): SendRequest =>
+  buildRequest({ caller, collection, stored });
+const buildCreate = (fields: DocumentData, options: RequestOptions = {}): SendRequest =>
   buildRequest({ written: buildSyncedDocument(fields), ...options });
-const buildUpdate = (fields, options = {}) =>
+const buildUpdate = (fields: DocumentData, options: RequestOptions = {}): SendRequest =>
   buildRequest({ stored: {}, written: buildSyncedUpdate(fields), merge: true, ...options });
-const buildDelete = (fields, options = {}) =>
+const buildDelete = (fields: DocumentData, options: RequestOptions = {}): SendRequest =>
   buildRequest({ stored: {}, written: buildSyncedTombstone(fields), ...options });
-const buildPin = (fields, idPrefix = `${OWNER_ID}_`) =>
+const buildPin = (fields: DocumentData, idPrefix = `${OWNER_ID}_`): SendRequest =>
   buildCreate({ ...ENCRYPTED, ...fields }, { collection: 'keyPins', idPrefix });
 
 /** By the function or collection that holds it: each condition, and a request that only it denies. */
@@ -171,7 +185,7 @@ const DENIED_REQUESTS = {
 };
 
 /** Without one of these the next condition raises an error, which also denies, so no request tells them apart. */
-const TYPE_GUARDS = [
+const TYPE_GUARDS: [scope: string, condition: string][] = [
   ['isVerifiedDevice', 'request.auth != null'],
   ['isOwnersWrite', 'data.updatedAt is number'],
   ['isOwnersUpdate', 'resource != null'],
@@ -210,7 +224,7 @@ describe('a loosened condition', () => {
   );
 
   it('is tried for every condition', () => {
-    const conditions = [...cases.map(({ scope, condition }) => [scope, condition]), ...TYPE_GUARDS];
+    const conditions = [...cases.map(({ scope, condition }) => [scope, condition] as const), ...TYPE_GUARDS];
 
     const remainder = conditions.reduce(
       (source, [scope, condition]) => loosenCondition(source, scope, condition),

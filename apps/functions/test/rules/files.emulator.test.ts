@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import {
   ALL_CALLERS,
   buildSyncedDocument,
@@ -11,16 +12,13 @@ import {
   startRulesTest,
   UNAUTHORIZED_CALLERS,
   WORKSPACE_ID,
-  type RulesTest,
 } from '@waxwing/dev/testing/rulesTest';
 import { deleteDoc, doc, getDoc, setDoc, updateDoc, type DocumentData } from 'firebase/firestore';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
-const DENIED = { code: 'permission-denied' };
 const SHARED = { readerIds: [OWNER_ID, OTHER_MEMBER_ID], sharedWith: [OTHER_MEMBER_ID] };
 
-let rules: RulesTest;
-beforeAll(async () => void (rules = await startRulesTest()));
+const rules = await startRulesTest();
 afterAll(() => rules.stop());
 
 function buildFile(fields: DocumentData = {}): DocumentData {
@@ -49,13 +47,11 @@ async function seedFile(fields?: DocumentData): Promise<string> {
 
 describe('files', () => {
   it('lets the owner create a file', async () => {
-    await expect(setDoc(doc(rules.callers.owner, createFilePath()), buildFile())).resolves.toBeUndefined();
+    await assertSucceeds(setDoc(doc(rules.callers.owner, createFilePath()), buildFile()));
   });
 
   it.each(NON_OWNER_CALLERS)("denies %s a file in the owner's name", async (caller) => {
-    await expect(setDoc(doc(rules.callers[caller], createFilePath()), buildFile())).rejects.toMatchObject(
-      DENIED,
-    );
+    await assertFails(setDoc(doc(rules.callers[caller], createFilePath()), buildFile()));
   });
 
   it.each([
@@ -68,9 +64,7 @@ describe('files', () => {
     { sizeBytes: 2 ** 31 + 1 },
     { kind: 'folder' },
   ])('denies a new file with %j', async (fields) => {
-    await expect(setDoc(doc(rules.callers.owner, createFilePath()), buildFile(fields))).rejects.toMatchObject(
-      DENIED,
-    );
+    await assertFails(setDoc(doc(rules.callers.owner, createFilePath()), buildFile(fields)));
   });
 
   it('lets a member read a file that is shared with them', async () => {
@@ -78,13 +72,13 @@ describe('files', () => {
   });
 
   it.each(NON_OWNER_CALLERS)('denies %s a read of a private file', async (caller) => {
-    await expect(getDoc(doc(rules.callers[caller], await seedFile()))).rejects.toMatchObject(DENIED);
+    await assertFails(getDoc(doc(rules.callers[caller], await seedFile())));
   });
 
   it.each([{ trashedAt: 1 }, { cipherBody: 'renamed' }])('lets the owner write %j', async (fields) => {
-    await expect(
+    await assertSucceeds(
       updateDoc(doc(rules.callers.owner, await seedFile(SHARED)), buildSyncedUpdate(fields)),
-    ).resolves.toBeUndefined();
+    );
   });
 
   it.each(NON_OWNER_CALLERS)('denies %s a write to a shared file', async (caller) => {
@@ -93,7 +87,7 @@ describe('files', () => {
       buildSyncedUpdate({ trashedAt: 1 }),
     );
 
-    await expect(update).rejects.toMatchObject(DENIED);
+    await assertFails(update);
   });
 
   it.each([
@@ -106,16 +100,15 @@ describe('files', () => {
     { needsReencryption: true },
     { authorId: OTHER_MEMBER_ID },
   ])('denies the owner an update of %j', async (fields) => {
-    await expect(
-      updateDoc(doc(rules.callers.owner, await seedFile()), buildSyncedUpdate(fields)),
-    ).rejects.toMatchObject(DENIED);
+    await assertFails(updateDoc(doc(rules.callers.owner, await seedFile()), buildSyncedUpdate(fields)));
   });
 
-  it('denies the owner a deletion that would leave the blob held', async () => {
-    const reference = doc(rules.callers.owner, await seedFile());
+  it('denies the owner a tombstone, which would not release the blob', async () => {
+    await assertFails(setDoc(doc(rules.callers.owner, await seedFile()), buildSyncedTombstone()));
+  });
 
-    await expect(setDoc(reference, buildSyncedTombstone())).rejects.toMatchObject(DENIED);
-    await expect(deleteDoc(reference)).rejects.toMatchObject(DENIED);
+  it('denies the owner a deletion', async () => {
+    await assertFails(deleteDoc(doc(rules.callers.owner, await seedFile())));
   });
 });
 
@@ -132,19 +125,18 @@ describe('storage usage and blobs', () => {
   });
 
   it.each(UNAUTHORIZED_CALLERS)('denies %s a read of the usage', async (caller) => {
-    await expect(getDoc(doc(rules.callers[caller], usagePath))).rejects.toMatchObject(DENIED);
+    await assertFails(getDoc(doc(rules.callers[caller], usagePath)));
   });
 
   it.each(ALL_CALLERS)('denies %s a write to the usage', async (caller) => {
-    await expect(
-      updateDoc(doc(rules.callers[caller], usagePath), buildSyncedUpdate({ usedBytes: 0 })),
-    ).rejects.toMatchObject(DENIED);
+    await assertFails(updateDoc(doc(rules.callers[caller], usagePath), buildSyncedUpdate({ usedBytes: 0 })));
   });
 
-  it('denies the uploader any access to a blob document', async () => {
-    const reference = doc(rules.callers.owner, 'blobs/blob-1');
+  it('denies the uploader a read of a blob document', async () => {
+    await assertFails(getDoc(doc(rules.callers.owner, 'blobs/blob-1')));
+  });
 
-    await expect(getDoc(reference)).rejects.toMatchObject(DENIED);
-    await expect(updateDoc(reference, { holders: ['notes/a'] })).rejects.toMatchObject(DENIED);
+  it('denies the uploader a write to a blob document', async () => {
+    await assertFails(updateDoc(doc(rules.callers.owner, 'blobs/blob-1'), { holders: ['notes/a'] }));
   });
 });

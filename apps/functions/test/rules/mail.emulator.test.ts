@@ -8,7 +8,6 @@ import {
   OWNER_ID,
   startRulesTest,
   type CallerName,
-  type RulesTest,
 } from '@waxwing/dev/testing/rulesTest';
 import {
   doc,
@@ -18,7 +17,7 @@ import {
   type DocumentData,
   type DocumentReference,
 } from 'firebase/firestore';
-import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { afterAll, describe, expect, it } from 'vitest';
 
 const DRAFT = {
   status: 'draft',
@@ -44,12 +43,9 @@ const RECEIVED = {
   phishFlag: true,
 };
 
-let rules: RulesTest;
+const rules = await startRulesTest();
 let documentCount = 0;
 
-beforeAll(async () => {
-  rules = await startRulesTest();
-});
 afterAll(() => rules.stop());
 
 function createReference(caller: CallerName, collection: string): DocumentReference {

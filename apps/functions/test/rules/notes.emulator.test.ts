@@ -8,14 +8,22 @@ import {
   OTHER_MEMBER_ID,
   OWNER_ID,
   startRulesTest,
+  type CallerName,
 } from '@waxwing/dev/testing/rulesTest';
-import { doc, getDoc, setDoc, updateDoc } from 'firebase/firestore';
-import { afterAll, describe, expect, it } from 'vitest';
+import {
+  doc,
+  getDoc,
+  setDoc,
+  updateDoc,
+  type DocumentData,
+  type DocumentReference,
+} from 'firebase/firestore';
+import { afterAll, describe, it } from 'vitest';
 
 const rules = await startRulesTest();
 afterAll(() => rules.stop());
 
-function buildNote(fields = {}) {
+function buildNote(fields: DocumentData = {}): DocumentData {
   return buildSyncedDocument({
     cipherBody: 'AQ==',
     wrappedKeys: {},
@@ -25,13 +33,13 @@ function buildNote(fields = {}) {
   });
 }
 
-async function seedNote(caller) {
+async function seedNote(caller: CallerName): Promise<DocumentReference> {
   const documentPath = `notes/${randomUUID()}`;
   await rules.seedDocument(documentPath, buildNote());
   return doc(rules.callers[caller], documentPath);
 }
 
-describe.each([
+describe.each<[string, (caller: CallerName) => Promise<unknown>]>([
   ['read', async (caller) => getDoc(await seedNote(caller))],
   ['create', (caller) => setDoc(doc(rules.callers[caller], 'notes', randomUUID()), buildNote())],
   ['update', async (caller) => updateDoc(await seedNote(caller), buildSyncedUpdate({ isPinned: true }))],
@@ -53,12 +61,12 @@ describe('a new note', () => {
   ])('is denied with %s', async (_title, fields) => {
     const request = setDoc(doc(rules.callers.owner, 'notes', randomUUID()), buildNote(fields));
 
-    await expect(request).rejects.toMatchObject({ code: 'permission-denied' });
+    await assertFails(request);
   });
 
   it("is denied the id of another member's conflict copy", async () => {
     const request = setDoc(doc(rules.callers.owner, 'notes', `${OTHER_MEMBER_ID}_text-1`), buildNote());
 
-    await expect(request).rejects.toMatchObject({ code: 'permission-denied' });
+    await assertFails(request);
   });
 });

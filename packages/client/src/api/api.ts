@@ -46,7 +46,7 @@ export function createApi({ auth, fetch, functionsUrl }: ClientServices): Api {
       );
     }
     if (UNREACHABLE_STATUSES.includes(response.status)) {
-      throw new AppError('offline', `${path} answered with status ${response.status}`);
+      throw new AppError('offline', `${path} responded with status ${response.status}`);
     }
     return response;
   }
@@ -82,7 +82,7 @@ export function createApi({ auth, fetch, functionsUrl }: ClientServices): Api {
     const { result, error } = (await response.json().catch((cause: unknown) => {
       throw new AppError(
         'offline',
-        `${name} answered with status ${response.status} and no JSON`,
+        `${name} responded with status ${response.status} and no JSON`,
         {},
         { cause },
       );

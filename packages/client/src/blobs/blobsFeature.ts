@@ -34,7 +34,7 @@ export interface BlobsFeature extends Omit<Downloads, 'readChunk'> {
   /** Resolves when the upload has ended in any way. One that failed earlier starts again first. */
   waitForUpload(blobId: string): Promise<void>;
   retryUpload(blobId: string): void;
-  /** Gives the quota back. It does nothing once a document holds the blob. */
+  /** Releases the quota. It does nothing once a document holds the blob. */
   cancelUpload(blobId: string): Promise<void>;
   /**
    * Lets the document `holder` (`collection/id`) keep the blobs stored, and its readers read them. A mutation's

@@ -15,7 +15,7 @@ export function createHttpBlobStore(api: Api, signal?: AbortSignal): BlobStore {
     } catch (cause) {
       throw new AppError(
         signal?.aborted ? 'cancelled' : 'offline',
-        `The response for ${path} broke off`,
+        `The response body of ${path} was interrupted`,
         {},
         { cause },
       );

@@ -57,7 +57,7 @@ export interface UploadQueue {
   restart(blobId: string): void;
   waitForRun(blobId: string): Promise<void>;
   cancel(blobId: string): Promise<void>;
-  /** Forgets an upload that a document now holds, and leaves its chunks on the device. */
+  /** Removes the job of an upload that a document now holds, and leaves its chunks on the device. */
   finish(blobId: string): Promise<void>;
 }
 
@@ -218,7 +218,7 @@ export function createUploadQueue(
       startUpload(blob.blobId);
   }
 
-  /** An old upload that no queued change can be waiting for was left behind by a crash. */
+  /** An old upload that no queued change can be waiting for was orphaned by a crash. */
   async function cancelOrphans(): Promise<void> {
     await sync.replayer.waitUntilIdle();
     if (sync.queue.store.getState().mutations.length > 0) return;

@@ -35,7 +35,7 @@ export function createFileReader(fileSystem: FileSystem, uri: string, sizeBytes:
   };
 }
 
-/** Pickers hand over a plaintext copy in the cache or temporary directory. A file anywhere else is not the app's to delete. */
+/** Pickers return a plaintext copy in the cache or temporary directory. A file anywhere else is not the app's to delete. */
 export async function removePickerCopy(fileSystem: FileSystem, uri: string): Promise<void> {
   const directoryUris = [fileSystem.getUri('cache'), fileSystem.getUri('temporary', PICKED_DIRECTORY_NAME)];
   if (directoryUris.some((directoryUri) => uri.startsWith(directoryUri))) await fileSystem.remove(uri);

@@ -41,7 +41,7 @@ describe('time zones', () => {
   });
 
   it.each(['America/Los_Angeles', 'Europe/Berlin', 'Asia/Kolkata', 'Pacific/Auckland'])(
-    'follows an exported VTIMEZONE for %s under a name that nobody knows',
+    'follows an exported VTIMEZONE for %s under an unknown name',
     async (timeZone) => {
       const series = buildSeries('FREQ=WEEKLY', {
         startAt: parseLocalTime('2030-01-07T09:00', timeZone),
@@ -108,7 +108,7 @@ describe('file forms', () => {
     expect((await readCalendarContents(bytes, DEVICE_ZONE)).events).toMatchObject([{ title: 'Café' }]);
   });
 
-  it('refuses a file that is no calendar', async () => {
+  it('refuses a file that is not a calendar', async () => {
     await expect(readEvent('Name,Date')).rejects.toMatchObject({ code: 'calendar-file-unreadable' });
   });
 

@@ -9,7 +9,7 @@ export const eventDefinition: CollectionDefinition<CalendarEvent> = {
   fieldGroups: [SCHEDULE_FIELDS],
   decode(document) {
     const record = eventSchema.parse(document);
-    // An older phone may lack a renamed zone. A series that is an hour off in summer beats one that is missing.
+    // An older phone may lack a renamed zone. UTC can be an hour off, but the event still shows.
     const event = isKnownTimeZone(record.timeZone) ? record : { ...record, timeZone: 'UTC' };
     // Another member wrote this rule, and the security rules cannot parse it. This throws if it is invalid.
     if (event.recurrence) createRecurrence({ ...event.recurrence, count: null }, event);

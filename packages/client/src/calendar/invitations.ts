@@ -22,7 +22,7 @@ export interface Invitations {
   addMailedEvent(event: EventFields, invitedAddress: string | null): Promise<string>;
   /** The member's own reminder, on an invitation or an event of their own. */
   setReminder(eventId: string, reminderMin: ReminderMinutes): Promise<void>;
-  /** Takes an invitation off the calendar. The organizer sees it as declined, unless it came by mail and was never accepted. */
+  /** Removes an invitation from the calendar. The organizer sees it as declined, unless it came by mail and was never accepted. */
   removeInvitation(eventId: string): Promise<void>;
   /** The timed events that the member attends during `occurrence`. */
   findConflicts(occurrence: Occurrence<EventFields>): Occurrence[];

@@ -16,7 +16,7 @@ export interface ChatFeature extends MessageStore, Sending, Groups, ReadState, S
   membership: Membership;
   drafts: ChatDrafts;
   push: PushRegistration;
-  /** The tick of one of the member's own messages. It changes with `messages` and `receipts`. */
+  /** The delivery status of one of the member's own messages. It changes with `messages` and `receipts`. */
   getMessageStatus(messageId: string): MessageStatus;
   /** The 60 digits of this member's key and `peerKey`. */
   getSafetyNumber(peerKey: PublicKeyRecord): Promise<string>;

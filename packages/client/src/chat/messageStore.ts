@@ -128,7 +128,7 @@ export function createMessageStore(context: ChatContext, membership: Membership)
 
   const receipts: Collection<ChatReceipt> = sync.addCollection<ChatReceipt>({
     name: 'chatReceipts',
-    // Joining with the confirmed receipt means that a tick never moves backwards.
+    // Joining with the confirmed receipt means that the status never moves backwards.
     decode(document) {
       const received = chatReceiptSchema.parse(document);
       const confirmed = receipts.getConfirmed(document.id);

@@ -37,10 +37,16 @@ function findNames({ entryIndex }: AddressBook, query = ''): string[] {
 }
 
 describe('the address book', () => {
-  it('sorts accented names with their base letter and other characters last', () => {
-    const addressBook = buildAddressBook([{ name: '3M' }, { name: 'ben' }, { name: 'Åsa' }], [DANA]);
+  it('sorts an accented name with its base letter', () => {
+    expect(findNames(buildAddressBook([{ name: 'ben' }, { name: 'Åsa' }], [DANA]))).toEqual([
+      'Åsa',
+      'ben',
+      'Dana Whitfield',
+    ]);
+  });
 
-    expect(findNames(addressBook)).toEqual(['Åsa', 'ben', 'Dana Whitfield', '3M']);
+  it('sorts a name without an initial letter last', () => {
+    expect(findNames(buildAddressBook([{ name: '3M' }, { name: 'ben' }]))).toEqual(['ben', '3M']);
   });
 
   it('leaves out a removed member', () => {
@@ -55,7 +61,7 @@ describe('the address book', () => {
 });
 
 describe('suggestAddresses', () => {
-  it('puts a match at the start of a word first', () => {
+  it('ranks a match at the start of a word first', () => {
     const { suggestAddresses } = buildAddressBook([
       { name: 'Aidan', emails: ['a@one.example'] },
       { name: 'Dan', emails: ['d@two.example'] },

@@ -15,7 +15,7 @@ export interface FileCodec {
   encode(write: RecordWrite<FileItem>): Promise<Record<string, unknown>>;
   /** Encrypts under a new item key to `file.encryptedForIds`. */
   encrypt(file: FileItem): Promise<EncryptedItem>;
-  /** Throws `key-changed` for an item that was handed over under a key which the user has not accepted. */
+  /** Throws `key-changed` for an item that was transferred under a key which the user has not accepted. */
   assertAuthentic(file: FileItem): void;
 }
 
@@ -29,7 +29,7 @@ export function createFileCodec({ keyring, identity, blobs }: FilesContext): Fil
     const item = encryptedItemSchema.parse(document);
     const context = { kind: 'file', itemId: stored.id, authorId: stored.authorId };
     const { fields, authorKeyId } = await keyring.decrypt(context, item, filePrivateSchema);
-    // The server can end a share but not add one. At a hand-over it may turn any reader into a share.
+    // The server can end a share but not add one. At an ownership transfer it may turn any reader into a share.
     const chosenIds = stored.authorId === stored.ownerId ? fields.sharedWith : fields.encryptedForIds;
     return {
       ...stored,

@@ -64,7 +64,7 @@ export function createFileEditing(
       try {
         await rewriter.rewrite(fileId, () => ({ parentId }), requestId);
       } catch (error) {
-        // Another device moved the destination into this folder first. That move stands.
+        // Another device moved the destination into this folder first. That move takes precedence.
         if (!hasErrorCode(error, 'folder-cycle')) throw error;
       }
     },
@@ -184,7 +184,7 @@ export function createFileEditing(
   async function setTrashedAt(files: readonly FileItem[], trashedAt: number | null): Promise<void> {
     const changes = files.map(({ id }) => records.buildUpdate(id, { trashedAt }));
     await sync.commit(changes.filter(({ id }) => records.getConfirmed(id)));
-    // In the same mutation, a file that is still uploading would hold up the others.
+    // In the same mutation, a file that is still uploading would block the others.
     for (const change of changes.filter(({ id }) => !records.getConfirmed(id))) await sync.commit([change]);
   }
 

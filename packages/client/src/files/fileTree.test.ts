@@ -33,14 +33,16 @@ function listIds(tree: FileTree, listingKey: string, order = BY_NAME): string[] 
 }
 
 describe('createFileTree', () => {
-  it('lists folders first, and numbers in names by value', () => {
-    const { tree } = createTree(
-      buildItem('page 10', { kind: 'file' }),
-      buildItem('Page 2', { kind: 'file' }),
-      buildItem('zoo'),
-    );
+  it('lists folders first', () => {
+    const { tree } = createTree(buildItem('agenda', { kind: 'file' }), buildItem('zoo'));
 
-    expect(listIds(tree, ROOT_LISTINGS.own)).toEqual(['zoo', 'Page 2', 'page 10']);
+    expect(listIds(tree, ROOT_LISTINGS.own)).toEqual(['zoo', 'agenda']);
+  });
+
+  it('orders numbers in names by value', () => {
+    const { tree } = createTree(buildItem('page 10'), buildItem('Page 2'));
+
+    expect(listIds(tree, ROOT_LISTINGS.own)).toEqual(['Page 2', 'page 10']);
   });
 
   it('lists the largest file first when sorted by descending size', () => {
@@ -75,12 +77,19 @@ describe('createFileTree', () => {
     expect(listIds(tree, ROOT_LISTINGS.shared)).toEqual(['theirs']);
   });
 
-  it('marks the contents of a trashed folder, and lists only the folder in the trash', () => {
+  it('marks the contents of a trashed folder', () => {
     const { tree, records } = createTree(buildItem('outer'), buildItem('inner', { parentId: 'outer' }));
 
     records.setRecords([buildItem('outer', { trashedAt: 1 })]);
 
     expect(tree.entries.get('inner')?.isInTrash).toBe(true);
+  });
+
+  it('lists a trashed folder without its contents', () => {
+    const { tree, records } = createTree(buildItem('outer'), buildItem('inner', { parentId: 'outer' }));
+
+    records.setRecords([buildItem('outer', { trashedAt: 1 })]);
+
     expect(listIds(tree, ROOT_LISTINGS.trash)).toEqual(['outer']);
   });
 
@@ -91,7 +100,7 @@ describe('createFileTree', () => {
     expect(createTree(buildItem('hidden', fields)).tree.entries.get('hidden')?.listingKey).toBeNull();
   });
 
-  it('ends the path of two folders that contain each other', () => {
+  it('terminates the path of two folders that contain each other', () => {
     const [, first] = buildItem('first', { parentId: 'second' });
     const { tree } = createTree(['first', first], buildItem('second', { parentId: 'first' }));
 

@@ -7,7 +7,7 @@ export interface FileWorker {
 }
 
 /**
- * Runs `processFile` for one file at a time while the device is online. A file that fails goes behind the others
+ * Runs `processFile` for one file at a time while the device is online. A file that fails is queued after the others
  * and is tried again with backoff. Nothing persists: the caller derives the work from the records at each start.
  */
 export function createFileWorker(

@@ -47,7 +47,7 @@ type SendRequest = z.infer<typeof sendRequestSchema>;
 export interface Outbox {
   /**
    * Saves the draft and queues it, also offline. The server holds it until `sendAt`, by default the end of
-   * the undo period, so it leaves even if the app is closed.
+   * the undo period, so it is sent even if the app is closed.
    */
   send(draft: Draft, options?: { sendAt?: number }): Promise<void>;
   /** Turns a queued message back into a draft. Throws `mail-already-sent`. */
@@ -173,7 +173,7 @@ export function createOutbox(
     if (mutation === undefined) {
       const { isDraft } = await api.callOperation('cancelMail', { messageId });
       await messages.fetch(messageId);
-      if (!isDraft) throw new AppError('mail-already-sent', `messageId ${messageId} has left`);
+      if (!isDraft) throw new AppError('mail-already-sent', `messageId ${messageId} is already sent`);
     } else if (await sync.queue.discard(mutation.id)) {
       // The request may have arrived although its response did not.
       await enqueueCancel(messageId, {

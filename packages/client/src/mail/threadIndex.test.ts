@@ -5,7 +5,7 @@ import { createRecordMap } from '../sync/recordMap';
 import { createThreadIndex, type MailThread } from './threadIndex';
 
 interface Mailbox {
-  put(...messages: Partial<MailMessage>[]): void;
+  putMessages(...messages: Partial<MailMessage>[]): void;
   getList(key: string): readonly MailThread[];
 }
 
@@ -13,7 +13,7 @@ function createMailbox(): Mailbox {
   const messages = createRecordMap<MailMessage>();
   const { lists } = createThreadIndex(messages);
   return {
-    put: (...fields) =>
+    putMessages: (...fields) =>
       messages.setRecords(fields.map(buildMailMessage).map((message) => [message.id, message])),
     getList: lists.getGroup,
   };
@@ -21,9 +21,9 @@ function createMailbox(): Mailbox {
 
 describe('createThreadIndex', () => {
   it('lists threads by their newest message', () => {
-    const { put, getList } = createMailbox();
+    const { putMessages, getList } = createMailbox();
 
-    put(
+    putMessages(
       { id: 'a', threadId: 'old', receivedAt: 1 },
       { id: 'b', threadId: 'new', receivedAt: 2 },
       { id: 'c', threadId: 'old', receivedAt: 3 },
@@ -32,37 +32,48 @@ describe('createThreadIndex', () => {
     expect(getList('inbox/all').map(({ threadId }) => threadId)).toEqual(['old', 'new']);
   });
 
-  it('counts the user’s reply but not a deleted message', () => {
-    const { put, getList } = createMailbox();
+  it('counts the user’s reply', () => {
+    const { putMessages, getList } = createMailbox();
 
-    put({ id: 'a' }, { id: 'b', folder: 'sent', status: 'sent' }, { id: 'c', folder: 'trash' });
+    putMessages({ id: 'a' }, { id: 'b', folder: 'sent', status: 'sent' });
 
     expect(getList('inbox/all')[0]?.messageCount).toBe(2);
   });
 
-  it('takes a thread out of the folder that its last message left', () => {
-    const { put, getList } = createMailbox();
-    put({ id: 'a', read: false });
+  it('does not count a message in Trash', () => {
+    const { putMessages, getList } = createMailbox();
 
-    put({ id: 'a', read: false, folder: 'archive' });
+    putMessages({ id: 'a' }, { id: 'b', folder: 'trash' });
+
+    expect(getList('inbox/all')[0]?.messageCount).toBe(1);
+  });
+
+  it('removes a thread from the folder that its last message left', () => {
+    const { putMessages, getList } = createMailbox();
+    putMessages({ id: 'a', read: false });
+
+    putMessages({ id: 'a', read: false, folder: 'archive' });
 
     expect([getList('inbox/unread').length, getList('archive/unread').length]).toEqual([0, 1]);
   });
 
   it('keeps the other threads’ summaries when one message changes', () => {
-    const { put, getList } = createMailbox();
-    put({ id: 'a', threadId: 'changed', receivedAt: 1 }, { id: 'b', threadId: 'other', receivedAt: 2 });
+    const { putMessages, getList } = createMailbox();
+    putMessages(
+      { id: 'a', threadId: 'changed', receivedAt: 1 },
+      { id: 'b', threadId: 'other', receivedAt: 2 },
+    );
     const [other] = getList('inbox/all');
 
-    put({ id: 'a', threadId: 'changed', receivedAt: 1, starred: true });
+    putMessages({ id: 'a', threadId: 'changed', receivedAt: 1, starred: true });
 
     expect(getList('inbox/all')[0]).toBe(other);
   });
 
   it('lists a label’s threads across folders, without Trash', () => {
-    const { put, getList } = createMailbox();
+    const { putMessages, getList } = createMailbox();
 
-    put(
+    putMessages(
       { id: 'a', threadId: 'inbox', receivedAt: 1, labelIds: ['tax'] },
       { id: 'b', threadId: 'archived', receivedAt: 2, labelIds: ['tax'], folder: 'archive' },
       { id: 'c', threadId: 'deleted', labelIds: ['tax'], folder: 'trash' },
@@ -71,19 +82,19 @@ describe('createThreadIndex', () => {
     expect(getList('label/tax/all').map(({ threadId }) => threadId)).toEqual(['archived', 'inbox']);
   });
 
-  it('takes a thread out of a label’s list with its last labelled message', () => {
-    const { put, getList } = createMailbox();
-    put({ id: 'a', labelIds: ['tax'] }, { id: 'b' });
+  it('removes a thread from a label’s list with its last labelled message', () => {
+    const { putMessages, getList } = createMailbox();
+    putMessages({ id: 'a', labelIds: ['tax'] }, { id: 'b' });
 
-    put({ id: 'a', labelIds: [] });
+    putMessages({ id: 'a', labelIds: [] });
 
     expect(getList('label/tax/all')).toEqual([]);
   });
 
   it('lists a thread that returned from snooze by that time', () => {
-    const { put, getList } = createMailbox();
+    const { putMessages, getList } = createMailbox();
 
-    put(
+    putMessages(
       { id: 'a', threadId: 'returned', receivedAt: 1, snoozeEndedAt: 3 },
       { id: 'b', threadId: 'new', receivedAt: 2 },
     );
@@ -92,9 +103,9 @@ describe('createThreadIndex', () => {
   });
 
   it('warns of a forged message anywhere in the thread', () => {
-    const { put, getList } = createMailbox();
+    const { putMessages, getList } = createMailbox();
 
-    put({ id: 'a', receivedAt: 1, authVerdict: 'fail' }, { id: 'b', receivedAt: 2 });
+    putMessages({ id: 'a', receivedAt: 1, authVerdict: 'fail' }, { id: 'b', receivedAt: 2 });
 
     expect(getList('inbox/all')[0]?.hasWarning).toBe(true);
   });

@@ -9,7 +9,7 @@ import {
 import { startTestBackend } from '@waxwing/dev/testing/testBackend';
 import { addMember, createTestWorkspace } from '@waxwing/dev/testing/testWorkspace';
 import { waitUntil } from '@waxwing/dev/testing/waitUntil';
-import { afterAll, describe, expect, it } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
 const backend = await startTestBackend();
 const { devices } = await createTestWorkspace(backend, {
@@ -74,17 +74,30 @@ describe('groups', () => {
     expect(await loadKeyHolderIds(messageId)).toEqual(getMemberIds(maya, dana).sort());
   });
 
-  it('leaves a removed member the history and nothing later', async () => {
-    const groupId = await createTestGroup(maya, [dana, priya]);
-    await receiveMessage(priya, await sendText(maya, groupId, 'before'));
+  describe('a removed member', () => {
+    let groupId: string;
+    let laterId: string;
 
-    await maya.session.chat.removeMembers(groupId, getMemberIds(priya));
-    const laterId = await sendText(maya, groupId, 'after');
+    beforeAll(async () => {
+      groupId = await createTestGroup(maya, [dana, priya]);
+      await receiveMessage(priya, await sendText(maya, groupId, 'before'));
+      await maya.session.chat.removeMembers(groupId, getMemberIds(priya));
+      laterId = await sendText(maya, groupId, 'after');
+    });
 
-    expect(await loadKeyHolderIds(laterId)).toEqual(getMemberIds(maya, dana).sort());
-    await expect
-      .poll(() => priya.session.chat.summaries.get(groupId))
-      .toMatchObject({ title: 'Launch team', isMember: false, lastMessage: { content: { text: 'before' } } });
+    it('keeps the history', async () => {
+      await expect
+        .poll(() => priya.session.chat.summaries.get(groupId))
+        .toMatchObject({
+          title: 'Launch team',
+          isMember: false,
+          lastMessage: { content: { text: 'before' } },
+        });
+    });
+
+    it('gets no key to a later message', async () => {
+      expect(await loadKeyHolderIds(laterId)).toEqual(getMemberIds(maya, dana).sort());
+    });
   });
 
   it('encrypts a queued message to the members at the time of replay', async () => {

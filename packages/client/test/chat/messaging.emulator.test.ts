@@ -113,8 +113,8 @@ describe('sending', () => {
   });
 });
 
-describe('ticks and unread counts', () => {
-  it('moves a tick from sending through sent and delivered to read', async () => {
+describe('delivery status and unread counts', () => {
+  it('advances the status from sending through sent and delivered to read', async () => {
     const groupId = await createTestGroup(maya, [priya]);
     const { chat } = maya.session;
     priya.goOffline();
@@ -130,7 +130,7 @@ describe('ticks and unread counts', () => {
     await expect.poll(() => chat.getMessageStatus(messageId)).toBe('read');
   });
 
-  it('keeps a read tick when the server clears the receipt', async () => {
+  it('keeps the status read when the server clears the receipt', async () => {
     const messageId = await sendText(maya, chatId, 'hi');
     await receiveMessage(dana, messageId);
     await dana.session.chat.markRead(chatId);

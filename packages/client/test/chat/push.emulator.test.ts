@@ -93,7 +93,7 @@ describe('chat pushes', () => {
     expect(await loadPushToken(tablet)).toBeNull();
   });
 
-  it("takes a token from the phone's previous sign-in", async () => {
+  it("unregisters a token from the phone's previous sign-in", async () => {
     const previousDevice = await addDevice(priya);
     await waitUntil(() => loadPushToken(previousDevice));
 

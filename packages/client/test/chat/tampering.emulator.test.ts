@@ -21,7 +21,7 @@ import { waitUntil } from '@waxwing/dev/testing/waitUntil';
 import { nodeCrypto } from '@waxwing/functions/services/nodeCrypto';
 import { afterAll, afterEach, describe, expect, it } from 'vitest';
 
-// Each test plays a malicious server by editing the emulator's documents.
+// Each test simulates a malicious server by editing the emulator's documents.
 const backend = await startTestBackend();
 const { devices } = await createTestWorkspace(backend, {
   members: ['Maya Okafor', 'Dana Whitfield', 'Priya Raman'],

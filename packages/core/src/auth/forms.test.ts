@@ -41,11 +41,12 @@ describe('a new passphrase', () => {
 });
 
 describe('addresses', () => {
-  it('ignore case and surrounding spaces', () => {
-    expect([localPartSchema.parse(' Maya.O '), mailDomainSchema.parse(' Alder.Example ')]).toEqual([
-      'maya.o',
-      'alder.example',
-    ]);
+  it('normalize the case and spaces of a local part', () => {
+    expect(localPartSchema.parse(' Maya.O ')).toBe('maya.o');
+  });
+
+  it('normalize the case and spaces of a domain', () => {
+    expect(mailDomainSchema.parse(' Alder.Example ')).toBe('alder.example');
   });
 
   it.each(['', '.maya', 'maya..o', 'maya+tag', 'maya@alder', 'a/b'])(

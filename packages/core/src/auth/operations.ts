@@ -5,7 +5,7 @@ import { emptySchema, type OperationContracts } from '../operationContract';
 import { loginCodeSchema, signInFormSchema, workspaceFormSchema } from './forms';
 import { keySaltSchema, passphraseLockSchema, verifierSchema } from './keyLock';
 
-/** The system supplies these labels, so an odd one is cleaned instead of blocking the sign-in. */
+/** The system supplies these labels, so an invalid one is sanitized instead of blocking the sign-in. */
 const deviceLabelSchema = z.string().transform((label) => label.replace(/\p{Cc}/gu, ' ').slice(0, 60));
 
 const newDeviceSchema = z.object({ id: z.uuid(), name: deviceLabelSchema, platform: deviceLabelSchema });

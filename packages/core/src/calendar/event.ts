@@ -81,12 +81,12 @@ export function getMemberReminder(event: EventFields, memberId: string): Reminde
   return (event.invitees[memberId] ?? event).reminderMin;
 }
 
-/** Whether the event takes up the member's time. */
+/** Whether the event counts as busy time for the member. */
 export function isAttending(event: EventFields, memberId: string): boolean {
   return !event.isCancelled && getMemberResponse(event, memberId) !== 'declined';
 }
 
-/** Earlier answers no longer hold after such a change. Shortening a series does not count. */
+/** Such a change invalidates earlier responses. Shortening a series does not count. */
 export function isRescheduled(previous: EventFields, current: EventFields): boolean {
   return (
     previous.startAt !== current.startAt ||

@@ -47,14 +47,14 @@ describe('applyOrganizerMessage', () => {
     ).toBeNull();
   });
 
-  it('keeps the answer when the time is the same', () => {
+  it('keeps the response when the time is the same', () => {
     expect(applyMessage(parseMessage('REQUEST', 'SEQUENCE:2', 'LOCATION:Room 2', ...SERIES))).toMatchObject({
       location: 'Room 2',
       responses: { [RECIPIENT.email]: 'accepted' },
     });
   });
 
-  it('asks again when the time changes', () => {
+  it('resets the response when the time changes', () => {
     expect(
       applyMessage(parseMessage('REQUEST', 'SEQUENCE:2', 'DTSTART:20300107T140000Z'))?.responses,
     ).toEqual({

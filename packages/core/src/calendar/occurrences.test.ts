@@ -155,7 +155,7 @@ describe('expandEvent', () => {
     expect(listOccurrences(series, '2030-01-01', '2030-01-31')).toHaveLength(31 * MAX_OCCURRENCES_PER_DAY);
   });
 
-  it('returns for a rule whose date never comes', () => {
+  it('terminates for a rule that matches no date', () => {
     expect(
       listOccurrences(buildSeries('FREQ=DAILY;BYMONTH=2;BYMONTHDAY=30'), '2031-01-01', '2031-12-31'),
     ).toEqual([]);

@@ -103,7 +103,7 @@ export function compareOccurrences(first: Occurrence<EventFields>, second: Occur
   );
 }
 
-/** The occurrence that stands for a whole event: the next from `day` on, or else the first. */
+/** The occurrence that represents a whole event: the next from `day` on, or else the first. */
 export function getRelevantOccurrence<Event extends EventFields>(
   event: Event,
   day: number,

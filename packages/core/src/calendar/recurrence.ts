@@ -89,7 +89,7 @@ function findIterationStart(rule: ICAL.Recur, startTime: number, fromTime: numbe
   return startTime + (getMonthStart(month) - startDay) * DAY_MS;
 }
 
-/** Takes over the parts that ical.js gets wrong, and returns the test that each of its results must pass. */
+/** Implements the parts that ical.js gets wrong, and returns the test that each of its results must pass. */
 function extractDateFilter({ freq, parts }: ICAL.Recur): (time: ICAL.Time) => boolean {
   // It turns 29 February into 1 March, and steps through the BYMONTH of a monthly rule from its first entry.
   const months = parts.BYMONTH;

@@ -2,7 +2,7 @@ import { DAY_MS, SECOND_MS } from '../limits';
 
 /**
  * A "local time" is a wall-clock reading stored as the UTC timestamp that has the same digits, so that
- * calendar arithmetic on it never meets daylight saving.
+ * calendar arithmetic on it is not affected by daylight saving.
  *
  * Hermes has no `timeZoneName: 'longOffset'`, on which the time zone libraries rely. This module needs
  * only `Intl.DateTimeFormat.prototype.format` with a `timeZone` and numeric fields.

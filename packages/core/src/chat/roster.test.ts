@@ -54,7 +54,7 @@ describe('computeRoster', () => {
     ]);
   });
 
-  it.each([0, 2])("gives nothing to an outsider's invitation at sequence %i", (sequence) => {
+  it.each([0, 2])("adds no member for an outsider's invitation at sequence %i", (sequence) => {
     expect(getMemberIds(creation, buildEvent(sequence, 'eve', 'added', ['me'], ['eve', 'me']))).toEqual([
       'me',
     ]);

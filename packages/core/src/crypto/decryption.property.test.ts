@@ -1,7 +1,7 @@
 import { PROPERTY_OPTIONS } from '@waxwing/dev/testing/arbitraries';
 import { nodeCrypto as crypto } from '@waxwing/functions/services/nodeCrypto';
 import fc from 'fast-check';
-import { expect, it } from 'vitest';
+import { assert, expect, it } from 'vitest';
 import { z } from 'zod';
 import { decodeBase64, encodeBase64, encodeUtf8 } from '../encoding';
 import { createBlobReference, decryptChunk, encryptChunk } from './blob';
@@ -25,6 +25,7 @@ async function encryptText(text: string) {
     readers: { reader },
   });
   const { cipherBody, wrappedKeys } = item;
+  assert(wrappedKeys.reader);
   return {
     itemKey,
     context,
@@ -61,7 +62,7 @@ function buildDamagedBase64Arbitrary(base64: string): fc.Arbitrary<string> {
 function assertAlwaysRefused<Input>(
   arbitrary: fc.Arbitrary<Input>,
   decrypt: (input: Input) => Promise<unknown>,
-) {
+): Promise<void> {
   return fc.assert(
     fc.asyncProperty(arbitrary, async (input) => {
       await expect(decrypt(input)).rejects.toMatchObject(TYPED_FAILURE);

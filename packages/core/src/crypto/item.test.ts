@@ -2,7 +2,14 @@ import { nodeCrypto as crypto } from '@waxwing/functions/services/nodeCrypto';
 import { describe, expect, it } from 'vitest';
 import { z } from 'zod';
 import { concatBytes, decodeBase64, encodeBase64, encodeHex, encodeUtf8 } from '../encoding';
-import { createEphemeralAuthor, decryptItem, decryptItemWithKey, encryptItem } from './item';
+import {
+  createEphemeralAuthor,
+  decryptItem,
+  decryptItemWithKey,
+  encryptItem,
+  type EncryptionResult,
+  type ReaderKeys,
+} from './item';
 import { generateKeyPair, restoreKeyPair } from './keyPair';
 import { createKeyWrapper } from './keyWrapping';
 
@@ -27,7 +34,7 @@ const storedVector = {
 };
 const decryptionFailure = { code: 'decryption-failed' };
 
-function decryptVector(overrides = {}, reader = bob) {
+function decryptVector(overrides: object = {}, reader = bob): Promise<{ text: string }> {
   return decryptItem(crypto, reader, {
     context,
     schema,
@@ -37,14 +44,13 @@ function decryptVector(overrides = {}, reader = bob) {
   });
 }
 
-function encryptText(text, readers, author = alice) {
+function encryptText(text: string, readers: ReaderKeys, author = alice): Promise<EncryptionResult> {
   return encryptItem(crypto, author, { context, privateFields: { text }, readers });
 }
 
-function flipLastBit(base64) {
+function flipLastBit(base64: string): string {
   const bytes = decodeBase64(base64);
-  bytes[bytes.length - 1] ^= 1;
-  return encodeBase64(bytes);
+  return encodeBase64(bytes.map((byte, index) => (index === bytes.length - 1 ? byte ^ 1 : byte)));
 }
 
 describe('format version 1', () => {
@@ -94,7 +100,7 @@ describe('encryptItem', () => {
       createEphemeralAuthor(crypto, await generateKeyPair(crypto)),
     );
     const wrappedKey = item.wrappedKeys.bob;
-    const authorPublicKey = decodeBase64(wrappedKey.ephemeralPublicKey);
+    const authorPublicKey = decodeBase64(wrappedKey?.ephemeralPublicKey ?? '');
 
     expect(await decryptVector({ cipherBody: item.cipherBody, wrappedKey, authorPublicKey })).toEqual({
       text: 'hello',

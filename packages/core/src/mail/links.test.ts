@@ -28,7 +28,7 @@ describe('checkWebLink', () => {
     expect(checkLink('https://evil.example/a', text).claimedHost).toBe('bank.com');
   });
 
-  it('sees through a user name that looks like a host', () => {
+  it('reports the real host after a user name that looks like a host', () => {
     expect(checkLink('https://bank.com@evil.example/', 'bank.com')).toEqual({
       host: 'evil.example',
       claimedHost: 'bank.com',

@@ -2,7 +2,7 @@ import { parse as parseHostname } from 'tldts';
 import { getLinks } from './mailHtml';
 
 export interface LinkCheck {
-  /** The host that the link really opens; punycode stays encoded, so that it cannot pass for another. */
+  /** The host that the link really opens; punycode stays encoded, so that it cannot imitate another. */
   host: string;
   /** The other host that the link's text names, if any. */
   claimedHost: string | null;

@@ -103,7 +103,7 @@ export const mailDocumentSchema = recordSchema.extend({
   snoozedUntil: z.number().nullable().default(null),
   /** When it last returned. Lists sort it by this time. */
   snoozeEndedAt: z.number().nullable().default(null),
-  /** When a queued message leaves. */
+  /** When a queued message is sent. */
   sendAt: z.number().nullable().default(null),
   /** Who has not received a failed message. */
   failedRecipients: z.array(z.object({ address: z.string(), isPermanent: z.boolean() })).default([]),

@@ -16,7 +16,7 @@ describe('mergeFields', () => {
   it('keeps an earlier edit of a field that nobody else changed', () => {
     const edit = { fields: { name: 'Dana', company: 'Alder' }, fieldTimes: { name: 100, company: 100 } };
 
-    expect(mergeFields(current, edit).winningFields).toEqual({ company: 'Alder' });
+    expect(mergeFields(current, edit)?.winningFields).toEqual({ company: 'Alder' });
   });
 
   it('ignores an edit that is replayed', () => {

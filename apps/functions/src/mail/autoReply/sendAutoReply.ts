@@ -12,7 +12,7 @@ import { parseRecord } from '../../sync/documents';
 import { loadAddressRoute, loadMember } from '../../workspace/members';
 
 const SENDER_LIMIT = { name: 'autoRepliesPerSender', maxCount: 1, windowMs: 7 * DAY_MS };
-/** Leaves most of the member's hourly sending limit to them when mail floods in. */
+/** Keeps auto-replies from using more than a fifth of the member's hourly sending limit. */
 const MEMBER_LIMIT = { name: 'autoReplies', maxCount: 100, windowMs: HOUR_MS };
 
 export interface OriginalMessage extends Pick<

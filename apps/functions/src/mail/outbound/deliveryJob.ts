@@ -35,7 +35,7 @@ async function isSenderRemoved(
   return (await transaction.get(firestore.doc(`members/${ownerId}`))).get('status') === 'removed';
 }
 
-/** From here on the message cannot be cancelled, so its draft gives way to what is sent. */
+/** From here on the message cannot be cancelled, so the sent content replaces its draft. */
 function replaceDraft(
   { firestore, clock }: ServerServices,
   transaction: Transaction,
@@ -64,7 +64,7 @@ function claimAttempt(services: ServerServices, outboxId: string): Promise<Outbo
 
     if (entry.attemptCount === 0 && entry.messageId !== null) {
       const senderCopy = await loadSenderCopy(services, transaction, entry);
-      // Deleting a message before it leaves cancels it, and so does removing its sender.
+      // Deleting a message before its first attempt cancels it, and so does removing its sender.
       if (senderCopy === null || (await isSenderRemoved(services, transaction, entry))) {
         endEntry(transaction, snapshot, clock.now());
         return null;

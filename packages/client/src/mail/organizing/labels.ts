@@ -13,7 +13,7 @@ import type { MailContext } from '../mailContext';
 export interface Labels extends Collection<MailLabel> {
   /** Creates a label, or changes `labelId`, and resolves with its id. Throws `mail-label-exists`. */
   save(form: LabelForm, labelId?: string): Promise<string>;
-  /** Also takes it out of the rules. Messages keep its id, which then means nothing. */
+  /** Also removes it from the rules. Messages keep its id, which is then ignored. */
   removeWithRules(labelId: string): Promise<void>;
 }
 

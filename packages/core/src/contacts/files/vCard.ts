@@ -73,7 +73,7 @@ function readCard(text: string): ContactFields | SkipReason {
   };
 }
 
-/** Cards are parsed one by one, so that a damaged card costs only itself. */
+/** Cards are parsed one by one, so that a damaged card does not affect the others. */
 export function openVCards(text: string): ContactFile {
   // Files that were joined into one can lack the line break between two cards.
   const cardTexts = text
