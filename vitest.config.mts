@@ -16,7 +16,8 @@ const serverTestOptions = {
 
 export default defineConfig({
   test: {
-    maxWorkers: availableParallelism(),
+    // An emulator test waits for part of its time, which the extra worker uses.
+    maxWorkers: availableParallelism() + 1,
     projects: [
       {
         test: {
@@ -24,6 +25,7 @@ export default defineConfig({
           include: ['**/*.test.ts'],
           exclude: [...exclude, '**/*.emulator.test.ts', '**/*.deploy.test.ts', '**/*.limits.test.ts'],
           testTimeout: 30_000,
+          isolate: false,
         },
       },
       {
@@ -31,6 +33,8 @@ export default defineConfig({
           name: 'emulator',
           include: ['**/*.emulator.test.ts'],
           setupFiles: 'dev/testing/reduceScryptCost.ts',
+          // Loading the Firebase SDKs takes seconds, so a worker keeps its modules between files.
+          isolate: false,
           ...serverTestOptions,
         },
       },

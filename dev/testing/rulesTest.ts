@@ -1,14 +1,16 @@
 import { initializeTestEnvironment, type RulesTestContext } from '@firebase/rules-unit-testing';
 import { createDocumentMetadata, type DocumentMetadata } from '@waxwing/core/sync/document';
+import { deleteApp } from 'firebase-admin/app';
+import { FieldValue as AdminFieldValue, getFirestore } from 'firebase-admin/firestore';
 import {
-  doc,
+  FieldValue,
   serverTimestamp,
-  setDoc,
   setLogLevel,
   type DocumentData,
   type Firestore,
 } from 'firebase/firestore';
 
+import { initializeEmulatorAdminApp } from '../emulators/adminApp';
 import { createUniqueProjectId, loadFirestoreRules, readFirestoreRules } from '../emulators/firestoreProject';
 import { getTestEmulatorPorts } from '../emulators/testEmulators';
 
@@ -71,6 +73,16 @@ function getModularFirestore(context: RulesTestContext): Firestore {
   return context.firestore() as unknown as Firestore;
 }
 
+/** Each SDK has its own `serverTimestamp()`, the only sentinel that these tests seed. */
+function toAdminData(data: DocumentData): DocumentData {
+  return Object.fromEntries(
+    Object.entries(data).map(([name, value]) => [
+      name,
+      value instanceof FieldValue ? AdminFieldValue.serverTimestamp() : value,
+    ]),
+  );
+}
+
 export async function startRulesTest(): Promise<RulesTest> {
   // The SDK logs each denial, and these tests expect most requests to be denied.
   setLogLevel('silent');
@@ -78,10 +90,11 @@ export async function startRulesTest(): Promise<RulesTest> {
     projectId: createUniqueProjectId(),
     firestore: { rules: readFirestoreRules() },
   });
-  const seedDocument: RulesTest['seedDocument'] = (documentPath, data) =>
-    environment.withSecurityRulesDisabled((context) =>
-      setDoc(doc(getModularFirestore(context), documentPath), data),
-    );
+  // One admin client for the file: `withSecurityRulesDisabled` starts a new client, at 0.1 s, for each call.
+  const adminApp = initializeEmulatorAdminApp(environment.projectId, environment.projectId);
+  const seedDocument: RulesTest['seedDocument'] = async (documentPath, data) => {
+    await getFirestore(adminApp).doc(documentPath).set(toAdminData(data));
+  };
 
   const callers: Record<string, Firestore> = {
     signedOut: getModularFirestore(environment.unauthenticatedContext()),
@@ -100,6 +113,7 @@ export async function startRulesTest(): Promise<RulesTest> {
     async stop() {
       await environment.clearFirestore();
       await environment.cleanup();
+      await deleteApp(adminApp);
     },
   };
 }

@@ -41,7 +41,10 @@ function decodeRequest(task: Task | undefined): JobRequest {
 beforeEach(() => {
   tasks = [];
 });
-afterAll(() => api.stop());
+afterAll(() => {
+  vi.unstubAllEnvs();
+  return api.stop();
+});
 
 describe('the Cloud Tasks scheduler', () => {
   const { jobScheduler } = createServicesAt(NOW);
