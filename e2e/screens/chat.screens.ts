@@ -157,7 +157,7 @@ defineScreens('chat', [
       const page = await chooseGroupAction(app, 'Leave group');
       await page.getByRole('button', { name: 'Leave', exact: true }).click();
       await page.getByRole('button', { name: /^Offsite/ }).click();
-      await page.getByText('You are no longer in this conversation.').waitFor();
+      await page.getByText('You left the group').last().waitFor();
     },
   },
   {

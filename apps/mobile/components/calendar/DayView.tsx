@@ -1,23 +1,23 @@
 import { listDays } from '@waxwing/core/calendar/days';
 import { getMinuteOfDay, MINUTES_PER_DAY } from '@waxwing/core/calendar/layout';
-import { Divider, Row, sizes, spacing, Stack, useFontScale } from '@waxwing/ui';
-import { useEffect, useEffectEvent, useMemo, useRef, type ReactElement } from 'react';
+import { Divider, Row, sizes, spacing, Stack, useFontScale, useIsLargeText } from '@waxwing/ui';
+import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useServices } from '../../hooks/useServices';
+import { Agenda } from './Agenda';
 import { getPageRange, type DaySelection } from './CalendarTab.model';
 import { DateCell, WEEK_MARGIN, WeekdayLabels } from './DateCell';
 import { DayBars } from './DayBars';
 import { DayPage } from './DayPage';
 import { Pager, usePagerState } from './Pager';
-import { HourLines } from './timeGrid';
+import { HourLines, type TimeScale } from './timeGrid';
 import { useWeekPager } from './useWeekPager';
 
 const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
 const HOUR_LABEL_WIDTH = 60;
-const MAX_HOUR_LABEL_SCALE = 1.4;
 /** Makes the shortest block, half an hour, a full touch target. */
-const MIN_MINUTE_HEIGHT = 1.5;
+const SCALE: TimeScale = { firstMinute: 0, lastMinute: MINUTES_PER_DAY, minuteHeight: 1.5 };
 const MORNING_MINUTE = 8 * 60;
 /** The current time scrolls to this far below the top. */
 const NOW_OFFSET_MINUTES = 60;
@@ -48,27 +48,26 @@ interface DayViewProps extends DaySelection {
   onShowAgenda: () => void;
 }
 
-export function DayView({ todayPressCount, onShowAgenda, ...selection }: DayViewProps): ReactElement {
-  const { selectedDay, today, onSelectDay } = selection;
+function DayGrid({
+  selectedDay,
+  today,
+  onSelectDay,
+  todayPressCount,
+  onShowAgenda,
+}: DayViewProps): ReactElement {
   const { clock } = useServices();
   const { timeZone } = useFormatters().locale;
-  const textScale = Math.max(1, useFontScale());
   const scrollRef = useRef<ScrollView>(null);
-  const weekPager = useWeekPager(selection);
-  const dayPager = usePagerState(selectedDay, onSelectDay);
-  const minuteHeight = Math.max(MIN_MINUTE_HEIGHT, textScale);
-  const scale = useMemo(
-    () => ({ firstMinute: 0, lastMinute: MINUTES_PER_DAY, minuteHeight }),
-    [minuteHeight],
-  );
-  const labelWidth = HOUR_LABEL_WIDTH * Math.min(textScale, MAX_HOUR_LABEL_SCALE);
+  const pager = usePagerState(selectedDay, onSelectDay);
+  const textScale = Math.max(1, useFontScale());
+  const labelWidth = HOUR_LABEL_WIDTH * textScale;
 
   function scrollToRelevantTime(): void {
     const minute =
       selectedDay === today
         ? getMinuteOfDay(clock.now(), today, timeZone) - NOW_OFFSET_MINUTES
         : MORNING_MINUTE;
-    scrollRef.current?.scrollTo({ y: Math.max(0, minute * minuteHeight), animated: false });
+    scrollRef.current?.scrollTo({ y: Math.max(0, minute * SCALE.minuteHeight), animated: false });
   }
   const handleTodayPress = useEffectEvent(scrollToRelevantTime);
   useEffect(() => handleTodayPress(), [todayPressCount]);
@@ -76,13 +75,8 @@ export function DayView({ todayPressCount, onShowAgenda, ...selection }: DayView
   return (
     <>
       <Pager
-        testID="week-dates"
-        state={weekPager}
-        renderPage={(pageIndex) => <WeekDates pageIndex={pageIndex} {...selection} />}
-      />
-      <Pager
         testID="day-bars"
-        state={dayPager}
+        state={pager}
         style={[styles.dayBars, { marginStart: labelWidth }]}
         renderPage={(day) => <DayBars day={day} textScale={textScale} onShowAll={onShowAgenda} />}
       />
@@ -93,15 +87,43 @@ export function DayView({ todayPressCount, onShowAgenda, ...selection }: DayView
         contentContainerStyle={styles.content}
       >
         <View>
-          <HourLines hours={HOURS} scale={scale} labelWidth={labelWidth} maxScale={MAX_HOUR_LABEL_SCALE} />
+          <HourLines hours={HOURS} scale={SCALE} labelWidth={labelWidth} />
           <Pager
             testID="time-grid"
-            state={dayPager}
+            state={pager}
             style={{ marginStart: labelWidth }}
-            renderPage={(day) => <DayPage day={day} scale={scale} />}
+            renderPage={(day) => <DayPage day={day} scale={SCALE} />}
           />
         </View>
       </ScrollView>
+    </>
+  );
+}
+
+/** At large text sizes two simultaneous events would split their words, so an agenda replaces the grid. */
+export function DayView(props: DayViewProps): ReactElement {
+  const { selectedDay } = props;
+  const isLargeText = useIsLargeText();
+  const dates = (
+    <Pager
+      testID="week-dates"
+      state={useWeekPager(props)}
+      renderPage={(pageIndex) => <WeekDates pageIndex={pageIndex} {...props} />}
+    />
+  );
+  if (isLargeText) {
+    return (
+      <Agenda
+        range={{ firstDay: selectedDay, lastDay: selectedDay }}
+        header={dates}
+        emptyTitle="No events on this day"
+      />
+    );
+  }
+  return (
+    <>
+      {dates}
+      <DayGrid {...props} />
     </>
   );
 }

@@ -29,7 +29,7 @@ interface HourLinesProps {
   scale: TimeScale;
   /** 0 omits the labels. */
   labelWidth: number;
-  maxScale: number;
+  maxScale?: number;
 }
 
 export function HourLines({ hours, scale, labelWidth, maxScale }: HourLinesProps): ReactElement {

@@ -7,12 +7,14 @@ import { Text } from '../base/Text';
 import { Touchable, type TouchableProps } from '../base/Touchable';
 import { createStyles, IsOnSurfaceContext } from '../theme/ThemeProvider';
 import { radii, spacing, type ColorName } from '../theme/tokens';
-import { useIsLargeText } from '../theme/typography';
+import { useHasShortLines, useIsLargeText } from '../theme/typography';
 import { OptionalTouchable, TextSlot } from './ListRow';
 
 const CARD_PADDING = 16;
 /** A count or `On` fits beside the label at every text size. */
 const MAX_INLINE_VALUE_LENGTH = 3;
+/** A longer value would leave a narrow phone no room for the label. */
+const MAX_SHORT_LINE_VALUE_LENGTH = 10;
 
 interface CardProps {
   /** Pads free-form content instead of dividing rows. */
@@ -70,8 +72,11 @@ export function CardRow({
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const color = isDestructive ? 'danger' : 'textPrimary';
-  const areDetailsBelow =
-    isLargeText && (Boolean(trailing) || (value ?? '').length > MAX_INLINE_VALUE_LENGTH);
+  const hasShortLines = useHasShortLines();
+  const valueLength = value?.length ?? 0;
+  const areDetailsBelow = isLargeText
+    ? Boolean(trailing) || valueLength > MAX_INLINE_VALUE_LENGTH
+    : hasShortLines && valueLength > MAX_SHORT_LINE_VALUE_LENGTH;
   const details = (
     <>
       <TextSlot

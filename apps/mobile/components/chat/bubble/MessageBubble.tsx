@@ -10,8 +10,8 @@ import {
   Text,
   useIsLargeText,
 } from '@waxwing/ui';
-import MessageCircleMore from 'lucide-react-native/icons/message-circle-more';
 import Reply from 'lucide-react-native/icons/reply';
+import SmilePlus from 'lucide-react-native/icons/smile-plus';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useServices } from '../../../hooks/useServices';
@@ -104,7 +104,7 @@ export const MessageBubble = memo(function MessageBubble({
         </Stack>
         {content?.text === '' && !content.isDeleted && (
           <IconButton
-            icon={MessageCircleMore}
+            icon={SmilePlus}
             label="Message actions"
             color="textTertiary"
             iconSize={20}
