@@ -98,7 +98,8 @@ export async function ingestMail(
   const { fingerprint } = parsed;
   const messageId = getMessageId(memberId, fingerprint);
   const reference = getMessageReference(services.firestore, messageId);
-  if ((await reference.get()).exists) return { messageId, isNew: false };
+  // `storeMessage` detects a duplicate too, so this read only spares storing the attachments again.
+  if (parsed.attachments.length > 0 && (await reference.get()).exists) return { messageId, isNew: false };
 
   const fields = { ...getDefaultFields(parsed, services.clock.now()), ...options.fields };
   const blobIds: string[] = [];
