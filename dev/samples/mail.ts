@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 
 import { getHtmlText } from '@waxwing/core/mail/mailHtml';
 import { sanitizeMailHtml } from '@waxwing/core/mail/sanitizeMailHtml';
-import { parseMail, type ParsedAttachment } from '@waxwing/functions/mail/inbound/parseMail';
+import { parseMimeMessage, type ParsedAttachment } from '@waxwing/functions/mail/inbound/parseMimeMessage';
 import { readMailFile } from '@waxwing/functions/transfer/files/readMailFile';
 import { z } from 'zod';
 
@@ -33,7 +33,7 @@ function assertShowsText(bodyHtml: string, fragment: string | null | undefined):
 
 async function checkMessage(raw: Uint8Array, expectedJson: unknown): Promise<void> {
   const expected = messageSchema.parse(expectedJson);
-  const { subject, fromAddr, fromName, body, attachments } = await parseMail(Buffer.from(raw));
+  const { subject, fromAddr, fromName, body, attachments } = await parseMimeMessage(Buffer.from(raw));
   assert.equal(subject, expected.subject ?? '');
   // Addresses are stored in lower case.
   assert.equal(fromAddr, expected.from_address?.toLowerCase() ?? '');
@@ -47,7 +47,7 @@ async function checkMessage(raw: Uint8Array, expectedJson: unknown): Promise<voi
   if (expected.nested_message === undefined) return;
   const attached = attachments.find(({ mime }) => mime === 'message/rfc822');
   assert.ok(attached, 'No attachment has the type message/rfc822');
-  const nested = await parseMail(Buffer.from(attached.content));
+  const nested = await parseMimeMessage(Buffer.from(attached.content));
   assert.equal(nested.subject, expected.nested_message.subject ?? '');
   assert.deepEqual(
     getFileNames(nested.attachments, { isInline: false }),

@@ -9,7 +9,13 @@ const SLICE_SIZE = 100;
 export interface ProgressOptions {
   /** From 0 to 1. */
   onProgress?(progress: number): void;
+  /** Aborting it rejects the work with `cancelled`. */
   signal?: AbortSignal;
+}
+
+/** React Native's `AbortSignal` has no `throwIfAborted`. */
+export function assertNotCancelled(signal: AbortSignal | undefined): void {
+  if (signal?.aborted) throw new AppError('cancelled', 'signal is aborted');
 }
 
 const runInTurn = pLimit(1);
@@ -18,7 +24,7 @@ const runInTurn = pLimit(1);
  * Lets touches and frames run between two slices of long work. Callers resume one per turn of the event
  * loop, since the slices of every collection that loads would otherwise add up to one long task.
  */
-export function yieldToEventLoop(): Promise<void> {
+export function waitForMacrotask(): Promise<void> {
   return runInTurn(() => new Promise<void>((resolve) => setTimeout(resolve, 0)));
 }
 
@@ -31,10 +37,10 @@ export async function mapInSlices<Item, Result>(
   const results: Result[] = [];
   const slices = splitIntoBatches(items, SLICE_SIZE);
   for (const [sliceIndex, slice] of slices.entries()) {
-    if (signal?.aborted) throw new AppError('cancelled', `Aborted before sliceIndex ${sliceIndex}`);
+    assertNotCancelled(signal);
     results.push(...(await mapSlice(slice)));
     onProgress?.((sliceIndex + 1) / slices.length);
-    await yieldToEventLoop();
+    await waitForMacrotask();
   }
   return results;
 }

@@ -1,12 +1,12 @@
 import type { MailFolder } from '@waxwing/core/mail/schema';
 
 /** Where an imported message goes. */
-export interface Filing {
+export interface SourceFiling {
   folder: MailFolder;
   labelNames: string[];
 }
 
-export interface MessageState extends Filing {
+export interface MessageState extends SourceFiling {
   read: boolean;
   starred: boolean;
   /** Deleted in the source, which keeps it until the folder is compacted. */
@@ -31,7 +31,7 @@ function isStandardFolderName(name: string): boolean {
 const NON_DRAFT_FOLDERS: MailFolder[] = ['sent', 'spam', 'trash'];
 
 /** Names other than a standard folder's become labels. Without a standard folder the message is archived. */
-export function getFiling(folderNames: readonly string[], { hasDraftFlag = false } = {}): Filing {
+export function getSourceFiling(folderNames: readonly string[], { hasDraftFlag = false } = {}): SourceFiling {
   const match = FOLDER_NAME_PATTERNS.find(([, pattern]) => folderNames.some((name) => pattern.test(name)));
   const folder = match?.[0] ?? 'archive';
   return {

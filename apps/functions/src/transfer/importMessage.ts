@@ -2,7 +2,7 @@ import { limits } from '@waxwing/core/limits';
 import { addressParser } from 'postal-mime';
 import { InboundRefusal } from '../mail/inbound/inboundRefusal';
 import { ingestMail, type IngestOptions, type Mailbox } from '../mail/inbound/ingestMail';
-import { getAddresses, parseMail, type ParsedMail } from '../mail/inbound/parseMail';
+import { getAddresses, parseMimeMessage, type MimeMessage } from '../mail/inbound/parseMimeMessage';
 import type { MessageFields } from '../mail/mailbox';
 import { endSnoozes } from '../mail/organizing/snooze';
 import type { ServerServices } from '../services/serverServices';
@@ -21,7 +21,7 @@ export interface ImportTarget {
 }
 
 export interface PreparedMessage extends Pick<IngestOptions, 'threadId' | 'draft'> {
-  parsed: ParsedMail;
+  parsed: MimeMessage;
   fields: Partial<MessageFields>;
 }
 
@@ -30,7 +30,7 @@ export type MessageOutcome = 'imported' | 'duplicate' | SkippedItem;
 /** A date in the future would keep the message at the top of its list. */
 function getReceivedAt(
   { exportState, fallbackDate }: SourceMessage,
-  { sentAt }: ParsedMail,
+  { sentAt }: MimeMessage,
   now: number,
 ): number {
   return (
@@ -38,11 +38,11 @@ function getReceivedAt(
   );
 }
 
-function getBccAddresses({ headers }: ParsedMail): string[] {
+function getBccAddresses({ headers }: MimeMessage): string[] {
   return getAddresses(addressParser(headers.find(({ key }) => key === 'bcc')?.value ?? ''));
 }
 
-function buildFields(message: SourceMessage, parsed: ParsedMail, now: number): Partial<MessageFields> {
+function buildFields(message: SourceMessage, parsed: MimeMessage, now: number): Partial<MessageFields> {
   const { folder, read, starred } = message.state;
   return {
     folder: folder === 'drafts' ? 'archive' : folder,
@@ -58,11 +58,11 @@ function buildFields(message: SourceMessage, parsed: ParsedMail, now: number): P
 async function parseMessage(
   { logger }: ServerServices,
   { raw, state, exportState }: SourceMessage,
-): Promise<ParsedMail | SkippedItem> {
+): Promise<MimeMessage | SkippedItem> {
   if (state.isDeleted) return { reason: 'deleted', description: readSubject(raw) };
   if (raw.length > limits.inboundMessageBytes) return { reason: 'too-large', description: readSubject(raw) };
   try {
-    const parsed = await parseMail(raw);
+    const parsed = await parseMimeMessage(raw);
     return exportState ? restoreContent(parsed, exportState) : parsed;
   } catch (error) {
     // A retry would fail the same way and never reach the messages after this one.

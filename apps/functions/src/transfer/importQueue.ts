@@ -1,5 +1,5 @@
 import { KB } from '@waxwing/core/limits';
-import type { ParsedMail } from '../mail/inbound/parseMail';
+import type { MimeMessage } from '../mail/inbound/parseMimeMessage';
 import type { ServerServices } from '../services/serverServices';
 import {
   prepareMessage,
@@ -24,13 +24,13 @@ export interface ImportQueue {
 }
 
 interface PendingMessage {
-  parsed: ParsedMail;
+  parsed: MimeMessage;
   settled: Promise<[PromiseSettledResult<MessageOutcome>]>;
   onOutcome: OutcomeListener;
 }
 
 /** A reply looks up its thread in the messages that it refers to, and a duplicate must find its original. */
-function dependsOn({ fingerprint, body }: ParsedMail, earlier: ParsedMail): boolean {
+function dependsOn({ fingerprint, body }: MimeMessage, earlier: MimeMessage): boolean {
   return fingerprint === earlier.fingerprint || body.references.includes(earlier.providerMessageId);
 }
 

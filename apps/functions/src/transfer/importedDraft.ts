@@ -3,7 +3,7 @@ import { KB, limits } from '@waxwing/core/limits';
 import { MAX_DRAFT_BYTES, type DraftContent } from '@waxwing/core/mail/schema';
 import type { ExportState } from '@waxwing/core/transfer/exportState';
 import type { Firestore } from 'firebase-admin/firestore';
-import type { ParsedMail } from '../mail/inbound/parseMail';
+import type { MimeMessage } from '../mail/inbound/parseMimeMessage';
 import { getMessageId, type MessageFields } from '../mail/mailbox';
 import { loadAddressRoute } from '../workspace/members';
 import { convertToEditorHtml } from './editorHtml';
@@ -12,7 +12,7 @@ import { convertToEditorHtml } from './editorHtml';
 const ATTACHMENT_JSON_BYTES = 1.5 * KB;
 
 export interface ImportedDraft {
-  parsed: ParsedMail;
+  parsed: MimeMessage;
   fields: Partial<MessageFields>;
   content: Omit<DraftContent, 'attachments'>;
 }
@@ -27,7 +27,7 @@ async function resolveFromAddress(firestore: Firestore, memberId: string, addres
 export async function buildImportedDraft(
   firestore: Firestore,
   memberId: string,
-  parsed: ParsedMail & Pick<MessageFields, 'bcc'>,
+  parsed: MimeMessage & Pick<MessageFields, 'bcc'>,
   state: ExportState['draft'],
 ): Promise<ImportedDraft | null> {
   const { fromAddr, to, cc, bcc } = state ?? parsed;

@@ -1,14 +1,12 @@
 import { limits } from '@waxwing/core/limits';
 import type { ExportState } from '@waxwing/core/transfer/exportState';
-import type { ParsedMail } from '../mail/inbound/parseMail';
+import { MIME_TYPE, type MimeMessage } from '../mail/inbound/parseMimeMessage';
 import type { MessageFields } from '../mail/mailbox';
 
-const MIME_TYPE = /^[\w.+-]{1,60}\/[\w.+-]{1,120}$/;
-
 export function restoreContent(
-  parsed: ParsedMail,
+  parsed: MimeMessage,
   { fingerprint, attachmentTypes }: ExportState,
-): ParsedMail {
+): MimeMessage {
   // The counts differ when the parser attached the message's source.
   const types = attachmentTypes.length === parsed.attachments.length ? attachmentTypes : [];
   const attachments = parsed.attachments.map((attachment, index) => {

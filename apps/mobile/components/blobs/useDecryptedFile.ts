@@ -1,9 +1,10 @@
-import type { TemporaryFile, TransferOptions } from '@waxwing/client/blobs/downloads';
+import type { ProgressOptions } from '@waxwing/client/async';
+import type { TemporaryFile } from '@waxwing/client/blobs/downloads';
 import { getErrorCode, type ErrorCode } from '@waxwing/core/errors';
 import { useEffect, useState } from 'react';
 import { useSession } from '../../hooks/useSession';
 
-export type LoadFile = (options: TransferOptions) => Promise<TemporaryFile>;
+export type LoadFile = (options: ProgressOptions) => Promise<TemporaryFile>;
 
 type Outcome =
   | { status: 'loading'; progress: number }

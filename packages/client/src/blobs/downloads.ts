@@ -3,19 +3,12 @@ import { decryptChunk, getChunkIndexes, getChunkRange, type BlobReference } from
 import { AppError, hasErrorCode } from '@waxwing/core/errors';
 import { toSafeFileName } from '@waxwing/core/files/fileName';
 import { limits } from '@waxwing/core/limits';
+import { assertNotCancelled, type ProgressOptions } from '../async';
 import type { LocalFile } from '../services';
 import type { SessionContext } from '../sessionContext';
 import type { BlobCache } from './blobCache';
-import { assertNotCancelled } from './cancellation';
 import { createHttpBlobStore } from './httpBlobStore';
 import type { LocalChunks } from './localChunks';
-
-export interface TransferOptions {
-  /** Aborting it rejects the transfer with `cancelled`. */
-  signal?: AbortSignal;
-  /** From 0 to 1. */
-  onProgress?(fraction: number): void;
-}
 
 export interface TemporaryFile extends LocalFile {
   /** Call it when the plaintext is no longer shown. What remains is deleted at the next start. */
@@ -25,11 +18,11 @@ export interface TemporaryFile extends LocalFile {
 /** Each reads the device's copy when there is one, so a blob that is still uploading opens too. */
 export interface Downloads {
   /** For blobs of at most 36 MB. */
-  downloadBytes(blob: BlobReference, options?: TransferOptions): Promise<Uint8Array>;
+  downloadBytes(blob: BlobReference, options?: ProgressOptions): Promise<Uint8Array>;
   /** Streams to a decrypted temporary file. A failure leaves no file. */
-  downloadFile(attachment: Attachment, options?: TransferOptions): Promise<TemporaryFile>;
+  downloadFile(attachment: Attachment, options?: ProgressOptions): Promise<TemporaryFile>;
   /** Keeps the ciphertext on the device until `evict`. */
-  pin(blob: BlobReference, options?: TransferOptions): Promise<void>;
+  pin(blob: BlobReference, options?: ProgressOptions): Promise<void>;
   readChunk(blob: BlobReference, chunkIndex: number, signal?: AbortSignal): Promise<Uint8Array>;
 }
 
@@ -75,7 +68,7 @@ export function createDownloads(
 
   async function streamBlob(
     blob: BlobReference,
-    { signal, onProgress }: TransferOptions,
+    { signal, onProgress }: ProgressOptions,
     consumeChunk: (plaintext: Uint8Array, offset: number) => void | Promise<void>,
   ): Promise<void> {
     const chunkIndexes = getChunkIndexes(blob.sizeBytes);

@@ -8,9 +8,8 @@ import {
 import type { CryptoProvider } from '@waxwing/core/crypto/cryptoProvider';
 import { AppError } from '@waxwing/core/errors';
 import type { Api } from '../api/api';
+import { assertNotCancelled, type ProgressOptions } from '../async';
 import { PICKED_DIRECTORY_NAME, type FileSystem } from '../services';
-import { assertNotCancelled } from './cancellation';
-import type { TransferOptions } from './downloads';
 import { createHttpBlobStore } from './httpBlobStore';
 import type { LocalChunks } from './localChunks';
 
@@ -53,7 +52,7 @@ export async function stageBlob(
   { crypto, chunks }: { crypto: CryptoProvider; chunks: LocalChunks },
   blob: BlobReference,
   readChunk: ChunkReader,
-  { signal, onProgress }: TransferOptions = {},
+  { signal, onProgress }: ProgressOptions = {},
 ): Promise<void> {
   for (const chunkIndex of getChunkIndexes(blob.sizeBytes)) {
     onProgress?.(chunkIndex / getChunkCount(blob.sizeBytes));
@@ -68,7 +67,7 @@ export async function stageBlob(
 export async function sendBlob(
   { api, chunks }: { api: Api; chunks: LocalChunks },
   { blob, replacedBlobId }: { blob: BlobReference; replacedBlobId: string | null },
-  { signal, onProgress }: Required<TransferOptions>,
+  { signal, onProgress }: Required<ProgressOptions>,
 ): Promise<void> {
   assertNotCancelled(signal);
   const { blobId, sizeBytes } = blob;

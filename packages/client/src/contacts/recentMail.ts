@@ -1,6 +1,6 @@
 import { removeDuplicates, splitIntoBatches } from '@waxwing/core/arrays';
 import { hasSenderWarning, type MailDocument } from '@waxwing/core/mail/schema';
-import { yieldToEventLoop } from '../async';
+import { waitForMacrotask } from '../async';
 import { createGroupIndex, type GroupIndex } from '../sync/groupIndex';
 import { createRecordMap, type RecordMap, type RecordSource } from '../sync/recordMap';
 
@@ -23,7 +23,7 @@ async function copyInSlices<Item>(source: RecordSource<Item>, copy: RecordMap<It
   source.subscribe((changes) => copy.setRecords(changes.map(({ id, current }) => [id, current])));
   for (const ids of splitIntoBatches([...source.store.getState().records.keys()], INDEX_SLICE_SIZE)) {
     copy.setRecords(ids.map((id) => [id, source.get(id)]));
-    await yieldToEventLoop();
+    await waitForMacrotask();
   }
 }
 

@@ -1,7 +1,8 @@
 import type { Attachment } from '@waxwing/core/blobs/schema';
 import { AppError, hasErrorCode } from '@waxwing/core/errors';
 import type { FileItem } from '@waxwing/core/files/schema';
-import type { TemporaryFile, TransferOptions } from '../blobs/downloads';
+import type { ProgressOptions } from '../async';
+import type { TemporaryFile } from '../blobs/downloads';
 import { createStoredRecords, type StoredRecords } from '../storage/storedRecords';
 import type { Collection } from '../sync/collection';
 import { createFileCodec, FILES_COLLECTION, type FilesContext } from './fileCodec';
@@ -17,7 +18,7 @@ export interface FilesFeature extends FileTree, FileEditing {
   /** The order that the user chose on this device. */
   sortOrders: StoredRecords<FileSortOrder>;
   /** Decrypts to a temporary file. Throws `no-access` for a file that is no longer shared with this member. */
-  openFile(fileId: string, options?: TransferOptions): Promise<TemporaryFile>;
+  openFile(fileId: string, options?: ProgressOptions): Promise<TemporaryFile>;
   /** Resolves with the id of a copy that this member owns. */
   copyFile(fileId: string, options?: NewFileOptions): Promise<string>;
   /** A copy under a new key, for a mail or a chat message. */

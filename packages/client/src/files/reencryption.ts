@@ -1,7 +1,7 @@
 import type { BlobReference } from '@waxwing/core/crypto/blob';
 import { hasErrorCode } from '@waxwing/core/errors';
 import type { FileItem } from '@waxwing/core/files/schema';
-import { assertNotCancelled } from '../blobs/cancellation';
+import { assertNotCancelled } from '../async';
 import { createStoredRecords } from '../storage/storedRecords';
 import type { Collection } from '../sync/collection';
 import { getFileKey, type FilesContext } from './fileCodec';

@@ -1,7 +1,7 @@
 import { splitIntoBatches } from '@waxwing/core/arrays';
 import { hasErrorCode } from '@waxwing/core/errors';
 import type { MailMessage } from '@waxwing/core/mail/schema';
-import { yieldToEventLoop } from '../async';
+import { waitForMacrotask } from '../async';
 import type { SessionContext } from '../sessionContext';
 import { createSegmentStore } from '../storage/segmentStore';
 import type { Collection } from '../sync/collection';
@@ -52,7 +52,7 @@ export function startBodyPrefetch(
         await Promise.all(batch.map(fetchBody));
         missingMessages.setRecords(batch.map(({ id }) => [id, undefined]));
         if (!isStopped) await storedIds.flush();
-        await yieldToEventLoop();
+        await waitForMacrotask();
       }
     } finally {
       isRunning = false;
@@ -90,7 +90,7 @@ export function startBodyPrefetch(
     )) {
       if (isStopped) return;
       reconcileBodies(messageIds);
-      await yieldToEventLoop();
+      await waitForMacrotask();
     }
   }
 

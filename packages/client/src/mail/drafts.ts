@@ -12,6 +12,7 @@ import {
   type MailAttachment,
   type MailMessage,
 } from '@waxwing/core/mail/schema';
+import { assertAttachmentBytes } from '@waxwing/core/mail/sendLimits';
 import { getForwardSubject, getReplySubject, trimReferences } from '@waxwing/core/mail/threading';
 import type { RecordFields } from '@waxwing/core/sync/document';
 import type { LocalFile } from '../services';
@@ -39,12 +40,6 @@ export interface Drafts {
   uploadAttachments(draft: Pick<Draft, 'attachments'>, files: LocalFile[]): Promise<MailAttachment[]>;
   /** Frees the storage of attachments that the draft no longer lists. Save the draft first. */
   releaseAttachments(draftId: string, attachments: readonly MailAttachment[]): Promise<void>;
-}
-
-export function assertAttachmentsFit(totalBytes: number): void {
-  if (totalBytes > limits.attachmentBytesPerMessage) {
-    throw new AppError('mail-attachments-too-large', `totalBytes ${totalBytes} exceeds the attachment limit`);
-  }
 }
 
 function convertTextToParagraphs(text: string): string {
@@ -167,7 +162,7 @@ export function createDrafts(
 
     async uploadAttachments({ attachments }, files) {
       const sizes = await Promise.all(files.map(({ uri }) => services.fileSystem.getSize(uri)));
-      assertAttachmentsFit(
+      assertAttachmentBytes(
         sizes.reduce<number>((totalBytes, size) => totalBytes + (size ?? 0), getTotalBytes(attachments)),
       );
       const uploaded: MailAttachment[] = [];

@@ -2,7 +2,6 @@ import { removeDuplicates } from '@waxwing/core/arrays';
 import { blobReferenceSchema } from '@waxwing/core/crypto/blob';
 import { encodeBase64, encodeUtf8 } from '@waxwing/core/encoding';
 import { AppError } from '@waxwing/core/errors';
-import { limits } from '@waxwing/core/limits';
 import { getTotalBytes, summarizeBody } from '@waxwing/core/mail/body';
 import { mailEnvelopeSchema, type MailEnvelope } from '@waxwing/core/mail/operations';
 import {
@@ -17,12 +16,17 @@ import {
   type MailMessage,
   type StoredBody,
 } from '@waxwing/core/mail/schema';
+import {
+  assertAttachmentBytes,
+  assertRecipientCount,
+  assertSchedulable,
+} from '@waxwing/core/mail/sendLimits';
 import { z } from 'zod';
 import type { Collection } from '../sync/collection';
 import type { Mutation } from '../sync/mutation';
 import type { MutationFailure } from '../sync/replayer';
 import type { BodyStore } from './bodyStore';
-import { assertAttachmentsFit, type Draft, type Drafts } from './drafts';
+import type { Draft, Drafts } from './drafts';
 import type { MailContext } from './mailContext';
 import { describeMessage } from './messageCollection';
 import type { Recipients } from './recipients';
@@ -66,11 +70,7 @@ interface OutboxDependencies {
 }
 
 function parseEnvelope(fields: MailEnvelope): MailEnvelope {
-  const recipientCount = new Set([...fields.to, ...fields.cc, ...fields.bcc]).size;
-  if (recipientCount === 0) throw new AppError('mail-no-recipients', 'The message has no recipient');
-  if (recipientCount > limits.recipientsPerMessage) {
-    throw new AppError('mail-too-many-recipients', `recipientCount ${recipientCount} exceeds the limit`);
-  }
+  assertRecipientCount(new Set([...fields.to, ...fields.cc, ...fields.bcc]).size);
   const result = mailEnvelopeSchema.safeParse(fields);
   if (!result.success)
     throw new AppError('invalid-input', 'The envelope has an invalid address or reference');
@@ -198,10 +198,8 @@ export function createOutbox(
             'mail-sender-not-allowed',
             `fromAddr of messageId ${draft.id} is not the member's`,
           );
-        assertAttachmentsFit(getTotalBytes(draft.attachments));
-        if (sendAt > connection.getServerTime() + limits.scheduledSendMs) {
-          throw new AppError('mail-schedule-too-far', `sendAt ${sendAt} is more than 30 days ahead`);
-        }
+        assertAttachmentBytes(getTotalBytes(draft.attachments));
+        assertSchedulable(sendAt, connection.getServerTime());
         await drafts.save(draft);
         await queueMessage(draft.id, envelope, [...envelope.to, ...envelope.cc, ...envelope.bcc], sendAt);
       }),

@@ -38,7 +38,7 @@ export function createIndexDatabase(context: SessionContext, onReset: () => void
     if (openDatabase) return openDatabase;
     const database = await sql.openDatabase(name, await loadKey());
     openDatabase = database;
-    // The index is derived data: a commit lost to a power cut is found and repeated at the next start.
+    // The index is derived data: a commit lost to a power failure is found and repeated at the next start.
     await database.execute('PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL');
     const [row] = await database.query<{ user_version: number }>('PRAGMA user_version');
     if (row?.user_version === 0) await createTables(database);

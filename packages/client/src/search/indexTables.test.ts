@@ -86,7 +86,7 @@ describe('matching', () => {
 });
 
 describe('operators', () => {
-  it('tells senders from recipients', async () => {
+  it('distinguishes senders from recipients', async () => {
     await indexDocuments({ sent: { recipients: 'amir@khan.example' }, received: { sender: 'Amir Khan' } });
 
     expect([await findIds('from:amir'), await findIds('to:amir')]).toEqual([['received'], ['sent']]);
@@ -154,7 +154,7 @@ describe('entries', () => {
     expect((await findIds('plan')).sort()).toEqual(['first', 'second', 'third']);
   });
 
-  it('forgets the words of a replaced entry', async () => {
+  it('removes the words of a replaced entry', async () => {
     await indexDocuments({ edited: { text: 'before' } });
     await indexDocuments({ edited: { text: 'after' } });
 

@@ -1,7 +1,7 @@
 import { splitIntoBatches } from '@waxwing/core/arrays';
 import { hasErrorCode } from '@waxwing/core/errors';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { getBackoffMs, waitForState, yieldToEventLoop } from '../async';
+import { getBackoffMs, waitForState, waitForMacrotask } from '../async';
 import type { SessionContext } from '../sessionContext';
 import { createIndexDatabase, type RunOnIndex } from './indexDatabase';
 import { readVersions, replaceEntries, type IndexEntry } from './indexTables';
@@ -100,11 +100,11 @@ export function startIndexer(context: SessionContext, sources: Record<SearchKind
         if (source.getVersion(id) !== version) pendingIds.add(id);
       }
       afterRowid = rows[VERSION_PAGE_SIZE - 1]?.[0];
-      if (afterRowid !== undefined) await yieldToEventLoop();
+      if (afterRowid !== undefined) await waitForMacrotask();
     }
     for (const ids of splitIntoBatches(source.getIds(), VERSION_PAGE_SIZE)) {
       for (const id of ids) if (!storedIds.has(id) && source.getVersion(id) !== null) pendingIds.add(id);
-      await yieldToEventLoop();
+      await waitForMacrotask();
     }
   }
 
@@ -141,11 +141,11 @@ export function startIndexer(context: SessionContext, sources: Record<SearchKind
     }
   }
 
-  /** Kinds take turns, so that a backlog of mail does not delay an edited note. */
+  /** Kinds are indexed round-robin, so that a backlog of mail does not delay an edited note. */
   async function drainQueues(): Promise<void> {
     while (!isStopped && queues.some(hasWork)) {
       for (const queue of queues.filter(hasWork)) {
-        await yieldToEventLoop();
+        await waitForMacrotask();
         if (isStopped) return;
         await (queue.state === 'unchecked' ? checkQueue(queue) : indexBatch(queue));
         if (Date.now() - publishedAt > STATUS_INTERVAL_MS) publishStatus();

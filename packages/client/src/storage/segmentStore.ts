@@ -1,7 +1,7 @@
 import { AppError } from '@waxwing/core/errors';
 import { KB } from '@waxwing/core/limits';
 import pLimit from 'p-limit';
-import { yieldToEventLoop } from '../async';
+import { waitForMacrotask } from '../async';
 import type { EncryptedStorage } from './encryptedStorage';
 
 /** In JSON characters. Small, because an edit rewrites its whole segment. */
@@ -101,11 +101,11 @@ export function createSegmentStore<Value>(storage: EncryptedStorage, name: strin
     await open();
     const loadedIds: string[] = [];
     let reportSize = 1;
-    // A large store yields before its first slice too, which lets the first screen go ahead.
+    // A large store yields before its first slice too, which lets the first screen render.
     let sliceEndAt = segments.length > 1 ? 0 : Infinity;
     for (const segment of orderFromBothEnds(segments)) {
       if (Date.now() > sliceEndAt) {
-        await yieldToEventLoop();
+        await waitForMacrotask();
         sliceEndAt = Date.now() + LOAD_SLICE_MS;
       }
       if (segment.state === 'unloaded') await loadSegment(segment);

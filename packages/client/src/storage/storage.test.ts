@@ -46,7 +46,7 @@ describe('encrypted storage', () => {
     );
   });
 
-  it('reads a large value back whole', async () => {
+  it('reads a large value back unchanged', async () => {
     const storage = createDisk().openStorage();
     const text = '语'.repeat(500 * KB);
 

@@ -2,7 +2,7 @@ import { splitIntoBatches } from '@waxwing/core/arrays';
 import { hasErrorCode } from '@waxwing/core/errors';
 import type { Logger } from '@waxwing/core/logger';
 import type { SyncedRecord } from '@waxwing/core/sync/document';
-import { yieldToEventLoop } from '../async';
+import { waitForMacrotask } from '../async';
 import type { EncryptedStorage } from '../storage/encryptedStorage';
 import { createSegmentStore } from '../storage/segmentStore';
 import { decodeDocument, type CollectionDefinition, type StoredDocument } from './collectionDefinition';
@@ -51,11 +51,11 @@ export function createConfirmedRecords<Item extends SyncedRecord>(
   const removedRevisions = new Map<string, number>();
 
   function isNewer({ id, revision, isProvisional }: Omit<RecordVersion<Item>, 'record'>): boolean {
-    const held = segments.get(id);
-    if (held === undefined) return revision > (removedRevisions.get(id) ?? 0);
+    const stored = segments.get(id);
+    if (stored === undefined) return revision > (removedRevisions.get(id) ?? 0);
     return (
-      revision > held.revision ||
-      (revision === held.revision && held.isProvisional === true && !isProvisional)
+      revision > stored.revision ||
+      (revision === stored.revision && stored.isProvisional === true && !isProvisional)
     );
   }
 
@@ -106,7 +106,7 @@ export function createConfirmedRecords<Item extends SyncedRecord>(
     const decoded: RecordVersion<Item>[] = [];
     let reportAt = Date.now() + REPORT_INTERVAL_MS;
     for (const [batchIndex, batch] of splitIntoBatches(newerDocuments, DECODE_BATCH_SIZE).entries()) {
-      if (batchIndex > 0) await yieldToEventLoop();
+      if (batchIndex > 0) await waitForMacrotask();
       decoded.push(...(await Promise.all(batch.map(decodeVersion))).flat());
       if (Date.now() < reportAt && decoded.length < MAX_REPORTED_COUNT) continue;
       onChange(applyInMemory(decoded.splice(0)));

@@ -78,7 +78,7 @@ export function createConnection(services: ClientServices, api: Api, storage: En
     );
   }
 
-  // On an enabled instance, enableNetwork opens a second Listen stream, and every listener goes silent.
+  // On an enabled instance, enableNetwork opens a second Listen stream, and no listener receives changes.
   async function enableFirestore(): Promise<void> {
     if (!isFirestoreDisabled) return;
     isFirestoreDisabled = false;

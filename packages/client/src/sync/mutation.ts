@@ -1,3 +1,4 @@
+import { removeDuplicates } from '@waxwing/core/arrays';
 import type { SyncedRecord } from '@waxwing/core/sync/document';
 import { isInFuture } from '@waxwing/core/sync/mergeFields';
 import { z } from 'zod';
@@ -94,6 +95,6 @@ export function coalesceMutations(earlier: Mutation, later: Mutation): Mutation 
     fields: { ...second.fields, ...first.fields, ...getEditedFields(second) },
     fieldTimes: { ...first.fieldTimes, ...second.fieldTimes },
   };
-  const dependencyKeys = [...new Set([...earlier.dependencyKeys, ...later.dependencyKeys])];
+  const dependencyKeys = removeDuplicates([...earlier.dependencyKeys, ...later.dependencyKeys]);
   return { ...earlier, description: later.description, changes: [change], dependencyKeys };
 }

@@ -11,7 +11,7 @@ describe('shareEqualValues', () => {
     expect(second.readerIds).toBe(first.readerIds);
   });
 
-  it('keeps arrays that only end alike', () => {
+  it('keeps arrays that share only their last item', () => {
     const records = [{ to: ['amir', 'dana'] }, { to: ['priya', 'dana'] }, { to: ['dana'] }];
 
     shareEqualValues(records);

@@ -1,4 +1,4 @@
-import { splitIntoBatches } from '@waxwing/core/arrays';
+import { groupBy, splitIntoBatches } from '@waxwing/core/arrays';
 import { revocationSchema, type Revocation, type SyncedRecord } from '@waxwing/core/sync/document';
 import { isInFuture } from '@waxwing/core/sync/mergeFields';
 import type { z } from 'zod';
@@ -47,13 +47,7 @@ export interface SyncEngine {
 function groupByCollection<Entry extends { collection: string }>(
   entries: readonly Entry[],
 ): Map<string, Entry[]> {
-  const groups = new Map<string, Entry[]>();
-  for (const entry of entries) {
-    const group = groups.get(entry.collection) ?? [];
-    group.push(entry);
-    groups.set(entry.collection, group);
-  }
-  return groups;
+  return groupBy(entries, ({ collection }) => collection);
 }
 
 export function createSyncEngine(context: SyncContext): SyncEngine {

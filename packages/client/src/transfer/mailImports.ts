@@ -13,6 +13,7 @@ import type { BlobsFeature } from '../blobs/blobsFeature';
 import { removePickerCopy } from '../blobs/uploadSteps';
 import type { LocalFile } from '../services';
 import type { SessionContext } from '../sessionContext';
+import { toActionOptions } from '../sync/actionOptions';
 import type { Collection } from '../sync/collection';
 
 export interface MailImports {
@@ -99,7 +100,7 @@ export function createMailImports(context: SessionContext & { blobs: BlobsFeatur
       );
       await enqueueFileImport(
         { importId: change.id, fileName, folderName: folderName.slice(0, MAX_SOURCE_NAME_LENGTH), blob },
-        { description: change.description, changes: [change] },
+        toActionOptions(change),
       );
       return change.id;
     },

@@ -82,7 +82,7 @@ export function createSnippet(html: string): string {
     .join('');
 }
 
-export function hasRemoteImages(html: string): boolean {
+export function containsRemoteImage(html: string): boolean {
   return /<img src="http/i.test(html);
 }
 

@@ -66,7 +66,7 @@ describe('sanitizeMailHtml', () => {
     expect([sanitized.includes('a.example'), countTrackers(sanitized)]).toEqual([false, 1]);
   });
 
-  it('does not take a thin border for a tracking pixel', () => {
+  it('does not treat a thin border as a tracking pixel', () => {
     expect(
       countTrackers(
         sanitizeMailHtml('<img src="https://a.example/a.png" style="border-width:0;line-height:0">'),

@@ -1,10 +1,10 @@
 import { getLocalPart } from '@waxwing/core/emailAddress';
-import type { ParsedMail } from '../inbound/parseMail';
+import type { MimeMessage } from '../inbound/parseMimeMessage';
 
 const AUTOMATIC_LOCAL_PART =
   /^(mailer-daemon|postmaster|listserv|majordomo)$|^owner-|-(request|owner)$|(^|[-._+])(bounces?|(no|do[-._]?not)[-._]?reply)($|[-._+=])/i;
 
-function isAutomaticHeader({ key, value }: ParsedMail['headers'][number]): boolean {
+function isAutomaticHeader({ key, value }: MimeMessage['headers'][number]): boolean {
   switch (key) {
     case 'auto-submitted':
       return !/^\s*no\b/i.test(value);
@@ -22,7 +22,7 @@ function isAutomaticHeader({ key, value }: ParsedMail['headers'][number]): boole
 /** RFC 3834, section 2: bounces, lists and other programs' mail get no automatic reply. */
 export function isAutomaticMail(
   envelopeSender: string,
-  { fromAddr, headers }: Pick<ParsedMail, 'fromAddr' | 'headers'>,
+  { fromAddr, headers }: Pick<MimeMessage, 'fromAddr' | 'headers'>,
 ): boolean {
   return (
     envelopeSender === '' ||

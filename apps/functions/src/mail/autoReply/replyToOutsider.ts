@@ -2,13 +2,13 @@ import { isValidAddress } from '@waxwing/core/emailAddress';
 import type { MailFolder } from '@waxwing/core/mail/schema';
 import type { MemberReference } from '../../feature';
 import type { ServerServices } from '../../services/serverServices';
-import type { ParsedMail } from '../inbound/parseMail';
+import type { MimeMessage } from '../inbound/parseMimeMessage';
 import { sendMailAsMember } from '../outbound/sendAsMember';
 import { isAutomaticMail } from './isAutomaticMail';
 import { sendAutoReply } from './sendAutoReply';
 
 interface InboundMessage {
-  parsed: ParsedMail;
+  parsed: MimeMessage;
   envelopeSender: string;
   deliveredTo: string;
   folder: MailFolder;

@@ -22,7 +22,7 @@ const NO_POLICY: MailAuthentication = {
 
 const FAILED: MailAuthentication = { ...NO_POLICY, authVerdict: 'fail' };
 
-/** Checks SPF, DKIM and DMARC itself; an Authentication-Results header in the message counts for nothing. */
+/** Checks SPF, DKIM and DMARC itself; an Authentication-Results header in the message is ignored. */
 export async function authenticateMail(
   { dnsResolver, config }: Pick<ServerServices, 'dnsResolver' | 'config'>,
   raw: Buffer,

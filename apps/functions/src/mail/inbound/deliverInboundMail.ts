@@ -11,7 +11,7 @@ import { authenticateMail, type MailAuthentication } from './authenticateMail';
 import { checkSender } from './checkSender';
 import { InboundRefusal } from './inboundRefusal';
 import { ingestMail, type Mailbox } from './ingestMail';
-import { parseMail, type ParsedMail } from './parseMail';
+import { parseMimeMessage, type MimeMessage } from './parseMimeMessage';
 import type { RecipientRoute } from './routeRecipient';
 
 const MAX_QUOTA_RATIO = 1.1;
@@ -19,7 +19,7 @@ const MAX_QUOTA_RATIO = 1.1;
 const MIN_SPAM_SCORE = 6;
 
 interface CheckedMail {
-  parsed: ParsedMail;
+  parsed: MimeMessage;
   authentication: MailAuthentication;
   envelope: InboundEnvelope;
 }
@@ -91,7 +91,7 @@ export async function deliverInboundMail(
 ): Promise<void> {
   const { firestore } = services;
   await assertWithinQuota(firestore, workspaceId);
-  const parsed = await parseMail(raw);
+  const parsed = await parseMimeMessage(raw);
   const authentication = await authenticateMail(services, raw, envelope, parsed.fromAddr);
   const mail = { parsed, authentication, envelope };
 

@@ -15,7 +15,7 @@ import type { ServerServices } from '../../services/serverServices';
 import { encryptMail } from '../encryptMail';
 import { getMessageId, getMessageReference, storeMessage, type MessageFields } from '../mailbox';
 import { notifyNewMail } from '../notifyNewMail';
-import type { ParsedMail } from './parseMail';
+import type { MimeMessage } from './parseMimeMessage';
 
 export interface Mailbox extends MemberReference {
   publicKey: PublicKey;
@@ -41,7 +41,7 @@ function getDefaultName(mime: string): string {
 }
 
 async function storeAttachments(
-  { attachments }: ParsedMail,
+  { attachments }: MimeMessage,
   storeBytes: StoreBytes,
 ): Promise<MailAttachment[]> {
   const stored: MailAttachment[] = [];
@@ -59,7 +59,7 @@ async function toStoredBody(body: MailBody, storeBytes: StoreBytes): Promise<Sto
 }
 
 function getDefaultFields(
-  { fromAddr, fromName, to, cc, subject, providerMessageId }: ParsedMail,
+  { fromAddr, fromName, to, cc, subject, providerMessageId }: MimeMessage,
   now: number,
 ): MessageFields {
   return {
@@ -85,13 +85,13 @@ function getDefaultFields(
 }
 
 /**
- * Encrypts the result of `parseMail` to one member and stores it. `isNew` is false for a message that the
+ * Encrypts the result of `parseMimeMessage` to one member and stores it. `isNew` is false for a message that the
  * mailbox already had. Throws `storage-full`.
  */
 export async function ingestMail(
   services: ServerServices,
   mailbox: Mailbox,
-  parsed: ParsedMail,
+  parsed: MimeMessage,
   options: IngestOptions,
 ): Promise<{ messageId: string; isNew: boolean }> {
   const { memberId, publicKey } = mailbox;

@@ -5,7 +5,7 @@ import { findPhishWarning } from './lookAlike';
 
 const DOMAIN = 'alder.example';
 const DANA = { name: 'Dana Whitfield', emails: [`dana@${DOMAIN}`], memberId: 'dana', contactId: null };
-const KNOWLEDGE = { workspaceDomains: [DOMAIN], people: [DANA] };
+const IDENTITIES = { workspaceDomains: [DOMAIN], people: [DANA] };
 
 const headerArbitrary = buildTextArbitrary(
   [
@@ -40,7 +40,7 @@ it('returns null or a warning for any sender', () => {
   fc.assert(
     fc.property(senderArbitrary, (sender) => {
       expect([undefined, 'name', 'domain', 'ownDomain', 'addressInName']).toContain(
-        findPhishWarning(sender, KNOWLEDGE)?.kind,
+        findPhishWarning(sender, IDENTITIES)?.kind,
       );
     }),
     PROPERTY_OPTIONS,
@@ -63,7 +63,7 @@ it("warns of every domain that is one character away from the workspace's", () =
   fc.assert(
     fc.property(domainArbitrary, (domain) => {
       const sender = { fromAddr: `billing@${domain}`, fromName: '', isAuthenticated: true };
-      expect(findPhishWarning(sender, KNOWLEDGE)?.kind).toBe('domain');
+      expect(findPhishWarning(sender, IDENTITIES)?.kind).toBe('domain');
     }),
     PROPERTY_OPTIONS,
   );
@@ -80,7 +80,7 @@ it("warns of a member's name from outside, whatever its case and invisible chara
   fc.assert(
     fc.property(nameArbitrary, (fromName) => {
       const sender = { fromAddr: 'dana@outside.example', fromName, isAuthenticated: true };
-      expect(findPhishWarning(sender, KNOWLEDGE)?.kind).toBe('name');
+      expect(findPhishWarning(sender, IDENTITIES)?.kind).toBe('name');
     }),
     PROPERTY_OPTIONS,
   );

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { findPhishWarning, type Sender } from './lookAlike';
 
-const KNOWLEDGE = {
+const IDENTITIES = {
   workspaceDomains: ['alder.example'],
   people: [
     { name: 'Dana Whitfield', emails: ['dana@alder.example'], memberId: 'dana', contactId: null },
@@ -18,7 +18,7 @@ const KNOWLEDGE = {
 function findWarning(sender: Partial<Sender>): ReturnType<typeof findPhishWarning> {
   return findPhishWarning(
     { fromAddr: 'someone@other.example', fromName: '', isAuthenticated: true, ...sender },
-    KNOWLEDGE,
+    IDENTITIES,
   );
 }
 
@@ -47,7 +47,7 @@ describe('findPhishWarning', () => {
     const people = [{ name, emails: ['member@alder.example'], memberId: 'member', contactId: null }];
     const sender = { fromAddr: 'someone@other.example', fromName, isAuthenticated: true };
 
-    expect(findPhishWarning(sender, { ...KNOWLEDGE, people })).toMatchObject({ kind: 'name' });
+    expect(findPhishWarning(sender, { ...IDENTITIES, people })).toMatchObject({ kind: 'name' });
   });
 
   it('flags a contact’s name at another domain', () => {

@@ -1,4 +1,5 @@
 import { domainToASCII, domainToUnicode } from 'node:url';
+import { removeDuplicates } from '@waxwing/core/arrays';
 import { getAddressDomain } from '@waxwing/core/emailAddress';
 import { getNameKey, getSkeleton } from '@waxwing/core/mail/nameKey';
 import { diffTexts } from '@waxwing/core/mail/textDifference';
@@ -17,7 +18,7 @@ export interface Sender {
   isAuthenticated: boolean;
 }
 
-export interface RecipientKnowledge {
+export interface KnownIdentities {
   workspaceDomains: string[];
   /** The members, then the contacts. Those who match the sender by neither name nor address can be left out. */
   people: KnownPerson[];
@@ -32,7 +33,7 @@ export function getSenderNameKeys(fromName: string): string[] {
   const bareName = fromName.replace(ADDRESS_IN_NAME, '').replace(/[([].*|\s[-–|]\s.*/, '');
   // A single word before a comma is a surname, and the rest is not a title.
   const untitledName = /^([^,\s]+ [^,]+),/.exec(bareName)?.[1] ?? bareName;
-  return [...new Set([fromName, bareName, untitledName].map(getNameKey))].filter(Boolean);
+  return removeDuplicates([fromName, bareName, untitledName].map(getNameKey)).filter(Boolean);
 }
 
 function getAddressInName(fromName: string): string | undefined {
@@ -46,7 +47,7 @@ function replaceDomain(address: string, domain: string): string {
 /** Every address whose owner `findPhishWarning` looks up for this sender. */
 export function getRelatedAddresses({ fromAddr, fromName }: Sender, workspaceDomains: string[]): string[] {
   const imitatedAddresses = workspaceDomains.map((domain) => replaceDomain(fromAddr, domain));
-  return [...new Set([fromAddr, ...imitatedAddresses, getAddressInName(fromName) ?? fromAddr])];
+  return removeDuplicates([fromAddr, ...imitatedAddresses, getAddressInName(fromName) ?? fromAddr]);
 }
 
 function hasSwappedLetters(first: string, second: string): boolean {
@@ -96,25 +97,29 @@ function findNamesakes({ fromName }: Sender, people: KnownPerson[]): KnownPerson
   });
 }
 
-function describePerson(kind: PhishWarning['kind'], person: KnownPerson, address?: string): PhishWarning {
+function buildPersonWarning(kind: PhishWarning['kind'], person: KnownPerson, address?: string): PhishWarning {
   const { name, emails, memberId, contactId } = person;
   return { kind, expectedName: name, expectedAddress: address ?? emails[0] ?? '', memberId, contactId };
 }
 
-function describeAddress(kind: PhishWarning['kind'], address: string, people: KnownPerson[]): PhishWarning {
+function buildAddressWarning(
+  kind: PhishWarning['kind'],
+  address: string,
+  people: KnownPerson[],
+): PhishWarning {
   const person = people.find(({ emails }) => emails.includes(address));
-  if (person) return describePerson(kind, person, address);
+  if (person) return buildPersonWarning(kind, person, address);
   return { kind, expectedName: null, expectedAddress: address, memberId: null, contactId: null };
 }
 
 /** Returns why the sender looks like someone they are not, or null. */
 export function findPhishWarning(
   sender: Sender,
-  { workspaceDomains, people }: RecipientKnowledge,
+  { workspaceDomains, people }: KnownIdentities,
 ): PhishWarning | null {
   const { fromAddr, fromName, isAuthenticated } = sender;
   if (workspaceDomains.some((domain) => isAtDomain(fromAddr, domain))) {
-    return isAuthenticated ? null : describeAddress('ownDomain', fromAddr, people);
+    return isAuthenticated ? null : buildAddressWarning('ownDomain', fromAddr, people);
   }
   if (isAuthenticated && people.some(({ emails }) => emails.includes(fromAddr))) return null;
 
@@ -124,17 +129,17 @@ export function findPhishWarning(
   );
   if (namesakes[0] && !isNamesakesDomain) {
     const contactId = namesakes.find((person) => person.contactId !== null)?.contactId ?? null;
-    return { ...describePerson('name', namesakes[0]), contactId };
+    return { ...buildPersonWarning('name', namesakes[0]), contactId };
   }
 
   const imitatedDomain = workspaceDomains.find((domain) => resemblesDomain(fromAddr, domain));
   if (imitatedDomain !== undefined) {
-    return describeAddress('domain', replaceDomain(fromAddr, imitatedDomain), people);
+    return buildAddressWarning('domain', replaceDomain(fromAddr, imitatedDomain), people);
   }
 
   const hiddenAddress = getAddressInName(fromName);
   if (hiddenAddress !== undefined && !isAtDomain(fromAddr, getAddressDomain(hiddenAddress))) {
-    return describeAddress('addressInName', hiddenAddress, people);
+    return buildAddressWarning('addressInName', hiddenAddress, people);
   }
   return null;
 }

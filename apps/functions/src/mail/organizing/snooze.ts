@@ -1,7 +1,6 @@
-import { AppError } from '@waxwing/core/errors';
 import { idSchema } from '@waxwing/core/ids';
-import { limits } from '@waxwing/core/limits';
 import { mailDocumentSchema } from '@waxwing/core/mail/schema';
+import { assertSchedulable } from '@waxwing/core/mail/sendLimits';
 import { getSnoozeEndings, type SnoozedMessage } from '@waxwing/core/mail/snooze';
 import type { Timestamp } from 'firebase-admin/firestore';
 import { z } from 'zod';
@@ -44,8 +43,7 @@ export const endSnoozesJob = defineJob(
 
 export async function endSnoozes(services: ServerServices, memberId: string, endAt: number): Promise<void> {
   const now = services.clock.now();
-  if (endAt > now + limits.scheduledSendMs)
-    throw new AppError('mail-schedule-too-far', `endAt ${endAt} is more than 30 days ahead`);
+  assertSchedulable(endAt, now);
   if (endAt <= now) await endDueSnoozes(services, memberId, now);
   else await endSnoozesJob.schedule(services, { memberId, endAt }, endAt);
 }

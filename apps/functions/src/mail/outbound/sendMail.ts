@@ -1,9 +1,13 @@
 import { removeDuplicates } from '@waxwing/core/arrays';
 import { getAddressDomain } from '@waxwing/core/emailAddress';
 import { AppError } from '@waxwing/core/errors';
-import { limits } from '@waxwing/core/limits';
 import type { SendMailInput } from '@waxwing/core/mail/operations';
 import { getMessagePath, mailDocumentSchema, type MailDocument } from '@waxwing/core/mail/schema';
+import {
+  assertAttachmentBytes,
+  assertRecipientCount,
+  assertSchedulable,
+} from '@waxwing/core/mail/sendLimits';
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import { getBlobDocumentReference, parseBlobDocument } from '../../blobs/blobDocuments';
 import { addBlobHolders } from '../../blobs/holders';
@@ -34,14 +38,7 @@ function getAddresses(message: MailDocument, { envelope }: SendMailInput): strin
   if (message.status === 'failed')
     return removeDuplicates(message.failedRecipients.map(({ address }) => address));
   const addresses = removeDuplicates([...envelope.to, ...envelope.cc, ...envelope.bcc]);
-  if (addresses.length === 0)
-    throw new AppError('mail-no-recipients', `messageId ${message.id} has no recipient`);
-  if (addresses.length > limits.recipientsPerMessage) {
-    throw new AppError(
-      'mail-too-many-recipients',
-      `messageId ${message.id} has ${addresses.length} recipients`,
-    );
-  }
+  assertRecipientCount(addresses.length);
   return addresses;
 }
 
@@ -89,12 +86,7 @@ async function assertBlobsFit(
     }
     totalBytes += blob.sizeBytes;
   }
-  if (totalBytes > limits.attachmentBytesPerMessage) {
-    throw new AppError(
-      'mail-attachments-too-large',
-      `The blobs of messageId ${messageId} have ${totalBytes} bytes`,
-    );
-  }
+  assertAttachmentBytes(totalBytes);
 }
 
 async function buildEntry(
@@ -105,9 +97,7 @@ async function buildEntry(
   const { services, caller } = context;
   const { messageId, sendId, sendAt, summary, body, attachmentBlobIds, bodyBlobId } = input;
   const { to, cc, subject, references } = input.envelope;
-  if (sendAt > services.clock.now() + limits.scheduledSendMs) {
-    throw new AppError('mail-schedule-too-far', `sendAt ${sendAt} is more than 30 days ahead`);
-  }
+  assertSchedulable(sendAt, services.clock.now());
   const bodyBlobIds = bodyBlobId === null ? [] : [bodyBlobId];
   await assertBlobsFit(context, messageId, attachmentBlobIds);
   await assertBlobsFit(context, messageId, bodyBlobIds);

@@ -1,6 +1,6 @@
 import { EXPORT_STATE_HEADER, exportStateSchema, type ExportState } from '@waxwing/core/transfer/exportState';
 import { decodeWords } from 'postal-mime';
-import { getFiling, type MessageState } from '../filing';
+import { getSourceFiling, type MessageState } from '../filing';
 import { findHeader } from '../headerFields';
 
 const MOZILLA_FLAGS = { read: 0x1, starred: 0x4, expunged: 0x8 };
@@ -20,7 +20,7 @@ function parseGmailLabels(value: string): string[] {
 function readGmailState(value: string): MessageState {
   const labels = parseGmailLabels(value);
   return {
-    ...getFiling(labels.filter((label) => !GMAIL_STATE_LABEL.test(label))),
+    ...getSourceFiling(labels.filter((label) => !GMAIL_STATE_LABEL.test(label))),
     read: !labels.includes('Unread'),
     starred: labels.includes('Starred'),
     isDeleted: false,
@@ -30,7 +30,7 @@ function readGmailState(value: string): MessageState {
 function readMozillaState(value: string, folderName: string): MessageState {
   const flags = Number.parseInt(value, 16);
   return {
-    ...getFiling([folderName]),
+    ...getSourceFiling([folderName]),
     read: (flags & MOZILLA_FLAGS.read) !== 0,
     starred: (flags & MOZILLA_FLAGS.starred) !== 0,
     isDeleted: (flags & MOZILLA_FLAGS.expunged) !== 0,
@@ -43,7 +43,7 @@ function readUnixState(headerBlock: string, folderName: string): MessageState {
   // A draft was never delivered, so this keeps a sender from writing one.
   const hasDraftFlag = extendedStatus.includes('T') && findHeader(headerBlock, 'received') === undefined;
   return {
-    ...getFiling(extendedStatus.includes('D') ? [folderName, 'Trash'] : [folderName], { hasDraftFlag }),
+    ...getSourceFiling(extendedStatus.includes('D') ? [folderName, 'Trash'] : [folderName], { hasDraftFlag }),
     read: findHeader(headerBlock, 'status')?.includes('R') ?? true,
     starred: extendedStatus.includes('F'),
     isDeleted: false,

@@ -1,7 +1,7 @@
 import type { ImapAccount } from '@waxwing/core/transfer/schema';
 import type { ImapFolder, ImapMessage } from '../../services/imapConnector';
 import type { ServerServices } from '../../services/serverServices';
-import { getFiling } from '../filing';
+import { getSourceFiling } from '../filing';
 import type { SourceEntry, SourceMessage } from '../source';
 import { connectToAccount } from './connectToAccount';
 
@@ -59,7 +59,7 @@ function toSourceMessage(
 ): SourceMessage {
   const hasDraftFlag = [...flags, ...labels].includes('\\Draft');
   const state = {
-    ...getFiling([folderName, ...getLabelNames(labels)], { hasDraftFlag }),
+    ...getSourceFiling([folderName, ...getLabelNames(labels)], { hasDraftFlag }),
     read: flags.includes('\\Seen'),
     starred: flags.includes('\\Flagged'),
     isDeleted: flags.includes('\\Deleted'),

@@ -1,5 +1,5 @@
 import { getListedAttachments } from '@waxwing/core/mail/body';
-import { countTrackers, hasFoldableQuote, hasRemoteImages } from '@waxwing/core/mail/mailHtml';
+import { countTrackers, hasFoldableQuote, containsRemoteImage } from '@waxwing/core/mail/mailHtml';
 import type { MailBody, MailMessage } from '@waxwing/core/mail/schema';
 import { isForwardSubject } from '@waxwing/core/mail/threading';
 import { Banner, Chip, Row, Stack, Tag, themes, useFontScale, useTheme, useToast } from '@waxwing/ui';
@@ -60,7 +60,7 @@ export function MessageBody({ message, body }: MessageBodyProps): ReactElement {
   const traits = useMemo(
     () => ({
       hasQuote: !isForwardSubject(message.subject) && hasFoldableQuote(bodyHtml),
-      hasRemoteImages: hasRemoteImages(bodyHtml),
+      containsRemoteImage: containsRemoteImage(bodyHtml),
       hasOwnColors: hasOwnColors(bodyHtml),
       trackerCount: countTrackers(bodyHtml),
     }),
@@ -98,7 +98,7 @@ export function MessageBody({ message, body }: MessageBodyProps): ReactElement {
 
   return (
     <Stack gap="md">
-      {traits.hasRemoteImages && !remoteImages.areAllowed && (
+      {traits.containsRemoteImage && !remoteImages.areAllowed && (
         <Banner
           icon={ImageOff}
           message="Remote images are hidden"

@@ -14,7 +14,7 @@ import ReplyAll from 'lucide-react-native/icons/reply-all';
 import User from 'lucide-react-native/icons/user';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { hasRemoteImages } from '@waxwing/core/mail/mailHtml';
+import { containsRemoteImage } from '@waxwing/core/mail/mailHtml';
 import { useRunAction } from '../../../hooks/useRunAction';
 import { useServices } from '../../../hooks/useServices';
 import { useSession } from '../../../hooks/useSession';
@@ -124,7 +124,7 @@ export function useMessageActions(message: MailMessage): MessageActions {
   }
 
   function getImageActions(body: MailBody | null): SheetAction[] {
-    if (!body || !hasRemoteImages(body.bodyHtml) || !isSenderTrusted(message)) return [];
+    if (!body || !containsRemoteImage(body.bodyHtml) || !isSenderTrusted(message)) return [];
     const isAllowed = mail.senders.imageSenders.getGroup(fromAddr).length > 0;
     return [
       {

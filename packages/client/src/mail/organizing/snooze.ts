@@ -1,6 +1,6 @@
-import { AppError } from '@waxwing/core/errors';
-import { limits, SECOND_MS } from '@waxwing/core/limits';
+import { SECOND_MS } from '@waxwing/core/limits';
 import type { MailMessage } from '@waxwing/core/mail/schema';
+import { assertSchedulable } from '@waxwing/core/mail/sendLimits';
 import { getSnoozeEndings } from '@waxwing/core/mail/snooze';
 import { z } from 'zod';
 import type { Collection } from '../../sync/collection';
@@ -48,8 +48,7 @@ export function createSnooze(
   }
 
   async function snoozeThreads(selection: ThreadSelection, snoozedUntil: number): Promise<MoveResult> {
-    if (snoozedUntil > connection.getServerTime() + limits.scheduledSendMs)
-      throw new AppError('mail-schedule-too-far', `snoozedUntil ${snoozedUntil} is more than 30 days ahead`);
+    assertSchedulable(snoozedUntil, connection.getServerTime());
     const { editedCount, undo } = await editThreads(selection, 'folder', {
       isTarget: ({ status }) => status === 'received',
       apply: (targets) => snoozeMessages(targets, snoozedUntil),

@@ -2,8 +2,7 @@ import { encodeUtf8 } from '@waxwing/core/encoding';
 import { AppError } from '@waxwing/core/errors';
 import type { SyncedRecord } from '@waxwing/core/sync/document';
 import { serializeTasksCsv } from '@waxwing/core/transfer/tasksCsv';
-import { waitForState, yieldToEventLoop, type ProgressOptions } from '../../async';
-import { assertNotCancelled } from '../../blobs/cancellation';
+import { assertNotCancelled, waitForMacrotask, waitForState, type ProgressOptions } from '../../async';
 import type { LocalFile } from '../../services';
 import type { Collection } from '../../sync/collection';
 import { exportChats } from './exportChats';
@@ -22,7 +21,7 @@ export interface DataExport {
   files: LocalFile[];
   /** Messages and attachments that could not be read. */
   omittedCount: number;
-  /** Call it once the files are handed over. What remains is deleted at the next start. */
+  /** Call it once the share sheet has closed. What remains is deleted at the next start. */
   remove(): Promise<void>;
 }
 
@@ -122,7 +121,7 @@ export async function exportData(
       assertNotCancelled(signal);
       if (clock.now() < yieldAt) return;
       onProgress?.((exportedCount + progress * recordCount) / totalCount);
-      await yieldToEventLoop();
+      await waitForMacrotask();
       yieldAt = clock.now() + YIELD_INTERVAL_MS;
     },
     reportOmission() {

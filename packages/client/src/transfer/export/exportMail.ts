@@ -27,7 +27,7 @@ async function readMail(
   return { message: { ...message, fromAddr }, body, attachments, labels };
 }
 
-/** Oldest first, so that an import meets each thread's root before its replies. Holds one message at a time. */
+/** Oldest first, so that an import reads each thread's root before its replies. Holds one message at a time. */
 export async function exportMail(context: ExportContext, output: ExportOutput): Promise<void> {
   const messages = context.mail.messages
     .getAll()

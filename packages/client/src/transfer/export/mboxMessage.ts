@@ -27,7 +27,7 @@ const GMAIL_FOLDER_NAMES: Record<ExportState['folder'], string> = {
   spam: 'Spam',
   trash: 'Trash',
 };
-/** MIME does not allow base64 for the first two. A parser takes a calendar for an invitation, and rewrites it. */
+/** MIME does not allow base64 for the first two. A parser treats a calendar as an invitation, and rewrites it. */
 const RESERVED_TYPE = /^(message\/|multipart\/|text\/calendar$|application\/ics$)/i;
 
 export interface ExportedAttachment extends Omit<MailAttachment, 'blob'> {

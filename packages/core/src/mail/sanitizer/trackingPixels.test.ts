@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { countTrackers, hasRemoteImages } from '../mailHtml';
+import { countTrackers, containsRemoteImage } from '../mailHtml';
 import { sanitizeMailHtml } from '../sanitizeMailHtml';
 
 const IMAGE = '<img src="https://a.example/a.png" width="300">';
@@ -9,7 +9,7 @@ function buildStyledImage(style: string): string {
 }
 
 function isImageKept(html: string): boolean {
-  return hasRemoteImages(sanitizeMailHtml(html));
+  return containsRemoteImage(sanitizeMailHtml(html));
 }
 
 describe('a remote image is removed', () => {

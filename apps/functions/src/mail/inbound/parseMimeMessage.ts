@@ -19,6 +19,7 @@ const MAX_CALENDAR_BYTES = 1 * MB;
 /** Larger than any body that a phone can show. The source is attached, so nothing is lost. */
 const MAX_BODY_LENGTH = 5 * MB;
 const LIMIT_ERROR_CODES = ['EMAXPARTCOUNT', 'EMAXNESTINGDEPTH'];
+export const MIME_TYPE = /^[\w.+-]{1,60}\/[\w.+-]{1,120}$/;
 const CALENDAR_MIME_TYPES = ['text/calendar', 'application/ics'];
 /** What a web view can show as an image. It detects the format of `application/octet-stream` itself. */
 const INLINE_MIME_TYPE = /^(image\/(png|x-png|p?jpe?g|gif|webp|bmp|svg\+xml)|application\/octet-stream)$/;
@@ -33,7 +34,7 @@ export interface ParsedAttachment {
   content: Uint8Array;
 }
 
-export interface ParsedMail {
+export interface MimeMessage {
   /** Equal for two deliveries of one message, whatever trace headers each route added. */
   fingerprint: string;
   /** The Message-ID, or a stand-in derived from the fingerprint. */
@@ -52,7 +53,7 @@ export interface ParsedMail {
   attachments: ParsedAttachment[];
 }
 
-async function parseMime(raw: Uint8Array): Promise<Email | null> {
+async function parseMimeParts(raw: Uint8Array): Promise<Email | null> {
   try {
     return await PostalMime.parse(raw, {
       forceRfc822Attachments: true,
@@ -96,7 +97,7 @@ async function renderAttachedMessages({ attachments }: Email): Promise<string> {
   for (const content of contents
     .filter(({ length }) => length <= 512 * KB)
     .slice(0, MAX_SHOWN_MESSAGE_COUNT)) {
-    const email = await parseMime(content);
+    const email = await parseMimeParts(content);
     if (email === null) continue;
     const heading = `Attached message from ${email.from?.address ?? 'an unknown sender'}: ${email.subject ?? ''}`;
     html += `<blockquote><p><b>${escapeHtml(toHeaderText(heading))}</b></p>${renderBody(email)}</blockquote>`;
@@ -146,9 +147,7 @@ function parseAttachments({ attachments }: Email, bodyHtml: string): ParsedAttac
       const contentId = attachment.contentId?.replace(/^<|>$/g, '') ?? '';
       return {
         name: getFileName(attachment),
-        mime: /^[\w.+-]{1,60}\/[\w.+-]{1,120}$/.test(attachment.mimeType)
-          ? attachment.mimeType
-          : 'application/octet-stream',
+        mime: MIME_TYPE.test(attachment.mimeType) ? attachment.mimeType : 'application/octet-stream',
         contentId:
           shownContentIds.has(contentId) && INLINE_MIME_TYPE.test(attachment.mimeType) ? contentId : null,
         content: getContent(attachment),
@@ -192,8 +191,8 @@ function createFingerprint(email: Email, raw: Buffer): string {
  * Parses and sanitizes a message. One that cannot be parsed comes back with its source attached.
  * Throws `InboundRefusal` past the limits on MIME parts and depth.
  */
-export async function parseMail(raw: Buffer): Promise<ParsedMail> {
-  const email = (await parseMime(convertHeadersToUtf8(raw))) ?? {
+export async function parseMimeMessage(raw: Buffer): Promise<MimeMessage> {
+  const email = (await parseMimeParts(convertHeadersToUtf8(raw))) ?? {
     headers: [],
     headerLines: [],
     attachments: [],

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { parseMail } from './parseMail';
+import { parseMimeMessage } from './parseMimeMessage';
 
 function buildMessage(headers: string[], body: string): Buffer {
   return Buffer.from(['From: amir@khan.example', ...headers, '', body].join('\r\n'), 'latin1');
@@ -10,7 +10,7 @@ function buildMultipart(partCount: number): Buffer {
   return buildMessage(['Content-Type: multipart/mixed; boundary=b'], `${part.repeat(partCount)}--b--`);
 }
 
-describe('parseMail', () => {
+describe('parseMimeMessage', () => {
   it.each([
     ['bytes that are not mail', Buffer.from([0, 1, 2, 255])],
     [
@@ -24,7 +24,7 @@ describe('parseMail', () => {
     ],
     ['more than 100 attachments', buildMultipart(101)],
   ])('attaches the source of %s', async (_name, raw) => {
-    const { attachments } = await parseMail(raw);
+    const { attachments } = await parseMimeMessage(raw);
 
     expect(attachments.map(({ name, content }) => [name, content.length])).toEqual([
       ['Original message.eml', raw.length],
@@ -34,7 +34,7 @@ describe('parseMail', () => {
   it('attaches no source to HTML with 2,000 sibling elements', async () => {
     const raw = buildMessage(['Content-Type: text/html'], '<p>Hi<br><img alt=Logo>'.repeat(2000));
 
-    expect((await parseMail(raw)).attachments).toEqual([]);
+    expect((await parseMimeMessage(raw)).attachments).toEqual([]);
   });
 
   it('shows the text when the HTML alternative is empty', async () => {
@@ -43,7 +43,7 @@ describe('parseMail', () => {
       '--b\r\nContent-Type: text/plain\r\n\r\nThe code is 42\r\n--b\r\nContent-Type: text/html\r\n\r\n<html> </html>\r\n--b--',
     );
 
-    expect((await parseMail(raw)).body.bodyHtml).toContain('The code is 42');
+    expect((await parseMimeMessage(raw)).body.bodyHtml).toContain('The code is 42');
   });
 
   it('lists a PDF that the body refers to as an image', async () => {
@@ -52,11 +52,13 @@ describe('parseMail', () => {
       '--b\r\nContent-Type: text/html\r\n\r\n<img src="cid:scan">\r\n--b\r\nContent-Type: application/pdf\r\nContent-ID: <scan>\r\n\r\nA\r\n--b--',
     );
 
-    expect((await parseMail(raw)).attachments).toMatchObject([{ mime: 'application/pdf', contentId: null }]);
+    expect((await parseMimeMessage(raw)).attachments).toMatchObject([
+      { mime: 'application/pdf', contentId: null },
+    ]);
   });
 
   it('refuses more than 1,000 parts', async () => {
-    await expect(parseMail(buildMultipart(1001))).rejects.toMatchObject({ status: 413 });
+    await expect(parseMimeMessage(buildMultipart(1001))).rejects.toMatchObject({ status: 413 });
   });
 
   it('refuses parts nested deeper than 50', async () => {
@@ -66,13 +68,13 @@ describe('parseMail', () => {
     );
     const raw = buildMessage(['Content-Type: multipart/mixed; boundary=b0'], levels.join(''));
 
-    await expect(parseMail(raw)).rejects.toMatchObject({ status: 413 });
+    await expect(parseMimeMessage(raw)).rejects.toMatchObject({ status: 413 });
   });
 
   it('decodes an unencoded subject with the body’s charset', async () => {
     const raw = buildMessage(['Subject: \xc4\xe0', 'Content-Type: text/plain; charset=windows-1251'], 'Hi');
 
-    expect((await parseMail(raw)).subject).toBe('Да');
+    expect((await parseMimeMessage(raw)).subject).toBe('Да');
   });
 
   it('removes a direction override from a file name', async () => {
@@ -81,7 +83,7 @@ describe('parseMail', () => {
       'A',
     );
 
-    expect((await parseMail(raw)).attachments[0]?.name).toBe('invoicefdp.exe');
+    expect((await parseMimeMessage(raw)).attachments[0]?.name).toBe('invoicefdp.exe');
   });
 
   it('reads a one-click unsubscribe URL', async () => {
@@ -90,7 +92,7 @@ describe('parseMail', () => {
       'List-Unsubscribe-Post: List-Unsubscribe=One-Click',
     ];
 
-    expect((await parseMail(buildMessage(headers, 'Hi'))).body.unsubscribe).toEqual({
+    expect((await parseMimeMessage(buildMessage(headers, 'Hi'))).body.unsubscribe).toEqual({
       webUrl: 'https://x.example/u',
       mailtoUrl: 'mailto:leave@x.example',
       isOneClick: true,
@@ -100,7 +102,7 @@ describe('parseMail', () => {
   it('gives two routes of one message the same fingerprint', async () => {
     const [first, second] = await Promise.all(
       ['mx1', 'mx2'].map((host) =>
-        parseMail(buildMessage([`Received: by ${host}`, 'Message-ID: <a@x>'], 'Hi')),
+        parseMimeMessage(buildMessage([`Received: by ${host}`, 'Message-ID: <a@x>'], 'Hi')),
       ),
     );
 
@@ -109,7 +111,7 @@ describe('parseMail', () => {
 
   it('gives another text under the same Message-ID another fingerprint', async () => {
     const [first, second] = await Promise.all(
-      ['Hi', 'Bye'].map((text) => parseMail(buildMessage(['Message-ID: <a@x>'], text))),
+      ['Hi', 'Bye'].map((text) => parseMimeMessage(buildMessage(['Message-ID: <a@x>'], text))),
     );
 
     expect(first?.fingerprint).not.toBe(second?.fingerprint);
