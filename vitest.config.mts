@@ -11,7 +11,7 @@ const serverTestOptions = {
   retry: process.env.CI ? 2 : 0,
   testTimeout: 120_000,
   hookTimeout: 120_000,
-  expect: { poll: { timeout: 20_000, interval: 15 } },
+  expect: { poll: { timeout: 20_000, interval: 50 } },
 };
 
 export default defineConfig({
@@ -35,6 +35,8 @@ export default defineConfig({
           setupFiles: 'dev/testing/reduceScryptCost.ts',
           // Loading the Firebase SDKs takes seconds, so a worker keeps its modules between files.
           isolate: false,
+          // The SDKs allocate many short-lived objects, which a larger young generation collects in fewer passes.
+          execArgv: ['--max-semi-space-size=64'],
           ...serverTestOptions,
         },
       },
