@@ -33,11 +33,14 @@ export interface ExportOutput {
 export type Exporter = (context: ExportContext, output: ExportOutput) => Promise<void>;
 
 /** Resolves with null for an item that no retry could read, so that it does not block the rest. */
-export async function readOrOmit<Item>(output: ExportOutput, reading: Promise<Item>): Promise<Item | null> {
+export async function readOrOmit<Item>(
+  output: Pick<ExportOutput, 'reportOmission'>,
+  reading: Promise<Item>,
+): Promise<Item | null> {
   try {
     return await reading;
   } catch (error) {
-    if (!hasErrorCode(error, 'decryption-failed', 'not-found', 'no-access')) throw error;
+    if (!hasErrorCode(error, 'decryption-failed', 'chunk-missing', 'not-found', 'no-access')) throw error;
     output.reportOmission();
     return null;
   }
