@@ -53,13 +53,17 @@ export function createReplayer({ queue, connection, logger, executeMutation }: R
     return Math.max(mutation.notBefore, isClockSetBack ? 0 : retryAt);
   }
 
-  /** Returns the first mutation that is due, or else the unblocked one that is due soonest. */
+  /**
+   * Returns the first mutation that is due and in no backoff, or else the unblocked one that is due soonest.
+   * In queue order, the retries of many refused mutations would keep later ones from their first attempt.
+   */
   function findNextMutation(): Mutation | undefined {
     const blockedKeys = new Set<string>();
     let soonest: Mutation | undefined;
     for (const mutation of queue.store.getState().mutations) {
       if (!mutation.dependencyKeys.some((key) => blockedKeys.has(key))) {
-        if (getDueTime(mutation) <= connection.getServerTime()) return mutation;
+        const hasBackoff = (store.getState().failures[mutation.id]?.retryAt ?? 0) > 0;
+        if (!hasBackoff && getDueTime(mutation) <= connection.getServerTime()) return mutation;
         if (!soonest || getDueTime(mutation) < getDueTime(soonest)) soonest = mutation;
       }
       for (const key of mutation.dependencyKeys) blockedKeys.add(key);
