@@ -14,17 +14,17 @@ export function createUniqueProjectId(): string {
   return `${DEMO_PROJECT_ID}-${randomUUID().slice(0, 8)}`;
 }
 
-const CANCELLED_STATUS = 499;
+const DROPPED_CLIENT_STATUSES = [499, 500];
 
 async function callEmulatorApi(
   port: number,
   resource: string,
   init: RequestInit,
-  acceptedErrorStatus?: number,
+  acceptedErrorStatuses: number[] = [],
 ): Promise<void> {
   const response = await fetch(`http://${LOOPBACK_HOST}:${port}/emulator/v1/projects/${resource}`, init);
   const body = await response.text();
-  if (!response.ok && response.status !== acceptedErrorStatus) {
+  if (!response.ok && !acceptedErrorStatuses.includes(response.status)) {
     throw new Error(`${init.method} ${resource} returned status ${response.status}: ${body}`);
   }
 }
@@ -40,12 +40,12 @@ export function loadFirestoreRules(
   });
 }
 
-/** Only frees memory. The emulator answers 499 when it notifies a listener that was just cancelled. */
+/** Only frees memory. The emulator fails it when a dropped client's listener or transaction is still open. */
 export function deleteFirestoreData(firestorePort: number, projectId: string): Promise<void> {
   return callEmulatorApi(
     firestorePort,
     `${projectId}/databases/(default)/documents`,
     { method: 'DELETE' },
-    CANCELLED_STATUS,
+    DROPPED_CLIENT_STATUSES,
   );
 }

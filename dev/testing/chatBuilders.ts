@@ -112,7 +112,7 @@ export async function editDocument(
 /** Publishes a new key pair in a member's name, which is what other members see of a key reset. */
 export async function publishNewKey(
   backend: TestBackend,
-  { account: { memberId, workspaceId } }: MemberDevice,
+  { account: { memberId, workspaceId } }: Pick<MemberDevice, 'account'>,
 ): Promise<KeyPair> {
   const keyPair = await generateKeyPair(nodeCrypto);
   const fields = { publicKey: encodeBase64(keyPair.publicKey), createdAt: Date.now() };

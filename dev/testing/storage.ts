@@ -1,7 +1,8 @@
 import { readdirSync, statSync } from 'node:fs';
+import { truncate } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 
-import type { FileDirectory } from '@waxwing/client/services';
+import type { FileDirectory, LocalFile } from '@waxwing/client/services';
 import { addToUsage, getUsedBytes, loadUsage } from '@waxwing/functions/blobs/storageUsage';
 
 import type { TestBackend } from './testBackend';
@@ -51,4 +52,11 @@ export async function readTextFile({ session, fileSystem }: MemberDevice, fileId
   const bytes = await fileSystem.readBytes(file.uri, 0, file.sizeBytes);
   await file.remove();
   return new TextDecoder().decode(bytes);
+}
+
+/** A file of zeros that needs neither memory nor disk, even at 20 GB. */
+export async function createSparseFile(device: MemberDevice, sizeBytes: number): Promise<LocalFile> {
+  const file = await device.createLocalFile('Large.bin', '');
+  await truncate(fileURLToPath(file.uri), sizeBytes);
+  return { ...file, sizeBytes };
 }

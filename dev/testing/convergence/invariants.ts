@@ -37,6 +37,16 @@ function findQueuedMutations(outcome: Outcome): string[] {
   );
 }
 
+function findUnsyncedDevices(outcome: Outcome): string[] {
+  return getDevices(outcome).flatMap(({ session: { connection, sync } }, deviceIndex) => {
+    const unsyncedNames = [...sync.getCollections()].flatMap(([name, { status }]) =>
+      status.getState().isCurrent ? [] : name,
+    );
+    if (unsyncedNames.length === 0) return [];
+    return `deviceIndex ${deviceIndex} is ${connection.store.getState().status}, and not current in ${unsyncedNames.join()}`;
+  });
+}
+
 /** Every reader of a record holds it, and all hold the same. */
 function findDifferingCopies(outcome: Outcome): string[] {
   const holdings = getDevices(outcome).map((device) => ({
@@ -155,8 +165,8 @@ function findDuplicatedChatMessages(outcome: Outcome): string[] {
 }
 
 function findLocalViolations(outcome: Outcome): string[] {
-  const queuedMutations = findQueuedMutations(outcome);
-  if (queuedMutations.length > 0) return queuedMutations;
+  const pendingWork = [...findQueuedMutations(outcome), ...findUnsyncedDevices(outcome)];
+  if (pendingWork.length > 0) return pendingWork;
   return [
     findLostEdits,
     findLostNoteText,

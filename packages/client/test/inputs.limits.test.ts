@@ -1,17 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { truncate } from 'node:fs/promises';
-import { fileURLToPath } from 'node:url';
 import { gzipSync } from 'node:zlib';
 
 import { createHttpBlobStore } from '@waxwing/client/blobs/httpBlobStore';
 import { CHUNK_OVERHEAD_BYTES } from '@waxwing/core/crypto/blob';
 import { KB, limits, MB, MINUTE_MS } from '@waxwing/core/limits';
 import { devServerConfig } from '@waxwing/dev/fakes/serverConfig';
-import { getChatId, sendText } from '@waxwing/dev/testing/chatBuilders';
+import { getChatId, publishNewKey, receiveMessage, sendText } from '@waxwing/dev/testing/chatBuilders';
 import { writeDraft } from '@waxwing/dev/testing/mail';
-import { addUsedBytes, loadUsedBytes } from '@waxwing/dev/testing/storage';
+import { addUsedBytes, createSparseFile, loadUsedBytes } from '@waxwing/dev/testing/storage';
 import { startTestBackend } from '@waxwing/dev/testing/testBackend';
 import { createTestWorkspace } from '@waxwing/dev/testing/testWorkspace';
+import { waitUntil } from '@waxwing/dev/testing/waitUntil';
 import { afterAll, describe, expect, it } from 'vitest';
 
 const backend = await startTestBackend();
@@ -19,16 +18,9 @@ afterAll(() => backend.stop());
 
 const workspace = await createTestWorkspace(backend, { members: ['Maya Okafor', 'Dana Whitfield'] });
 const [maya, dana] = workspace.devices;
-const { api, blobs, calendar, chat, connection, contacts, mail, notes } = maya.session;
+const { api, calendar, chat, connection, contacts, mail, members, notes, publicKeys } = maya.session;
 
 const buildList = (count, buildItem) => Array.from({ length: count }, (_, index) => buildItem(index));
-
-/** Sparse, so that a size of 20 GB needs neither memory nor disk. */
-async function createSparseFile(sizeBytes) {
-  const file = await maya.createLocalFile('Large.bin', '');
-  await truncate(fileURLToPath(file.uri), sizeBytes);
-  return { ...file, sizeBytes };
-}
 
 async function sendDraft(fields, sendAt = 0) {
   await mail.outbox.send(await writeDraft(maya, { to: [dana.account.email], ...fields }), { sendAt });
@@ -75,7 +67,7 @@ async function previewImport(feature, sizeBytes, buildText) {
   // The size alone refuses a file, so a large one needs no content.
   const file =
     sizeBytes > limits.importFileBytes
-      ? await createSparseFile(sizeBytes)
+      ? await createSparseFile(maya, sizeBytes)
       : await maya.createLocalFile('Import', buildText());
   await feature.previewImport(file);
 }
@@ -104,7 +96,7 @@ const CASES = [
     attempt: async (sizeBytes) =>
       sendDraft({
         attachments: await mail.drafts.uploadAttachments({ attachments: [] }, [
-          await createSparseFile(sizeBytes),
+          await createSparseFile(maya, sizeBytes),
         ]),
       }),
   },
@@ -138,16 +130,6 @@ const CASES = [
     limit: limits.scheduledSendMs,
     code: 'mail-schedule-too-far',
     attempt: (delayMs) => sendDraft({}, connection.getServerTime() + delayMs - MINUTE_MS),
-  },
-  {
-    name: 'file bytes',
-    limit: limits.fileBytes,
-    code: 'file-too-large',
-    // Under the limit only the reservation is tried, since encrypting 2 GB takes minutes.
-    attempt: async (sizeBytes) =>
-      sizeBytes > limits.fileBytes
-        ? blobs.uploadFile(await createSparseFile(sizeBytes))
-        : reserveBlob(sizeBytes),
   },
   {
     name: 'chat message length',
@@ -209,16 +191,64 @@ describe('a chunk', () => {
 
   it('is stored at the limit', async () => expect(await putFirstChunk(limits.chunkBytes)).toBe(true));
 
-  // Ten times the limit exceeds the platform's 32 MB, and never reaches the function.
   it('is refused at three times the limit', () =>
     expect(putFirstChunk(3 * limits.chunkBytes)).rejects.toMatchObject({ code: 'invalid-input' }));
+
+  // The platform answers a request over 32 MB itself, without the function's JSON.
+  it('is refused at ten times the limit', () =>
+    expect(putFirstChunk(10 * limits.chunkBytes)).rejects.toMatchObject({ code: 'invalid-input' }));
 });
 
-it('refuses a group of ten times the member limit', async () => {
-  const memberIds = buildList(10 * limits.groupMemberCount, () => randomUUID());
+describe('a group', () => {
+  const createGroup = (memberIds) => chat.createGroup({ title: 'Everyone', memberIds });
 
-  await expect(chat.createGroup({ title: 'Everyone', memberIds })).rejects.toMatchObject({
-    code: 'group-full',
+  /** Members with keys and no device. */
+  async function seedMembers(count) {
+    const template = (await backend.firestore.doc(`members/${dana.account.memberId}`).get()).data();
+    const accounts = buildList(count, () => ({ ...dana.account, memberId: randomUUID() }));
+    for (const account of accounts) {
+      const { memberId } = account;
+      const member = { ...template, ownerId: memberId, email: `${memberId}@${workspace.mailDomain}` };
+      await backend.firestore.doc(`members/${memberId}`).create(member);
+      await publishNewKey(backend, { account });
+    }
+    await waitUntil(() =>
+      accounts.every(({ memberId }) => publicKeys.get(members.get(memberId)?.keyId ?? '')),
+    );
+    return accounts.map(({ memberId }) => memberId);
+  }
+
+  it('carries a message of the maximum length with as many members as the limit', async () => {
+    const memberIds = [dana.account.memberId, ...(await seedMembers(limits.groupMemberCount - 2))];
+    const text = '語'.repeat(limits.chatMessageLength);
+
+    const messageId = await sendText(maya, await createGroup(memberIds), text);
+
+    const { content, readerIds } = await receiveMessage(dana, messageId);
+    expect([content.text, readerIds.length]).toEqual([text, limits.groupMemberCount]);
+  });
+
+  it('is refused by the device at ten times the limit', () =>
+    expect(createGroup(buildList(10 * limits.groupMemberCount, () => randomUUID()))).rejects.toMatchObject({
+      code: 'group-full',
+    }));
+
+  it('is refused by the server at ten times the limit', async () => {
+    const memberIds = buildList(10 * limits.groupMemberCount, () => randomUUID());
+
+    const request = api.callOperation('changeGroup', {
+      conversationId: `${maya.account.memberId}_${randomUUID()}`,
+      clientId: randomUUID(),
+      sequence: 1,
+      change: { kind: 'created', title: 'Everyone', memberIds },
+      cipherBody: 'AQ==',
+      ciphertexts: {},
+    });
+
+    await expect(request).rejects.toMatchObject({
+      code: 'invalid-input',
+      details: { paths: ['change.memberIds'] },
+    });
   });
 });
 

@@ -32,6 +32,9 @@ export function createHttpBlobStore(api: Api, signal?: AbortSignal): BlobStore {
       }),
     });
     if (response.ok) return new Uint8Array(await readResponse(response.arrayBuffer(), path));
+    // The platform sends this status itself, without JSON. It would otherwise count as a broken connection.
+    if (response.status === 413 && !response.headers.get('Content-Type')?.includes('json'))
+      throw new AppError('invalid-input', `${method} ${path} exceeds the platform's request size`);
     const { code, message } = (await readResponse(response.json(), path)) as {
       code?: string;
       message?: string;
