@@ -12,7 +12,8 @@ const workspace = await createTestWorkspace(backend, { members: ['Maya Okafor', 
 const [phone, dana] = workspace.devices;
 
 const getQueue = () => phone.session.sync.queue.store.getState().mutations;
-const isStored = async (documentPath) => (await backend.firestore.doc(documentPath).get()).exists;
+const isStored = async (documentPath: string): Promise<unknown> =>
+  (await backend.firestore.doc(documentPath).get()).exists;
 
 afterEach(async () => {
   backend.blobStore.latencyMs = 0;

@@ -1,36 +1,29 @@
 import { DAY_MS, HOUR_MS } from '@waxwing/core/limits';
+import { reconnectInOrder } from '@waxwing/dev/testing/accountSteps';
+import { buildContactFields } from '@waxwing/dev/testing/contacts';
+import { getContacts, getFailures, getQueue } from '@waxwing/dev/testing/syncState';
 import { startTestBackend } from '@waxwing/dev/testing/testBackend';
+import type { MemberDevice } from '@waxwing/dev/testing/testDevice';
 import { addDevice, createTestWorkspace } from '@waxwing/dev/testing/testWorkspace';
 import { waitUntil } from '@waxwing/dev/testing/waitUntil';
+import type { DocumentData } from 'firebase-admin/firestore';
 import { afterAll, afterEach, describe, expect, it } from 'vitest';
 
 const backend = await startTestBackend();
 afterAll(() => backend.stop());
 afterEach(() => Promise.all([...backend.devices].map((device) => device.stop())));
 
-const getContacts = (device) => device.session.contacts.records;
-const getQueue = (device) => device.session.sync.queue.store.getState().mutations;
-const getFailures = (device) => Object.values(device.session.sync.replayer.store.getState().failures);
-const buildContact = (fields = {}) => ({
-  name: 'Lena',
-  emails: [],
-  phones: [],
-  company: '',
-  notes: '',
-  ...fields,
-});
-
-async function startPhone() {
+async function startPhone(): Promise<MemberDevice> {
   const { devices } = await createTestWorkspace(backend);
   await getContacts(devices[0]).waitUntilSynced();
   return devices[0];
 }
 
 /** Two devices of one member, both offline, that hold the same contact. */
-async function startOfflineDevices() {
+async function startOfflineDevices(): Promise<{ phone: MemberDevice; tablet: MemberDevice; id: string }> {
   const phone = await startPhone();
   const tablet = await addDevice(phone);
-  const id = await getContacts(phone).create(buildContact());
+  const id = await getContacts(phone).create(buildContactFields({ name: 'Lena' }));
   await phone.waitUntilReplayed();
   await waitUntil(() => getContacts(tablet).get(id));
   phone.goOffline();
@@ -38,14 +31,7 @@ async function startOfflineDevices() {
   return { phone, tablet, id };
 }
 
-async function reconnectInOrder(...devices) {
-  for (const device of devices) {
-    device.goOnline();
-    await device.waitUntilReplayed();
-  }
-}
-
-async function readServerContact(id) {
+async function loadServerContact(id: string): Promise<DocumentData | undefined> {
   return (await backend.firestore.doc(`contacts/${id}`).get()).data();
 }
 
@@ -56,18 +42,18 @@ describe('offline', () => {
     await phone.restart();
 
     await getContacts(phone).waitUntilLoaded();
-    expect(getContacts(phone).get(id).name).toBe('Lena');
+    expect(getContacts(phone).get(id)?.name).toBe('Lena');
   });
 
   it('replays a change that was queued before a restart', async () => {
     const phone = await startPhone();
     phone.goOffline();
-    const id = await getContacts(phone).create(buildContact({ name: 'Amir' }));
+    const id = await getContacts(phone).create(buildContactFields({ name: 'Amir' }));
     await phone.restart();
 
     await reconnectInOrder(phone);
 
-    expect((await readServerContact(id)).name).toBe('Amir');
+    expect((await loadServerContact(id))?.name).toBe('Amir');
   });
 
   it('queues successive edits of one record as one mutation', async () => {
@@ -91,7 +77,7 @@ describe('offline', () => {
     const phone = await startPhone();
     phone.keyValueStore.shouldFail = (operation) => operation === 'write';
 
-    await expect(getContacts(phone).create(buildContact())).rejects.toMatchObject({
+    await expect(getContacts(phone).create(buildContactFields({ name: 'Lena' }))).rejects.toMatchObject({
       code: 'device-storage-failed',
     });
 
@@ -119,7 +105,7 @@ describe('conflicts', () => {
 
     await reconnectInOrder(tablet, phone);
 
-    expect(getContacts(phone).get(id).company).toBe('Later');
+    expect(getContacts(phone).get(id)?.company).toBe('Later');
   });
 
   it('merges edits of different fields', async () => {
@@ -129,7 +115,7 @@ describe('conflicts', () => {
 
     await reconnectInOrder(tablet, phone);
 
-    expect(await readServerContact(id)).toMatchObject({ company: 'Alder', notes: 'Met in Lyon' });
+    expect(await loadServerContact(id))?.toMatchObject({ company: 'Alder', notes: 'Met in Lyon' });
   });
 
   it('stores no edit time in the future', async () => {
@@ -139,7 +125,7 @@ describe('conflicts', () => {
 
     await reconnectInOrder(phone);
 
-    expect((await readServerContact(id)).fieldTimes.company).toBeLessThan(Date.now() + HOUR_MS);
+    expect((await loadServerContact(id))?.fieldTimes.company).toBeLessThan(Date.now() + HOUR_MS);
   });
 });
 
@@ -156,7 +142,9 @@ describe('catching up', () => {
 
   it('pages through more records than the first page holds', async () => {
     const phone = await startPhone();
-    const changes = Array.from({ length: 120 }, () => getContacts(phone).buildCreate(buildContact()));
+    const changes = Array.from({ length: 120 }, () =>
+      getContacts(phone).buildCreate(buildContactFields({ name: 'Lena' })),
+    );
     await phone.session.sync.commit(changes);
     await phone.waitUntilReplayed();
 
@@ -186,24 +174,24 @@ describe('catching up', () => {
     const segmentKey = [...phone.keyValueStore.entries.keys()].find((key) =>
       key.endsWith('records/contacts/0'),
     );
-    phone.keyValueStore.entries.set(segmentKey, '1:AAAA');
+    phone.keyValueStore.entries.set(segmentKey ?? '', '1:AAAA');
     await phone.restart();
 
     phone.goOnline();
 
     await getContacts(phone).waitUntilSynced();
-    expect(getContacts(phone).get(id).name).toBe('Lena');
+    expect(getContacts(phone).get(id)?.name).toBe('Lena');
   });
 });
 
 describe('a damaged queue segment', () => {
-  async function restartWithDamagedQueue() {
+  async function restartWithDamagedQueue(): Promise<MemberDevice['client']> {
     const phone = await startPhone();
     phone.goOffline();
-    await getContacts(phone).create(buildContact());
+    await getContacts(phone).create(buildContactFields({ name: 'Lena' }));
     await phone.client.stop();
     const segmentKey = [...phone.keyValueStore.entries.keys()].find((key) => key.endsWith('/mutations/0'));
-    phone.keyValueStore.entries.set(segmentKey, '1:AAAA');
+    phone.keyValueStore.entries.set(segmentKey ?? '', '1:AAAA');
     await phone.client.start();
     return phone.client;
   }
@@ -224,9 +212,11 @@ describe('a damaged queue segment', () => {
 });
 
 describe('a refused mutation', () => {
-  async function queueRefusedContact() {
+  async function queueRefusedContact(): Promise<{ phone: MemberDevice; id: string }> {
     const phone = await startPhone();
-    const id = await getContacts(phone).create(buildContact(), { readerIds: ['someone-else'] });
+    const id = await getContacts(phone).create(buildContactFields({ name: 'Lena' }), {
+      readerIds: ['someone-else'],
+    });
     await waitUntil(() => getFailures(phone).length > 0);
     return { phone, id };
   }
@@ -240,15 +230,15 @@ describe('a refused mutation', () => {
   it('does not block an unrelated change', async () => {
     const { phone } = await queueRefusedContact();
 
-    const id = await getContacts(phone).create(buildContact({ name: 'Amir' }));
+    const id = await getContacts(phone).create(buildContactFields({ name: 'Amir' }));
 
-    expect((await waitUntil(() => readServerContact(id))).name).toBe('Amir');
+    expect((await waitUntil(() => loadServerContact(id))).name).toBe('Amir');
   });
 
   it('is undone on the device when it is discarded', async () => {
     const { phone, id } = await queueRefusedContact();
 
-    await waitUntil(() => phone.session.sync.queue.discard(getQueue(phone)[0].id));
+    await waitUntil(() => phone.session.sync.queue.discard(getQueue(phone)[0]?.id ?? ''));
 
     expect(getContacts(phone).get(id)).toBeUndefined();
   });

@@ -1,5 +1,7 @@
 import { getReactionKey } from '@waxwing/client/chat/messageStore';
+import type { Session } from '@waxwing/client/session';
 import { countReactions } from '@waxwing/core/chat/message';
+import type { ChatReaction } from '@waxwing/core/chat/schema';
 import { DAY_MS, HOUR_MS } from '@waxwing/core/limits';
 import { getOccurrence } from '@waxwing/core/calendar/occurrences';
 import { buildEventForm } from '@waxwing/dev/testing/calendar';
@@ -7,10 +9,13 @@ import { getChatId, receiveMessage, sendText } from '@waxwing/dev/testing/chatBu
 import { buildContactFields } from '@waxwing/dev/testing/contacts';
 import { endFaults } from '@waxwing/dev/testing/convergence/faults';
 import { writeDraft } from '@waxwing/dev/testing/mail';
+import { getContacts, getFailures, getQueue } from '@waxwing/dev/testing/syncState';
 import { startTestBackend } from '@waxwing/dev/testing/testBackend';
+import type { MemberDevice } from '@waxwing/dev/testing/testDevice';
 import { addDevice, createTestWorkspace } from '@waxwing/dev/testing/testWorkspace';
 import { waitUntil } from '@waxwing/dev/testing/waitUntil';
-import { afterAll, afterEach, describe, expect, it } from 'vitest';
+import type { DocumentData } from 'firebase-admin/firestore';
+import { afterAll, afterEach, assert, describe, expect, it } from 'vitest';
 
 const backend = await startTestBackend();
 afterAll(() => backend.stop());
@@ -20,10 +25,8 @@ const [phone, dana] = workspace.devices;
 const tablet = await addDevice(phone);
 const conversationId = getChatId(phone, dana);
 
-const getContacts = (device) => device.session.contacts.records;
-const getQueue = (device) => device.session.sync.queue.store.getState().mutations;
-const getFailures = (device) => Object.values(device.session.sync.replayer.store.getState().failures);
-const readDocument = async (documentPath) => (await backend.firestore.doc(documentPath).get()).data();
+const loadDocument = async (documentPath: string): Promise<DocumentData | undefined> =>
+  (await backend.firestore.doc(documentPath).get()).data();
 
 afterEach(async () => {
   for (const device of [phone, tablet]) {
@@ -35,7 +38,7 @@ afterEach(async () => {
   }
 });
 
-async function createSyncedContact() {
+async function createSyncedContact(): Promise<string> {
   const id = await getContacts(phone).create(buildContactFields());
   await phone.waitUntilReplayed();
   await waitUntil(() => getContacts(tablet).get(id));
@@ -49,7 +52,7 @@ describe('a device clock that is set hours ahead', () => {
 
     await getContacts(phone).update(id, { company: 'Alder' });
 
-    await expect.poll(() => readDocument(`contacts/${id}`)).toMatchObject({ company: 'Alder' });
+    await expect.poll(() => loadDocument(`contacts/${id}`)).toMatchObject({ company: 'Alder' });
   });
 
   it('does not keep an edit queued after the clock is set right again', async () => {
@@ -61,7 +64,7 @@ describe('a device clock that is set hours ahead', () => {
 
     phone.goOnline();
 
-    await expect.poll(() => readDocument(`contacts/${id}`)).toMatchObject({ company: 'Alder' });
+    await expect.poll(() => loadDocument(`contacts/${id}`)).toMatchObject({ company: 'Alder' });
   });
 
   it("does not make the device skip other devices' changes", async () => {
@@ -84,14 +87,14 @@ describe('a device clock that is set hours ahead', () => {
     phone.keyValueStore.shouldFail = (operation, key) =>
       operation === 'write' && key.includes('records/contacts');
     phone.goOnline();
-    await waitUntil(() => getContacts(tablet).get(id).company === 'Earlier');
+    await waitUntil(() => getContacts(tablet).get(id)?.company === 'Earlier');
     await getContacts(tablet).update(id, { company: 'Later' });
     await tablet.waitUntilReplayed();
 
     phone.keyValueStore.shouldFail = () => false;
     await phone.waitUntilReplayed();
 
-    expect((await readDocument(`contacts/${id}`)).company).toBe('Later');
+    expect((await loadDocument(`contacts/${id}`))?.company).toBe('Later');
   });
 
   it('does not hide a later edit of a chat message from its readers', async () => {
@@ -102,19 +105,19 @@ describe('a device clock that is set hours ahead', () => {
     phone.clock.offsetMs = 5 * HOUR_MS;
     await phone.session.chat.editMessage(messageId, 'Earlier');
     phone.goOnline();
-    await waitUntil(() => dana.session.chat.messages.get(messageId)?.content.text === 'Earlier');
+    await waitUntil(() => dana.session.chat.messages.get(messageId)?.content?.text === 'Earlier');
     tablet.clock.offsetMs = 2000;
     await tablet.session.chat.editMessage(messageId, 'Later');
 
     tablet.goOnline();
 
-    await expect.poll(() => dana.session.chat.messages.get(messageId).content.text).toBe('Later');
+    await expect.poll(() => dana.session.chat.messages.get(messageId)?.content?.text).toBe('Later');
   });
 });
 
 it('replaces a reaction that was made on a device whose clock was ahead', async () => {
   const messageId = await sendText(phone, conversationId, 'Lunch?');
-  const getReactions = ({ session }) =>
+  const getReactions = ({ session }: MemberDevice): readonly ChatReaction[] =>
     session.chat.reactionsByMessage.getGroup(getReactionKey(conversationId, messageId));
   phone.clock.offsetMs = 5 * HOUR_MS;
   await phone.session.chat.setReaction(messageId, '👍');
@@ -129,7 +132,11 @@ it('replaces a reaction that was made on a device whose clock was ahead', async 
 describe('an operation that is replayed after a later edit on another device', () => {
   const { memberId, email } = phone.account;
 
-  async function editInTurn(edit, earlierValue, laterValue) {
+  async function editInTurn<const Value>(
+    edit: (session: Session, value: NoInfer<Value>) => Promise<void>,
+    earlierValue: Value,
+    laterValue: Value,
+  ): Promise<void> {
     phone.goOffline();
     await edit(phone.session, earlierValue);
     tablet.clock.offsetMs = 2000;
@@ -149,7 +156,7 @@ describe('an operation that is replayed after a later edit on another device', (
   it('keeps the later display name', async () => {
     await editInTurn(({ settings }, name) => settings.setDisplayName(name), 'Earlier', 'Later');
 
-    expect(phone.session.members.get(memberId).displayName).toBe('Later');
+    expect(phone.session.members.get(memberId)?.displayName).toBe('Later');
   });
 
   it('keeps the later mute setting', async () => {
@@ -165,7 +172,7 @@ describe('an operation that is replayed after a later edit on another device', (
 
     await editInTurn(({ calendar }, response) => calendar.respond(eventId, response), 'declined', 'accepted');
 
-    expect(phone.session.calendar.events.get(eventId).responses[email]).toBe('accepted');
+    expect(phone.session.calendar.events.get(eventId)?.responses[email]).toBe('accepted');
   });
 
   it('keeps the later reminder of an invitation', async () => {
@@ -173,13 +180,14 @@ describe('an operation that is replayed after a later edit on another device', (
 
     await editInTurn(({ calendar }, reminderMin) => calendar.setReminder(eventId, reminderMin), 5, 60);
 
-    expect(phone.session.calendar.events.get(eventId).invitees[memberId].reminderMin).toBe(60);
+    expect(phone.session.calendar.events.get(eventId)?.invitees[memberId]?.reminderMin).toBe(60);
   });
 });
 
 it('restores a deleted event on a device whose clock was set back', async () => {
   const { calendar } = phone.session;
   const event = calendar.events.get(await calendar.createEvent(buildEventForm()));
+  assert(event);
   await phone.waitUntilReplayed();
   await tablet.restart();
   await waitUntil(() => tablet.session.calendar.events.get(event.id));
@@ -191,7 +199,7 @@ it('restores a deleted event on a device whose clock was set back', async () => 
   tablet.goOnline();
   await tablet.waitUntilReplayed();
 
-  expect((await readDocument(`events/${event.id}`)).deletedAt).toBeNull();
+  expect((await loadDocument(`events/${event.id}`))?.deletedAt).toBeNull();
 });
 
 it('deletes a chat message although another device edited it later', async () => {
@@ -205,29 +213,31 @@ it('deletes a chat message although another device edited it later', async () =>
 
   phone.goOnline();
 
-  await expect.poll(() => dana.session.chat.messages.get(messageId)?.content.isDeleted).toBe(true);
+  await expect.poll(() => dana.session.chat.messages.get(messageId)?.content?.isDeleted).toBe(true);
 });
 
 it('replays other changes past one that always times out', async () => {
   phone.fetch = async (input, init) =>
-    init.body.includes('createTask') ? new Response(null, { status: 504 }) : fetch(input, init);
+    typeof init?.body === 'string' && init.body.includes('createTask')
+      ? new Response(null, { status: 504 })
+      : fetch(input, init);
   await phone.session.tasks.createTask({ title: 'Book the venue' });
 
   const id = await getContacts(phone).create(buildContactFields({ name: 'Amir' }));
 
-  await expect.poll(() => readDocument(`contacts/${id}`)).toMatchObject({ name: 'Amir' });
+  await expect.poll(() => loadDocument(`contacts/${id}`)).toMatchObject({ name: 'Amir' });
   expect(getFailures(phone)).toMatchObject([{ code: 'offline' }]);
 });
 
 it('never sends a creation that was discarded after its first attempt', async () => {
   phone.goOffline({ isReported: false });
   const discardedId = await getContacts(phone).create(buildContactFields());
-  await waitUntil(() => phone.session.sync.queue.discard(getQueue(phone)[0].id));
+  await waitUntil(() => phone.session.sync.queue.discard(getQueue(phone)[0]?.id ?? ''));
 
   phone.goOnline();
   await createSyncedContact();
 
-  expect(await readDocument(`contacts/${discardedId}`)).toBeUndefined();
+  expect(await loadDocument(`contacts/${discardedId}`))?.toBeUndefined();
 });
 
 it("undoes offline a send whose replay could not get the members' current keys", async () => {
@@ -242,13 +252,14 @@ it("undoes offline a send whose replay could not get the members' current keys",
 
   await phone.session.mail.outbox.cancel(draft.id);
 
-  expect(phone.session.mail.messages.get(draft.id).status).toBe('draft');
+  expect(phone.session.mail.messages.get(draft.id)?.status).toBe('draft');
 });
 
 it('keeps a key pin that the server dropped, also in a full resync', async () => {
   await sendText(phone, conversationId, 'Hello');
   await phone.waitUntilReplayed();
   const pin = phone.session.keyring.pins.getPin(dana.account.memberId);
+  assert(pin);
   phone.goOffline();
   await phone.session.storage.write('progress/keyPins', {
     cursor: Date.now() - 91 * DAY_MS,

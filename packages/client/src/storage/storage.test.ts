@@ -1,13 +1,27 @@
 import { KB } from '@waxwing/core/limits';
+import type { SyncedRecord } from '@waxwing/core/sync/document';
 import { nodeCrypto as crypto } from '@waxwing/functions/services/nodeCrypto';
-import { describe, expect, it } from 'vitest';
-import { createConfirmedRecords } from '../sync/confirmedRecords';
-import { createEncryptedStorage } from './encryptedStorage';
-import { createSegmentStore } from './segmentStore';
+import { describe, expect, it, vi } from 'vitest';
+import type { KeyValueStore } from '../services';
+import { createConfirmedRecords, type ConfirmedRecords, type RecordVersion } from '../sync/confirmedRecords';
+import { createEncryptedStorage, type EncryptedStorage } from './encryptedStorage';
+import { createSegmentStore, type SegmentStore } from './segmentStore';
 
-function createDisk() {
-  const disk = { values: new Map(), writtenKeys: [], remainingWriteCount: Infinity };
-  const keyValueStore = {
+interface Disk {
+  values: Map<string, string>;
+  writtenKeys: string[];
+  remainingWriteCount: number;
+  openStorage(prefix?: string): EncryptedStorage;
+  openSegments(): Promise<SegmentStore<string>>;
+}
+
+function createDisk(): Disk {
+  const disk = {
+    values: new Map<string, string>(),
+    writtenKeys: [] as string[],
+    remainingWriteCount: Infinity,
+  };
+  const keyValueStore: KeyValueStore = {
     getItem: async (key) => disk.values.get(key) ?? null,
     async setItem(key, value) {
       if (disk.remainingWriteCount-- <= 0) throw new Error('The disk is full');
@@ -18,17 +32,17 @@ function createDisk() {
     getAllKeys: async () => [...disk.values.keys()],
     multiRemove: async (keys) => keys.forEach((key) => disk.values.delete(key)),
   };
-  const openStorage = (prefix = 'member/') =>
+  const openStorage = (prefix = 'member/'): EncryptedStorage =>
     createEncryptedStorage({ crypto, keyValueStore }, prefix, new Uint8Array(32));
-  async function openSegments() {
-    const segments = createSegmentStore(openStorage(), 'notes');
+  async function openSegments(): Promise<SegmentStore<string>> {
+    const segments = createSegmentStore<string>(openStorage(), 'notes');
     await segments.load();
     return segments;
   }
   return Object.assign(disk, { openStorage, openSegments });
 }
 
-async function fillSegments(disk, entryCount) {
+async function fillSegments(disk: Disk, entryCount: number): Promise<SegmentStore<string>> {
   const segments = await disk.openSegments();
   for (let index = 0; index < entryCount; index++) segments.set(`id-${index}`, 'x'.repeat(KB));
   await segments.flush();
@@ -41,9 +55,9 @@ describe('encrypted storage', () => {
 
     await disk.openStorage().write('note', 'private text');
 
-    expect(Buffer.from(disk.values.get('member/note').slice(2), 'base64').includes('private text')).toBe(
-      false,
-    );
+    expect(
+      Buffer.from(disk.values.get('member/note')?.slice(2) ?? '', 'base64').includes('private text'),
+    ).toBe(false);
   });
 
   it('reads a large value back unchanged', async () => {
@@ -87,7 +101,7 @@ describe('encrypted storage', () => {
   it('rejects a value that was moved to another key', async () => {
     const disk = createDisk();
     await disk.openStorage().write('note', 'text');
-    disk.values.set('member/other', disk.values.get('member/note'));
+    disk.values.set('member/other', disk.values.get('member/note') ?? '');
 
     await expect(disk.openStorage().read('other')).rejects.toMatchObject({ code: 'decryption-failed' });
   });
@@ -169,23 +183,33 @@ describe('segment store', () => {
 });
 
 describe('a write before the records have loaded', () => {
-  function openRecords(disk) {
-    const options = { definition: { name: 'notes' }, storage: disk.openStorage(), onChange: () => undefined };
-    return createConfirmedRecords(options);
+  type Note = SyncedRecord & { text: string };
+
+  function buildVersion(id: string, revision: number, text: string): RecordVersion<Note> {
+    return { id, revision, record: { id, ownerId: 'maya', readerIds: ['maya'], updatedAt: 0, text } };
   }
 
-  async function loadRecords(disk) {
+  function openRecords(disk: Disk): ConfirmedRecords<Note> {
+    return createConfirmedRecords<Note>({
+      definition: { name: 'notes', decode: vi.fn() },
+      storage: disk.openStorage(),
+      logger: { logError: vi.fn() },
+      onChange: vi.fn(),
+    });
+  }
+
+  async function loadRecords(disk: Disk): Promise<ConfirmedRecords<Note>> {
     const records = openRecords(disk);
     await records.load();
     return records;
   }
 
   /** 200 records at revision 1, in several segments. */
-  async function createFilledDisk() {
+  async function createFilledDisk(): Promise<Disk> {
     const disk = createDisk();
-    const record = { text: 'x'.repeat(KB) };
+
     await openRecords(disk).applyVersions(
-      Array.from({ length: 200 }, (_, index) => ({ id: `id-${index}`, revision: 1, record })),
+      Array.from({ length: 200 }, (_, index) => buildVersion(`id-${index}`, 1, 'x'.repeat(KB))),
     );
     return disk;
   }
@@ -193,26 +217,26 @@ describe('a write before the records have loaded', () => {
   it('is durable', async () => {
     const disk = await createFilledDisk();
 
-    await openRecords(disk).applyVersions([{ id: 'id-3', revision: 2, record: { text: 'edited' } }]);
+    await openRecords(disk).applyVersions([buildVersion('id-3', 2, 'edited')]);
 
-    expect((await loadRecords(disk)).get('id-3')).toEqual({ text: 'edited' });
+    expect((await loadRecords(disk)).get('id-3')?.text).toBe('edited');
   });
 
   it('keeps the unloaded records', async () => {
     const disk = await createFilledDisk();
 
-    await openRecords(disk).applyVersions([{ id: 'new', revision: 1, record: { text: 'new' } }]);
+    await openRecords(disk).applyVersions([buildVersion('new', 1, 'new')]);
 
     expect((await loadRecords(disk)).get('id-199')).toBeDefined();
   });
 
   it('is not undone by the load', async () => {
     const records = openRecords(await createFilledDisk());
-    await records.applyVersions([{ id: 'id-3', revision: 2, record: { text: 'edited' } }]);
+    await records.applyVersions([buildVersion('id-3', 2, 'edited')]);
 
     await records.load();
 
-    expect(records.get('id-3')).toEqual({ text: 'edited' });
+    expect(records.get('id-3')?.text).toBe('edited');
   });
 
   it('removes a record that loads after its deletion', async () => {

@@ -1,16 +1,31 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { createGroupIndex } from './groupIndex';
-import { createRecordMap } from './recordMap';
+import { createGroupIndex, type GroupIndex } from './groupIndex';
+import { createRecordMap, type RecordMap } from './recordMap';
 
-function createIndexedRecords() {
-  const records = createRecordMap();
+interface Message {
+  id: string;
+  folder: string;
+  time: number;
+}
+
+interface IndexedRecords {
+  records: RecordMap<Message>;
+  index: GroupIndex<Message>;
+  setRecord(id: string, folder: string, time: number): void;
+}
+
+function createIndexedRecords(): IndexedRecords {
+  const records = createRecordMap<Message>();
   const index = createGroupIndex(records, {
     getKeys: ({ folder }) => [folder],
     compare: (first, second) => first.time - second.time,
   });
-  const setRecord = (id, folder, time) => records.setRecords([[id, { id, folder, time }]]);
-  return { records, index, setRecord };
+  return {
+    records,
+    index,
+    setRecord: (id, folder, time) => records.setRecords([[id, { id, folder, time }]]),
+  };
 }
 
 describe('createGroupIndex', () => {
@@ -44,7 +59,9 @@ describe('createGroupIndex', () => {
         const { records, index } = createIndexedRecords();
 
         for (const batch of batches)
-          records.setRecords(batch.map((record) => [record.id, record.folder ? record : undefined]));
+          records.setRecords(
+            batch.map(({ id, folder, time }) => [id, folder ? { id, folder, time } : undefined]),
+          );
 
         const expected = records.getAll().filter(({ folder }) => folder === 'inbox');
         expected.sort((first, second) => first.time - second.time || first.id.localeCompare(second.id));
