@@ -2,11 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { gzipSync } from 'node:zlib';
 
 import { createHttpBlobStore } from '@waxwing/client/blobs/httpBlobStore';
+import type { Draft } from '@waxwing/client/mail/drafts';
 import { CHUNK_OVERHEAD_BYTES } from '@waxwing/core/crypto/blob';
+import type { ErrorCode } from '@waxwing/core/errors';
 import { KB, limits, MB, MINUTE_MS } from '@waxwing/core/limits';
-import { devServerConfig } from '@waxwing/dev/fakes/serverConfig';
 import { getChatId, publishNewKey, receiveMessage, sendText } from '@waxwing/dev/testing/chatBuilders';
-import { writeDraft } from '@waxwing/dev/testing/mail';
+import { postInboundMail, writeDraft } from '@waxwing/dev/testing/mail';
 import { addUsedBytes, createSparseFile, loadUsedBytes } from '@waxwing/dev/testing/storage';
 import { startTestBackend } from '@waxwing/dev/testing/testBackend';
 import { createTestWorkspace } from '@waxwing/dev/testing/testWorkspace';
@@ -20,39 +21,31 @@ const workspace = await createTestWorkspace(backend, { members: ['Maya Okafor', 
 const [maya, dana] = workspace.devices;
 const { api, calendar, chat, connection, contacts, mail, members, notes, publicKeys } = maya.session;
 
-const buildList = (count, buildItem) => Array.from({ length: count }, (_, index) => buildItem(index));
+const buildList = <Item>(count: number, buildItem: (index: number) => Item): Item[] =>
+  Array.from({ length: count }, (_, index) => buildItem(index));
 
-async function sendDraft(fields, sendAt = 0) {
+async function sendDraft(fields: Partial<Draft>, sendAt = 0): Promise<void> {
   await mail.outbox.send(await writeDraft(maya, { to: [dana.account.email], ...fields }), { sendAt });
   await maya.waitUntilReplayed();
 }
 
-async function postInbound(gzippedParts) {
-  const query = new URLSearchParams({
-    sender: '',
-    recipient: maya.account.email,
-    clientIp: '127.0.0.1',
-    helo: 'mx.example',
-  });
-  const response = await fetch(`${backend.functionsUrl}/receiveMail?${query}`, {
-    method: 'POST',
-    headers: {
-      Authorization: `Bearer ${devServerConfig.inboundMailSecret}`,
-      'Content-Type': 'application/gzip',
-    },
-    body: Buffer.concat(gzippedParts),
-  });
+async function postInbound(gzippedParts: Buffer[]): Promise<void> {
+  const response = await postInboundMail(
+    backend,
+    { recipient: maya.account.email },
+    Buffer.concat(gzippedParts),
+  );
   if (!response.ok) throw Object.assign(new Error(await response.text()), { code: response.status });
 }
 
-const buildHead = (contentType) =>
+const buildHead = (contentType: string): string =>
   `From: amir@khan.example\r\nSubject: ${randomUUID()}\r\nContent-Type: ${contentType}\r\n`;
 
-function postMultipart(body) {
+function postMultipart(body: string): Promise<void> {
   return postInbound([gzipSync(`${buildHead('multipart/mixed; boundary=b0')}\r\n${body}`)]);
 }
 
-function postLargeMessage(sizeBytes) {
+function postLargeMessage(sizeBytes: number): Promise<void> {
   const head = `${buildHead('application/octet-stream')}Content-Transfer-Encoding: base64\r\n\r\n`;
   const line = `${'A'.repeat(76)}\r\n`;
   const block = line.repeat(1000);
@@ -63,7 +56,11 @@ function postLargeMessage(sizeBytes) {
   ]);
 }
 
-async function previewImport(feature, sizeBytes, buildText) {
+async function previewImport(
+  feature: typeof contacts | typeof calendar,
+  sizeBytes: number,
+  buildText: () => string,
+): Promise<void> {
   // The size alone refuses a file, so a large one needs no content.
   const file =
     sizeBytes > limits.importFileBytes
@@ -72,23 +69,31 @@ async function previewImport(feature, sizeBytes, buildText) {
   await feature.previewImport(file);
 }
 
-function buildVCards(count, noteLength = 0) {
+function buildVCards(count: number, noteLength = 0): string {
   return buildList(
     count,
     (index) => `BEGIN:VCARD\nVERSION:3.0\nFN:P${index}\nNOTE:${'n'.repeat(noteLength)}\nEND:VCARD\n`,
   ).join('');
 }
 
-function buildCalendar(count, descriptionLength = 0) {
-  const buildEvent = (index) =>
+function buildCalendar(count: number, descriptionLength = 0): string {
+  const buildEvent = (index: number): string =>
     `BEGIN:VEVENT\nUID:${index}\nDTSTART:20300107T090000Z\nDESCRIPTION:${'n'.repeat(descriptionLength)}\nEND:VEVENT\n`;
   return `BEGIN:VCALENDAR\nVERSION:2.0\n${buildList(count, buildEvent).join('')}END:VCALENDAR\n`;
 }
 
-const reserveBlob = (sizeBytes, blobId = randomUUID()) =>
+const reserveBlob = (sizeBytes: number, blobId = randomUUID()): Promise<unknown> =>
   api.callOperation('reserveBlob', { blobId, sizeBytes, replacedBlobId: null });
 
-const CASES = [
+interface LimitCase {
+  name: string;
+  limit: number;
+  /** An error code, or the HTTP status of `receiveMail`. */
+  code: ErrorCode | number;
+  attempt(value: number): Promise<unknown>;
+}
+
+const CASES: LimitCase[] = [
   {
     name: 'attachment bytes',
     limit: limits.attachmentBytesPerMessage,
@@ -182,7 +187,7 @@ describe.each(CASES)('$name', ({ limit, code, attempt }) => {
 });
 
 describe('a chunk', () => {
-  async function putFirstChunk(byteCount) {
+  async function putFirstChunk(byteCount: number): Promise<boolean> {
     const blobId = randomUUID();
     await reserveBlob(10 * limits.chunkBytes, blobId);
     await createHttpBlobStore(api).putChunk(blobId, 0, new Uint8Array(byteCount + CHUNK_OVERHEAD_BYTES));
@@ -200,10 +205,11 @@ describe('a chunk', () => {
 });
 
 describe('a group', () => {
-  const createGroup = (memberIds) => chat.createGroup({ title: 'Everyone', memberIds });
+  const createGroup = (memberIds: string[]): Promise<string> =>
+    chat.createGroup({ title: 'Everyone', memberIds });
 
   /** Members with keys and no device. */
-  async function seedMembers(count) {
+  async function seedMembers(count: number): Promise<string[]> {
     const template = (await backend.firestore.doc(`members/${dana.account.memberId}`).get()).data();
     const accounts = buildList(count, () => ({ ...dana.account, memberId: randomUUID() }));
     for (const account of accounts) {
@@ -225,7 +231,7 @@ describe('a group', () => {
     const messageId = await sendText(maya, await createGroup(memberIds), text);
 
     const { content, readerIds } = await receiveMessage(dana, messageId);
-    expect([content.text, readerIds.length]).toEqual([text, limits.groupMemberCount]);
+    expect([content?.text, readerIds.length]).toEqual([text, limits.groupMemberCount]);
   });
 
   it('is refused by the device at ten times the limit', () =>

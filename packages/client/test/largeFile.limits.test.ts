@@ -53,9 +53,13 @@ it(
 
     const fileId = await maya.session.files.uploadFile(original);
     await maya.session.files.share(fileId, [dana.account.memberId]);
-    await maya.session.blobs.waitForUpload(maya.session.files.records.get(fileId).blobId);
-    const sharedFile = await waitUntil(() => dana.session.files.records.get(fileId));
-    const download = await dana.session.blobs.downloadFile(sharedFile);
+    await maya.session.blobs.waitForUpload(maya.session.files.records.get(fileId)?.blobId ?? '');
+    const blob = await waitUntil(() => dana.session.files.records.get(fileId)?.blob);
+    const download = await dana.session.blobs.downloadFile({
+      name: original.name,
+      mime: original.mime,
+      blob,
+    });
 
     expect(await computeDigest(download)).toBe(expectedDigest);
     expect(process.resourceUsage().maxRSS * KB).toBeLessThan(MAX_RESIDENT_BYTES);

@@ -3,6 +3,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { getErrorCode } from '@waxwing/core/errors';
 import { DAY_MS, limits, SECOND_MS } from '@waxwing/core/limits';
 import { writeDraft } from '@waxwing/dev/testing/mail';
+import { getFailures, getQueue } from '@waxwing/dev/testing/syncState';
 import { startTestBackend } from '@waxwing/dev/testing/testBackend';
 import { addMember, createTestWorkspace, receiveLoginCode } from '@waxwing/dev/testing/testWorkspace';
 import { afterAll, afterEach, describe, expect, it } from 'vitest';
@@ -15,7 +16,10 @@ const [maya] = (await createTestWorkspace(backend)).devices;
 const { api, mail } = maya.session;
 
 /** Sends the requests in turn, and counts them by `accepted` or their error code. */
-async function countOutcomes(requestCount, sendRequest): Promise<Record<string, number>> {
+async function countOutcomes(
+  requestCount: number,
+  sendRequest: (requestIndex: number) => Promise<unknown>,
+): Promise<Record<string, number>> {
   const counts: Record<string, number> = {};
   for (let requestIndex = 0; requestIndex < requestCount; requestIndex++) {
     const outcome = await sendRequest(requestIndex).then(() => 'accepted', getErrorCode);
@@ -24,7 +28,8 @@ async function countOutcomes(requestCount, sendRequest): Promise<Record<string, 
   return counts;
 }
 
-const requestCode = (loginEmail) => api.callOperation('requestLoginCode', { loginEmail });
+const requestCode = (loginEmail: string): Promise<unknown> =>
+  api.callOperation('requestLoginCode', { loginEmail });
 
 describe('login codes for one address', () => {
   it('stop at the hourly limit when ten times as many are requested', async () => {
@@ -48,10 +53,14 @@ describe('login codes for one address', () => {
 });
 
 describe('a login code', () => {
-  async function receiveCode() {
+  async function receiveCode(): Promise<{
+    code: string;
+    wrongCode: string;
+    verifyCode(typedCode: string): Promise<unknown>;
+  }> {
     const { loginEmail } = (await addMember(maya, `Member${randomUUID().slice(0, 6)}`)).account;
     const code = await receiveLoginCode(backend, loginEmail, () => requestCode(loginEmail));
-    const verifyCode = (typedCode) =>
+    const verifyCode = (typedCode: string): Promise<unknown> =>
       api.callOperation('verifyLoginCode', {
         loginEmail,
         code: typedCode,
@@ -95,15 +104,14 @@ it('stops passphrase attempts at the hourly limit when ten times as many are mad
 it('stops outside recipients at the hourly limit when ten times as many are addressed', async () => {
   const to = Array.from({ length: limits.recipientsPerMessage }, (_, index) => `reader${index}@list.example`);
   const messageCount = (10 * limits.outsideRecipientsPerHour) / to.length;
-  const { queue, replayer } = maya.session.sync;
 
   for (let messageIndex = 0; messageIndex < messageCount; messageIndex++)
     await mail.outbox.send(await writeDraft(maya, { to }), { sendAt: 0 });
 
-  const getFailureCodes = () => Object.values(replayer.store.getState().failures).map(({ code }) => code);
+  const getFailureCodes = (): string[] => getFailures(maya).map(({ code }) => code);
   await expect
     .poll(getFailureCodes, { timeout: 120 * SECOND_MS })
     .toEqual(Array(45).fill('mail-hourly-limit'));
-  expect(queue.store.getState().mutations).toHaveLength(45);
-  expect(backend.smtpSink.getMessagesTo(to[0])).toHaveLength(5);
+  expect(getQueue(maya)).toHaveLength(45);
+  expect(backend.smtpSink.getMessagesTo('reader0@list.example')).toHaveLength(5);
 });

@@ -35,8 +35,8 @@ export interface Replayer {
 }
 
 interface ReplayerOptions {
-  queue: MutationQueue;
-  connection: Connection;
+  queue: Pick<MutationQueue, 'store' | 'claim' | 'release'>;
+  connection: Pick<Connection, 'store' | 'isOnline' | 'getServerTime' | 'connect'>;
   logger: Logger;
   executeMutation(mutation: Mutation): Promise<void>;
 }
