@@ -6,7 +6,6 @@ import { startTestBackend } from '@waxwing/dev/testing/testBackend';
 import type { MemberDevice } from '@waxwing/dev/testing/testDevice';
 import { addDevice, createTestWorkspace } from '@waxwing/dev/testing/testWorkspace';
 import { waitUntil } from '@waxwing/dev/testing/waitUntil';
-import type { DocumentData } from 'firebase-admin/firestore';
 import { afterAll, afterEach, describe, expect, it } from 'vitest';
 
 const backend = await startTestBackend();
@@ -31,7 +30,7 @@ async function startOfflineDevices(): Promise<{ phone: MemberDevice; tablet: Mem
   return { phone, tablet, id };
 }
 
-async function loadServerContact(id: string): Promise<DocumentData | undefined> {
+async function loadServerContact(id: string): Promise<Record<string, unknown> | undefined> {
   return (await backend.firestore.doc(`contacts/${id}`).get()).data();
 }
 
@@ -125,7 +124,9 @@ describe('conflicts', () => {
 
     await reconnectInOrder(phone);
 
-    expect((await loadServerContact(id))?.fieldTimes.company).toBeLessThan(Date.now() + HOUR_MS);
+    expect((await backend.firestore.doc(`contacts/${id}`).get()).get('fieldTimes.company')).toBeLessThan(
+      Date.now() + HOUR_MS,
+    );
   });
 });
 

@@ -14,7 +14,6 @@ import { startTestBackend } from '@waxwing/dev/testing/testBackend';
 import type { MemberDevice } from '@waxwing/dev/testing/testDevice';
 import { addDevice, createTestWorkspace } from '@waxwing/dev/testing/testWorkspace';
 import { waitUntil } from '@waxwing/dev/testing/waitUntil';
-import type { DocumentData } from 'firebase-admin/firestore';
 import { afterAll, afterEach, assert, describe, expect, it } from 'vitest';
 
 const backend = await startTestBackend();
@@ -25,7 +24,7 @@ const [phone, dana] = workspace.devices;
 const tablet = await addDevice(phone);
 const conversationId = getChatId(phone, dana);
 
-const loadDocument = async (documentPath: string): Promise<DocumentData | undefined> =>
+const loadDocument = async (documentPath: string): Promise<Record<string, unknown> | undefined> =>
   (await backend.firestore.doc(documentPath).get()).data();
 
 afterEach(async () => {
