@@ -57,6 +57,7 @@ function EventEditorForm({
         control={form.control}
         name="title"
         label="Title"
+        wrapsText
         autoFocus={!occurrence && !params.prefill}
         returnKeyType="done"
       />
@@ -69,7 +70,7 @@ function EventEditorForm({
           }
         />
       )}
-      <FormTextField control={form.control} name="location" label="Location" returnKeyType="done" />
+      <FormTextField control={form.control} name="location" label="Location" wrapsText returnKeyType="done" />
       {!event?.organizer && <AttendeeField editor={editor} />}
       <ReminderSection
         value={values.reminderMin}

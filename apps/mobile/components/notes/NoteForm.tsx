@@ -114,13 +114,13 @@ export function NoteForm({ noteId, note }: NoteFormProps): ReactElement {
           aria-label="Title"
           placeholder="Title"
           value={title}
-          multiline
+          wrapsText
           submitBehavior="submit"
           returnKeyType="next"
           autoFocus={note === undefined}
           maxLength={MAX_TITLE_LENGTH}
           style={[useTextStyle('heading'), styles.title]}
-          onChangeText={(text) => editor.edit({ title: text.replaceAll('\n', ' ') })}
+          onChangeText={(text) => editor.edit({ title: text })}
           onSubmitEditing={() => controller.inputRef.current?.focus()}
           onFocus={() => editor.setFocused(true)}
           onBlur={() => editor.setFocused(false)}

@@ -15,7 +15,7 @@ export function DevicesScreen({ navigation }: ScreenProps<'Devices'>): ReactElem
         {({ devices }) => (
           <Section
             title="Signed in"
-            footer="If you do not recognise a device, revoke it and change your passphrase."
+            footer="If you do not recognize a device, revoke it and change your passphrase."
           >
             <DeviceList
               devices={devices}

@@ -35,7 +35,7 @@ function PermissionBanner(): ReactElement | null {
         tone="warning"
         icon={BellOff}
         title="Notifications are off"
-        message="This device does not let Waxwing notify you. Allow it in the system settings."
+        message="Allow them in your phone’s settings to hear about new mail, chats and events."
         actions={[{ label: 'Open Settings', onPress: () => runAction(links.openSystemSettings) }]}
       />
     );

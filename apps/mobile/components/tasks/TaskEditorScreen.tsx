@@ -49,8 +49,6 @@ const STATUS_OPTIONS: Option<Task['status']>[] = [
   { value: 'in_progress', label: 'In progress' },
   { value: 'done', label: 'Done' },
 ];
-/** A long title wraps, but a short one takes one line. */
-const TITLE_STYLE = { minHeight: 0 };
 
 interface TaskFormProps {
   taskId?: string;
@@ -113,11 +111,9 @@ function TaskForm({ taskId, initialFields, source }: TaskFormProps): ReactElemen
         control={form.control}
         name="title"
         label="Title"
-        multiline
+        wrapsText
         autoFocus={initialFields.title === ''}
         returnKeyType="done"
-        submitBehavior="blurAndSubmit"
-        style={TITLE_STYLE}
       />
       <AssignmentFields value={values} onChange={setValues} />
       <DueDateField value={{ dueAt: values.dueAt, hasDueTime: values.hasDueTime }} onChange={setValues} />

@@ -104,10 +104,10 @@ function DraftEditor({ draft, onClose }: { draft: Draft; onClose: () => void }):
               placeholder="Subject"
               value={field.value}
               maxLength={MAX_HEADER_LENGTH}
-              multiline
+              wrapsText
               returnKeyType="next"
               submitBehavior="submit"
-              onChangeText={(text) => field.onChange(text.replaceAll('\n', ' '))}
+              onChangeText={field.onChange}
               onSubmitEditing={() => editor.inputRef.current?.focus()}
               style={styles.subject}
             />
