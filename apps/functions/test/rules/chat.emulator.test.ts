@@ -87,6 +87,12 @@ describe.each(['chatMessages', 'chatReactions'])('%s', (collection) => {
     ['an oversized body', { cipherBody: 'A'.repeat(400_001) }],
   ])('refuses %s', (_description, fields) => assertFails(createAs('owner', fields)));
 
+  it('refuses a clientId that is not a UUID', () => {
+    const { data } = buildEnvelope(collection, { clientId: 'chosen' });
+
+    return assertFails(setDoc(doc(rules.callers.owner, collection, `${OWNER_ID}_chosen`), data));
+  });
+
   it('lets a reader read it', async () => {
     await assertSucceeds(getDoc(doc(rules.callers.otherMember, await seedEnvelope(collection))));
   });
@@ -128,6 +134,7 @@ describe('changing a chat message', () => {
     { sentAt: serverTimestamp() },
     { conversationId: 'foreign' },
     { readerIds: [...memberIds, OUTSIDER_ID] },
+    { ciphertexts: { [OUTSIDER_ID]: {} } },
   ])('refuses the change %o', (fields) => assertFails(updateAs('owner', fields)));
 
   it('refuses a deletion', async () => {
@@ -163,3 +170,8 @@ describe.each(['conversations', 'chatGroupEvents', 'chatReceipts', 'chatStates']
   it('refuses a creation by its owner', () =>
     assertFails(setDoc(doc(rules.callers.owner, `${collection}/${OWNER_ID}_new`), buildSyncedDocument())));
 });
+
+// Their ids follow from member ids, so an answer would reveal who has chatted with whom.
+it.each(['conversations', 'chatStates'])('does not tell that a document in %s is missing', (collection) =>
+  assertFails(getDoc(doc(rules.callers.owner, collection, 'missing'))),
+);

@@ -42,7 +42,7 @@ describe('the owner', () => {
   it('cannot delete a contact without a tombstone', () => assertFails(deleteDoc(doc(owner, contactPath))));
 
   it('cannot occupy an id that another member derives', () =>
-    assertFails(setDoc(doc(owner, `contacts/${OTHER_MEMBER_ID}_digest`), buildContactDocument())));
+    assertFails(setDoc(doc(owner, `contacts/${OTHER_MEMBER_ID}_${randomUUID()}`), buildContactDocument())));
 
   it.each([
     ['another reader', { readerIds: [OWNER_ID, OTHER_MEMBER_ID] }],

@@ -65,7 +65,10 @@ describe('a new note', () => {
   });
 
   it("is denied the id of another member's conflict copy", async () => {
-    const request = setDoc(doc(rules.callers.owner, 'notes', `${OTHER_MEMBER_ID}_text-1`), buildNote());
+    const request = setDoc(
+      doc(rules.callers.owner, 'notes', `${OTHER_MEMBER_ID}_${randomUUID()}`),
+      buildNote(),
+    );
 
     await assertFails(request);
   });
