@@ -35,7 +35,7 @@ export async function replayQueuedChanges(client: Client): Promise<void> {
   if (client.store.getState().status === 'failed') await client.start();
   await waitForState(client.store, ({ status }) => status !== 'starting');
   const state = client.store.getState();
-  if (state.status !== 'signedIn') return;
+  if (state.status !== 'signedIn') return client.finishSignOuts();
   const { connection, sync } = state.session;
   await waitForState(connection.store, ({ status }) => status !== 'connecting');
   await connection.connect();

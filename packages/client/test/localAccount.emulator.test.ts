@@ -167,13 +167,30 @@ describe('signing out', () => {
     expect(maya.client.store.getState()).toEqual({ status: 'signedOut', reason: null, loginEmail: null });
   });
 
-  it('erases the keys and stores while offline', async () => {
-    const maya = await createMember();
-    maya.goOffline();
+  describe('while offline', () => {
+    async function signOutOffline(): Promise<{ maya: MemberDevice; deviceId: string }> {
+      const maya = await createMember();
+      const { deviceId } = maya.session.identity;
+      maya.goOffline();
+      await maya.client.signOut();
+      return { maya, deviceId };
+    }
 
-    await maya.client.signOut();
+    it('erases everything but the sign-out token', async () => {
+      const { maya, deviceId } = await signOutOffline();
 
-    expect(getStoredKeys(maya)).toEqual([]);
+      expect(getStoredKeys(maya)).toEqual([`waxwing.signOutToken.${deviceId}`]);
+    });
+
+    it('revokes the device when the network returns after a restart', async () => {
+      const { maya, deviceId } = await signOutOffline();
+      await maya.restart();
+
+      maya.goOnline();
+
+      await waitUntil(() => getStoredKeys(maya).length === 0);
+      expect((await backend.firestore.doc(`devices/${deviceId}`).get()).get('status')).toBe('revoked');
+    });
   });
 
   it('erases cached files and reminders', async () => {

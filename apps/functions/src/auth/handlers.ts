@@ -1,22 +1,13 @@
 import type { authOperations } from '@waxwing/core/auth/operations';
 import { AppError } from '@waxwing/core/errors';
-import type { OperationContext, OperationHandlers } from '../feature';
+import type { OperationHandlers } from '../feature';
 import { loadAccount } from './accounts';
 import { createWorkspace, requestWorkspaceCode } from './createWorkspace';
-import { getDeviceReference, writeRevocations } from './devices';
-import { getOwnKeyReset, requestKeyReset, writeResetCancellation } from './keyReset';
+import { getDeviceReference } from './devices';
+import { getOwnKeyReset, requestKeyReset } from './keyReset';
 import { completeKeyReset, setUpKeys, verifyDevice } from './keySetup';
 import { requestLoginCode, verifyLoginCode } from './signIn';
-
-async function signOutDevice(context: OperationContext): Promise<void> {
-  const { firestore } = context.services;
-  const { memberId, deviceId } = context.caller;
-  await firestore.runTransaction(async (transaction) => {
-    const { keyReset } = await loadAccount(firestore, memberId, transaction);
-    writeRevocations(firestore, transaction, [{ id: deviceId }]);
-    if (keyReset?.deviceId === deviceId) writeResetCancellation(context, transaction, memberId);
-  });
-}
+import { finishSignOut, signOutDevice } from './signOut';
 
 export const authHandlers: OperationHandlers<typeof authOperations> = {
   getServiceDomain: async ({ services }) => ({ serviceDomain: services.config.serviceDomain }),
@@ -47,4 +38,5 @@ export const authHandlers: OperationHandlers<typeof authOperations> = {
   requestKeyReset,
   completeKeyReset,
   signOutDevice,
+  finishSignOut: ({ services }, input) => finishSignOut(services, input),
 };

@@ -1,7 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { createInvitationChoiceError, type OpenInvitation } from '@waxwing/core/auth/invitationChoice';
 import type { NewDevice, SignInResult } from '@waxwing/core/auth/operations';
 import { AppError } from '@waxwing/core/errors';
 import { deviceSchema } from '@waxwing/core/workspace/schema';
+import { hashText } from '../hashing';
 import type { ServerServices } from '../services/serverServices';
 import { loadMember, loadWorkspace } from '../workspace/members';
 import { findAccounts, loadAccount, type Account } from './accounts';
@@ -27,16 +29,19 @@ export async function createSignInResult(
   { firestore, auth }: ServerServices,
   deviceId: string,
 ): Promise<SignInResult> {
-  const device = deviceSchema.parse((await getDeviceReference(firestore, deviceId).get()).data());
+  const reference = getDeviceReference(firestore, deviceId);
+  const device = deviceSchema.parse((await reference.get()).data());
   if (device.status !== 'pending') throw new AppError('code-expired', `deviceId ${deviceId} is not pending`);
   const { memberId, workspaceId } = device;
+  const signOutToken = randomUUID();
   const [account, workspace, customToken] = await Promise.all([
     loadAccount(firestore, memberId),
     loadWorkspace(firestore, workspaceId),
     auth.createCustomToken(memberId, { deviceId, workspaceId }),
+    reference.update({ signOutTokenHash: hashText(signOutToken) }),
   ]);
   const keySalt = account.passphraseLock?.keySalt ?? null;
-  return { customToken, memberId, workspaceId, workspaceName: workspace.name, keySalt };
+  return { customToken, signOutToken, memberId, workspaceId, workspaceName: workspace.name, keySalt };
 }
 
 async function loadInvitation(

@@ -66,6 +66,7 @@ const rows: { [Name in OperationName]?: Row<Name> } = {
     () => ({ ...codeProof, loginEmail: 'no-code@outside.example' }),
   ],
   checkDeviceRevoked: ['public', 'ok', ({ deviceId }) => ({ deviceId })],
+  finishSignOut: ['public', 'no-access', ({ deviceId }) => ({ deviceId, signOutToken: randomUUID() })],
   getKeySalt: ['pending', 'ok', noInput],
   setUpKeys: ['pending', 'keys-already-set-up', () => newKeys],
   verifyDevice: [

@@ -18,6 +18,7 @@ const storedAccountSchema = z.object({
   keys: z.object({ privateKey: z.string(), storageKey: z.string() }).nullable(),
   /** The verified device that this one was before it lost its session. */
   previousDeviceId: z.string().nullable(),
+  signOutToken: z.string().optional(),
 });
 
 export type StoredAccount = z.infer<typeof storedAccountSchema>;

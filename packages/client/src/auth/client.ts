@@ -67,4 +67,6 @@ export interface Client {
 
   /** Erases the member's keys and data from this device. It works offline, and in every state. */
   signOut(): Promise<void>;
+  /** Revokes this phone's devices that signed out offline. It also runs whenever the network returns. */
+  finishSignOuts(): Promise<void>;
 }

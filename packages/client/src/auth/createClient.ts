@@ -9,14 +9,17 @@ import type { Client } from './client';
 import { createCredentials } from './credentials';
 import { createDeviceKeys } from './deviceKeys';
 import { createLocalAccount } from './localAccount';
+import { createPendingSignOuts } from './pendingSignOuts';
 
 const SIGN_OUT_TIMEOUT_MS = 5 * SECOND_MS;
 
 export function createClient(services: ClientServices): Client {
-  const { crypto, logger } = services;
+  const { crypto, logger, network } = services;
   const api = createApi(services);
   const localAccount = createLocalAccount(services, api);
   const keys = createDeviceKeys(crypto, api, localAccount);
+  const pendingSignOuts = createPendingSignOuts(services, api);
+  let unsubscribeFromNetwork: (() => void) | undefined;
   /** One id per code, so that a request whose response was lost can be repeated with that code. */
   let newDeviceId = crypto.createId();
 
@@ -40,24 +43,44 @@ export function createClient(services: ClientServices): Client {
     }
   }
 
+  async function revokeDevice(): Promise<void> {
+    try {
+      await applyTimeout(api.callOperation('signOutDevice', {}), SIGN_OUT_TIMEOUT_MS);
+    } catch (error) {
+      if (hasErrorCode(error, 'no-access', 'sign-in-expired')) return;
+      await pendingSignOuts.add(localAccount.getAccount());
+      if (!hasErrorCode(error, 'offline')) throw error;
+    }
+  }
+
   async function signOut(): Promise<void> {
     // The revocation below must not be reported as someone else's.
     localAccount.store.setState({ status: 'starting' }, true);
     await localAccount.close();
-    try {
-      await applyTimeout(api.callOperation('signOutDevice', {}), SIGN_OUT_TIMEOUT_MS);
-    } catch (error) {
-      if (!hasErrorCode(error, 'offline', 'unauthenticated', 'no-access', 'sign-in-expired')) {
-        logger.logError('Revoking this device failed', error);
-      }
-    }
+    await revokeDevice().catch((error: unknown) => {
+      if (!hasErrorCode(error, 'unauthenticated')) logger.logError('Revoking this device failed', error);
+    });
     await localAccount.erase(null);
+  }
+
+  function handleNetworkChange(isConnected: boolean): void {
+    if (!isConnected) return;
+    pendingSignOuts
+      .finishAll()
+      .catch((error: unknown) => logger.logError('Finishing a sign-out failed', error));
   }
 
   return {
     store: localAccount.store,
-    start: localAccount.open,
-    stop: localAccount.close,
+    start() {
+      unsubscribeFromNetwork ??= network.subscribe(handleNetworkChange);
+      return localAccount.open();
+    },
+    stop() {
+      unsubscribeFromNetwork?.();
+      unsubscribeFromNetwork = undefined;
+      return localAccount.close();
+    },
     getServiceDomain: async () => (await api.callOperation('getServiceDomain', {})).serviceDomain,
     async requestWorkspaceCode(form) {
       await api.callOperation('requestWorkspaceCode', form);
@@ -84,5 +107,6 @@ export function createClient(services: ClientServices): Client {
     completeKeyReset: (passphrase) => runPendingStep(() => keys.completeKeyReset(passphrase)),
     credentials: createCredentials(crypto, api, localAccount, keys),
     signOut,
+    finishSignOuts: pendingSignOuts.finishAll,
   };
 }

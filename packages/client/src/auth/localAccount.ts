@@ -155,7 +155,7 @@ export function createLocalAccount(services: ClientServices, api: Api): LocalAcc
     result,
     { loginEmail, deviceId },
   ) => {
-    const { customToken, memberId, workspaceId, workspaceName, keySalt } = result;
+    const { customToken, signOutToken, memberId, workspaceId, workspaceName, keySalt } = result;
     await stopActivity();
     // Before the sign-in, so that one member's queue never replays under another's token.
     if (account && account.identity.memberId !== memberId) await eraseAccount();
@@ -164,6 +164,7 @@ export function createLocalAccount(services: ClientServices, api: Api): LocalAcc
       identity: { memberId, workspaceId, deviceId },
       loginEmail,
       workspaceName,
+      signOutToken,
       step: keySalt === null ? 'needsKeySetup' : 'needsPassphrase',
       keys: account?.keys ?? null,
       previousDeviceId:

@@ -12,6 +12,8 @@ const newDeviceSchema = z.object({ id: z.uuid(), name: deviceLabelSchema, platfo
 
 const signInResultSchema = z.object({
   customToken: z.string(),
+  /** Authorizes `finishSignOut` for this device, and nothing else. */
+  signOutToken: z.string(),
   memberId: idSchema,
   workspaceId: idSchema,
   workspaceName: z.string(),
@@ -78,6 +80,12 @@ export const authOperations = {
     access: 'public',
     input: z.object({ deviceId: idSchema }),
     output: z.object({ isRevoked: z.boolean() }),
+  },
+  /** For a device that signed out offline, and so erased its Firebase session before it was revoked. */
+  finishSignOut: {
+    access: 'public',
+    input: z.object({ deviceId: idSchema, signOutToken: z.string().max(100) }),
+    output: emptySchema,
   },
   getKeySalt: { access: 'pending', input: emptySchema, output: z.object({ keySalt: keySaltSchema }) },
   setUpKeys: { access: 'pending', input: newKeysSchema, output: emptySchema },

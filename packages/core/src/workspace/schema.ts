@@ -33,6 +33,7 @@ export const deviceSchema = z.object({
   name: z.string(),
   platform: z.string(),
   pushToken: z.string().nullable(),
+  signOutTokenHash: z.string().optional(),
   createdAt: z.number(),
   lastSeenAt: z.number(),
 });
