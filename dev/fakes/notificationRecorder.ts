@@ -18,6 +18,7 @@ export interface NotificationRecorder extends NotificationService {
 
 export function createNotificationRecorder(pushToken: string): NotificationRecorder {
   const tapListeners = new Set<(data: NotificationData) => void>();
+  let missedTap: NotificationData | undefined;
   const recorder: NotificationRecorder = {
     pushToken,
     permission: 'granted',
@@ -37,10 +38,15 @@ export function createNotificationRecorder(pushToken: string): NotificationRecor
       recorder.delivered = recorder.delivered.filter((data) => !matches(data));
     },
     subscribeToTaps(listener) {
+      if (missedTap) listener(missedTap);
+      missedTap = undefined;
       tapListeners.add(listener);
       return () => void tapListeners.delete(listener);
     },
-    simulateTap: (data) => tapListeners.forEach((listener) => listener(data)),
+    simulateTap(data) {
+      if (tapListeners.size === 0) missedTap = data;
+      for (const listener of tapListeners) listener(data);
+    },
   };
   return recorder;
 }

@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 import { create } from 'zustand';
 
 // The app lock is a sibling of the navigator, so no context of its own reaches the screens.
-const useIsCovered = create<boolean>(() => false);
+export const useIsCovered = create<boolean>(() => false);
 
 function subscribeToAppState(listener: () => void): () => void {
   const subscription = AppState.addEventListener('change', listener);

@@ -1,15 +1,14 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ErrorBoundary } from '../components/shared/ErrorBoundary';
-import { useRunAction } from '../hooks/useRunAction';
 import { useServices } from '../hooks/useServices';
 import { features, featureScreens } from './features';
 import { HomeTabs } from './HomeTabs';
-import { getActionForUrl } from './links';
 import { navigationRef } from './navigationRef';
 import { useNavigationTheme, useStackOptions } from './navigatorOptions';
 import type { RootParamList } from './types';
+import { useExternalNavigation } from './useExternalNavigation';
 import type { PendingLink } from './usePendingLink';
 
 const RootStack = createStackNavigator<RootParamList>();
@@ -34,19 +33,9 @@ function HomeScreen(): ReactElement {
 
 export function RootNavigator({ pendingLink }: { pendingLink: PendingLink }): ReactElement {
   const { logger } = useServices();
-  const runAction = useRunAction();
   const stackOptions = useStackOptions();
   const [isReady, setIsReady] = useState(false);
-
-  useEffect(() => {
-    const { url, clear } = pendingLink;
-    if (!isReady || url === null) return;
-    clear();
-    runAction(async () => {
-      const action = getActionForUrl(url);
-      if (action) navigationRef.dispatch(action);
-    });
-  }, [isReady, pendingLink, runAction]);
+  useExternalNavigation(pendingLink, isReady);
 
   return (
     <NavigationContainer ref={navigationRef} theme={useNavigationTheme()} onReady={() => setIsReady(true)}>

@@ -1,4 +1,10 @@
-import { getStateFromPath, StackActions, type NavigationAction } from '@react-navigation/native';
+import {
+  CommonActions,
+  getStateFromPath,
+  StackActions,
+  type NavigationAction,
+} from '@react-navigation/native';
+import type { NotificationData } from '@waxwing/client/services';
 import { features, featureScreens } from './features';
 import type { HomeTabParamList } from './types';
 
@@ -22,4 +28,14 @@ export function getActionForUrl(url: string): NavigationAction | undefined {
   if (path !== undefined) return getActionForPath(path.replace(/\/$/, ''));
   const [route] = Object.values(features).flatMap(({ getRouteForUrl }) => getRouteForUrl?.(url) ?? []);
   return route && StackActions.push(route.name, route.params);
+}
+
+/** A mail push names nothing to open, and leads to the Mail tab. */
+export function getActionForNotification(data: NotificationData): NavigationAction {
+  const [route] = Object.values(features).flatMap(
+    ({ getRouteForNotification }) => getRouteForNotification?.(data) ?? [],
+  );
+  return route
+    ? CommonActions.navigate(route.name, route.params)
+    : StackActions.popTo('Home', { screen: 'Mail' });
 }

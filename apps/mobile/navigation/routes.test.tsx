@@ -2,7 +2,8 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 import type { LocalFile } from '@waxwing/client/services';
 import { getDirectConversationId } from '@waxwing/core/chat/conversationId';
 import { encodeUtf8 } from '@waxwing/core/encoding';
-import { createTestApp, type TestApp } from '@waxwing/dev/testing/screens/testApp';
+import { createTestApp, renderApp, type TestApp } from '@waxwing/dev/testing/screens/testApp';
+import { createTestCredentials } from '@waxwing/dev/testing/screens/testClient';
 import { BackHandler } from 'react-native';
 import type { RootParamList, RouteName } from './types';
 
@@ -82,6 +83,60 @@ it.each(ROUTE_CASES)('$name shows its content', async ({ name, buildParams, expe
   await app.renderScreen(name, await buildParams?.(app));
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+describe('a link or a notification', () => {
+  it("closes a screen's sheet", async () => {
+    const app = await createTestApp();
+    await app.renderScreen('Home', { screen: 'Mail' });
+    await userEvent.press(screen.getByRole('button', { name: 'Inbox, choose folder' }));
+
+    await act(async () => app.device.notifications.simulateTap({}));
+
+    expect(screen.queryByRole('radio', { name: /^Sent/ })).not.toBeOnTheScreen();
+  });
+
+  it('cancels a dialog', async () => {
+    const app = await createTestApp();
+    await app.renderScreen('Settings');
+    await userEvent.press(screen.getByRole('button', { name: 'Sign out' }));
+
+    await act(async () => app.device.openLink('waxwing://notes'));
+
+    expect(screen.queryByText('Sign out?')).not.toBeOnTheScreen();
+  });
+
+  it('leaves the offer of a recovery code open', async () => {
+    const credentials = createTestCredentials();
+    credentials.recoveryOffer.setState({ isOpen: true });
+    const app = await createTestApp({ client: { credentials } });
+    await app.renderScreen('Home');
+
+    await act(async () => app.device.openLink('waxwing://notes'));
+
+    expect(credentials.closeRecoveryOffer).not.toHaveBeenCalled();
+  });
+
+  it('opens its screen after a cold start', async () => {
+    const app = await createTestApp();
+    app.device.notifications.simulateTap({ conversationId: getDirectConversationId('maya', 'dana') });
+
+    await renderApp(app.services, app.client);
+
+    expect(app.getCurrentRoute()?.name).toBe('Conversation');
+  });
+});
+
+it('cancels a dialog when the device is revoked', async () => {
+  const app = await createTestApp();
+  await app.renderScreen('Settings');
+  await userEvent.press(screen.getByRole('button', { name: 'Sign out' }));
+
+  await act(async () =>
+    app.client.store.setState({ status: 'signedOut', reason: 'revoked', loginEmail: null }, true),
+  );
+
+  expect(screen.queryByText('Sign out?')).not.toBeOnTheScreen();
 });
 
 describe("Android's back button", () => {

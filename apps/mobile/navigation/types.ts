@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
+import type { NotificationData } from '@waxwing/client/services';
 import type { ComponentType } from 'react';
 import type { AdminParamList } from './routes/admin';
 import type { CalendarParamList } from './routes/calendar';
@@ -55,4 +56,6 @@ export interface FeatureRoutes<Name extends RouteName> {
   Overlay?: ComponentType;
   /** Resolves a URL of another scheme, such as `mailto:`. */
   getRouteForUrl?: (url: string) => RouteTarget | undefined;
+  /** Resolves the data of a tapped notification. */
+  getRouteForNotification?: (data: NotificationData) => RouteTarget | undefined;
 }

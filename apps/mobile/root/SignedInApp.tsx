@@ -1,6 +1,6 @@
 import type { Session } from '@waxwing/client/session';
-import { OfflineFrame } from '@waxwing/ui';
-import type { ReactElement } from 'react';
+import { closeOpenSheets, OfflineFrame } from '@waxwing/ui';
+import { useEffect, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { CurrentSessionContext } from '../hooks/useSession';
 import { features } from '../navigation/features';
@@ -15,6 +15,8 @@ interface SignedInAppProps {
 
 export function SignedInApp({ session, pendingLink }: SignedInAppProps): ReactElement {
   const isOffline = useStore(session.connection.store, ({ status }) => status === 'offline');
+  // Dialogs are rendered above this component, and one can name the member's data after a revocation.
+  useEffect(() => closeOpenSheets, []);
   return (
     <CurrentSessionContext value={session}>
       <QueryProvider>

@@ -69,7 +69,7 @@ export interface NotificationService {
   getScheduledIds(): Promise<string[]>;
   /** Removes the delivered notifications whose data matches. */
   dismiss(matches: (data: NotificationData) => boolean): Promise<void>;
-  /** Also reports the tap that started the app. Returns an unsubscribe function. */
+  /** First reports the latest tap that had no listener, such as the one that started the app. Returns an unsubscribe function. */
   subscribeToTaps(listener: (data: NotificationData) => void): () => void;
 }
 

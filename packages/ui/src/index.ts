@@ -31,6 +31,7 @@ export {
   type SheetOption,
 } from './overlays/ActionSheet';
 export { useDialogs, type Dialogs } from './overlays/DialogProvider';
+export { closeOpenSheets } from './overlays/openSheets';
 export { Overlay } from './overlays/Overlay';
 export { Sheet } from './overlays/Sheet';
 export { useToast } from './overlays/Toast';

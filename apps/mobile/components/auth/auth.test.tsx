@@ -134,6 +134,18 @@ describe('Create workspace', () => {
     );
   });
 
+  it('creates the workspace with the mailed code', async () => {
+    const client = await fillForm();
+    await pressButton('Continue');
+
+    await fillField('6-digit code', '123456');
+
+    expect(client.createWorkspace).toHaveBeenCalledWith(
+      expect.objectContaining({ name: 'Alder Works' }),
+      '123456',
+    );
+  });
+
   it('keeps a subdomain that the user edited when the name changes', async () => {
     await fillForm();
     await userEvent.type(screen.getByLabelText('Subdomain'), '2');

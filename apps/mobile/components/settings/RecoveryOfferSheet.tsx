@@ -17,6 +17,7 @@ export function RecoveryOfferSheet(): ReactElement {
   return (
     <Sheet
       visible={isOpen}
+      isPersistent
       onClose={credentials.closeRecoveryOffer}
       title="Add a recovery code"
       message={RECOVERY_CODE_PURPOSE}

@@ -34,6 +34,7 @@ export function SecurityAlertSheet(): ReactElement {
   return (
     <Sheet
       visible={content !== undefined}
+      isPersistent
       onClose={dismissAlert}
       title={content?.title}
       message={content?.message}

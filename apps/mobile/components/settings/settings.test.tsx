@@ -4,6 +4,7 @@ import { createAdjustableClock } from '@waxwing/dev/fakes/adjustableClock';
 import { createTestApp, type TestApp } from '@waxwing/dev/testing/screens/testApp';
 import { createTestCredentials } from '@waxwing/dev/testing/screens/testClient';
 import { AppState, type AppStateStatus } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 
 function pressButton(name: string | RegExp): Promise<void> {
   return userEvent.press(screen.getByRole('button', { name }));
@@ -147,6 +148,26 @@ describe('App lock', () => {
     await pressButton('Unlock');
 
     await waitFor(() => expect(screen.queryByText('Waxwing is locked')).not.toBeOnTheScreen());
+  });
+
+  it('opens a link only after authentication', async () => {
+    const app = await startLockedApp({ isAccepted: false });
+    await act(async () => app.device.openLink('waxwing://search'));
+    expect(app.getCurrentRoute()?.name).toBe('Mail');
+    app.device.isLocalAuthenticationAccepted = true;
+
+    await pressButton('Unlock');
+
+    await waitFor(() => expect(app.getCurrentRoute()?.name).toBe('Search'));
+  });
+
+  it('closes the keyboard, which would stay above the lock', async () => {
+    await startLockedApp({ isAccepted: true });
+    jest.mocked(KeyboardController.dismiss).mockClear();
+
+    await changeAppState('background');
+
+    expect(KeyboardController.dismiss).toHaveBeenCalled();
   });
 
   it('hides the app from the app switcher', async () => {

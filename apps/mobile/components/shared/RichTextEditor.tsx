@@ -1,5 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import { radii, useFontScale, useTextStyle, useTheme } from '@waxwing/ui';
-import { useMemo, useRef, useState, type ReactElement, type RefObject } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement, type RefObject } from 'react';
 import {
   EnrichedTextInput,
   type EnrichedInputStyle,
@@ -89,6 +90,9 @@ export function RichTextEditor({
   const { colors } = useTheme();
   const { fontFamily, fontSize, lineHeight } = useTextStyle('body');
   const [defaultValue] = useState(() => toEditorValue(initialHtml));
+  const navigation = useNavigation();
+  // The navigator closes the keyboard of a `TextInput` only.
+  useEffect(() => navigation.addListener('blur', () => inputRef.current?.blur()), [navigation, inputRef]);
   return (
     <EnrichedTextInput
       {...inputProps}

@@ -31,4 +31,11 @@ export const calendarRoutes: FeatureRoutes<keyof CalendarParamList> = {
     CalendarImport: { component: CalendarImportScreen, isModal: true },
   },
   useSessionEffects: useReminderEffects,
+  getRouteForNotification({ eventId, originalStartAt }) {
+    if (!eventId) return undefined;
+    return {
+      name: 'EventDetail',
+      params: { eventId, originalStartAt: Number(originalStartAt) || undefined },
+    };
+  },
 };

@@ -1,3 +1,4 @@
+import { idSchema } from '@waxwing/core/ids';
 import { ConversationInfoScreen } from '../../components/chat/info/ConversationInfoScreen';
 import { NewGroupScreen } from '../../components/chat/info/NewGroupScreen';
 import { SafetyNumberScreen } from '../../components/chat/info/SafetyNumberScreen';
@@ -20,4 +21,8 @@ export const chatRoutes: FeatureRoutes<keyof ChatParamList> = {
     SafetyNumber: { component: SafetyNumberScreen },
   },
   useSessionEffects: usePushEffects,
+  getRouteForNotification(data) {
+    const conversationId = idSchema.safeParse(data.conversationId).data;
+    return conversationId ? { name: 'Conversation', params: { conversationId } } : undefined;
+  },
 };

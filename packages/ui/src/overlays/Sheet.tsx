@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { memo, useEffect, useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { memo, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +10,7 @@ import { TextSlot } from '../content/ListRow';
 import { IsInHeaderContext } from '../controls/Button';
 import { createStyles, IsOnSurfaceContext } from '../theme/ThemeProvider';
 import { radii, spacing } from '../theme/tokens';
+import { useCloseRequest } from './openSheets';
 import { Overlay } from './Overlay';
 
 const ANIMATION = { duration: 220, easing: Easing.out(Easing.cubic) };
@@ -26,6 +27,8 @@ export interface SheetProps {
   isFullHeight?: boolean;
   /** False for full-width rows that bring their own gutter. */
   isPadded?: boolean;
+  /** Ignores `closeOpenSheets`, for a sheet that belongs to no screen and is shown only once. */
+  isPersistent?: boolean;
   testID?: string;
   children?: ReactNode;
 }
@@ -144,18 +147,11 @@ function SheetBackground(): ReactElement {
   return <View style={[StyleSheet.absoluteFill, useStyles().background]} />;
 }
 
-/** Rendered before the sheet, so that it runs before a field in the sheet takes the focus. */
-function KeyboardDismissal(): null {
-  useLayoutEffect(() => {
-    Keyboard.dismiss();
-  }, []);
-  return null;
-}
-
 export function Sheet(props: SheetProps): ReactElement | null {
-  const { visible } = props;
+  const { visible, isPersistent, onClose } = props;
   const [isMounted, setIsMounted] = useState(false);
   if (visible && !isMounted) setIsMounted(true);
+  useCloseRequest(visible && !isPersistent, onClose);
 
   useEffect(() => {
     if (visible || !isMounted) return undefined;
@@ -163,13 +159,7 @@ export function Sheet(props: SheetProps): ReactElement | null {
     return () => clearTimeout(timer);
   }, [visible, isMounted]);
 
-  if (!isMounted) return null;
-  return (
-    <>
-      <KeyboardDismissal />
-      <MountedSheet {...props} />
-    </>
-  );
+  return isMounted ? <MountedSheet {...props} /> : null;
 }
 
 const useStyles = createStyles(({ colors }) => ({
