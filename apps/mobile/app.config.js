@@ -25,6 +25,9 @@ const LAUNCHER_BADGE_PERMISSIONS = [
   'me.everything.badger.permission.BADGE_COUNT_WRITE',
 ];
 
+/** expo-application, which expo-notifications depends on, declares it for install attribution. */
+const INSTALL_REFERRER_PERMISSION = 'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE';
+
 /** The development project in dev/ reuses this configuration, so paths start from the project being built. */
 module.exports = ({ projectRoot }) => {
   const getPath = (filePath) => `./${path.relative(projectRoot, path.join(__dirname, filePath))}`;
@@ -41,6 +44,8 @@ module.exports = ({ projectRoot }) => {
     icon: getPath('assets/icon.png'),
     ios: {
       bundleIdentifier: APPLICATION_ID,
+      // The share sheet's "Save Image" runs in the app's process.
+      infoPlist: { NSPhotoLibraryAddUsageDescription: 'Waxwing saves the images that you choose to export.' },
       privacyManifests: {
         NSPrivacyTracking: false,
         NSPrivacyTrackingDomains: [],
@@ -66,10 +71,11 @@ module.exports = ({ projectRoot }) => {
         monochromeImage: getPath('assets/adaptive-icon.png'),
         backgroundColor: DARK_BACKGROUND,
       },
-      // Without it Android delays a reminder by up to an hour.
-      permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+      // Without them Android delays a reminder by up to an hour. From Android 14 the first is denied by default.
+      permissions: ['android.permission.SCHEDULE_EXACT_ALARM', 'android.permission.USE_EXACT_ALARM'],
       // Libraries declare these. The system's pickers need no storage permission.
       blockedPermissions: [
+        'ACCESS_WIFI_STATE',
         'CAMERA',
         'RECORD_AUDIO',
         'READ_EXTERNAL_STORAGE',
@@ -78,7 +84,7 @@ module.exports = ({ projectRoot }) => {
         'SYSTEM_ALERT_WINDOW',
       ]
         .map((name) => `android.permission.${name}`)
-        .concat(LAUNCHER_BADGE_PERMISSIONS),
+        .concat(LAUNCHER_BADGE_PERMISSIONS, INSTALL_REFERRER_PERMISSION),
     },
     plugins: [
       [
@@ -100,13 +106,15 @@ module.exports = ({ projectRoot }) => {
       ],
       ['expo-local-authentication', { faceIDPermission: FACE_ID_PERMISSION }],
       ['expo-secure-store', { faceIDPermission: FACE_ID_PERMISSION }],
-      ['expo-notifications', { icon: getPath('assets/notification-icon.png'), defaultChannel: 'messages' }],
+      ['expo-notifications', { icon: getPath('assets/notification-icon.png') }],
       ['expo-sqlite', { enableFTS: true, useSQLCipher: true }],
       'expo-background-task',
-      'expo-localization',
+      // The app is in English only. Android would mirror it on a phone whose language reads right to left.
+      ['expo-localization', { supportsRTL: false }],
       '@react-native-community/datetimepicker',
       'react-native-quick-crypto',
       getPath('plugins/withAndroidSettings.js'),
+      getPath('plugins/withoutBackgroundFetch.js'),
       getPath('plugins/withoutDevClient.js'),
     ],
   };

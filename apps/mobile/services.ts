@@ -14,6 +14,8 @@ export interface PickerService {
   pickPhotos(options: PickOptions): Promise<PickResult>;
 }
 
+export type SharedFile = Pick<LocalFile, 'uri' | 'name' | 'mime'>;
+
 export interface Thumbnail {
   /** A JPEG. */
   base64: string;
@@ -75,8 +77,10 @@ export interface AppServices extends ClientServices {
   haptics: HapticsService;
   links: LinkService;
   localAuthentication: LocalAuthenticationService;
-  /** Opens the system's share sheet, which also offers "Open in" and "Save". */
-  shareFile(file: Pick<LocalFile, 'uri' | 'name' | 'mime'>): Promise<void>;
+  /** Opens the system's share sheet. */
+  shareFile(file: SharedFile): Promise<void>;
+  /** Offers the file to the apps that can show it. */
+  openFile(file: SharedFile): Promise<void>;
   /** Scales an image down until its longer side is at most `maxSize` pixels. */
   createThumbnail(imageUri: string, maxSize: number): Promise<Thumbnail>;
   /** Returns a URI for `Image` that shows a file of `fileSystem`. */

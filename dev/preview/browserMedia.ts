@@ -1,9 +1,12 @@
 import type { LocalFile } from '@waxwing/client/services';
-import type { AppServices, PickOptions, PickResult } from '@waxwing/mobile/services';
+import type { AppServices, SharedFile, PickOptions, PickResult } from '@waxwing/mobile/services';
 import type { BrowserFileSystem } from './browserFileSystem';
 import type { PreviewDevice } from './previewConfig';
 
-type MediaServices = Pick<AppServices, 'pickers' | 'shareFile' | 'createThumbnail' | 'getImageUri'>;
+type MediaServices = Pick<
+  AppServices,
+  'pickers' | 'shareFile' | 'openFile' | 'createThumbnail' | 'getImageUri'
+>;
 
 function chooseFiles({ allowsMultiple = false, mimeTypes = [] }: PickOptions): Promise<File[]> {
   const input = Object.assign(document.createElement('input'), {
@@ -35,18 +38,18 @@ export function createBrowserMedia(fileSystem: BrowserFileSystem, device: Previe
   const createObjectUrl = async (uri: string): Promise<string> =>
     URL.createObjectURL(await fileSystem.readBlob(uri));
 
+  async function downloadFile({ uri, name }: SharedFile): Promise<void> {
+    Object.assign(document.createElement('a'), { href: await createObjectUrl(uri), download: name }).click();
+  }
+
   return {
     pickers: {
       pickDocuments: pickFiles,
       pickPhotos: (options) => pickFiles({ ...options, mimeTypes: ['image/*'] }),
     },
     getImageUri: createObjectUrl,
-    async shareFile({ uri, name }) {
-      Object.assign(document.createElement('a'), {
-        href: await createObjectUrl(uri),
-        download: name,
-      }).click();
-    },
+    shareFile: downloadFile,
+    openFile: downloadFile,
     async createThumbnail(imageUri, maxSize) {
       const image = await createImageBitmap(await fileSystem.readBlob(imageUri));
       const scale = Math.min(maxSize / Math.max(image.width, image.height), 1);

@@ -3,24 +3,25 @@ import { systemClock } from '@waxwing/core/clock';
 import type { Logger } from '@waxwing/core/logger';
 import { setStringAsync } from 'expo-clipboard';
 import { impactAsync, ImpactFeedbackStyle, selectionAsync } from 'expo-haptics';
-import { addEventListener, getLinkingURL, openSettings, openURL } from 'expo-linking';
 import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
 import { printAsync } from 'expo-print';
 import * as ScreenCapture from 'expo-screen-capture';
 import * as SplashScreen from 'expo-splash-screen';
 import { fetch as expoFetch } from 'expo/fetch';
 import { Appearance, Platform } from 'react-native';
-import type { AppServices, LinkService } from '../services';
+import type { AppServices } from '../services';
 import { registerBackgroundTask } from './backgroundTask';
 import { nativeCrypto } from './crypto';
 import { fileSystem } from './fileSystem';
 import type { FirebaseServices } from './firebase';
+import { links } from './links';
 import { useDeviceLocale } from './locale';
-import { createThumbnail, pickers, shareFile } from './media';
+import { createThumbnail, pickers } from './media';
 import { createNetworkMonitor } from './network';
 import { createNotificationService } from './notifications';
 import { SandboxedWebView } from './SandboxedWebView';
 import { secureStore } from './secureStore';
+import { openFile, shareFile } from './sharing';
 import { sqlService } from './sql';
 import { SystemDateTimePicker } from './SystemDateTimePicker';
 
@@ -35,19 +36,6 @@ function getDeviceName(): string {
   if (Platform.OS === 'android') return `${Platform.constants.Manufacturer} ${Platform.constants.Model}`;
   return Platform.OS === 'ios' && Platform.isPad ? 'iPad' : 'iPhone';
 }
-
-const links: LinkService = {
-  async openUrl(url) {
-    await openURL(url);
-  },
-  openSystemSettings: openSettings,
-  subscribe(listener) {
-    const launchUrl = getLinkingURL();
-    if (launchUrl) listener(launchUrl);
-    const subscription = addEventListener('url', ({ url }) => listener(url));
-    return () => subscription.remove();
-  },
-};
 
 async function printHtml(html: string): Promise<void> {
   try {
@@ -97,6 +85,7 @@ export function createDeviceServices(): Omit<AppServices, keyof FirebaseServices
       authenticate: async (promptMessage) => (await authenticateAsync({ promptMessage })).success,
     },
     shareFile,
+    openFile,
     createThumbnail,
     getImageUri: async (fileUri) => fileUri,
     async copyText(text) {

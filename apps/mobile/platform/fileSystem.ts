@@ -34,7 +34,13 @@ export const fileSystem: FileSystem = {
   async appendBytes(uri, bytes) {
     const file = new File(uri);
     if (!file.exists) file.create({ intermediates: true });
-    file.write(bytes, { append: true });
+    // On iOS `File.write` appends through an API that reports a full disk as an Objective-C exception.
+    const handle = file.open(FileMode.Append);
+    try {
+      handle.writeBytes(bytes);
+    } finally {
+      handle.close();
+    }
   },
 
   remove: async (uri) => removePath(uri),

@@ -1,7 +1,7 @@
 /**
  * A WebView with JavaScript switched off cannot report its content height on either platform.
  * So the WebView loads this page, and the untrusted document runs in a frame of it whose sandbox
- * disables scripting and forms. The frame also inherits the page's `script-src 'none'`.
+ * disables scripting, forms and navigating the page. The frame also inherits the page's `script-src 'none'`.
  * The only script that runs is `MEASURE_SCRIPT`, which the app injects into the page.
  */
 export function buildHostPage(html: string): string {
@@ -16,12 +16,12 @@ export function buildHostPage(html: string): string {
   body { margin: 0; overflow: hidden; contain: paint; background: transparent; }
   iframe { display: block; width: 100%; height: 1px; border: 0; transform-origin: 0 0; }
 </style>
-<iframe scrolling="no" sandbox="allow-same-origin allow-top-navigation-by-user-activation allow-top-navigation-to-custom-protocols" srcdoc="${escapedHtml}"></iframe>`;
+<iframe scrolling="no" sandbox="allow-same-origin allow-popups" srcdoc="${escapedHtml}"></iframe>`;
 }
 
 /**
- * Scales a wide document down to the page's width and posts its height. Links target the page,
- * where the app intercepts the navigation. It is a string because Hermes keeps no function source.
+ * Scales a wide document down to the page's width and posts its height. Links target a new window,
+ * which the app intercepts. It is a string because Hermes keeps no function source.
  */
 export const MEASURE_SCRIPT = `(() => {
   const frame = document.querySelector('iframe');
@@ -41,7 +41,7 @@ export const MEASURE_SCRIPT = `(() => {
   const prepare = () => {
     for (const link of frame.contentDocument.links) {
       if (link.getAttribute('href').startsWith('#')) link.removeAttribute('href');
-      else link.target = '_top';
+      else link.target = '_blank';
     }
     new ResizeObserver(() => requestAnimationFrame(measure)).observe(frame.contentDocument.body);
     measure();

@@ -2,12 +2,11 @@ import { PICKED_DIRECTORY_NAME, type LocalFile } from '@waxwing/client/services'
 import { limits } from '@waxwing/core/limits';
 import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync, UIImagePickerPreferredAssetRepresentationMode } from 'expo-image-picker';
-import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
-import type { AppServices, PickerService, PickResult, Thumbnail } from '../services';
+import type { PickerService, PickResult, Thumbnail } from '../services';
 import { fileSystem, removePath } from './fileSystem';
 
 const THUMBNAIL_QUALITY = 0.7;
@@ -72,19 +71,6 @@ export const pickers: PickerService = {
       );
     }),
 };
-
-/** The receiving app sees the name on disk, so a file stored under another name is copied first. */
-async function getNamedUri(uri: string, name: string): Promise<string> {
-  const safeName = name.replace(/[/\\]|^\.+$/g, '_') || 'file';
-  if (decodeURIComponent(Paths.basename(uri)) === safeName) return uri;
-  const copy = new File(fileSystem.getUri('temporary', randomUUID(), safeName));
-  copy.parentDirectory.create({ intermediates: true });
-  await new File(uri).copy(copy);
-  return copy.uri;
-}
-
-export const shareFile: AppServices['shareFile'] = async ({ uri, name, mime }) =>
-  shareAsync(await getNamedUri(uri, name), { mimeType: mime, dialogTitle: name });
 
 export async function createThumbnail(imageUri: string, maxSize: number): Promise<Thumbnail> {
   const context = ImageManipulator.manipulate(imageUri);

@@ -1,14 +1,19 @@
 import type { NotificationData, NotificationService, PermissionStatus } from '@waxwing/client/services';
+import { SECOND_MS } from '@waxwing/core/limits';
+import { ANDROID_MESSAGES_CHANNEL_ID } from '@waxwing/core/push';
 import * as Notifications from 'expo-notifications';
 
-/** Also the `defaultChannel` in app.config.ts, where Android shows a push that names none. */
-const MESSAGES_CHANNEL_ID = 'messages';
 const REMINDERS_CHANNEL_ID = 'reminders';
+/** iOS truncates a date to seconds and rejects one that has passed. Android drops it. */
+const MIN_SCHEDULE_DELAY_MS = 2 * SECOND_MS;
 
 /** Android asks for the permission only once a channel exists. On iOS this does nothing. */
 async function createChannels(): Promise<void> {
   const importance = Notifications.AndroidImportance.HIGH;
-  await Notifications.setNotificationChannelAsync(MESSAGES_CHANNEL_ID, { name: 'Messages', importance });
+  await Notifications.setNotificationChannelAsync(ANDROID_MESSAGES_CHANNEL_ID, {
+    name: 'Messages',
+    importance,
+  });
   await Notifications.setNotificationChannelAsync(REMINDERS_CHANNEL_ID, { name: 'Reminders', importance });
 }
 
@@ -36,18 +41,15 @@ function getData({ request: { content, trigger } }: Notifications.Notification):
 }
 
 function subscribeToTaps(listener: (data: NotificationData) => void): () => void {
-  const launchResponse = Notifications.getLastNotificationResponse();
-  if (launchResponse) {
-    // Every feature subscribes in the same render, and each must receive the tap before it is cleared.
-    setTimeout(() => {
-      Notifications.clearLastNotificationResponse();
-      listener(getData(launchResponse.notification));
-    });
-  }
-  const subscription = Notifications.addNotificationResponseReceivedListener(({ notification }) => {
+  function reportTap({ notification }: Notifications.NotificationResponse): void {
+    // The module keeps the last tap, which the next subscriber would receive again.
     Notifications.clearLastNotificationResponse();
     listener(getData(notification));
-  });
+  }
+
+  const missedResponse = Notifications.getLastNotificationResponse();
+  if (missedResponse) reportTap(missedResponse);
+  const subscription = Notifications.addNotificationResponseReceivedListener(reportTap);
   return () => subscription.remove();
 }
 
@@ -82,7 +84,7 @@ export function createNotificationService(): NotificationService {
         content: { title, body, data, sound: true },
         trigger: {
           type: Notifications.SchedulableTriggerInputTypes.DATE,
-          date: fireAt,
+          date: Math.max(fireAt, Date.now() + MIN_SCHEDULE_DELAY_MS),
           channelId: REMINDERS_CHANNEL_ID,
         },
       });

@@ -3,6 +3,13 @@ const { AndroidConfig, withAndroidManifest, withGradleProperties } = require('ex
 /** AsyncStorage refuses writes past 6 MB by default, and it holds the whole offline copy of an account. */
 const ASYNC_STORAGE_SIZE_MB = 4096;
 
+const PRIVACY_META_DATA = {
+  // The WebView otherwise sends usage statistics to Google.
+  'android.webkit.WebView.MetricsOptOut': 'true',
+  // FCM otherwise registers the phone with Google at the first start, before notifications are allowed.
+  firebase_messaging_auto_init_enabled: 'false',
+};
+
 function withAsyncStorageSize(config) {
   return withGradleProperties(config, (gradleConfig) => {
     AndroidConfig.BuildProperties.updateAndroidBuildProperty(
@@ -14,17 +21,14 @@ function withAsyncStorageSize(config) {
   });
 }
 
-/** Android's WebView otherwise sends usage statistics to Google. */
-function withoutWebViewMetrics(config) {
+function withPrivacyMetaData(config) {
   return withAndroidManifest(config, (manifestConfig) => {
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifestConfig.modResults);
-    AndroidConfig.Manifest.addMetaDataItemToMainApplication(
-      application,
-      'android.webkit.WebView.MetricsOptOut',
-      'true',
-    );
+    for (const [name, value] of Object.entries(PRIVACY_META_DATA)) {
+      AndroidConfig.Manifest.addMetaDataItemToMainApplication(application, name, value);
+    }
     return manifestConfig;
   });
 }
 
-module.exports = (config) => withoutWebViewMetrics(withAsyncStorageSize(config));
+module.exports = (config) => withPrivacyMetaData(withAsyncStorageSize(config));

@@ -64,6 +64,7 @@ export function createTestServices(overrides: Partial<AppServices> = {}): {
     logger: createRecordingLogger(),
     pickers: { pickDocuments: pickNothing, pickPhotos: pickNothing },
     shareFile: jest.fn(async () => {}),
+    openFile: jest.fn(async () => {}),
     createThumbnail: async () => ({ base64: '', width: 1, height: 1 }),
     getImageUri: async (uri) => uri,
     useLocale: () => LOCALE,

@@ -1,4 +1,5 @@
 import { SECOND_MS } from '@waxwing/core/limits';
+import { ANDROID_MESSAGES_CHANNEL_ID } from '@waxwing/core/push';
 import { z } from 'zod';
 import type { PushGateway, PushPayload } from '../services/serverServices';
 
@@ -39,7 +40,7 @@ export function createGorushGateway({ url, apnsTopic }: GorushOptions): PushGate
           tokens: [token],
           platform: ANDROID_PLATFORM,
           android: { priority: 'high' },
-          data: { title, ...data },
+          data: { title, channelId: ANDROID_MESSAGES_CHANNEL_ID, ...data },
         };
   }
 

@@ -116,7 +116,7 @@ describe('createGorushGateway', () => {
       tokens: ['fcm-token'],
       platform: 2,
       android: { priority: 'high' },
-      data: { title: 'New message', conversationId: 'c1' },
+      data: { title: 'New message', channelId: 'messages', conversationId: 'c1' },
     });
   });
 

@@ -13,16 +13,16 @@ import { ZoomableImage } from './ZoomableImage';
 
 interface FilePreviewProps {
   file: LocalFile;
-  onExport: () => void;
+  onOpen: () => void;
 }
 
-function NoPreview({ file, onExport }: FilePreviewProps): ReactElement {
+function NoPreview({ file, onOpen }: FilePreviewProps): ReactElement {
   return (
     <EmptyState
       icon={getFileAppearance(file).icon}
       title={file.sizeBytes === 0 ? 'This file is empty' : 'Ready to open'}
       message="Another app gets a copy that Waxwing no longer protects."
-      action={{ label: 'Open in another app', icon: ExternalLink, onPress: onExport }}
+      action={{ label: 'Open in another app', icon: ExternalLink, onPress: onOpen }}
     />
   );
 }

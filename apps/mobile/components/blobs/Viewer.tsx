@@ -128,7 +128,12 @@ export function Viewer({
       {decrypted.status === 'error' && (
         <OpenFailure errorCode={decrypted.errorCode} onRetry={decrypted.retry} />
       )}
-      {decrypted.status === 'ready' && <FilePreview file={decrypted.file} onExport={exportFile} />}
+      {decrypted.status === 'ready' && (
+        <FilePreview
+          file={decrypted.file}
+          onOpen={() => runAction(() => services.openFile(decrypted.file))}
+        />
+      )}
     </Screen>
   );
 }

@@ -91,6 +91,19 @@ describe('Attachment viewer', () => {
     return app;
   }
 
+  it('hands a file without a preview to a viewer', async () => {
+    const app = await createTestApp();
+    const attachment = await app.session.blobs.uploadFile({
+      ...(await createLocalFile(app, 'Contract.pdf', '%PDF')),
+      mime: 'application/pdf',
+    });
+    await app.renderScreen('AttachmentViewer', { attachment });
+
+    await userEvent.press(await screen.findByRole('button', { name: 'Open in another app' }));
+
+    expect(app.services.openFile).toHaveBeenCalledWith(expect.objectContaining({ name: 'Contract.pdf' }));
+  });
+
   it('deletes the decrypted file when it closes', async () => {
     const { services } = await renderAttachment();
     await pressButton('Export');
