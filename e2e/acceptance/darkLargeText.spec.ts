@@ -2,7 +2,7 @@ import { seedCompany } from '@waxwing/dev/seed/index';
 
 import { waitUntilSettled } from '../support/auditScreen';
 import { expect, test } from '../support/fixtures';
-import { findContrastProblems, findControlProblems } from '../support/layoutAudit';
+import { findContrastProblems, findGeometryProblems } from '../support/layoutAudit';
 
 const TAB_CONTENTS = {
   Mail: 'Wire transfer today',
@@ -33,7 +33,7 @@ test('acceptance 11: in the dark theme at 200% text, every tab is readable and n
       for (const width of [390, 320]) {
         await page.setViewportSize({ width, height: 844 });
         await waitUntilSettled(page);
-        expect(await findControlProblems(page)).toEqual([]);
+        expect(await findGeometryProblems(page)).toEqual([]);
         expect(await findContrastProblems(page)).toEqual([]);
       }
     });
