@@ -6,7 +6,8 @@ import { promisify } from 'node:util';
 import { bundleMta } from '@waxwing/dev/build/bundleMta';
 import { repositoryRoot } from '@waxwing/dev/support/paths';
 import { findFreePorts, LOOPBACK_HOST } from '@waxwing/dev/support/ports';
-import { requireExecutable, SetupError } from '@waxwing/dev/support/prerequisites';
+import { requireExecutable } from '@waxwing/dev/support/prerequisites';
+import { SetupError } from '@waxwing/dev/support/setupError';
 
 const runFile = promisify(execFile);
 

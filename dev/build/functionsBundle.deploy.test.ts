@@ -53,7 +53,7 @@ async function writeGeneratedKey(): Promise<void> {
   await writeFile(path.join(directory, 'key.json'), JSON.stringify(key));
 }
 
-/** As `firebase deploy` learns what to deploy: without any setting. */
+/** Runs the function discovery of `firebase deploy`, which has no settings. */
 async function discoverManifest(): Promise<Manifest> {
   const manifestPath = path.join(directory, 'manifest.json');
   const environment = { FUNCTIONS_CONTROL_API: 'true', FUNCTIONS_MANIFEST_OUTPUT_PATH: manifestPath };

@@ -3,7 +3,13 @@ import os from 'node:os';
 import path from 'node:path';
 
 import { findFreePorts, LOOPBACK_HOST } from '../support/ports';
-import { EMULATOR_PORT_NAMES, startEmulators } from './startEmulators';
+import { EMULATOR_PORT_NAMES, startEmulators, type EmulatorPorts } from './startEmulators';
+
+/** Points the Admin SDK, in this process and its children, at the emulators. */
+export function setEmulatorHosts(ports: Pick<EmulatorPorts, 'auth' | 'firestore'>): void {
+  process.env.FIRESTORE_EMULATOR_HOST = `${LOOPBACK_HOST}:${ports.firestore}`;
+  process.env.FIREBASE_AUTH_EMULATOR_HOST = `${LOOPBACK_HOST}:${ports.auth}`;
+}
 
 /**
  * Starts the Auth and Firestore emulators on free ports, unless the environment already names a
@@ -18,8 +24,7 @@ export async function ensureTestEmulators(): Promise<() => Promise<void>> {
   const workingDirectory = await mkdtemp(path.join(os.tmpdir(), 'waxwing-emulators-'));
   const ports = await findFreePorts(EMULATOR_PORT_NAMES);
   const emulators = await startEmulators({ workingDirectory, ports });
-  process.env.FIRESTORE_EMULATOR_HOST = `${LOOPBACK_HOST}:${ports.firestore}`;
-  process.env.FIREBASE_AUTH_EMULATOR_HOST = `${LOOPBACK_HOST}:${ports.auth}`;
+  setEmulatorHosts(ports);
 
   return async () => {
     await emulators.stop();
@@ -27,7 +32,7 @@ export async function ensureTestEmulators(): Promise<() => Promise<void>> {
   };
 }
 
-function readPort(variableName: string): number {
+function readEmulatorPort(variableName: string): number {
   const address = process.env[variableName];
   if (!address) {
     throw new Error(`${variableName} is not set; name the test file *.emulator.test.ts`);
@@ -37,7 +42,7 @@ function readPort(variableName: string): number {
 
 export function getTestEmulatorPorts(): { auth: number; firestore: number } {
   return {
-    auth: readPort('FIREBASE_AUTH_EMULATOR_HOST'),
-    firestore: readPort('FIRESTORE_EMULATOR_HOST'),
+    auth: readEmulatorPort('FIREBASE_AUTH_EMULATOR_HOST'),
+    firestore: readEmulatorPort('FIRESTORE_EMULATOR_HOST'),
   };
 }

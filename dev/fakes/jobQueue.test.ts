@@ -1,11 +1,12 @@
+import { DAY_MS } from '@waxwing/core/limits';
 import { describe, expect, it, vi } from 'vitest';
 
-import { createJobQueue } from './jobQueue';
+import { createJobQueue, type JobQueue } from './jobQueue';
 import { createRecordingLogger } from './recordingLogger';
 
 const request = { name: 'sendMail', payload: { messageId: 'm1' } };
 
-function createQueueAt(time: number, dispatchJob = vi.fn(async () => {})) {
+function createQueueAt(time: number, dispatchJob = vi.fn(async () => {})): JobQueue {
   const clock = { now: () => time };
   return createJobQueue({ clock, logger: createRecordingLogger(), dispatchJob });
 }
@@ -42,6 +43,6 @@ describe('createJobQueue', () => {
   it('refuses a job more than 30 days ahead', async () => {
     const queue = createQueueAt(0);
 
-    await expect(queue.scheduleJob(request, 30 * 24 * 3_600_000 + 1)).rejects.toThrow('30 days');
+    await expect(queue.scheduleJob(request, 30 * DAY_MS + 1)).rejects.toThrow('30 days');
   });
 });

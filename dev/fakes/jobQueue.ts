@@ -1,12 +1,13 @@
 import type { Clock } from '@waxwing/core/clock';
+import { DAY_MS, HOUR_MS, SECOND_MS } from '@waxwing/core/limits';
 import type { Logger } from '@waxwing/core/logger';
 import type { JobRequest, JobScheduler } from '@waxwing/functions/services/serverServices';
 
 // Cloud Tasks' scheduling limit, and the retryConfig of runJob.
-const MAX_DELAY_MS = 30 * 24 * 3_600_000;
+const MAX_DELAY_MS = 30 * DAY_MS;
 const MAX_ATTEMPT_COUNT = 30;
-const MIN_BACKOFF_MS = 10_000;
-const MAX_BACKOFF_MS = 3_600_000;
+const MIN_BACKOFF_MS = 10 * SECOND_MS;
+const MAX_BACKOFF_MS = HOUR_MS;
 const POLL_INTERVAL_MS = 25;
 
 export interface PendingJob extends JobRequest {

@@ -4,8 +4,8 @@ const CHAT_ITEM_FIELDS = ['cipherBody', 'ciphertexts'];
 const SEQUENTIAL_FIELDS = ['syncedAt', 'updatedAt'];
 
 /**
- * Large text, maps and long arrays that need no index of their own. Firestore
- * indexes each map key and array element, bills for the entries, and refuses a document with over 40,000.
+ * Large text, maps and long arrays that need no index of their own. Firestore indexes each map key and
+ * array element, bills for the entries, and refuses a document with over 40,000.
  */
 export const exemptFieldsByCollection: Record<string, string[]> = {
   blobs: ['receivedChunkIndexes'],

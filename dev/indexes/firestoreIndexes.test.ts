@@ -15,7 +15,7 @@ import {
   type QueryShape,
 } from './findQueries';
 
-/** Of composite indexes, and of exemptions. A project with billing may have 1,000 of each. */
+/** Applies to composite indexes and to exemptions separately. With billing it is 1,000. */
 const FIRESTORE_INDEX_LIMIT = 200;
 
 function parseDirectory(directory: string): ts.SourceFile[] {

@@ -5,7 +5,7 @@ import { parseCalendarMessage } from '@waxwing/core/calendar/imip';
 import { compareOccurrences, expandEvent } from '@waxwing/core/calendar/occurrences';
 import type { EventTimes } from '@waxwing/core/calendar/schema';
 import { z } from 'zod';
-import type { SampleChecker } from './sampleChecker';
+import type { Sample } from './sample';
 
 const DEFAULT_ZONE = 'UTC';
 const EXPANDED_DAY_COUNT = 60;
@@ -19,7 +19,7 @@ function formatStart({ startAt, allDay }: EventTimes): string {
   return allDay ? formatTimestamp(startAt).slice(0, 10) : formatTimestamp(startAt);
 }
 
-const checkCalendarSample: SampleChecker = ({ bytes, expected }) => {
+export function checkCalendarSample({ bytes, expected }: Sample): void {
   const text = decodeCalendarFile(bytes);
   const { method, eventTexts } = openCalendarFile(text, DEFAULT_ZONE);
   const message = parseCalendarMessage(text, DEFAULT_ZONE);
@@ -45,6 +45,4 @@ const checkCalendarSample: SampleChecker = ({ bytes, expected }) => {
   const { note: _note, ...expectedValues } = z.record(z.string(), z.unknown()).parse(expected);
   const actualValues = Object.fromEntries(Object.keys(expectedValues).map((name) => [name, actual[name]]));
   assert.deepEqual(actualValues, expectedValues);
-};
-
-export default checkCalendarSample;
+}

@@ -4,7 +4,7 @@ import { openContactFile } from '@waxwing/core/contacts/files/contactFile';
 import { readRecord } from '@waxwing/core/contacts/files/fileRecord';
 import type { ContactFields } from '@waxwing/core/contacts/schema';
 import { z } from 'zod';
-import type { SampleChecker } from './sampleChecker';
+import type { Sample } from './sample';
 
 const expectedContactSchema = z.object({
   formatted_name: z.string().nullable(),
@@ -33,7 +33,7 @@ function checkContact(actual: ContactFields, expected: z.infer<typeof expectedCo
   }
 }
 
-const checkContactsSample: SampleChecker = ({ bytes, expected }) => {
+export function checkContactsSample({ bytes, expected }: Sample): void {
   const { count, contacts } = expectedFileSchema.parse(expected);
   const results = openContactFile(bytes).records.map(readRecord);
   assert.equal(results.length, count);
@@ -42,6 +42,4 @@ const checkContactsSample: SampleChecker = ({ bytes, expected }) => {
     assert.ok(result && 'fields' in result, `The record at index ${index} was skipped`);
     checkContact(result.fields, expectedContact);
   }
-};
-
-export default checkContactsSample;
+}

@@ -6,7 +6,7 @@ import { parseMimeMessage, type ParsedAttachment } from '@waxwing/functions/mail
 import { readMailFile } from '@waxwing/functions/transfer/files/readMailFile';
 import { z } from 'zod';
 
-import type { SampleChecker } from './sampleChecker';
+import type { Sample } from './sample';
 
 const textSchema = z.string().nullable().optional();
 const attachedMessageSchema = z.object({ subject: textSchema, attachment_file_names: z.array(z.string()) });
@@ -79,7 +79,7 @@ async function checkMbox(bytes: Uint8Array, expectedJson: unknown): Promise<void
   for (const [index, raw] of messages.entries()) await checkMessage(raw, expected.messages[index]);
 }
 
-const checkMailSample: SampleChecker = async ({ fileName, bytes, expected }) => {
+export async function checkMailSample({ fileName, bytes, expected }: Sample): Promise<void> {
   if (fileName.endsWith('.mbox')) return checkMbox(bytes, expected);
   if (fileName.endsWith('.eml')) {
     for (const raw of [bytes, ...(await readMessages(bytes))]) await checkMessage(raw, expected);
@@ -87,6 +87,4 @@ const checkMailSample: SampleChecker = async ({ fileName, bytes, expected }) => 
   }
   const { body_fragment: fragment } = z.object({ body_fragment: z.string() }).parse(expected);
   assertShowsText(sanitizeMailHtml(Buffer.from(bytes).toString()), fragment);
-};
-
-export default checkMailSample;
+}

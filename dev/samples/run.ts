@@ -1,18 +1,27 @@
 import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
-import { createRequire } from 'node:module';
 import path from 'node:path';
 
-import { SetupError } from '../support/prerequisites';
 import { runScript } from '../support/runScript';
-import type { SampleChecker } from './sampleChecker';
+import { SetupError } from '../support/setupError';
+import { checkCalendarSample } from './calendar';
+import { checkContactsSample } from './contacts';
+import { checkMailSample } from './mail';
+import type { Sample } from './sample';
 
-const SAMPLE_KINDS = ['mail', 'calendar', 'contacts'];
+/** Each throws when the result differs from the sample's `expected`. */
+const checkersByKind = {
+  mail: checkMailSample,
+  calendar: checkCalendarSample,
+  contacts: checkContactsSample,
+} satisfies Record<string, (sample: Sample) => void | Promise<void>>;
+type SampleKind = keyof typeof checkersByKind;
+
+const SAMPLE_KINDS = Object.keys(checkersByKind) as SampleKind[];
 const USAGE = `Usage: npm run test:samples -- <directory> [${SAMPLE_KINDS.join(' | ')}]`;
 
 /** Resolves to one pass or fail value for each file that expected.json names. */
-async function checkSamples(kind: string, directory: string): Promise<boolean[]> {
-  const checker = createRequire(__filename)(`./${kind}.ts`) as { default: SampleChecker };
+async function checkSamples(kind: SampleKind, directory: string): Promise<boolean[]> {
   const expectedByFileName = JSON.parse(
     await readFile(path.join(directory, 'expected.json'), 'utf8'),
   ) as Record<string, unknown>;
@@ -21,7 +30,7 @@ async function checkSamples(kind: string, directory: string): Promise<boolean[]>
   for (const [fileName, expected] of Object.entries(expectedByFileName)) {
     try {
       const bytes = new Uint8Array(await readFile(path.join(directory, fileName)));
-      await checker.default({ fileName, bytes, expected });
+      await checkersByKind[kind]({ fileName, bytes, expected });
       console.log(`pass ${kind}/${fileName}`);
       outcomes.push(true);
     } catch (error) {

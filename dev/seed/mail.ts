@@ -44,9 +44,14 @@ function toParagraphs(text: string): string {
 
 /** Each step happens `ageMs` before now on the server's clock. */
 interface Mailbox {
-  send(ageMs: number, sender: MemberDevice, text: string, fields: Partial<Draft>): Promise<MailMessage>;
-  receive(ageMs: number, mail: Omit<OutsideMail, 'to'> & { subject: string }): Promise<MailMessage>;
-  reply(
+  sendMessage(
+    ageMs: number,
+    sender: MemberDevice,
+    text: string,
+    fields: Partial<Draft>,
+  ): Promise<MailMessage>;
+  receiveMessage(ageMs: number, mail: Omit<OutsideMail, 'to'> & { subject: string }): Promise<MailMessage>;
+  sendReply(
     ageMs: number,
     sender: MemberDevice,
     original: MailMessage,
@@ -65,7 +70,7 @@ function createMailbox({ backend, maya }: Company): Mailbox {
     );
   }
 
-  function send(
+  function sendMessage(
     ageMs: number,
     sender: MemberDevice,
     text: string,
@@ -76,19 +81,19 @@ function createMailbox({ backend, maya }: Company): Mailbox {
   }
 
   return {
-    send,
-    receive(ageMs, mail) {
+    sendMessage,
+    receiveMessage(ageMs, mail) {
       backend.clock.offsetMs = -ageMs;
       return receiveMail(backend, maya, mail);
     },
-    async reply(ageMs, sender, original, text, fields) {
+    async sendReply(ageMs, sender, original, text, fields) {
       const { id, receivedAt } = await waitForCopy(sender, original);
       const draft = await sender.session.mail.drafts.createReply(
         id,
         'replyAll',
         new Date(receivedAt).toDateString(),
       );
-      return send(ageMs, sender, text, { ...draft, ...fields });
+      return sendMessage(ageMs, sender, text, { ...draft, ...fields });
     },
     async markAsRead(original) {
       const { threadId } = await waitForCopy(maya, original);
@@ -99,9 +104,9 @@ function createMailbox({ backend, maya }: Company): Mailbox {
 
 async function seedLastWeek(company: Company): Promise<void> {
   const { maya, yuki } = company;
-  const { receive, send, reply, markAsRead } = createMailbox(company);
+  const { receiveMessage, sendMessage, sendReply, markAsRead } = createMailbox(company);
 
-  const receipt = await receive(9 * DAY_MS, {
+  const receipt = await receiveMessage(9 * DAY_MS, {
     from: 'Linden Hotel <stay@lindenhotel.example>',
     subject: 'Your receipt',
     text: 'Thank you for staying with us. Two nights, 318.00, paid by card.',
@@ -110,14 +115,14 @@ async function seedLastWeek(company: Company): Promise<void> {
   await maya.session.mail.moveThreads({ folder: 'inbox', threadIds: [receipt.threadId] }, 'archive');
 
   await markAsRead(
-    await receive(6 * DAY_MS, {
+    await receiveMessage(6 * DAY_MS, {
       from: 'Paper Weekly <news@paperweekly.example>',
       subject: 'Pulp prices ease for a third month',
       html: NEWSLETTER_HTML,
       list: { unsubscribe: 'mailto:leave@paperweekly.example' },
     }),
   );
-  const boardPack = await receive(4 * DAY_MS, {
+  const boardPack = await receiveMessage(4 * DAY_MS, {
     from: 'Amir Khan <amir@khanpartners.example>',
     subject: 'Board pack',
     text: 'Draft two is in the shared folder.\n\nCould you read the cash section before Monday?\n\nAmir',
@@ -125,7 +130,7 @@ async function seedLastWeek(company: Company): Promise<void> {
   await markAsRead(boardPack);
   await maya.session.mail.setThreadsStarred({ folder: 'inbox', threadIds: [boardPack.threadId] }, true);
   await markAsRead(
-    await receive(3 * DAY_MS, {
+    await receiveMessage(3 * DAY_MS, {
       from: 'Nordic Freight <dispatch@nordicfreight.example>',
       replyTo: 'tickets@freightdesk.example',
       subject: 'Your shipment has cleared customs',
@@ -133,7 +138,7 @@ async function seedLastWeek(company: Company): Promise<void> {
     }),
   );
 
-  let checklist = await send(
+  let checklist = await sendMessage(
     3 * DAY_MS - HOUR_MS,
     yuki,
     'The launch checklist is ready for review.\nCould you look at the order of the steps?',
@@ -142,21 +147,26 @@ async function seedLastWeek(company: Company): Promise<void> {
       subject: 'Launch checklist',
     },
   );
-  checklist = await reply(
+  checklist = await sendReply(
     3 * DAY_MS - 2 * HOUR_MS,
     maya,
     checklist,
     'Move the price list before the mailing, please.',
   );
-  checklist = await reply(2 * DAY_MS + 5 * HOUR_MS, yuki, checklist, 'Done. I also added the trade fair.');
-  checklist = await reply(
+  checklist = await sendReply(
+    2 * DAY_MS + 5 * HOUR_MS,
+    yuki,
+    checklist,
+    'Done. I also added the trade fair.',
+  );
+  checklist = await sendReply(
     2 * DAY_MS + 3 * HOUR_MS,
     maya,
     checklist,
     'Thanks. I have added owners to every step.',
   );
   await markAsRead(
-    await reply(
+    await sendReply(
       2 * DAY_MS,
       yuki,
       checklist,
@@ -165,7 +175,7 @@ async function seedLastWeek(company: Company): Promise<void> {
   );
 
   await markAsRead(
-    await receive(DAY_MS, {
+    await receiveMessage(DAY_MS, {
       from: 'Harbor Legal <contracts@harborlegal.example>',
       subject: 'Countersigned agreement',
       text: 'Please find the signed copy attached for your records.\n\nKind regards,\nHarbor Legal',
@@ -178,10 +188,10 @@ async function seedLastWeek(company: Company): Promise<void> {
 
 async function seedToday(company: Company): Promise<void> {
   const { maya, dana, priya, tomas } = company;
-  const { receive, send, reply } = createMailbox(company);
+  const { receiveMessage, sendMessage, sendReply } = createMailbox(company);
 
   for (const [mailIndex, [from, subject, text]] of FORGED_MAIL.entries()) {
-    await receive((20 - 4 * mailIndex) * HOUR_MS, {
+    await receiveMessage((20 - 4 * mailIndex) * HOUR_MS, {
       from,
       subject,
       text,
@@ -190,7 +200,7 @@ async function seedToday(company: Company): Promise<void> {
     });
   }
 
-  let forecast = await send(
+  let forecast = await sendMessage(
     3 * HOUR_MS,
     priya,
     'Two invoices are still missing from the forecast. Shall I wait for them?',
@@ -200,9 +210,9 @@ async function seedToday(company: Company): Promise<void> {
       subject: 'Q1 forecast, final numbers',
     },
   );
-  forecast = await reply(2 * HOUR_MS, maya, forecast, 'Yes, please include them.');
+  forecast = await sendReply(2 * HOUR_MS, maya, forecast, 'Yes, please include them.');
 
-  await send(
+  await sendMessage(
     60 * MINUTE_MS,
     tomas,
     'I have booked Room 2 for the supplier review.\nBring the delivery figures if you have them.',
@@ -211,7 +221,7 @@ async function seedToday(company: Company): Promise<void> {
       subject: 'Supplier review',
     },
   );
-  await receive(36 * MINUTE_MS, {
+  await receiveMessage(36 * MINUTE_MS, {
     from: `Dana Whitfield <${dana.account.email.replace('@al', '@ai')}>`,
     subject: 'Wire transfer today',
     html: `<p>Hi Maya,</p><p>Are you at your desk? I need a payment sent before noon and cannot take calls. The new
@@ -221,7 +231,7 @@ async function seedToday(company: Company): Promise<void> {
 
   const file = await priya.createLocalFile('Forecast-Q1.csv', FORECAST_CSV, 'text/csv');
   const attachments = await priya.session.mail.drafts.uploadAttachments({ attachments: [] }, [file]);
-  await reply(
+  await sendReply(
     9 * MINUTE_MS,
     priya,
     forecast,

@@ -8,6 +8,7 @@ import { bundleFunctions } from '../build/bundleFunctions';
 import { loadFirestoreRules } from '../emulators/firestoreProject';
 import { DEMO_PROJECT_ID } from '../emulators/project';
 import { startEmulators } from '../emulators/startEmulators';
+import { setEmulatorHosts } from '../emulators/testEmulators';
 import { createDiskBlobStore } from '../fakes/blobStore';
 import { createDnsZone } from '../fakes/dnsZone';
 import { getFunctionsUrl } from '../fakes/emulatorFirebase';
@@ -75,8 +76,7 @@ async function startDevEmulators({ dataDirectory, ports, isLan }: DevOptions): P
 /** Hosts the functions in this process, where seeds set the clock and no request starts a worker. */
 async function createInitialState({ dataDirectory, ports, shouldSeed }: DevOptions): Promise<SavedState> {
   if (shouldSeed) console.log('Creating the sample company...');
-  process.env.FIRESTORE_EMULATOR_HOST = `${LOOPBACK_HOST}:${ports.firestore}`;
-  process.env.FIREBASE_AUTH_EMULATOR_HOST = `${LOOPBACK_HOST}:${ports.auth}`;
+  setEmulatorHosts(ports);
   const backend = await startTestBackend({
     persistentProjectId: DEMO_PROJECT_ID,
     services: { blobStore: createDiskBlobStore(path.join(dataDirectory, BLOB_DIRECTORY)) },

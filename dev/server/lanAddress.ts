@@ -1,6 +1,6 @@
 import type { NetworkInterfaceInfo } from 'node:os';
 
-import { SetupError } from '../support/prerequisites';
+import { SetupError } from '../support/setupError';
 
 /** Containers, virtual machines and VPNs: a phone on the same Wi-Fi has no route to them. */
 const VIRTUAL_INTERFACE_PATTERN = /^(docker|br-|bridge|veth|virbr|vmnet|vboxnet|u?tun|tap|wg|tailscale)/i;

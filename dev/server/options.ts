@@ -5,7 +5,7 @@ import { DEMO_PROJECT_ID } from '../emulators/project';
 import type { BackendAddress } from '../fakes/emulatorFirebase';
 import { repositoryRoot } from '../support/paths';
 import { isPortInUse, LOOPBACK_HOST } from '../support/ports';
-import { SetupError } from '../support/prerequisites';
+import { SetupError } from '../support/setupError';
 
 export const DEFAULT_PORTS = {
   app: 8081,

@@ -8,7 +8,7 @@ import { SmtpReplyError, startSmtpServer, type RunningSmtpServer } from './smtpS
 
 const PERMANENT_REFUSAL_STATUSES = [400, 404, 413];
 
-/** Stands where the operator's MTA does, without its queue: the SMTP client gets the verdict. */
+/** Replaces the operator's MTA. It has no queue, so the SMTP client gets the result of `receiveMail`. */
 export function startInboundServer(functionsUrl: string, port?: number): Promise<RunningSmtpServer> {
   async function callReceiveMail(
     query: Partial<Omit<InboundEnvelope, 'spamScore'>>,

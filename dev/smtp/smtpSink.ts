@@ -7,7 +7,7 @@ export interface CapturedMail extends SmtpTransaction {
   receivedAt: number;
 }
 
-/** Stands where the operator's relay does, and keeps what it accepts. */
+/** Replaces the operator's relay, and records each message that it accepts. */
 export interface SmtpSink extends RunningSmtpServer {
   /** Oldest first. */
   messages: CapturedMail[];

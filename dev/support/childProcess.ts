@@ -25,8 +25,8 @@ export async function startBackgroundProcess(
   commandArguments: string[],
   { readyPattern, onOutput, ...spawnOptions }: BackgroundProcessOptions,
 ): Promise<BackgroundProcess> {
-  // Detached: a Ctrl-C must arrive once, from this process. The Firebase CLI takes a second
-  // signal as an order to skip its export and leave the Java process running.
+  // Detached: a Ctrl-C must arrive once, from this process. The Firebase CLI skips its export
+  // and leaves the Java process running on a second signal.
   const child = spawn(command, commandArguments, { ...spawnOptions, detached: true });
   const interruptProcess = (): void => {
     // The whole process group, as a terminal signals it: npm's shell does not forward signals.

@@ -1,10 +1,7 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-/** A problem with the machine that the developer must fix. Printed without a stack trace. */
-export class SetupError extends Error {
-  override name = 'SetupError';
-}
+import { SetupError } from './setupError';
 
 function findExecutable(name: string): string | undefined {
   return (process.env.PATH ?? '')

@@ -1,4 +1,4 @@
-import { SetupError } from './prerequisites';
+import { SetupError } from './setupError';
 
 /** Runs a command-line script and exits with code 1 if it throws. */
 export function runScript(main: () => Promise<void>): void {

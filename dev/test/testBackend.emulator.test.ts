@@ -12,7 +12,7 @@ const message = {
 };
 
 describe('startTestBackend', () => {
-  it('keeps its documents from another backend', async () => {
+  it('isolates its documents from those of another backend', async () => {
     const otherBackend = await startTestBackend();
     await otherBackend.firestore.doc('workspaces/w1').set({ name: 'Other' });
 
@@ -28,7 +28,7 @@ describe('startTestBackend', () => {
     expect(backend.smtpSink.getMessagesTo('ines@northwind.example')[0]?.parsed.subject).toBe('Quote');
   });
 
-  it('refuses a recipient that a test names', async () => {
+  it('refuses a recipient in refusedRecipients', async () => {
     backend.smtpSink.refusedRecipients.add('gone@northwind.example');
 
     const result = await backend.services.mailTransport.sendMessage({

@@ -21,7 +21,7 @@ export async function resetBackend(backend: TestBackend): Promise<void> {
   backend.clock.offsetMs = 0;
 }
 
-/** The server runs the next call of `name`, and the device never learns the result. */
+/** The server runs the next call of `name`, and the response never reaches the device. */
 export function loseNextResponse(device: TestDevice, name: OperationName): void {
   device.fetch = async (input, init) => {
     const response = await fetch(input, init);
@@ -51,12 +51,4 @@ export function getAlertKinds({ session }: TestDevice): string[] {
 
 export function getKeyId({ session }: TestDevice): string {
   return session.keyring.ownKey.keyId;
-}
-
-/** Each device replays its whole queue before the next one goes online. */
-export async function reconnectInOrder(...devices: TestDevice[]): Promise<void> {
-  for (const device of devices) {
-    device.goOnline();
-    await device.waitUntilReplayed();
-  }
 }

@@ -83,7 +83,7 @@ export async function createTestGroup(
   return conversationId;
 }
 
-/** Stores what `sender` encrypted past the rules, so at any time and for any readers. Resolves with its id. */
+/** Stores an envelope of `sender`, bypassing the rules on `sentAt` and `readerIds`. Resolves with its id. */
 export async function storeEnvelope(
   { firestore }: TestBackend,
   { account, session }: MemberDevice,

@@ -48,7 +48,7 @@ export interface DeviceEnvironment {
   dispose(): Promise<void>;
 }
 
-/** Firestore's build for Node parses them at its first use. A phone's build has none, so a benchmark leaves that out. */
+/** Firestore's Node build parses its gRPC definitions on first use. A phone's has none, so a benchmark does that first. */
 export function loadGrpcDefinitions(firestore: Firestore): Promise<void> {
   return enableNetwork(firestore);
 }

@@ -22,7 +22,7 @@ describe('createGrpcFramingGuard', () => {
     expect(output).toEqual(bytes);
   });
 
-  it('fails where message content stands in place of a header', async () => {
+  it('fails on message content at the offset of a header', async () => {
     const frame = buildDataFrame([0, 0, 0, 0, 1, 7, ...Buffer.from('abcde')]);
 
     await expect(filterChunks([frame])).rejects.toThrow('Invalid gRPC message header 6162636465');

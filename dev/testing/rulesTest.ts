@@ -45,7 +45,7 @@ export const ALL_CALLERS = ['owner', ...NON_OWNER_CALLERS] as const;
 export interface RulesTest {
   /** For the modular API: `getDoc(doc(rules.callers.owner, 'notes/n1'))`. */
   callers: Record<CallerName, Firestore>;
-  /** Writes past the rules, as the server does. */
+  /** Bypasses the rules, as the server does. */
   seedDocument(documentPath: string, data: DocumentData): Promise<void>;
   replaceRules(content: string): Promise<void>;
   stop(): Promise<void>;

@@ -17,3 +17,11 @@ export function getQueue({ session }: TestDevice): readonly Mutation[] {
 export function getFailures({ session }: TestDevice): MutationFailure[] {
   return Object.values(session.sync.replayer.store.getState().failures);
 }
+
+/** Each device replays its whole queue before the next one goes online. */
+export async function reconnectInOrder(...devices: TestDevice[]): Promise<void> {
+  for (const device of devices) {
+    device.goOnline();
+    await device.waitUntilReplayed();
+  }
+}

@@ -42,7 +42,6 @@ export interface TestBackend extends Backend {
   functionsUrl: string;
   smtpSink: SmtpSink;
   deliverMail: DeliverMail;
-  inboundSmtpPort: number;
   blobStore: FakeBlobStore;
   dns: DnsZone;
   imap: FakeImapServer;
@@ -123,7 +122,6 @@ export async function startTestBackend(options: TestBackendOptions = {}): Promis
   return {
     address: { projectId, host: LOOPBACK_HOST, ports: { ...ports, functions: host.port }, functionsPath: '' },
     functionsUrl: host.url,
-    inboundSmtpPort: inboundServer.port,
     deliverMail: createOutsideSender(inboundServer.port, dns),
     services,
     firestore,

@@ -101,7 +101,7 @@ export async function addDevice(member: MemberDevice, deviceName?: string): Prom
   return Object.assign(device, { account });
 }
 
-/** Signs a workspace up through the real client, as its people would. */
+/** Signs a workspace up through the real client, as its members would. */
 export async function createTestWorkspace<const Members extends readonly string[] = [string]>(
   backend: Backend,
   options: TestWorkspaceOptions<Members> = {},

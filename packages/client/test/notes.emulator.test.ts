@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createNoteEditor, type NoteEditor } from '@waxwing/client/notes/noteEditor';
 import { DAY_MS, KB } from '@waxwing/core/limits';
 import type { Note } from '@waxwing/core/notes/schema';
-import { reconnectInOrder } from '@waxwing/dev/testing/accountSteps';
+import { reconnectInOrder } from '@waxwing/dev/testing/syncState';
 import { startTestBackend } from '@waxwing/dev/testing/testBackend';
 import type { MemberDevice } from '@waxwing/dev/testing/testDevice';
 import { addDevice, createTestWorkspace } from '@waxwing/dev/testing/testWorkspace';

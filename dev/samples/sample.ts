@@ -1,0 +1,6 @@
+export interface Sample {
+  fileName: string;
+  bytes: Uint8Array;
+  /** This file's entry in the directory's expected.json. */
+  expected: unknown;
+}
