@@ -1,6 +1,7 @@
 import { getMessageForCode, type ErrorCode } from '@waxwing/core/errors';
-import { Button, ErrorState, Screen, Stack, useDialogs } from '@waxwing/ui';
+import { ErrorState, Screen, useDialogs } from '@waxwing/ui';
 import type { ReactElement } from 'react';
+import { FooterButton } from '../components/shared/FooterButton';
 import { useClient } from '../hooks/useClient';
 import { useRunAction } from '../hooks/useRunAction';
 
@@ -24,9 +25,7 @@ export function StartFailureScreen({ errorCode }: { errorCode: ErrorCode }): Rea
     <Screen
       footer={
         errorCode === 'queue-damaged' && (
-          <Stack paddingX="gutter" paddingY="sm">
-            <Button variant="secondary" label="Sign out" onPress={() => runAction(confirmSignOut)} />
-          </Stack>
+          <FooterButton variant="secondary" label="Sign out" onPress={() => runAction(confirmSignOut)} />
         )
       }
     >

@@ -1,27 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
 import type { CheckedRecord, DomainStatus } from '@waxwing/core/admin/schema';
-import {
-  Banner,
-  Button,
-  Card,
-  CardRow,
-  IconButton,
-  Row,
-  Section,
-  Stack,
-  Tag,
-  Text,
-  useToast,
-} from '@waxwing/ui';
+import { Banner, Button, Card, CardRow, IconButton, Row, Section, Stack, Tag, Text } from '@waxwing/ui';
 import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
 import Globe from 'lucide-react-native/icons/globe';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement } from 'react';
+import { useCopyText } from '../../hooks/useCopyText';
 import { useMembers, useWorkspace } from '../../hooks/useDirectory';
-import { useRunAction } from '../../hooks/useRunAction';
-import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { QueryContent } from '../settings/QueryContent';
@@ -35,17 +22,10 @@ import {
 } from './DomainSection.model';
 
 function RecordInstruction({ record, domain }: { record: CheckedRecord; domain: string }): ReactElement {
-  const { copyText } = useServices();
-  const toast = useToast();
-  const runAction = useRunAction();
+  const copyText = useCopyText();
   const { instruction, value } = getRecordInstruction(record, domain);
   // A DKIM key fills a screen, and is copied rather than read.
   const previewLineCount = record.purpose === 'dkim' ? 3 : undefined;
-
-  async function copyValue(): Promise<void> {
-    await copyText(value);
-    toast.show('Copied');
-  }
 
   return (
     <Stack gap="sm" paddingX="lg" paddingY="md">
@@ -62,7 +42,7 @@ function RecordInstruction({ record, domain }: { record: CheckedRecord; domain: 
           icon={Copy}
           iconSize={22}
           label={`Copy the ${RECORD_TEXTS[record.purpose].label} record`}
-          onPress={() => runAction(copyValue)}
+          onPress={() => copyText(value)}
         />
       </Row>
       {record.foundValues.length > 0 && (

@@ -1,16 +1,18 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { invitationFormSchema, type InvitationForm } from '@waxwing/core/admin/schema';
 import { getErrorMessage, hasErrorCode } from '@waxwing/core/errors';
-import { Button, Card, FieldError, FormScreen, Header, SwitchRow, useToast } from '@waxwing/ui';
+import { Card, FormScreen, Header, SwitchRow, useToast } from '@waxwing/ui';
 import { useState, type ReactElement } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { useWorkspace } from '../../hooks/useDirectory';
 import { useSession } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/types';
-import { EMAIL_INPUT_PROPS } from '../auth/AuthForm';
 import { suggestLocalPart } from '../auth/CreateWorkspaceScreen.model';
 import { useRefreshAccountQueries } from '../settings/useOperationQuery';
 import { FormTextField } from '../shared/FormTextField';
+import { EMAIL_INPUT_PROPS } from '../shared/inputProps';
+import { SubmitFooter } from '../shared/SubmitFooter';
+import { suggestFieldValue } from '../shared/suggestFieldValue';
 import { useFormSubmit } from '../shared/useFormSubmit';
 import { useUnsavedChangesGuard } from '../shared/useUnsavedChangesGuard';
 
@@ -28,7 +30,7 @@ export function InviteMemberScreen({ navigation }: ScreenProps<'InviteMember'>):
   const { field: role } = useController({ control, name: 'role' });
   const { allowLeaving } = useUnsavedChangesGuard(form.formState.isDirty);
 
-  async function invite(values: InvitationForm): Promise<void> {
+  async function sendInvitation(values: InvitationForm): Promise<void> {
     try {
       await admin.inviteMember(values, memberId);
       toast.show(`Invitation sent to ${values.loginEmail}`);
@@ -41,26 +43,16 @@ export function InviteMemberScreen({ navigation }: ScreenProps<'InviteMember'>):
     navigation.goBack();
   }
 
-  const { submit, isSubmitting, submitError } = useFormSubmit(form, invite, {
+  const submission = useFormSubmit(form, sendInvitation, {
     'address-taken': 'localPart',
     'already-invited': 'loginEmail',
     'login-address-hosted': 'loginEmail',
   });
 
-  function suggestAddress(displayName: string): void {
-    if (form.getFieldState('localPart').isTouched && form.getValues('localPart') !== '') return;
-    form.setValue('localPart', suggestLocalPart(displayName), { shouldValidate: form.formState.isSubmitted });
-  }
-
   return (
     <FormScreen
       header={<Header title="Invite by email" onClose={navigation.goBack} />}
-      footer={
-        <>
-          <FieldError message={submitError} />
-          <Button label="Send invitation" isLoading={isSubmitting} onPress={submit} />
-        </>
-      }
+      footer={<SubmitFooter {...submission} label="Send invitation" />}
     >
       <FormTextField
         control={control}
@@ -70,7 +62,7 @@ export function InviteMemberScreen({ navigation }: ScreenProps<'InviteMember'>):
         autoCapitalize="words"
         returnKeyType="next"
         submitBehavior="submit"
-        onChangeText={suggestAddress}
+        onChangeText={(name) => suggestFieldValue(form, 'localPart', suggestLocalPart(name))}
         onSubmitEditing={() => form.setFocus('loginEmail')}
       />
       <FormTextField
@@ -92,7 +84,7 @@ export function InviteMemberScreen({ navigation }: ScreenProps<'InviteMember'>):
         label="Their new address"
         hint={localPart ? `${localPart}@${mailDomain}` : `The part before @${mailDomain}`}
         returnKeyType="send"
-        onSubmitEditing={submit}
+        onSubmitEditing={submission.submit}
       />
       <Card>
         <SwitchRow

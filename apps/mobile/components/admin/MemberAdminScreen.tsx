@@ -16,8 +16,8 @@ import UserMinus from 'lucide-react-native/icons/user-minus';
 import type { ReactElement } from 'react';
 import { useMember, useMembers } from '../../hooks/useDirectory';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useRecord } from '../../hooks/useRecords';
 import { useSession } from '../../hooks/useSession';
+import { useStorageUsage } from '../../hooks/useStorageUsage';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { DeviceList } from '../settings/DeviceList';
@@ -33,14 +33,14 @@ import {
 import { MemberTags } from './MemberTags';
 
 function AccountCard({ member }: { member: Member }): ReactElement {
-  const { admin, blobs, identity } = useSession();
+  const { admin, identity } = useSession();
   const navigation = useAppNavigation();
   const { formatSize } = useFormatters();
   const { runAccountAction, isPending } = useAccountAction();
   const account = useOperationQuery('listMemberAccounts', {}).data?.accounts.find(
     ({ memberId }) => memberId === member.id,
   );
-  const usedBytes = useRecord(blobs.usage, identity.workspaceId)?.usedBytesByMember[member.id] ?? 0;
+  const usedBytes = useStorageUsage().usedBytesByMember[member.id] ?? 0;
   const isLastAdmin = !useMembers().some(
     ({ id, role, status }) => id !== member.id && role === 'admin' && status === 'active',
   );

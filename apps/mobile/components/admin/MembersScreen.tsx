@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list';
-import { buildSearchText, matchesTerms, parseSearchTerms } from '@waxwing/core/contacts/matching';
 import { EmptyState, Header, IconButton, ListRow, Screen, SearchField, Stack } from '@waxwing/ui';
 import SearchX from 'lucide-react-native/icons/search-x';
 import UserPlus from 'lucide-react-native/icons/user-plus';
@@ -7,14 +6,12 @@ import { useState, type ReactElement } from 'react';
 import { useMembers } from '../../hooks/useDirectory';
 import type { ScreenProps } from '../../navigation/types';
 import { MemberAvatar } from '../shared/MemberAvatar';
+import { searchMembers } from '../shared/searchMembers';
 import { MemberTags } from './MemberTags';
 
 export function MembersScreen({ navigation }: ScreenProps<'Members'>): ReactElement {
   const [query, setQuery] = useState('');
-  const terms = parseSearchTerms(query);
-  const members = useMembers().filter(({ displayName, email }) =>
-    matchesTerms(buildSearchText([displayName, email]), terms),
-  );
+  const members = searchMembers(useMembers(), query);
   const inviteButton = (
     <IconButton icon={UserPlus} label="Invite by email" onPress={() => navigation.navigate('InviteMember')} />
   );

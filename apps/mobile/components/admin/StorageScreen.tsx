@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list';
-import { limits } from '@waxwing/core/limits';
 import type { Member } from '@waxwing/core/workspace/schema';
 import {
   Button,
@@ -14,33 +13,17 @@ import {
   Text,
 } from '@waxwing/ui';
 import type { ReactElement } from 'react';
-import { useWorkspace } from '../../hooks/useDirectory';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useRecord, useRecords } from '../../hooks/useRecords';
+import { useRecords } from '../../hooks/useRecords';
 import { useSession } from '../../hooks/useSession';
+import { NEARLY_FULL_FRACTION, useStorageUsage } from '../../hooks/useStorageUsage';
 import type { ScreenProps } from '../../navigation/types';
 import { useAccountAction } from '../settings/useAccountAction';
 import { MemberAvatar } from '../shared/MemberAvatar';
 
-const NEARLY_FULL_FRACTION = 0.9;
-
 interface MemberUsage {
   member: Member;
   usedBytes: number;
-}
-
-function useStorageUsage(): {
-  usedBytes: number;
-  quotaBytes: number;
-  usedBytesByMember: Record<string, number>;
-} {
-  const { blobs, identity } = useSession();
-  const { usedBytes = 0, usedBytesByMember = {} } = useRecord(blobs.usage, identity.workspaceId) ?? {};
-  return {
-    usedBytes,
-    usedBytesByMember,
-    quotaBytes: useWorkspace()?.storageQuotaBytes ?? limits.defaultQuotaBytes,
-  };
 }
 
 export function useStorageSummary(): string {

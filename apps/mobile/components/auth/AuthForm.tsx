@@ -10,13 +10,6 @@ import {
 } from '@waxwing/ui';
 import type { ReactElement, ReactNode } from 'react';
 
-export const EMAIL_INPUT_PROPS = {
-  keyboardType: 'email-address',
-  autoComplete: 'email',
-  autoCapitalize: 'none',
-  autoCorrect: false,
-} as const;
-
 interface AuthFormProps {
   icon: IconComponent;
   title: string;

@@ -6,7 +6,9 @@ import { useWatch } from 'react-hook-form';
 import type { WorkspaceForm } from '@waxwing/core/auth/forms';
 import type { AuthScreenProps } from '../../navigation/authTypes';
 import { FormTextField } from '../shared/FormTextField';
-import { AuthForm, EMAIL_INPUT_PROPS } from './AuthForm';
+import { EMAIL_INPUT_PROPS } from '../shared/inputProps';
+import { suggestFieldValue } from '../shared/suggestFieldValue';
+import { AuthForm } from './AuthForm';
 import { suggestLocalPart, suggestSubdomain } from './CreateWorkspaceScreen.model';
 import { useCreateWorkspace, type DomainKind } from './useCreateWorkspace';
 
@@ -17,8 +19,8 @@ const DOMAIN_OPTIONS: Option<DomainKind>[] = [
 const ADDRESS_INPUT_PROPS = { autoCapitalize: 'none', autoCorrect: false, keyboardType: 'url' } as const;
 
 export function CreateWorkspaceScreen({ navigation }: AuthScreenProps<'CreateWorkspace'>): ReactElement {
-  const { form, submission, serviceDomain, domainKind, changeDomainKind, suggestValue } = useCreateWorkspace(
-    (values) => navigation.navigate('WorkspaceCode', { form: values }),
+  const { form, submission, serviceDomain, domainKind, changeDomainKind } = useCreateWorkspace((values) =>
+    navigation.navigate('WorkspaceCode', { form: values }),
   );
   const { control } = form;
   const [subdomain, localPart] = useWatch({ control, name: ['subdomain', 'localPart'] });
@@ -47,7 +49,7 @@ export function CreateWorkspaceScreen({ navigation }: AuthScreenProps<'CreateWor
         name="name"
         label="Workspace name"
         autoCapitalize="words"
-        onChangeText={(name) => suggestValue('subdomain', suggestSubdomain(name))}
+        onChangeText={(name) => suggestFieldValue(form, 'subdomain', suggestSubdomain(name))}
       />
       <SegmentedControl options={DOMAIN_OPTIONS} value={domainKind} onChange={changeDomainKind} />
       {hasCustomDomain && (
@@ -78,7 +80,7 @@ export function CreateWorkspaceScreen({ navigation }: AuthScreenProps<'CreateWor
         label="Your name"
         autoCapitalize="words"
         autoComplete="name"
-        onChangeText={(name) => suggestValue('localPart', suggestLocalPart(name))}
+        onChangeText={(name) => suggestFieldValue(form, 'localPart', suggestLocalPart(name))}
       />
       <FormTextField
         {...ADDRESS_INPUT_PROPS}

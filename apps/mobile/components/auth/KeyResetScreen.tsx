@@ -11,7 +11,7 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { useClient } from '../../hooks/useClient';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { AuthScreenProps } from '../../navigation/authTypes';
-import { BulletList } from '../settings/BulletList';
+import { BulletList } from '../shared/BulletList';
 import { useFormSubmit } from '../shared/useFormSubmit';
 import { AuthForm } from './AuthForm';
 import { EMPTY_NEW_PASSPHRASE, NewPassphraseFields } from './NewPassphraseFields';

@@ -9,16 +9,18 @@ import { FormTextField } from '../shared/FormTextField';
 import { useFormSubmit } from '../shared/useFormSubmit';
 import { AuthForm } from './AuthForm';
 import { ForgotPassphraseButton } from './ForgotPassphraseButton';
+import { mapPassphraseErrors, PASSPHRASE_INPUT_PROPS } from './passphraseInput';
 import { useReturnToSignIn } from './useReturnToSignIn';
 
 export function RestoreKeysScreen({ state }: { state: PendingState }): ReactElement {
   const client = useClient();
   const returnToSignIn = useReturnToSignIn(state.loginEmail);
   const form = useForm({ resolver: zodResolver(passphraseFormSchema), defaultValues: { passphrase: '' } });
-  const submission = useFormSubmit(form, ({ passphrase }) => client.restoreKeys(passphrase), {
-    'passphrase-incorrect': 'passphrase',
-    'passphrase-attempts-exceeded': 'passphrase',
-  });
+  const submission = useFormSubmit(
+    form,
+    ({ passphrase }) => client.restoreKeys(passphrase),
+    mapPassphraseErrors('passphrase'),
+  );
 
   return (
     <AuthForm
@@ -30,12 +32,11 @@ export function RestoreKeysScreen({ state }: { state: PendingState }): ReactElem
       onBack={returnToSignIn}
     >
       <FormTextField
+        {...PASSPHRASE_INPUT_PROPS}
         control={form.control}
         name="passphrase"
         label="Passphrase"
-        isSecure
         autoFocus
-        autoComplete="current-password"
         returnKeyType="done"
         onSubmitEditing={submission.submit}
       />

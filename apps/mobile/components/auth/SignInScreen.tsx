@@ -6,8 +6,9 @@ import { useForm } from 'react-hook-form';
 import { useClient } from '../../hooks/useClient';
 import type { AuthScreenProps } from '../../navigation/authTypes';
 import { FormTextField } from '../shared/FormTextField';
+import { EMAIL_INPUT_PROPS } from '../shared/inputProps';
 import { useFormSubmit } from '../shared/useFormSubmit';
-import { AuthForm, EMAIL_INPUT_PROPS } from './AuthForm';
+import { AuthForm } from './AuthForm';
 
 export function SignInScreen({ navigation, route }: AuthScreenProps<'SignIn'>): ReactElement {
   const client = useClient();

@@ -26,8 +26,6 @@ interface CreateWorkspace {
   serviceDomain: string | undefined;
   domainKind: DomainKind;
   changeDomainKind: (domainKind: DomainKind) => void;
-  /** Fills a field that the user has not edited. */
-  suggestValue: (name: 'subdomain' | 'localPart', value: string) => void;
 }
 
 export function useCreateWorkspace(onCodeSent: (form: WorkspaceForm) => void): CreateWorkspace {
@@ -66,10 +64,6 @@ export function useCreateWorkspace(onCodeSent: (form: WorkspaceForm) => void): C
     changeDomainKind(nextKind) {
       if (nextKind === 'default') form.resetField('customDomain');
       setDomainKind(nextKind);
-    },
-    suggestValue(name, value) {
-      if (form.getFieldState(name).isTouched && form.getValues(name) !== '') return;
-      form.setValue(name, value, { shouldValidate: form.formState.submitCount > 0 });
     },
   };
 }

@@ -3,7 +3,8 @@ import type { AttendeeResponse, CalendarEvent, Person } from '@waxwing/core/cale
 import { Avatar, Card, CardRow, Section, Tag, type Tone } from '@waxwing/ui';
 import type { ComponentProps, ReactElement } from 'react';
 import { useMember, useMembers } from '../../hooks/useDirectory';
-import { formatCount, getPersonName } from './eventText.model';
+import { formatCount } from '../shared/text';
+import { getPersonName } from './eventText.model';
 
 const AVATAR_SIZE = 32;
 

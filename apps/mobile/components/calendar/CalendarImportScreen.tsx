@@ -1,7 +1,6 @@
 import type { ImportPreview } from '@waxwing/client/calendar/importExport';
 import { getErrorMessage, getMessageForCode } from '@waxwing/core/errors';
 import {
-  BottomBar,
   Button,
   Card,
   CardRow,
@@ -18,7 +17,9 @@ import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactElement } from 'react';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { ScreenProps } from '../../navigation/types';
-import { describeTimes, formatCount, getEventTitle } from './eventText.model';
+import { FooterButton } from '../shared/FooterButton';
+import { formatCount } from '../shared/text';
+import { describeTimes, getEventTitle } from './eventText.model';
 import { useCalendarImport } from './useCalendarImport';
 
 const SHOWN_EVENT_COUNT = 5;
@@ -103,19 +104,15 @@ export function CalendarImportScreen({ navigation, route }: ScreenProps<'Calenda
   }
 
   const { data } = preview;
-  const footer = (
-    <BottomBar stacksAtLargeText>
-      {data.events.length > 0 ? (
-        <Button
-          label={`Import ${formatCount(data.events.length, 'event')}`}
-          isFlexible
-          onPress={() => startImport(data)}
-        />
-      ) : (
-        <Button label="Done" isFlexible onPress={closeScreen} />
-      )}
-    </BottomBar>
-  );
+  const footer =
+    data.events.length > 0 ? (
+      <FooterButton
+        label={`Import ${formatCount(data.events.length, 'event')}`}
+        onPress={() => startImport(data)}
+      />
+    ) : (
+      <FooterButton label="Done" onPress={closeScreen} />
+    );
   return (
     <ScrollScreen header={header} footer={footer}>
       <PreviewSummary {...data} />

@@ -24,14 +24,14 @@ import { useRunAction } from '../../hooks/useRunAction';
 import { useSession } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { LinkedText } from '../shared/LinkedText';
+import { SourceRow } from '../shared/SourceRow';
 import { AttendeeList } from './AttendeeList';
 import { Conflicts, EventFacts } from './EventFacts';
 import { getEventTitle } from './eventText.model';
-import { LinkedText } from './LinkedText';
 import { MissingEvent } from './MissingEvent';
 import { ReminderSection } from './ReminderSection';
 import { ResponseButtons } from './ResponseButtons';
-import { SourceRow } from './SourceRow';
 import { useDeleteEvent } from './useDeleteEvent';
 import { useOccurrence } from './useOccurrence';
 

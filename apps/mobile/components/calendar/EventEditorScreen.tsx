@@ -9,12 +9,12 @@ import { useSession } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { FormTextField } from '../shared/FormTextField';
+import { SourceRow } from '../shared/SourceRow';
 import { AttendeeField, AttendeeSuggestions } from './AttendeeField';
 import { describeRepeat } from './eventText.model';
 import { MissingEvent } from './MissingEvent';
 import { ReminderSection } from './ReminderSection';
 import { RepeatFields, TimeFields } from './ScheduleFields';
-import { SourceRow } from './SourceRow';
 import { useEventEditor, type EditorParams } from './useEventEditor';
 import { useOccurrence } from './useOccurrence';
 

@@ -12,10 +12,9 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSession } from '../../hooks/useSession';
+import { LinkedText } from '../shared/LinkedText';
+import { abbreviateList } from '../shared/text';
 import { describeRepeat, describeRepeatEnd, describeTimes, getEventTitle } from './eventText.model';
-import { LinkedText } from './LinkedText';
-
-const MAX_NAMED_CONFLICTS = 3;
 
 interface FactProps {
   icon: IconComponent;
@@ -93,11 +92,10 @@ export function Conflicts({ occurrence }: { occurrence: Occurrence<EventFields> 
     ),
   );
   if (conflicts.length === 0) return null;
-  const otherCount = conflicts.length - MAX_NAMED_CONFLICTS;
+
   return (
     <Fact icon={TriangleAlert} color="warning">
-      Conflicts with {conflicts.slice(0, MAX_NAMED_CONFLICTS).join(', ')}
-      {otherCount > 0 && ` and ${otherCount} more`}
+      Conflicts with {abbreviateList(conflicts)}
     </Fact>
   );
 }

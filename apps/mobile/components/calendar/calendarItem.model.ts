@@ -5,7 +5,8 @@ import type { Occurrence } from '@waxwing/core/calendar/occurrences';
 import type { EventFields, EventTimes } from '@waxwing/core/calendar/schema';
 import type { Task } from '@waxwing/core/tasks/schema';
 import type { Formatters } from '../shared/formatters';
-import { describeRepeat, describeTimes, formatCount, formatLongDay, getEventTitle } from './eventText.model';
+import { formatCount, joinAsSentence } from '../shared/text';
+import { describeRepeat, describeTimes, formatLongDay, getEventTitle } from './eventText.model';
 
 export type ItemStatus = 'confirmed' | 'unanswered' | 'declined' | 'cancelled' | 'task';
 
@@ -28,11 +29,6 @@ const STATUS_NOTES: Record<ItemStatus, string> = {
   cancelled: 'cancelled',
   task: 'task due',
 };
-
-function joinParts(...parts: string[]): string {
-  const text = parts.filter(Boolean).join(', ');
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
 
 function getItemStatus(event: EventFields, memberId: string): ItemStatus {
   if (event.isCancelled) return 'cancelled';
@@ -70,7 +66,7 @@ export function createEventItem(
     allDay,
     title: getEventTitle(occurrence),
     location,
-    summary: joinParts(STATUS_NOTES[status], location, people) || getRepeatText(),
+    summary: joinAsSentence([STATUS_NOTES[status], location, people]) || getRepeatText(),
     status,
   };
 }
@@ -87,7 +83,7 @@ export function createTaskItems(tasks: readonly Task[], memberId: string): Calen
         ...times,
         title,
         location: '',
-        summary: joinParts(STATUS_NOTES.task),
+        summary: joinAsSentence([STATUS_NOTES.task]),
         status: 'task',
       },
     ];
@@ -104,7 +100,7 @@ export function mergeItems(eventItems: CalendarItem[], taskItems: CalendarItem[]
 /** The line under the title of a block in the time grid. */
 export function getBlockDetail(item: CalendarItem, { formatTime }: Formatters): string {
   const note = STATUS_NOTES[item.status] || item.location;
-  if (item.allDay) return joinParts(note) || 'All day';
+  if (item.allDay) return joinAsSentence([note]) || 'All day';
   if (note) return `${formatTime(item.startAt)}, ${note}`;
   return item.endAt > item.startAt
     ? `${formatTime(item.startAt)} to ${formatTime(item.endAt)}`
@@ -130,11 +126,11 @@ export function getDayLabel(
   itemCount: number,
   formatters: Formatters,
 ): string {
-  return joinParts(
+  return joinAsSentence([
     formatLongDay(formatters, day),
-    isToday ? 'today' : '',
-    itemCount > 0 ? formatCount(itemCount, 'item') : '',
-  );
+    isToday && 'today',
+    itemCount > 0 && formatCount(itemCount, 'item'),
+  ]);
 }
 
 /** Without `item` it is the title of its day. */

@@ -15,6 +15,7 @@ import {
 import { DAY_MS } from '@waxwing/core/limits';
 import type { Option } from '@waxwing/ui';
 import type { Formatters } from '../shared/formatters';
+import { formatCount } from '../shared/text';
 
 /** 4 January 1970. */
 const FIRST_SUNDAY = 3;
@@ -48,10 +49,6 @@ const POSITION_NAMES: Record<string, string> = {
   '5': 'the fifth ',
   '-1': 'the last ',
 };
-
-export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString()} ${count === 1 ? singular : plural}`;
-}
 
 export function getEventTitle({ title }: { title: string }): string {
   return title || 'No title';

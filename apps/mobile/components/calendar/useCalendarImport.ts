@@ -6,7 +6,7 @@ import { useEffect, useRef, useState } from 'react';
 import { usePendingAction } from '../../hooks/useRunAction';
 import { useSession } from '../../hooks/useSession';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { formatCount } from './eventText.model';
+import { formatCount } from '../shared/text';
 
 interface CalendarImport {
   preview: UseQueryResult<ImportPreview>;

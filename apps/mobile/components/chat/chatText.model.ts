@@ -15,10 +15,6 @@ export function joinNames(names: readonly string[]): string {
   return names.length < 2 ? names.join('') : `${names.slice(0, -1).join(', ')} and ${names.at(-1)}`;
 }
 
-export function formatMemberCount(count: number): string {
-  return count === 1 ? '1 member' : `${count} members`;
-}
-
 /** One line that stands for a message, in the list and in a quote. */
 export function getMessagePreview(
   content: (Pick<MessageContent, 'text' | 'attachments'> & { isDeleted?: boolean }) | null,

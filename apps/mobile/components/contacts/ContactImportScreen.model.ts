@@ -2,8 +2,7 @@ import type { ImportPreview } from '@waxwing/client/contacts/importPreview';
 import type { SkippedRecord, SkipReason } from '@waxwing/core/contacts/files/fileRecord';
 import { getContactName } from '@waxwing/core/contacts/schema';
 import { getErrorMessage, hasErrorCode } from '@waxwing/core/errors';
-
-const NAMED_EXAMPLE_COUNT = 3;
+import { abbreviateList } from '../shared/text';
 
 const SKIP_REASON_LABELS: Record<SkipReason, string> = {
   existing: 'Already in your contacts',
@@ -20,17 +19,6 @@ export interface SkipSummary {
   examples: string;
 }
 
-export function formatContactCount(count: number, formatNumber: (value: number) => string): string {
-  return `${formatNumber(count)} ${count === 1 ? 'contact' : 'contacts'}`;
-}
-
-function listExamples(texts: readonly string[]): string {
-  const named = texts.slice(0, NAMED_EXAMPLE_COUNT).join(', ');
-  return texts.length > NAMED_EXAMPLE_COUNT
-    ? `${named} and ${texts.length - NAMED_EXAMPLE_COUNT} more`
-    : named;
-}
-
 export function summarizeSkipped({
   skipped,
   format,
@@ -43,7 +31,7 @@ export function summarizeSkipped({
     const records = skipped.filter((record) => record.reason === reason);
     return records.length === 0
       ? []
-      : { label, count: records.length, examples: listExamples(records.map(describeRecord)) };
+      : { label, count: records.length, examples: abbreviateList(records.map(describeRecord)) };
   });
 }
 
@@ -54,7 +42,7 @@ export function getImportRemarks({ contacts, format, ignoredColumns }: ImportPre
     .map(({ fields }) => getContactName(fields));
   return [
     adjustedNames.length > 0 &&
-      `An invalid address or number goes into the notes of ${listExamples(adjustedNames)}.`,
+      `An invalid address or number goes into the notes of ${abbreviateList(adjustedNames)}.`,
     ignoredColumns.length > 0 && `Columns left out: ${ignoredColumns.join(', ')}.`,
     format === 'vcard' && 'Photos, postal addresses, job titles and birthdays are left out.',
   ].filter((remark) => remark !== false);

@@ -19,7 +19,8 @@ import { useFormatters } from '../../hooks/useFormatters';
 import type { ScreenProps } from '../../navigation/types';
 import { FooterButton } from '../shared/FooterButton';
 import { Headline } from '../shared/Headline';
-import { formatContactCount, getImportRemarks, summarizeSkipped } from './ContactImportScreen.model';
+import { formatCount } from '../shared/text';
+import { getImportRemarks, summarizeSkipped } from './ContactImportScreen.model';
 import { useContactFiles } from './useContactFiles';
 import { useContactImport } from './useContactImport';
 
@@ -69,7 +70,6 @@ function ImportSteps({ navigation, route }: ScreenProps<'ContactImport'>): React
   const { file } = route.params;
   const { state, importContacts } = useContactImport(file);
   const { chooseImportFile } = useContactFiles();
-  const { formatNumber } = useFormatters();
   const header = <Header title="Import contacts" onClose={navigation.goBack} />;
 
   if (state.step === 'failed') {
@@ -104,7 +104,7 @@ function ImportSteps({ navigation, route }: ScreenProps<'ContactImport'>): React
   }
 
   const { preview } = state;
-  const countText = formatContactCount(preview.contacts.length, formatNumber);
+  const countText = formatCount(preview.contacts.length, 'contact');
   const canImport = state.step === 'preview' && preview.contacts.length > 0;
   const footer = canImport ? (
     <FooterButton label={`Import ${countText}`} onPress={() => importContacts(preview)} />

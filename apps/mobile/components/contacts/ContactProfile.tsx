@@ -10,7 +10,6 @@ import {
   Stack,
   Text,
   useDialogs,
-  useToast,
   type IconComponent,
 } from '@waxwing/ui';
 import Copy from 'lucide-react-native/icons/copy';
@@ -19,6 +18,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
+import { useCopyText } from '../../hooks/useCopyText';
 import { useRunAction } from '../../hooks/useRunAction';
 import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
@@ -58,17 +58,8 @@ function ValueSection({
   icon,
   onChoose,
 }: ValuesProps & { title: string }): ReactElement | null {
-  const { copyText } = useServices();
-  const runAction = useRunAction();
-  const toast = useToast();
+  const copyText = useCopyText();
   if (values.length === 0) return null;
-
-  function copyValue(value: string): void {
-    runAction(async () => {
-      await copyText(value);
-      toast.show('Copied');
-    });
-  }
 
   return (
     <Section title={title}>
@@ -85,7 +76,7 @@ function ValueSection({
                 label={`Copy ${value}`}
                 iconSize={18}
                 color="textSecondary"
-                onPress={() => copyValue(value)}
+                onPress={() => copyText(value)}
               />
             }
           />

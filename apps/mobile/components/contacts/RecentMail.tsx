@@ -6,6 +6,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSession } from '../../hooks/useSession';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { getSubjectText } from '../mail/message.model';
 
 export function RecentMail({ addresses }: { addresses: readonly string[] }): ReactElement | null {
   const navigation = useAppNavigation();
@@ -22,7 +23,7 @@ export function RecentMail({ addresses }: { addresses: readonly string[] }): Rea
         {messages.map(({ id, threadId, subject, status, receivedAt }) => (
           <CardRow
             key={id}
-            label={subject || '(No subject)'}
+            label={getSubjectText({ subject })}
             description={`${status === 'received' ? 'From them' : 'From you'} · ${formatDateTime(receivedAt)}`}
             hasChevron
             onPress={() => navigation.navigate('MailThread', { threadId, messageId: id })}

@@ -1,15 +1,12 @@
 import { ROOT_LISTINGS, type FileEntry } from '@waxwing/client/files/fileTree';
 import { DAY_MS, limits } from '@waxwing/core/limits';
 import type { Formatters } from '../shared/formatters';
+import { formatCount } from '../shared/text';
 
 interface FileRowFacts {
   childCount: number;
   ownerName: string | undefined;
   now: number;
-}
-
-export function formatItemCount(count: number): string {
-  return count === 1 ? '1 item' : `${count} items`;
 }
 
 function describeRemainingTime(trashedAt: number, now: number): string {
@@ -23,7 +20,7 @@ export function describeFile(
   { childCount, ownerName, now }: FileRowFacts,
   { formatSize, formatListTime }: Pick<Formatters, 'formatSize' | 'formatListTime'>,
 ): string {
-  const extent = file.kind === 'folder' ? formatItemCount(childCount) : formatSize(file.sizeBytes);
+  const extent = file.kind === 'folder' ? formatCount(childCount, 'item') : formatSize(file.sizeBytes);
   if (file.trashedAt !== null) return `${extent}, ${describeRemainingTime(file.trashedAt, now)}`;
   if (file.listingKey === ROOT_LISTINGS.shared && ownerName) return `${extent}, from ${ownerName}`;
   const parts = [extent];

@@ -1,11 +1,7 @@
 import { Card, ProgressBar, Row, Stack, Text } from '@waxwing/ui';
 import type { ReactElement } from 'react';
-import { useWorkspace } from '../../hooks/useDirectory';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useRecord } from '../../hooks/useRecords';
-import { useSession } from '../../hooks/useSession';
-
-const NEARLY_FULL_FRACTION = 0.9;
+import { NEARLY_FULL_FRACTION, useStorageUsage } from '../../hooks/useStorageUsage';
 
 function getQuotaStatus(usedFraction: number): { label: string; tone: 'neutral' | 'warning' | 'danger' } {
   if (usedFraction >= 1) return { label: 'Storage full', tone: 'danger' };
@@ -14,12 +10,9 @@ function getQuotaStatus(usedFraction: number): { label: string; tone: 'neutral' 
     : { label: 'Workspace', tone: 'neutral' };
 }
 
-export function QuotaCard(): ReactElement | null {
-  const { blobs, identity } = useSession();
+export function QuotaCard(): ReactElement {
   const { formatSize } = useFormatters();
-  const quotaBytes = useWorkspace()?.storageQuotaBytes;
-  const usedBytes = useRecord(blobs.usage, identity.workspaceId)?.usedBytes ?? 0;
-  if (quotaBytes === undefined) return null;
+  const { usedBytes, quotaBytes } = useStorageUsage();
   const { label, tone } = getQuotaStatus(usedBytes / quotaBytes);
   return (
     <Stack paddingX="gutter" paddingY="xs">

@@ -14,8 +14,8 @@ import { useState, type ReactElement } from 'react';
 import { useRunAction } from '../../hooks/useRunAction';
 import { useSession } from '../../hooks/useSession';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { formatCount } from '../shared/text';
 import { FilePickerSheet } from './FilePickerSheet';
-import { formatItemCount } from './FileRow.model';
 import { useNamePrompt } from './useNamePrompt';
 
 type Entries = readonly FileEntry[];
@@ -39,7 +39,7 @@ export interface FileActions {
 const getIds = (entries: Entries): string[] => entries.map(({ id }) => id);
 
 function describeEntries(entries: Entries): string {
-  return entries.length === 1 ? (entries[0]?.name ?? '') : formatItemCount(entries.length);
+  return entries.length === 1 ? (entries[0]?.name ?? '') : formatCount(entries.length, 'item');
 }
 
 export function useFileActions(): FileActions {

@@ -1,14 +1,13 @@
-import { EmptyState, Header, Screen } from '@waxwing/ui';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { useState, type ReactElement } from 'react';
 import { useRecord } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/types';
-import { ListState } from '../shared/ListState';
+import { MissingRecordScreen } from '../shared/MissingRecordScreen';
 import { NoteForm } from './NoteForm';
 
-export function NoteEditorScreen({ navigation, route }: ScreenProps<'NoteEditor'>): ReactElement {
+export function NoteEditorScreen({ route }: ScreenProps<'NoteEditor'>): ReactElement {
   const { notes } = useSession();
   const { crypto } = useServices();
   const [newNoteId] = useState(() => crypto.createId());
@@ -21,15 +20,11 @@ export function NoteEditorScreen({ navigation, route }: ScreenProps<'NoteEditor'
   if (openedNoteId === noteId) return <NoteForm key={noteId} noteId={noteId} note={note} />;
 
   return (
-    <Screen header={<Header onBack={navigation.goBack} />}>
-      <ListState
-        collection={notes.records}
-        isEmpty
-        hasAvatars={false}
-        emptyState={
-          <EmptyState icon={NotebookPen} title="Note not found" message="It may have been deleted." />
-        }
-      />
-    </Screen>
+    <MissingRecordScreen
+      collection={notes.records}
+      icon={NotebookPen}
+      title="Note not found"
+      message="It may have been deleted."
+    />
   );
 }

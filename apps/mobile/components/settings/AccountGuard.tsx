@@ -1,7 +1,8 @@
-import { Button, Logo, Overlay, Screen, Stack, Text } from '@waxwing/ui';
+import { Logo, Overlay, Screen, Stack, Text } from '@waxwing/ui';
 import type { ReactElement } from 'react';
 import { BackHandler, StyleSheet } from 'react-native';
 import { useScreenCover } from '../../hooks/useIsScreenVisible';
+import { FooterButton } from '../shared/FooterButton';
 import { RecoveryOfferSheet } from './RecoveryOfferSheet';
 import { SecurityAlertSheet } from './SecurityAlertSheet';
 import { useAppLock } from './useAppLock';
@@ -9,15 +10,7 @@ import { useAppLock } from './useAppLock';
 function LockScreen({ onUnlock }: { onUnlock: (() => void) | null }): ReactElement {
   return (
     <Overlay onRequestClose={() => BackHandler.exitApp()}>
-      <Screen
-        footer={
-          onUnlock && (
-            <Stack paddingX="gutter" paddingY="sm">
-              <Button label="Unlock" onPress={onUnlock} />
-            </Stack>
-          )
-        }
-      >
+      <Screen footer={onUnlock && <FooterButton label="Unlock" onPress={onUnlock} />}>
         <Stack flex={1} gap="xl" align="center" justify="center" paddingX="gutter">
           <Logo />
           {onUnlock && (

@@ -5,7 +5,7 @@ import { useClient } from '../../hooks/useClient';
 import { useMembers, useWorkspace } from '../../hooks/useDirectory';
 import { useSession } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/types';
-import { BulletList } from './BulletList';
+import { BulletList } from '../shared/BulletList';
 import { PassphraseConfirmation } from './PassphraseConfirmation';
 
 const OWN_DATA = 'Your mail, notes, files, contacts, events and tasks, on the server and on every device';

@@ -7,11 +7,12 @@ import { useForm } from 'react-hook-form';
 import type { z } from 'zod';
 import { useClient } from '../../hooks/useClient';
 import type { ScreenProps } from '../../navigation/types';
-import { AuthForm, EMAIL_INPUT_PROPS } from '../auth/AuthForm';
+import { AuthForm } from '../auth/AuthForm';
 import { CodeForm } from '../auth/CodeForm';
+import { mapPassphraseErrors, PASSPHRASE_INPUT_PROPS } from '../auth/passphraseInput';
 import { FormTextField } from '../shared/FormTextField';
+import { EMAIL_INPUT_PROPS } from '../shared/inputProps';
 import { useFormSubmit } from '../shared/useFormSubmit';
-import { mapPassphraseErrors, PASSPHRASE_INPUT_PROPS } from './passphraseInput';
 import { useOperationQuery, useRefreshAccountQueries } from './useOperationQuery';
 
 const loginAddressFormSchema = signInFormSchema.extend(passphraseFormSchema.shape);

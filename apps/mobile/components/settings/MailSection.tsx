@@ -16,7 +16,7 @@ import { useAutoReply } from '../mail/autoReply/useAutoReply';
 
 const AUTO_REPLY_TEXTS: Record<AutoReplyState, string> = { off: 'Off', scheduled: 'Scheduled', active: 'On' };
 
-function formatCount({ length }: readonly unknown[]): string {
+function formatListLength({ length }: readonly unknown[]): string {
   return length > 0 ? String(length) : 'None';
 }
 
@@ -25,7 +25,7 @@ export function MailSection(): ReactElement {
   const { mail, settings } = useSession();
   const hasSignature = useStore(settings.store, ({ signature }) => signature !== '');
   const rows = [
-    { icon: AtSign, label: 'Addresses', value: formatCount(useOwnAddresses()), route: 'MailAddresses' },
+    { icon: AtSign, label: 'Addresses', value: formatListLength(useOwnAddresses()), route: 'MailAddresses' },
     { icon: Signature, label: 'Signature', value: hasSignature ? 'On' : 'None', route: 'Signature' },
     {
       icon: TreePalm,
@@ -33,12 +33,12 @@ export function MailSection(): ReactElement {
       value: AUTO_REPLY_TEXTS[useAutoReply().state],
       route: 'MailAutoReply',
     },
-    { icon: TagIcon, label: 'Labels', value: formatCount(useRecords(mail.labels)), route: 'MailLabels' },
-    { icon: ListFilter, label: 'Rules', value: formatCount(useRecords(mail.rules)), route: 'MailRules' },
+    { icon: TagIcon, label: 'Labels', value: formatListLength(useRecords(mail.labels)), route: 'MailLabels' },
+    { icon: ListFilter, label: 'Rules', value: formatListLength(useRecords(mail.rules)), route: 'MailRules' },
     {
       icon: Ban,
       label: 'Blocked senders',
-      value: formatCount(useRecords(mail.blocks)),
+      value: formatListLength(useRecords(mail.blocks)),
       route: 'MailBlockedSenders',
     },
   ] as const;

@@ -3,9 +3,9 @@ import { passphraseFormSchema } from '@waxwing/core/auth/forms';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { AuthForm } from '../auth/AuthForm';
+import { mapPassphraseErrors, PASSPHRASE_INPUT_PROPS } from '../auth/passphraseInput';
 import { FormTextField } from '../shared/FormTextField';
 import { useFormSubmit } from '../shared/useFormSubmit';
-import { mapPassphraseErrors, PASSPHRASE_INPUT_PROPS } from './passphraseInput';
 
 interface PassphraseConfirmationProps extends Pick<
   ComponentProps<typeof AuthForm>,

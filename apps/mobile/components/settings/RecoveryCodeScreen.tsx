@@ -1,23 +1,14 @@
-import {
-  Banner,
-  Button,
-  Card,
-  Header,
-  IconTile,
-  Row,
-  ScrollScreen,
-  Stack,
-  Text,
-  useToast,
-} from '@waxwing/ui';
+import { Banner, Button, Card, Header, IconTile, Row, ScrollScreen, Stack, Text } from '@waxwing/ui';
 import Copy from 'lucide-react-native/icons/copy';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Printer from 'lucide-react-native/icons/printer';
 import { useState, type ReactElement } from 'react';
 import { useClient } from '../../hooks/useClient';
+import { useCopyText } from '../../hooks/useCopyText';
 import { useRunAction } from '../../hooks/useRunAction';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/types';
+import { FooterButton } from '../shared/FooterButton';
 import { PassphraseConfirmation } from './PassphraseConfirmation';
 import { buildRecoveryCodePage, splitIntoLines } from './RecoveryCode.model';
 import { useOperationQuery, useRefreshAccountQueries } from './useOperationQuery';
@@ -32,23 +23,14 @@ function RecoveryCodeView({
   recoveryCode: string;
   onDone: () => void;
 }): ReactElement {
-  const { copyText, printHtml } = useServices();
-  const toast = useToast();
+  const { printHtml } = useServices();
+  const copyText = useCopyText();
   const runAction = useRunAction();
-
-  async function copyCode(): Promise<void> {
-    await copyText(recoveryCode);
-    toast.show('Recovery code copied');
-  }
 
   return (
     <ScrollScreen
       header={<Header onClose={onDone} />}
-      footer={
-        <Stack paddingX="gutter" paddingY="sm">
-          <Button label="I have saved it" onPress={onDone} />
-        </Stack>
-      }
+      footer={<FooterButton label="I have saved it" onPress={onDone} />}
     >
       <IconTile icon={LifeBuoy} />
       <Stack gap="sm">
@@ -86,7 +68,7 @@ function RecoveryCodeView({
           isFlexible
           icon={Copy}
           label="Copy"
-          onPress={() => runAction(copyCode)}
+          onPress={() => copyText(recoveryCode, 'Recovery code copied')}
         />
       </Row>
     </ScrollScreen>

@@ -1,3 +1,4 @@
+import { formatCount } from '../shared/text';
 import type { Confirmation } from './useAccountAction';
 
 const SIGN_OUT_EFFECT =
@@ -9,7 +10,7 @@ export function formatFontScale(fontScale: number): string {
 
 export function buildSignOutConfirmation(unsyncedCount: number): Confirmation {
   if (unsyncedCount === 0) return { title: 'Sign out?', message: SIGN_OUT_EFFECT, confirmLabel: 'Sign out' };
-  const changes = unsyncedCount === 1 ? '1 change has' : `${unsyncedCount} changes have`;
+  const changes = formatCount(unsyncedCount, 'change has', 'changes have');
   return {
     title: 'Sign out and lose changes?',
     message: `${changes} not synced and will be lost. ${SIGN_OUT_EFFECT}`,

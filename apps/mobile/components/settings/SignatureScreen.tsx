@@ -1,11 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { preferencesSchema } from '@waxwing/core/settings/schema';
-import { Button, FieldError, FormScreen, Header } from '@waxwing/ui';
+import { FormScreen, Header } from '@waxwing/ui';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useSession } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/types';
 import { FormTextField } from '../shared/FormTextField';
+import { SubmitFooter } from '../shared/SubmitFooter';
 import { useFormSubmit } from '../shared/useFormSubmit';
 import { useUnsavedChangesGuard } from '../shared/useUnsavedChangesGuard';
 
@@ -18,7 +19,7 @@ export function SignatureScreen({ navigation }: ScreenProps<'Signature'>): React
     defaultValues: { signature: settings.store.getState().signature },
   });
   const { allowLeaving } = useUnsavedChangesGuard(form.formState.isDirty);
-  const { submit, isSubmitting, submitError } = useFormSubmit(form, async ({ signature }) => {
+  const submission = useFormSubmit(form, async ({ signature }) => {
     await settings.update({ signature: signature.trim() });
     allowLeaving();
     navigation.goBack();
@@ -27,7 +28,7 @@ export function SignatureScreen({ navigation }: ScreenProps<'Signature'>): React
   return (
     <FormScreen
       header={<Header title="Signature" onBack={navigation.goBack} />}
-      footer={<Button label="Save" isLoading={isSubmitting} onPress={submit} />}
+      footer={<SubmitFooter {...submission} />}
     >
       <FormTextField
         control={form.control}
@@ -37,7 +38,6 @@ export function SignatureScreen({ navigation }: ScreenProps<'Signature'>): React
         multiline
         autoFocus
       />
-      <FieldError message={submitError} />
     </FormScreen>
   );
 }

@@ -6,6 +6,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useCurrentMember, useMembers } from '../../hooks/useDirectory';
 import { useSession } from '../../hooks/useSession';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { searchMembers } from './searchMembers';
 
 interface MemberPickerProps {
   visible: boolean;
@@ -21,10 +22,6 @@ interface MemberPickerProps {
   onClose: () => void;
   /** Rows above the members, shown while the search field is empty. */
   children?: ReactNode;
-}
-
-function matchesQuery({ displayName, email }: Member, query: string): boolean {
-  return `${displayName} ${email}`.toLowerCase().includes(query.trim().toLowerCase());
 }
 
 function MemberList({
@@ -45,7 +42,7 @@ function MemberList({
   const candidates = useMembers().filter(
     ({ id }) => !excludedMemberIds.includes(id) && (includesCurrentMember || id !== currentMemberId),
   );
-  const matches = candidates.filter((member) => matchesQuery(member, query));
+  const matches = searchMembers(candidates, query);
 
   function confirmSelection(memberIds: string[]): void {
     onClose();

@@ -5,7 +5,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
 import { useRecord } from '../../hooks/useRecords';
 import { useSession } from '../../hooks/useSession';
-import { SourceRow } from '../calendar/SourceRow';
+import { SourceRow } from '../shared/SourceRow';
 
 /** In a shared list the message can be someone else's, so the link opens only a message that this member has. */
 export function SourceLink({ source }: { source: MessageSource }): ReactElement {

@@ -3,6 +3,7 @@ import { getDueInstant, type DueDate } from '@waxwing/core/tasks/dueDate';
 import type { TaskFilter, TaskViewer } from '@waxwing/core/tasks/filters';
 import type { TaskList } from '@waxwing/core/tasks/schema';
 import type { Formatters } from '../shared/formatters';
+import { formatCount } from '../shared/text';
 
 const WEEKDAY_NAME_DISTANCE = 6;
 
@@ -33,5 +34,5 @@ export function formatDueDate(
 
 export function describeSharing({ sharedWith }: TaskList): string {
   if (sharedWith.length === 0) return 'Only you';
-  return `You and ${sharedWith.length} ${sharedWith.length === 1 ? 'other' : 'others'}`;
+  return `You and ${formatCount(sharedWith.length, 'other')}`;
 }

@@ -1,13 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { imapAccountSchema, type ImapAccount } from '@waxwing/core/transfer/schema';
-import { Banner, Button, Card, FieldError, FormScreen, Header, RadioRow, Section } from '@waxwing/ui';
+import { Banner, Card, FormScreen, Header, RadioRow, Section } from '@waxwing/ui';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useSession } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/types';
-import { EMAIL_INPUT_PROPS } from '../auth/AuthForm';
 import { FormTextField } from '../shared/FormTextField';
+import { EMAIL_INPUT_PROPS } from '../shared/inputProps';
+import { SubmitFooter } from '../shared/SubmitFooter';
+import { suggestFieldValue } from '../shared/suggestFieldValue';
 import { useFormSubmit } from '../shared/useFormSubmit';
 import { useUnsavedChangesGuard } from '../shared/useUnsavedChangesGuard';
 import { suggestHost } from './ImapImportScreen.model';
@@ -31,27 +33,17 @@ export function ImapImportScreen({ navigation }: ScreenProps<'ImapImport'>): Rea
     navigation.goBack();
   }
 
-  const { submit, isSubmitting, submitError } = useFormSubmit(form, startImport, {
+  const submission = useFormSubmit(form, startImport, {
     'imap-login-refused': 'password',
     'imap-unreachable': 'host',
     'imap-host-private': 'host',
     'imap-insecure': 'host',
   });
 
-  function fillHost(user: string): void {
-    if (form.getFieldState('host').isTouched && form.getValues('host') !== '') return;
-    form.setValue('host', suggestHost(user), { shouldValidate: form.formState.isSubmitted });
-  }
-
   return (
     <FormScreen
       header={<Header title="Import from an account" onClose={navigation.goBack} />}
-      footer={
-        <>
-          <FieldError message={submitError} />
-          <Button label="Start import" isLoading={isSubmitting} onPress={submit} />
-        </>
-      }
+      footer={<SubmitFooter {...submission} label="Start import" />}
     >
       <FormTextField
         {...EMAIL_INPUT_PROPS}
@@ -61,7 +53,7 @@ export function ImapImportScreen({ navigation }: ScreenProps<'ImapImport'>): Rea
         autoFocus
         returnKeyType="next"
         submitBehavior="submit"
-        onChangeText={fillHost}
+        onChangeText={(user) => suggestFieldValue(form, 'host', suggestHost(user))}
         onSubmitEditing={() => form.setFocus('password')}
       />
       <FormTextField
@@ -85,7 +77,7 @@ export function ImapImportScreen({ navigation }: ScreenProps<'ImapImport'>): Rea
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="go"
-        onSubmitEditing={submit}
+        onSubmitEditing={submission.submit}
       />
       <Section title="Connection">
         <Card>

@@ -1,7 +1,6 @@
 import { getMessageForCode, isErrorCode } from '@waxwing/core/errors';
 import type { MailImport, SkipReason } from '@waxwing/core/transfer/schema';
-
-type FormatNumber = (value: number) => string;
+import { formatCount } from '../shared/text';
 
 const STORAGE_FULL_MESSAGE =
   'Storage full. Free some space, then import again. Mail that is already here stays and is not copied twice.';
@@ -16,9 +15,9 @@ export const SKIP_REASON_LABELS: Record<SkipReason, string> = {
   'folder-unreadable': 'Skipped: folder would not open',
 };
 
-export function describeImport(mailImport: MailImport, formatNumber: FormatNumber): string {
+export function describeImport(mailImport: MailImport): string {
   const { status, importedCount } = mailImport;
-  const countText = `${formatNumber(importedCount)} ${importedCount === 1 ? 'message' : 'messages'}`;
+  const countText = formatCount(importedCount, 'message');
   switch (status) {
     case 'uploading':
       return 'Starting';
@@ -46,7 +45,7 @@ export function describeFailure(errorCode: string | null): string {
 
 export function listExamples(
   { count, examples }: MailImport['skipped'][number],
-  formatNumber: FormatNumber,
+  formatNumber: (value: number) => string,
 ): string {
   const unlistedCount = count - examples.length;
   const hasRemainder = examples.length > 0 && unlistedCount > 0;

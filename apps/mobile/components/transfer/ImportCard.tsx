@@ -75,9 +75,7 @@ export function ImportCard({ mailImport }: { mailImport: MailImport }): ReactEle
   const isActive = status === 'uploading' || status === 'running';
   const shownStatus = isPaused(mailImport) ? 'paused' : status;
   const errorCode = shownStatus === 'paused' ? null : (upload?.errorCode ?? mailImport.errorCode);
-  const statusText = isTransferring(upload)
-    ? describeUpload(upload, formatSize)
-    : describeImport(mailImport, formatNumber);
+  const statusText = isTransferring(upload) ? describeUpload(upload, formatSize) : describeImport(mailImport);
 
   return (
     <Card>

@@ -1,6 +1,6 @@
 import type { ChatMessage } from '@waxwing/core/chat/schema';
 import type { MessageSource } from '@waxwing/core/messageSource';
-import { useDialogs, useToast, type SheetAction } from '@waxwing/ui';
+import { useDialogs, type SheetAction } from '@waxwing/ui';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Copy from 'lucide-react-native/icons/copy';
 import Info from 'lucide-react-native/icons/info';
@@ -9,8 +9,8 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Reply from 'lucide-react-native/icons/reply';
 import Trash from 'lucide-react-native/icons/trash';
+import { useCopyText } from '../../../hooks/useCopyText';
 import { useRunAction } from '../../../hooks/useRunAction';
-import { useServices } from '../../../hooks/useServices';
 import { useSession } from '../../../hooks/useSession';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { getMessagePreview } from '../chatText.model';
@@ -29,21 +29,15 @@ export function useMessageActions(
   { isWritable, onReply, onEdit, onShowDetails }: MessageActionOptions,
 ): SheetAction[] {
   const { chat, identity } = useSession();
-  const { copyText } = useServices();
+  const copyText = useCopyText();
   const navigation = useAppNavigation();
   const dialogs = useDialogs();
-  const toast = useToast();
   const runAction = useRunAction();
   const hasFailed = useSendError(id) !== null;
   const isOwn = senderId === identity.memberId;
   const text = content?.text ?? '';
   const title = getPrefillTitle(text || getMessagePreview(content));
   const source: MessageSource = { kind: 'chat', conversationId, messageId: id };
-
-  async function copyMessage(): Promise<void> {
-    await copyText(text);
-    toast.show('Copied');
-  }
 
   async function deleteMessage(): Promise<void> {
     const isConfirmed = await dialogs.confirm({
@@ -58,7 +52,7 @@ export function useMessageActions(
   const actions: (SheetAction | false)[] = [
     hasFailed && { label: 'Retry', icon: RefreshCw, onPress: () => chat.retrySend(id) },
     isWritable && { label: 'Reply', icon: Reply, onPress: onReply },
-    text !== '' && { label: 'Copy', icon: Copy, onPress: () => runAction(copyMessage) },
+    text !== '' && { label: 'Copy', icon: Copy, onPress: () => copyText(text) },
     isOwn && isWritable && { label: 'Edit', icon: Pencil, onPress: onEdit },
     isOwn && { label: 'Info', icon: Info, onPress: onShowDetails },
     {

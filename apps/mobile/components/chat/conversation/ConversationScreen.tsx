@@ -7,7 +7,7 @@ import { useStore } from 'zustand';
 import { useSession } from '../../../hooks/useSession';
 import type { ScreenProps } from '../../../navigation/types';
 import { ListState } from '../../shared/ListState';
-import { formatMemberCount } from '../chatText.model';
+import { formatCount } from '../../shared/text';
 import { ConversationAvatar } from '../ConversationAvatar';
 import { useConversation } from '../useConversation';
 import { ConversationBody } from './ConversationBody';
@@ -36,7 +36,7 @@ export function ConversationScreen({
       title={title}
       subtitle={
         isGroupMember
-          ? `${formatMemberCount(memberIds.length)}, end-to-end encrypted`
+          ? `${formatCount(memberIds.length, 'member')}, end-to-end encrypted`
           : 'End-to-end encrypted'
       }
       leading={<ConversationAvatar peerId={peerId} title={title} size={AVATAR_SIZE} />}

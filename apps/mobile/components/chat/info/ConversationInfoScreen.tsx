@@ -11,7 +11,7 @@ import type { ScreenProps } from '../../../navigation/types';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { MemberAvatar } from '../../shared/MemberAvatar';
 import { MemberPicker } from '../../shared/MemberPicker';
-import { formatMemberCount } from '../chatText.model';
+import { formatCount } from '../../shared/text';
 import { ConversationAvatar } from '../ConversationAvatar';
 import { useConversation, type ConversationView } from '../useConversation';
 import { useKeyStatus } from '../useKeyStatus';
@@ -48,7 +48,7 @@ function GroupSections({ conversation }: { conversation: ConversationView }): Re
   return (
     <>
       <Section
-        title={formatMemberCount(conversation.memberIds.length)}
+        title={formatCount(conversation.memberIds.length, 'member')}
         footer="Choose a member to compare safety numbers. People you add cannot read earlier messages."
       >
         <Card>

@@ -1,16 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { aliasFormSchema, type AliasForm, type MailAlias } from '@waxwing/core/mail/aliases';
-import {
-  Button,
-  Card,
-  CardRow,
-  FieldError,
-  FormScreen,
-  Header,
-  SegmentedControl,
-  useToast,
-  type Option,
-} from '@waxwing/ui';
+import { Card, CardRow, FormScreen, Header, SegmentedControl, useToast, type Option } from '@waxwing/ui';
 import AtSign from 'lucide-react-native/icons/at-sign';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
@@ -20,10 +10,11 @@ import { useOpenedRecord } from '../../../hooks/useOpenedRecord';
 import { useSession } from '../../../hooks/useSession';
 import type { ScreenProps } from '../../../navigation/types';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { EMAIL_INPUT_PROPS } from '../../auth/AuthForm';
 import { useAccountAction } from '../../settings/useAccountAction';
 import { FormTextField } from '../../shared/FormTextField';
+import { EMAIL_INPUT_PROPS } from '../../shared/inputProps';
 import { MissingRecordScreen } from '../../shared/MissingRecordScreen';
+import { SubmitFooter } from '../../shared/SubmitFooter';
 import { useFormSubmit } from '../../shared/useFormSubmit';
 import { useUnsavedChangesGuard } from '../../shared/useUnsavedChangesGuard';
 import { AliasMembersField } from './AliasMembersField';
@@ -62,7 +53,7 @@ function AliasEditor({ alias, prefill }: AliasEditorProps): ReactElement {
     navigation.goBack();
   }
 
-  const { submit, isSubmitting, submitError } = useFormSubmit(
+  const submission = useFormSubmit(
     form,
     async (values) => {
       await mail.aliases.save(aliasId, values);
@@ -87,12 +78,7 @@ function AliasEditor({ alias, prefill }: AliasEditorProps): ReactElement {
   return (
     <FormScreen
       header={<Header title={alias ? 'Edit address' : 'New address'} onClose={navigation.goBack} />}
-      footer={
-        <>
-          <FieldError message={submitError} />
-          <Button label="Save" isLoading={isSubmitting} onPress={submit} />
-        </>
-      }
+      footer={<SubmitFooter {...submission} />}
     >
       <SegmentedControl options={KIND_OPTIONS} value={kind.value} onChange={kind.onChange} />
       {alias ? (

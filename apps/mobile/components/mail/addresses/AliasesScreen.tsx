@@ -10,7 +10,8 @@ import { useSession } from '../../../hooks/useSession';
 import type { ScreenProps } from '../../../navigation/types';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { ListState } from '../../shared/ListState';
-import { describeMembers, findUnassignedMembers, type AliasWithAddress } from './addresses.model';
+import { abbreviateList } from '../../shared/text';
+import { findUnassignedMembers, type AliasWithAddress } from './addresses.model';
 import { useAliases } from './useAddresses';
 
 const SECTION_TEXTS = {
@@ -41,7 +42,7 @@ function AliasSection({
             <CardRow
               key={id}
               label={address}
-              description={describeMembers(
+              description={abbreviateList(
                 members
                   .filter((member) => memberIds.includes(member.id))
                   .map(({ displayName }) => displayName),

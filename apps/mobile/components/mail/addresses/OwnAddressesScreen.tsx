@@ -1,18 +1,14 @@
-import { Card, CardRow, Header, IconButton, ScrollScreen, Section, useToast } from '@waxwing/ui';
+import { Card, CardRow, Header, IconButton, ScrollScreen, Section } from '@waxwing/ui';
 import Copy from 'lucide-react-native/icons/copy';
 import Settings from 'lucide-react-native/icons/settings-2';
 import type { ReactElement } from 'react';
+import { useCopyText } from '../../../hooks/useCopyText';
 import { useCurrentMember } from '../../../hooks/useDirectory';
-import { useRunAction } from '../../../hooks/useRunAction';
-import { useServices } from '../../../hooks/useServices';
 import type { ScreenProps } from '../../../navigation/types';
 import { useOwnAddresses, type OwnAddress } from './useAddresses';
 
 function AddressRow({ address, description }: OwnAddress): ReactElement {
-  const { copyText } = useServices();
-  const toast = useToast();
-  const runAction = useRunAction();
-  const copyAddress = (): void => runAction(() => copyText(address).then(() => toast.show('Address copied')));
+  const copyText = useCopyText();
   return (
     <CardRow
       label={address}
@@ -23,7 +19,7 @@ function AddressRow({ address, description }: OwnAddress): ReactElement {
           iconSize={20}
           color="textSecondary"
           label={`Copy ${address}`}
-          onPress={copyAddress}
+          onPress={() => copyText(address, 'Address copied')}
         />
       }
     />

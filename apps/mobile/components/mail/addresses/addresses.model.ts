@@ -4,14 +4,6 @@ import type { Member } from '@waxwing/core/workspace/schema';
 
 export type AliasWithAddress = MailAlias & { address: string };
 
-const MAX_NAMED_MEMBER_COUNT = 3;
-
-export function describeMembers(names: readonly string[]): string {
-  const shownNames = names.slice(0, MAX_NAMED_MEMBER_COUNT).join(', ');
-  const otherCount = names.length - MAX_NAMED_MEMBER_COUNT;
-  return otherCount > 0 ? `${shownNames} and ${otherCount} more` : shownNames;
-}
-
 /** One removed member for each address that reaches nobody now. */
 export function findUnassignedMembers(members: readonly Member[], aliases: readonly MailAlias[]): Member[] {
   const usedLocalParts = new Set([

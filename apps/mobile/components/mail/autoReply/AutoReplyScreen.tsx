@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { autoReplyFormSchema, type AutoReply } from '@waxwing/core/mail/autoReply';
-import { Button, Card, FieldError, FormScreen, Header, Screen, Section, SwitchRow, Text } from '@waxwing/ui';
+import { Card, FormScreen, Header, Screen, Section, SwitchRow, Text } from '@waxwing/ui';
 import { endOfDay } from 'date-fns/endOfDay';
 import { startOfDay } from 'date-fns/startOfDay';
 import type { ReactElement } from 'react';
@@ -14,6 +14,7 @@ import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { DateTimeField } from '../../shared/DateTimeField';
 import { FormTextField } from '../../shared/FormTextField';
 import { ListState } from '../../shared/ListState';
+import { SubmitFooter } from '../../shared/SubmitFooter';
 import { useFormSubmit } from '../../shared/useFormSubmit';
 import { useUnsavedChangesGuard } from '../../shared/useUnsavedChangesGuard';
 import { getDefaultEndTime, toAutoReplyForm } from './autoReply.model';
@@ -32,7 +33,7 @@ function AutoReplyEditor({ autoReply }: { autoReply: AutoReply | undefined }): R
   const { field: endAt, fieldState: endState } = useController({ control, name: 'endAt' });
   const earliestEndTime = Math.max(startAt.value, startOfDay(now).getTime());
   const { allowLeaving } = useUnsavedChangesGuard(form.formState.isDirty);
-  const { submit, isSubmitting, submitError } = useFormSubmit(form, async (values) => {
+  const submission = useFormSubmit(form, async (values) => {
     await autoReplies.save(values);
     allowLeaving();
     navigation.goBack();
@@ -41,12 +42,7 @@ function AutoReplyEditor({ autoReply }: { autoReply: AutoReply | undefined }): R
   return (
     <FormScreen
       header={<Header title="Auto-reply" onBack={navigation.goBack} />}
-      footer={
-        <>
-          <FieldError message={submitError} />
-          <Button label="Save" isLoading={isSubmitting} onPress={submit} />
-        </>
-      }
+      footer={<SubmitFooter {...submission} />}
     >
       <Card>
         <SwitchRow label="Reply automatically" value={isEnabled.value} onChange={isEnabled.onChange} />

@@ -8,7 +8,7 @@ import type { ReactElement } from 'react';
 import { useRecords } from '../../../hooks/useRecords';
 import { useRunAction } from '../../../hooks/useRunAction';
 import { useSession } from '../../../hooks/useSession';
-import { EMAIL_INPUT_PROPS } from '../../auth/AuthForm';
+import { EMAIL_INPUT_PROPS } from '../../shared/inputProps';
 import { SettingsListScreen } from '../SettingsListScreen';
 import { validateSender } from './blocks.model';
 

@@ -1,11 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { chooseLabelColor, LABEL_COLORS, labelFormSchema, type MailLabel } from '@waxwing/core/mail/labels';
 import {
-  Button,
   Card,
   CardRow,
   createStyles,
-  FieldError,
   FormScreen,
   Header,
   IconTile,
@@ -27,6 +25,7 @@ import type { ScreenProps } from '../../../navigation/types';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { FormTextField } from '../../shared/FormTextField';
 import { MissingRecordScreen } from '../../shared/MissingRecordScreen';
+import { SubmitFooter } from '../../shared/SubmitFooter';
 import { useFormSubmit } from '../../shared/useFormSubmit';
 import { useUnsavedChangesGuard } from '../../shared/useUnsavedChangesGuard';
 
@@ -81,11 +80,9 @@ function LabelEditor({ label }: { label: MailLabel | undefined }): ReactElement 
     navigation.goBack();
   }
 
-  const { submit, isSubmitting, submitError } = useFormSubmit(
-    form,
-    (values) => labels.save(values, label?.id).then(closeScreen),
-    { 'mail-label-exists': 'name' },
-  );
+  const submission = useFormSubmit(form, (values) => labels.save(values, label?.id).then(closeScreen), {
+    'mail-label-exists': 'name',
+  });
 
   async function deleteLabel({ id, name }: MailLabel): Promise<void> {
     const isConfirmed = await dialogs.confirm({
@@ -100,12 +97,7 @@ function LabelEditor({ label }: { label: MailLabel | undefined }): ReactElement 
   return (
     <FormScreen
       header={<Header title={label ? 'Edit label' : 'New label'} onClose={navigation.goBack} />}
-      footer={
-        <>
-          <FieldError message={submitError} />
-          <Button label="Save" isLoading={isSubmitting} onPress={submit} />
-        </>
-      }
+      footer={<SubmitFooter {...submission} />}
     >
       <FormTextField
         control={form.control}

@@ -3,20 +3,20 @@ import type { MailLabel } from '@waxwing/core/mail/labels';
 import { IconTile, ListRow } from '@waxwing/ui';
 import TagIcon from 'lucide-react-native/icons/tag';
 import type { ReactElement } from 'react';
-import { useFormatters } from '../../../hooks/useFormatters';
 import { useGroupSize } from '../../../hooks/useRecords';
 import { useSession } from '../../../hooks/useSession';
 import type { ScreenProps } from '../../../navigation/types';
+import { formatCount } from '../../shared/text';
 import { SettingsListScreen } from '../SettingsListScreen';
 import { useLabels } from './useLabels';
 
 function LabelRow({ label, onPress }: { label: MailLabel; onPress: () => void }): ReactElement {
   const threadCount = useGroupSize(useSession().mail.lists, getLabelListKey(label.id, 'all'));
-  const { formatNumber } = useFormatters();
+
   return (
     <ListRow
       title={label.name}
-      subtitle={threadCount === 1 ? '1 conversation' : `${formatNumber(threadCount)} conversations`}
+      subtitle={formatCount(threadCount, 'conversation')}
       leading={<IconTile icon={TagIcon} tint={label.color} />}
       onPress={onPress}
     />

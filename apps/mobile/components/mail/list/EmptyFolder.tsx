@@ -1,11 +1,10 @@
-import { EmptyState, useToast, type ButtonAction } from '@waxwing/ui';
+import { EmptyState, type ButtonAction } from '@waxwing/ui';
 import Copy from 'lucide-react-native/icons/copy';
 import TagIcon from 'lucide-react-native/icons/tag';
 import type { ReactElement } from 'react';
 import type { ScrollViewProps } from 'react-native';
+import { useCopyText } from '../../../hooks/useCopyText';
 import { useCurrentMember } from '../../../hooks/useDirectory';
-import { useRunAction } from '../../../hooks/useRunAction';
-import { useServices } from '../../../hooks/useServices';
 import { FOLDERS } from '../folders';
 import { getEmptyMessage } from './mailList.model';
 import type { MailList } from './useMailList';
@@ -18,10 +17,8 @@ export function EmptyFolder({
   list: { folder, filter, setFilter },
   refreshControl,
 }: EmptyFolderProps): ReactElement {
-  const { copyText } = useServices();
+  const copyText = useCopyText();
   const ownAddress = useCurrentMember()?.email;
-  const toast = useToast();
-  const runAction = useRunAction();
 
   function getAction(): ButtonAction | undefined {
     if (filter !== 'all') return { label: 'Show all', onPress: () => setFilter('all') };
@@ -29,7 +26,7 @@ export function EmptyFolder({
     return {
       label: 'Copy my address',
       icon: Copy,
-      onPress: () => runAction(() => copyText(ownAddress).then(() => toast.show('Address copied'))),
+      onPress: () => copyText(ownAddress, 'Address copied'),
     };
   }
 

@@ -7,7 +7,6 @@ import {
   type RuleFields,
 } from '@waxwing/core/mail/rules';
 import {
-  Button,
   Card,
   CardRow,
   FieldError,
@@ -28,9 +27,10 @@ import { useRunAction } from '../../../hooks/useRunAction';
 import { useSession } from '../../../hooks/useSession';
 import type { ScreenProps } from '../../../navigation/types';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { EMAIL_INPUT_PROPS } from '../../auth/AuthForm';
 import { FormTextField } from '../../shared/FormTextField';
+import { EMAIL_INPUT_PROPS } from '../../shared/inputProps';
 import { MissingRecordScreen } from '../../shared/MissingRecordScreen';
+import { SubmitFooter } from '../../shared/SubmitFooter';
 import { useFormSubmit } from '../../shared/useFormSubmit';
 import { useUnsavedChangesGuard } from '../../shared/useUnsavedChangesGuard';
 import { RuleLabelRow } from './RuleLabelRow';
@@ -76,7 +76,7 @@ function RuleEditor({ rule, prefill }: RuleEditorProps): ReactElement {
     navigation.goBack();
   }
 
-  const { submit, isSubmitting, submitError } = useFormSubmit(form, async (fields) => {
+  const submission = useFormSubmit(form, async (fields) => {
     await rules.save(fields, rule?.id);
     closeScreen();
     runAction(async () =>
@@ -93,12 +93,7 @@ function RuleEditor({ rule, prefill }: RuleEditorProps): ReactElement {
   return (
     <FormScreen
       header={<Header title={rule ? 'Edit rule' : 'New rule'} onClose={navigation.goBack} />}
-      footer={
-        <>
-          <FieldError message={submitError} />
-          <Button label="Save" isLoading={isSubmitting} onPress={submit} />
-        </>
-      }
+      footer={<SubmitFooter {...submission} />}
     >
       <Section title="When mail matches all of these">
         <FormTextField

@@ -1,10 +1,6 @@
 import { isDomainPattern } from '@waxwing/core/mail/addressPattern';
 import type { RuleFields } from '@waxwing/core/mail/rules';
-
-function joinAsSentence(parts: (string | false | undefined)[]): string {
-  const text = parts.filter(Boolean).join(', ');
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
+import { formatCount, joinAsSentence } from '../../shared/text';
 
 export function describeConditions({ sender, recipient, subject }: RuleFields): string {
   const describePattern = (pattern: string): string =>
@@ -29,5 +25,5 @@ export function describeActions({ destination, starred }: RuleFields, labelName:
 export function describeSavedRule(matchCount: number | null): string {
   if (matchCount === null) return 'Rule saved';
   if (matchCount === 0) return 'Rule saved. Nothing in Inbox matches it.';
-  return `Rule saved and applied to ${matchCount === 1 ? '1 message' : `${matchCount} messages`}`;
+  return `Rule saved and applied to ${formatCount(matchCount, 'message')}`;
 }

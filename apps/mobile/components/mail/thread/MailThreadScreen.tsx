@@ -3,7 +3,6 @@ import type { MailFolder, MailMessage } from '@waxwing/core/mail/schema';
 import {
   BottomBar,
   Button,
-  EmptyState,
   Header,
   Icon,
   IconButton,
@@ -22,7 +21,7 @@ import { StyleSheet } from 'react-native';
 import { useGroup } from '../../../hooks/useRecords';
 import { useSession } from '../../../hooks/useSession';
 import type { ScreenProps } from '../../../navigation/types';
-import { ListState } from '../../shared/ListState';
+import { MissingRecordScreen } from '../../shared/MissingRecordScreen';
 import { getSubjectText } from '../message.model';
 import { QuickRuleButton } from '../rules/QuickRuleButton';
 import { useOrganizeSheets } from '../useOrganizeSheets';
@@ -176,13 +175,12 @@ export function MailThreadScreen({ route, navigation }: ScreenProps<'MailThread'
       />
     );
   return (
-    <Screen header={<Header onBack={navigation.goBack} />}>
-      <ListState
-        collection={mail.messages}
-        isEmpty
-        emptyState={<EmptyState icon={MailX} title="Message not found" message="It was moved or deleted." />}
-      />
-    </Screen>
+    <MissingRecordScreen
+      collection={mail.messages}
+      icon={MailX}
+      title="Message not found"
+      message="It was moved or deleted."
+    />
   );
 }
 

@@ -14,6 +14,7 @@ import { useRunAction } from '../../../hooks/useRunAction';
 import { useServices } from '../../../hooks/useServices';
 import { useSession } from '../../../hooks/useSession';
 import { AttachmentTile } from '../../blobs/AttachmentTile';
+import { formatCount } from '../../shared/text';
 import { getSenderName } from '../message.model';
 import { buildMailDocument, hasOwnColors } from './mailDocument.model';
 import { isSenderTrusted } from './thread.model';
@@ -118,7 +119,7 @@ export function MessageBody({ message, body }: MessageBodyProps): ReactElement {
             <Tag
               icon={EyeOff}
               tone="success"
-              label={`${traits.trackerCount} ${traits.trackerCount === 1 ? 'tracker' : 'trackers'} blocked`}
+              label={`${formatCount(traits.trackerCount, 'tracker')} blocked`}
             />
           )}
         </Row>
