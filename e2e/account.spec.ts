@@ -1,13 +1,8 @@
-import type { Page } from '@playwright/test';
 import { addDevice, createTestWorkspace } from '@waxwing/dev/testing/testWorkspace';
 
 import { choosePassphrase, createWorkspace, signIn, submitNewPassphrase } from './support/authSteps';
+import { chooseSheetAction, openFromMore } from './support/commonSteps';
 import { expect, test } from './support/fixtures';
-
-async function openFromMore(page: Page, name: RegExp): Promise<void> {
-  await page.getByRole('tab', { name: 'More' }).click();
-  await page.getByRole('button', { name }).click();
-}
 
 test('an invited member joins, and is signed out when the admin removes them', async ({
   backend,
@@ -29,19 +24,19 @@ test('an invited member joins, and is signed out when the admin removes them', a
 
   await adminPage.getByRole('button', { name: /Lena Moreau/ }).click();
   await adminPage.getByRole('button', { name: 'Remove from workspace' }).click();
-  await adminPage.getByRole('dialog').getByRole('button', { name: 'Remove', exact: true }).click();
+  await chooseSheetAction(adminPage, 'Remove');
 
   await expect(memberPage.getByText('This device was signed out')).toBeVisible();
 });
 
-test('a member learns of a new device and revokes it', async ({ backend, openApp }) => {
+test('a member is alerted to a new device and revokes it', async ({ backend, openApp }) => {
   const [maya] = (await createTestWorkspace(backend)).devices;
   const { page } = await openApp(maya, { keepsNewDeviceAlert: true });
   const newDevice = await addDevice(maya, 'Pixel 9');
 
   await page.getByRole('button', { name: 'Review devices' }).click();
   await page.getByRole('button', { name: 'Revoke Pixel 9' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Revoke', exact: true }).click();
+  await chooseSheetAction(page, 'Revoke');
 
   await expect
     .poll(() => newDevice.client.store.getState())

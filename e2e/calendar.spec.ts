@@ -5,8 +5,8 @@ import { buildCalendarText, buildEventForm, formatLocalTime } from '@waxwing/dev
 import { receiveMail } from '@waxwing/dev/testing/mail';
 import { createTestWorkspace } from '@waxwing/dev/testing/testWorkspace';
 import { getEventButton, openCalendar, pickTime } from './support/calendarSteps';
+import { swipeLeft } from './support/commonSteps';
 import { expect, test } from './support/fixtures';
-import { swipeLeft } from './support/mailSteps';
 
 const timezoneId = 'Pacific/Auckland';
 const getToday = (): number => getDay(Date.now(), timezoneId);
@@ -38,7 +38,7 @@ test('a tapped slot becomes an event that an invited member accepts', async ({ b
 });
 
 test('swiping pages to the next week, and Today returns', async ({ backend, openApp }) => {
-  const [maya] = (await createTestWorkspace(backend, { members: ['Maya Okafor'] })).devices;
+  const [maya] = (await createTestWorkspace(backend)).devices;
   await maya.session.calendar.createEvent(
     buildEventForm({ title: 'Next week', startAt: getNoon(getToday() + 7) }),
   );
@@ -53,7 +53,7 @@ test('swiping pages to the next week, and Today returns', async ({ backend, open
 });
 
 test('moving this and following events offline splits the series', async ({ backend, openApp }) => {
-  const [maya] = (await createTestWorkspace(backend, { members: ['Maya Okafor'] })).devices;
+  const [maya] = (await createTestWorkspace(backend)).devices;
   const { calendar } = maya.session;
   const today = getToday();
   await calendar.createEvent(
@@ -80,7 +80,7 @@ test('moving this and following events offline splits the series', async ({ back
 });
 
 test('accepting the card of a mailed invitation replies to its organizer', async ({ backend, openApp }) => {
-  const [maya] = (await createTestWorkspace(backend, { members: ['Maya Okafor'] })).devices;
+  const [maya] = (await createTestWorkspace(backend)).devices;
   const organizer = 'noor@harbor.example';
   const content = buildCalendarText('REQUEST', [
     'UID:signing',

@@ -21,8 +21,8 @@ import {
   sendChatMessage,
   startDirectChat,
 } from './support/chatSteps';
+import { pickFiles, swipeLeft } from './support/commonSteps';
 import { expect, test } from './support/fixtures';
-import { swipeLeft } from './support/mailSteps';
 
 const members = ['Maya Okafor', 'Dana Whitfield'] as const;
 const HISTORY_LENGTH = 200;
@@ -60,11 +60,7 @@ test('a member creates a group and sends it a photo', async ({ backend, openApp 
 
   const photo = { name: 'venue.png', mimeType: 'image/png', buffer: await page.screenshot() };
   await page.getByRole('button', { name: 'Attach', exact: true }).click();
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    page.getByRole('button', { name: 'Choose photo' }).click(),
-  ]);
-  await chooser.setFiles(photo);
+  await pickFiles(page.getByRole('button', { name: 'Choose photo' }), photo);
   await expect(page.getByText('venue.png')).toBeVisible();
   await sendChatMessage(page, 'The venue');
 
@@ -96,7 +92,7 @@ test('a message waits for a changed key until the user verifies it', async ({ ba
   await expect(getConversation(page).getByRole('img', { name: 'Sent', exact: true })).toBeVisible();
 });
 
-test('a long conversation opens at its end, and a quote leads back to an old message', async ({
+test('a long conversation opens at its end, and a quote scrolls to an old message', async ({
   backend,
   openApp,
 }) => {

@@ -5,9 +5,9 @@ import { readTextFile, uploadTextFile } from '@waxwing/dev/testing/storage';
 import { addDevice, createTestWorkspace } from '@waxwing/dev/testing/testWorkspace';
 import { waitUntil } from '@waxwing/dev/testing/waitUntil';
 
+import { chooseSheetAction } from './support/commonSteps';
 import {
   chooseFileAction,
-  chooseSheetAction,
   findFileId,
   getFileRow,
   openAttachmentPicker,

@@ -2,8 +2,9 @@ import { UNDO_SEND_MS } from '@waxwing/core/mail/schema';
 import { startHttpServer } from '@waxwing/dev/support/httpServer';
 import { createTestWorkspace } from '@waxwing/dev/testing/testWorkspace';
 
+import { getRichTextEditor, pickFiles, swipeLeft } from './support/commonSteps';
 import { expect, test } from './support/fixtures';
-import { getMessageBody, getThreadRow, swipeLeft, writeMessage } from './support/mailSteps';
+import { getMessageBody, getThreadRow, writeMessage } from './support/mailSteps';
 
 const AMIR = 'Amir Khan <amir@khan.example>';
 const PNG = Buffer.from(
@@ -40,7 +41,7 @@ test('a reply to received mail arrives DKIM-signed', async ({ backend, openApp }
   await expect(getMessageBody(page).getByText('Thursday?')).toBeVisible();
 
   await page.getByRole('button', { name: 'Reply' }).click();
-  await page.locator('[contenteditable=true]').fill('Thursday works.');
+  await getRichTextEditor(page).fill('Thursday works.');
   await page.getByRole('button', { name: 'Send', exact: true }).click();
 
   await expect
@@ -80,7 +81,7 @@ test('only the visible image is requested, and only after "Load images"', async 
   expect([pathsBefore, requestedPaths]).toEqual([[], ['/photo']]);
 });
 
-test('Undo brings back a thread that a swipe archived', async ({ backend, openApp }) => {
+test('Undo restores a thread that a swipe archived', async ({ backend, openApp }) => {
   const [maya] = (await createTestWorkspace(backend)).devices;
   const { page } = await openApp(maya);
   await backend.deliverMail({ from: AMIR, to: maya.account.email, subject: 'Board pack', text: 'Draft two' });
@@ -98,11 +99,11 @@ test('Undo after Send opens the draft again', async ({ backend, openApp }) => {
   const { page } = await openApp(maya);
   await writeMessage(page, { to: 'lena@berg.example', subject: 'Too soon', text: 'Half a thought' });
   await page.getByRole('button', { name: 'Send', exact: true }).click();
-  await page.locator('[contenteditable=true]').waitFor({ state: 'detached' });
+  await getRichTextEditor(page).waitFor({ state: 'detached' });
 
   await page.getByRole('button', { name: 'Undo' }).click();
 
-  await expect(page.locator('[contenteditable=true]')).toHaveText('Half a thought');
+  await expect(getRichTextEditor(page)).toHaveText('Half a thought');
 });
 
 test('a draft with an attachment reaches another device while it is being written', async ({
@@ -112,14 +113,16 @@ test('a draft with an attachment reaches another device while it is being writte
   const [maya] = (await createTestWorkspace(backend)).devices;
   const { page } = await openApp(maya);
   await page.getByRole('button', { name: 'New message' }).click();
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Attach photo' }).click();
-  await (await fileChooser).setFiles({ name: 'site.png', mimeType: 'image/png', buffer: PNG });
+  await pickFiles(page.getByRole('button', { name: 'Attach photo' }), {
+    name: 'site.png',
+    mimeType: 'image/png',
+    buffer: PNG,
+  });
   await page.getByRole('button', { name: 'Remove site.png' }).waitFor();
 
-  await page.locator('[contenteditable=true]').fill('Still writing');
+  await getRichTextEditor(page).fill('Still writing');
 
   await expect
-    .poll(() => maya.session.mail.messages.getAll(), { timeout: 20_000 })
+    .poll(() => maya.session.mail.messages.getAll())
     .toMatchObject([{ status: 'draft', snippet: 'Still writing', firstAttachmentName: 'site.png' }]);
 });

@@ -25,7 +25,7 @@ test('an admin gives a removed member’s address to someone else', async ({ bac
   expect((await waitForMail(maya, 'For Lena')).folder).toBe('inbox');
 });
 
-test('mail leaves from the address chosen in Compose', async ({ backend, openApp }) => {
+test('mail is sent from the address chosen in Compose', async ({ backend, openApp }) => {
   const [maya] = (await createTestWorkspace(backend)).devices;
   const { address } = await createAlias(maya, {
     localPart: 'info',

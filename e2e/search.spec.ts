@@ -26,7 +26,8 @@ test('a chat result opens its conversation scrolled to the message', async ({ ba
     .devices;
   const conversationId = getChatId(maya, dana);
   await sendText(dana, conversationId, 'The door code is 4711');
-  for (let number = 1; number <= 8; number++) await sendText(dana, conversationId, 'Later line\n'.repeat(8));
+  for (let messageIndex = 0; messageIndex < 8; messageIndex++)
+    await sendText(dana, conversationId, 'Later line\n'.repeat(8));
   const { page, navigate } = await openApp(maya);
   await navigate('Search');
   await page.getByRole('searchbox').fill('door from:dana');

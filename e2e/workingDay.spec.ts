@@ -5,13 +5,8 @@ import { TEST_PASSPHRASE } from '@waxwing/dev/testing/testWorkspace';
 
 import { choosePassphrase, createWorkspace, enterPassphrase, signIn } from './support/authSteps';
 import { getBubble, sendChatMessage } from './support/chatSteps';
-import {
-  chooseFileAction,
-  chooseSheetAction,
-  getFileRow,
-  openFilesTab,
-  uploadFiles,
-} from './support/fileSteps';
+import { chooseSheetAction, getRichTextEditor, openFromMore } from './support/commonSteps';
+import { chooseFileAction, getFileRow, openFilesTab, uploadFiles } from './support/fileSteps';
 import { expect, test } from './support/fixtures';
 import { getThreadRow } from './support/mailSteps';
 
@@ -25,11 +20,6 @@ const CONTRACT = {
 
 function pressButton(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('button', { name, exact: true }).click();
-}
-
-async function openFromMore(page: Page, name: RegExp): Promise<void> {
-  await page.getByRole('tab', { name: 'More' }).click();
-  await pressButton(page, name);
 }
 
 async function searchFor(page: Page, query: string): Promise<void> {
@@ -94,7 +84,7 @@ test('a small firm gets through a working day, starting from an empty account', 
     await page.getByRole('tab', { name: 'Mail' }).click();
     await getThreadRow(page, 'Amir Khan').click();
     await pressButton(page, 'Reply');
-    await page.locator('[contenteditable=true]').fill('Here it is.');
+    await getRichTextEditor(page).fill('Here it is.');
     await pressButton(page, 'Attach');
     await chooseSheetAction(page, 'Attach from Files');
     await page.getByRole('dialog').getByText(CONTRACT.name).click();
@@ -174,7 +164,7 @@ test('a small firm gets through a working day, starting from an empty account', 
     await openFromMore(page, /^Notes/);
     await pressButton(page, 'Write a note');
     await page.getByLabel('Title').fill('Site visit');
-    await page.locator('[contenteditable=true]').fill('The pavilion faces south.');
+    await getRichTextEditor(page).fill('The pavilion faces south.');
     await pressButton(page, 'Back');
     await pressButton(page, 'Back');
     await searchFor(page, 'pavilion');

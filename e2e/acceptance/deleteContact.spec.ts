@@ -1,6 +1,7 @@
 import { buildContactFields } from '@waxwing/dev/testing/contacts';
 import { addDevice, createTestWorkspace } from '@waxwing/dev/testing/testWorkspace';
 
+import { chooseSheetAction } from '../support/commonSteps';
 import { expect, test } from '../support/fixtures';
 
 test('acceptance 12: a deleted contact disappears on a second device within 10 s', async ({
@@ -19,7 +20,7 @@ test('acceptance 12: a deleted contact disappears on a second device within 10 s
   await phone.page.getByRole('button', { name: 'Ingrid Larsen' }).click();
   await phone.page.getByRole('button', { name: 'Delete contact' }).click();
   await expect(phone.page.getByText('Delete Ingrid Larsen?')).toBeVisible();
-  await phone.page.getByRole('dialog').getByRole('button', { name: 'Delete', exact: true }).click();
+  await chooseSheetAction(phone.page, 'Delete');
 
   await expect(tablet.page.getByText('Ingrid Larsen')).toBeHidden({ timeout: 10_000 });
 });

@@ -3,7 +3,7 @@ import { openCalendar, pickTime } from '../support/calendarSteps';
 import { expect, test } from '../support/fixtures';
 
 test('acceptance 6: an event that ends before it starts cannot be saved', async ({ backend, openApp }) => {
-  const [maya] = (await createTestWorkspace(backend, { members: ['Maya Okafor'] })).devices;
+  const [maya] = (await createTestWorkspace(backend)).devices;
   const { page } = await openApp(maya);
   await openCalendar(page);
   await page.getByRole('button', { name: 'New event' }).click();
@@ -14,7 +14,7 @@ test('acceptance 6: an event that ends before it starts cannot be saved', async 
   await page.getByRole('button', { name: 'Save' }).click();
 
   await expect(page.getByText('End must be after start')).toBeVisible();
-  // Had the first Save gone through, the editor would be gone or the corrected event would be a second one.
+  // If the first Save had succeeded, the editor would have closed or there would be two events.
   await pickTime(page, 'End', '10:45');
   await page.getByRole('button', { name: 'Save' }).click();
   await expect

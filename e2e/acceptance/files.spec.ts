@@ -4,13 +4,8 @@ import { GB, MB } from '@waxwing/core/limits';
 import { addUsedBytes, loadUsedBytes, uploadTextFile } from '@waxwing/dev/testing/storage';
 import { createTestWorkspace } from '@waxwing/dev/testing/testWorkspace';
 
-import {
-  chooseFileAction,
-  chooseSheetAction,
-  getFileRow,
-  openFilesTab,
-  uploadFiles,
-} from '../support/fileSteps';
+import { chooseSheetAction } from '../support/commonSteps';
+import { chooseFileAction, getFileRow, openFilesTab, uploadFiles } from '../support/fileSteps';
 import { expect, test } from '../support/fixtures';
 
 test('acceptance 8: with 14.9 GB used, a 200 MB upload is refused with "Storage full"', async ({

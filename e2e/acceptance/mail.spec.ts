@@ -1,3 +1,4 @@
+import { buildContactFields } from '@waxwing/dev/testing/contacts';
 import { createTestWorkspace } from '@waxwing/dev/testing/testWorkspace';
 import { UNDO_SEND_MS } from '@waxwing/core/mail/schema';
 
@@ -34,13 +35,9 @@ test('acceptance 3: a look-alike of a contact gets the warning badge and banner'
 }) => {
   const [maya] = (await createTestWorkspace(backend)).devices;
   const domain = maya.account.email.split('@')[1];
-  await maya.session.contacts.records.create({
-    name: 'Dana',
-    emails: [`dana@${domain}`],
-    phones: [],
-    company: '',
-    notes: '',
-  });
+  await maya.session.contacts.records.create(
+    buildContactFields({ name: 'Dana', emails: [`dana@${domain}`] }),
+  );
   const { page } = await openApp(maya);
 
   await backend.deliverMail({

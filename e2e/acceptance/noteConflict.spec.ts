@@ -1,5 +1,6 @@
 import { addDevice, createTestWorkspace } from '@waxwing/dev/testing/testWorkspace';
 
+import { getRichTextEditor } from '../support/commonSteps';
 import { expect, test } from '../support/fixtures';
 import type { PreviewApp } from '../support/previewApp';
 
@@ -8,7 +9,7 @@ async function editOffline(app: PreviewApp, text: string): Promise<void> {
   await app.navigate('Notes');
   await page.getByRole('button', { name: /^Site visit/ }).click();
   await app.goOffline();
-  await page.locator('[contenteditable=true]').fill(text);
+  await getRichTextEditor(page).fill(text);
   await page.getByRole('button', { name: 'Back' }).last().click();
   await expect(page.getByRole('button', { name: /^Site visit/ })).toContainText(text);
 }

@@ -4,8 +4,8 @@ import { claimDomain, proveDomain } from '@waxwing/dev/testing/customDomain';
 import type { MemberDevice } from '@waxwing/dev/testing/testDevice';
 import { createTestWorkspace, startPendingDevice } from '@waxwing/dev/testing/testWorkspace';
 
+import { openRoute } from '../support/commonSteps';
 import { defineScreens } from '../support/defineScreens';
-import { openRoute } from '../support/openRoute';
 
 async function createAdmin({ backend }: Company, subdomain?: string): Promise<MemberDevice> {
   return (await createTestWorkspace(backend, { subdomain })).devices[0];

@@ -2,8 +2,8 @@ import { expect, type Page } from '@playwright/test';
 import { buildCalendarText } from '@waxwing/dev/testing/calendar';
 import { waitForMail } from '@waxwing/dev/testing/mail';
 import { getEventButton, openCalendar } from '../support/calendarSteps';
+import { pickFiles, swipeLeft } from '../support/commonSteps';
 import { defineScreens } from '../support/defineScreens';
-import { swipeLeft } from '../support/mailSteps';
 import type { PreviewApp } from '../support/previewApp';
 
 async function openView({ page }: PreviewApp, view?: Parameters<typeof openCalendar>[1]): Promise<Page> {
@@ -21,9 +21,11 @@ async function openEvent(app: PreviewApp, title: string): Promise<Page> {
 async function pickImportFile(app: PreviewApp, text: string): Promise<Page> {
   const page = await openView(app);
   await page.getByRole('button', { name: 'Calendar options' }).click();
-  const chooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: /^Import events/ }).click();
-  await (await chooser).setFiles({ name: 'Work.ics', mimeType: 'text/calendar', buffer: Buffer.from(text) });
+  await pickFiles(page.getByRole('button', { name: /^Import events/ }), {
+    name: 'Work.ics',
+    mimeType: 'text/calendar',
+    buffer: Buffer.from(text),
+  });
   return page;
 }
 

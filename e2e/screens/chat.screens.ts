@@ -25,7 +25,7 @@ async function openChat({ page }: PreviewApp, title: string): Promise<Page> {
 }
 
 /** Builds a state in a workspace of its own, which leaves the sample company as it is. */
-function inOwnWorkspace(
+function defineOwnWorkspace(
   arrange: (company: Company, maya: MemberDevice, dana: MemberDevice) => Promise<unknown>,
 ): Screen['account'] {
   return async (company) => {
@@ -170,7 +170,7 @@ defineScreens('chat', [
   },
   {
     name: 'message-kinds',
-    account: inOwnWorkspace(arrangeMessageKinds),
+    account: defineOwnWorkspace(arrangeMessageKinds),
     async open(app) {
       const page = await openChat(app, 'Dana Whitfield');
       await page.getByRole('button', { name: 'Room 2 at ten' }).click();
@@ -181,7 +181,7 @@ defineScreens('chat', [
   },
   {
     name: 'key-changed',
-    account: inOwnWorkspace(async ({ backend }, maya, dana) => {
+    account: defineOwnWorkspace(async ({ backend }, maya, dana) => {
       await receiveMessage(
         maya,
         await sendText(dana, getChatId(maya, dana), 'I forgot my passphrase and have to reset my keys.'),
@@ -197,7 +197,7 @@ defineScreens('chat', [
   },
   {
     name: 'removed',
-    account: inOwnWorkspace(async (_company, maya, dana) => {
+    account: defineOwnWorkspace(async (_company, maya, dana) => {
       const groupId = await createTestGroup(
         dana,
         [maya],

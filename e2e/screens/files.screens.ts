@@ -18,7 +18,7 @@ import {
 const LONG_NAME =
   'Minutes of the extraordinary general meeting of shareholders, final and countersigned 🎉.txt';
 
-async function createBusyAccount({ backend }: Company): Promise<MemberDevice> {
+async function createNearlyFullAccount({ backend }: Company): Promise<MemberDevice> {
   const [device] = (await createTestWorkspace(backend)).devices;
   await uploadTextFile(device, LONG_NAME, 'Minutes');
   await addUsedBytes(backend, device, 14.2 * GB);
@@ -58,7 +58,7 @@ defineScreens('files', [
   }),
   {
     name: 'uploading',
-    account: createBusyAccount,
+    account: createNearlyFullAccount,
     async open({ page }, { backend }) {
       const video = Buffer.alloc(3 * limits.chunkBytes);
       backend.blobStore.beforeRequest = ({ chunkIndex }) =>

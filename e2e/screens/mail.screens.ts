@@ -2,15 +2,9 @@ import type { Company } from '@waxwing/dev/seed/company';
 import { sendMail } from '@waxwing/dev/testing/mail';
 import type { MemberDevice } from '@waxwing/dev/testing/testDevice';
 import { createTestWorkspace } from '@waxwing/dev/testing/testWorkspace';
-import type { Page } from '@playwright/test';
 
 import { defineScreens } from '../support/defineScreens';
-import { getMessageBody, getThreadRow, openFolder, writeMessage } from '../support/mailSteps';
-
-async function openThread(page: Page, subject: string): Promise<void> {
-  await getThreadRow(page, subject).click();
-  await getMessageBody(page).locator('#mail').waitFor();
-}
+import { getMessageBody, getThreadRow, openFolder, openThread, writeMessage } from '../support/mailSteps';
 
 async function createMemberWithFailedMail({ backend }: Company): Promise<MemberDevice> {
   const [device] = (await createTestWorkspace(backend)).devices;

@@ -7,17 +7,12 @@ import type { MemberDevice } from '@waxwing/dev/testing/testDevice';
 import { createTestWorkspace } from '@waxwing/dev/testing/testWorkspace';
 
 import { defineScreens } from '../support/defineScreens';
-import { getMessageBody, getThreadRow, openFolder } from '../support/mailSteps';
+import { openFolder, openThread } from '../support/mailSteps';
 
 const GROUP_SUBJECT = 'Quote for 500 notebooks';
 
 function pressButton(page: Page, name: string): Promise<void> {
   return page.getByRole('button', { name }).click();
-}
-
-async function openThread(page: Page, subject: string): Promise<void> {
-  await getThreadRow(page, subject).click();
-  await getMessageBody(page).locator('#mail').waitFor();
 }
 
 async function chooseFromMenu(page: Page, name: string, subject = GROUP_SUBJECT): Promise<void> {

@@ -9,8 +9,8 @@ import {
 } from '@waxwing/dev/testing/testWorkspace';
 
 import { createWorkspace, submitNewPassphrase } from '../support/authSteps';
+import { openRoute } from '../support/commonSteps';
 import { defineScreens } from '../support/defineScreens';
-import { openRoute } from '../support/openRoute';
 import type { PreviewApp } from '../support/previewApp';
 
 async function createPendingDevice({ backend }: Company): Promise<TestDevice> {

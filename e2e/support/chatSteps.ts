@@ -1,5 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { chooseSheetAction } from './commonSteps';
+
 /** The chat list stays mounted under the conversation, and shows the same texts and ticks. */
 export function getConversation(page: Page): Locator {
   return page.getByTestId('conversation').filter({ visible: true }).last();
@@ -22,5 +24,5 @@ export async function sendChatMessage(page: Page, text: string): Promise<void> {
 
 export async function chooseMessageAction(page: Page, text: string, action: string): Promise<void> {
   await getBubble(page, text).click();
-  await page.getByRole('dialog').getByRole('button', { name: action, exact: true }).click();
+  await chooseSheetAction(page, action);
 }

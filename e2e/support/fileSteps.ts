@@ -1,9 +1,8 @@
 import type { Locator, Page } from '@playwright/test';
 import type { TestDevice } from '@waxwing/dev/testing/testDevice';
 
+import { chooseSheetAction, getSheetAction, pickFiles, type PickedFiles } from './commonSteps';
 import type { PreviewApp } from './previewApp';
-
-type PickedFiles = Parameters<Locator['setInputFiles']>[0];
 
 export async function openFilesTab(page: Page, viewName?: string): Promise<void> {
   await page.getByRole('tab', { name: 'Files' }).click();
@@ -14,10 +13,6 @@ export function getFileRow(page: Page, name: string): Locator {
   return page.getByText(name, { exact: true }).filter({ visible: true }).last();
 }
 
-export async function chooseSheetAction(page: Page, label: string): Promise<void> {
-  await page.getByRole('dialog').getByRole('button', { name: label, exact: true }).click();
-}
-
 export async function chooseFileAction(page: Page, name: string, label: string): Promise<void> {
   await page.getByRole('button', { name: `Actions for ${name}` }).click();
   await chooseSheetAction(page, label);
@@ -25,9 +20,7 @@ export async function chooseFileAction(page: Page, name: string, label: string):
 
 export async function uploadFiles(page: Page, files: PickedFiles, source = 'Choose file'): Promise<void> {
   await page.getByRole('button', { name: 'Add to Files' }).last().click();
-  const chooser = page.waitForEvent('filechooser');
-  await chooseSheetAction(page, source);
-  await (await chooser).setFiles(files);
+  await pickFiles(getSheetAction(page, source), files);
 }
 
 export async function openAttachmentPicker(app: PreviewApp, composeParams: object = {}): Promise<void> {

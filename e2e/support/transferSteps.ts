@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
 import type { ImapAccount } from '@waxwing/core/transfer/schema';
 
+import { pickFiles } from './commonSteps';
+
 export async function submitImapAccount(page: Page, { user, password, host }: ImapAccount): Promise<void> {
   await page.getByRole('button', { name: /^A mail account/ }).click();
   await page.getByLabel('Email or username').fill(user);
@@ -11,9 +13,9 @@ export async function submitImapAccount(page: Page, { user, password, host }: Im
 
 export async function chooseMailFile(page: Page, name: string, content: string): Promise<void> {
   await page.getByRole('button', { name: /mbox or \.eml/ }).click();
-  const chooser = page.waitForEvent('filechooser');
-  await page.getByRole('dialog').getByRole('button', { name: 'Inbox' }).click();
-  await (
-    await chooser
-  ).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
+  await pickFiles(page.getByRole('dialog').getByRole('button', { name: 'Inbox' }), {
+    name,
+    mimeType: 'application/octet-stream',
+    buffer: Buffer.from(content),
+  });
 }
