@@ -28,7 +28,7 @@ export interface IngestOptions {
   threadId?: string;
   /** Makes the message an editable draft, with the message's attachments. */
   draft?: Omit<DraftContent, 'attachments'>;
-  /** Live mail sends a push, unless it is spam or read, and may take the workspace 10% over its quota. */
+  /** Live mail sends a push if it is unread in the inbox, and may take the workspace 10% over its quota. */
   isLive: boolean;
 }
 
