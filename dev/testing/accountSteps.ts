@@ -15,7 +15,7 @@ export async function waitForStatus(device: TestDevice, status: ClientState['sta
   return device.client.store.getState();
 }
 
-/** Stops the backend's devices and returns its clock to the present. */
+/** Stops the backend's devices and resets its clock offset. */
 export async function resetBackend(backend: TestBackend): Promise<void> {
   await Promise.all([...backend.devices].map((device) => device.stop()));
   backend.clock.offsetMs = 0;

@@ -96,7 +96,7 @@ export async function runWithFault(
   );
 }
 
-/** The clock stays wrong. */
+/** Keeps the clock offset. */
 export function endFaults(device: MemberDevice): void {
   device.fetch = fetch;
   device.loseFirestoreResponse(Infinity);

@@ -49,18 +49,18 @@ function findUnsyncedDevices(outcome: Outcome): string[] {
 
 /** Every reader of a record holds it, and all hold the same. */
 function findDifferingCopies(outcome: Outcome): string[] {
-  const holdings = getDevices(outcome).map((device) => ({
+  const deviceCollections = getDevices(outcome).map((device) => ({
     device,
     collections: device.session.sync.getCollections(),
   }));
   const describeCopies = (name: string, record: SyncedRecord): string[] =>
-    holdings.flatMap(({ device, collections }, deviceIndex) => {
+    deviceCollections.flatMap(({ device, collections }, deviceIndex) => {
       const copy = collections.get(name)?.get(record.id);
       return !isReader(device, record.readerIds) || isDeepStrictEqual(copy, record)
         ? []
         : `deviceIndex ${deviceIndex} in ${name} holds ${JSON.stringify(copy)}, not ${JSON.stringify(record)}`;
     });
-  return holdings.flatMap(({ collections }) =>
+  return deviceCollections.flatMap(({ collections }) =>
     [...collections].flatMap(([name, records]) =>
       records.getAll().flatMap((record) => describeCopies(name, record)),
     ),
@@ -103,7 +103,7 @@ function isReplaced(attempt: FieldAttempt, attemptsOnField: FieldAttempt[]): boo
     );
 }
 
-/** An acknowledged edit gives way to a removal or to a concurrent edit, never to a value that was replaced. */
+/** Only a removal or a concurrent edit may override an acknowledged edit, never a value that was replaced. */
 function isEditLost(outcome: Outcome, attempt: FieldAttempt): boolean {
   const attemptsOnRecord = outcome.history.fields.filter(({ id }) => id === attempt.id);
   const attemptsOnField = attemptsOnRecord.filter(({ kindName }) => kindName === attempt.kindName);
@@ -113,7 +113,9 @@ function isEditLost(outcome: Outcome, attempt: FieldAttempt): boolean {
     const isRemovalUndone = attempt.value === null;
     return (
       isRemovalUndone ||
-      !attemptsOnField.some((rival) => rival.value === field.value && !isReplaced(rival, attemptsOnField))
+      !attemptsOnField.some(
+        (candidate) => candidate.value === field.value && !isReplaced(candidate, attemptsOnField),
+      )
     );
   });
 }

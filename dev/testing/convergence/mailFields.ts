@@ -21,7 +21,7 @@ function buildSenderField(address: string, updatedAt: number): Field {
 
 export const mailFieldKinds = {
   draft: {
-    // The draft of an interrupted send has recipients, and is left alone.
+    // The draft of an interrupted send has recipients, and is skipped.
     getFields: mapOwnRecords(
       ({ mail }) => mail.messages,
       ({ status, to, subject }) => (status === 'draft' && to.length === 0 ? subject : null),

@@ -10,7 +10,7 @@ export interface Step {
   waitsForReplay: boolean;
 }
 
-/** A sequence stays within one group, so that its devices meet on the same and on dependent records. */
+/** A sequence stays within one group, so that its devices edit the same or dependent records. */
 export const SUBJECT_GROUPS: EditSubject[][] = [
   ['note', 'note', 'contact'],
   ['draft', 'sentMail', 'mailFolder'],
