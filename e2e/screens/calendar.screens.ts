@@ -61,7 +61,7 @@ defineScreens('calendar', [
       await openView(app);
       const source = { kind: 'mail', threadId: 'thread', messageId: 'message' };
       await app.navigate('EventEditor', {
-        prefill: { title: 'Launch plan', description: 'Can we meet on Thursday?', source },
+        prefill: { title: 'Launch plan', source },
       });
       await app.page.getByLabel('Invite people').fill('d');
       await expect(app.page.getByRole('button', { name: /Dana Whitfield/ }).last()).toBeVisible();

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { useAppStateListener } from './useAppStateListener';
 import { useServices } from './useServices';
 
 const UPDATE_INTERVAL_MS = 60_000;
@@ -8,14 +8,10 @@ const UPDATE_INTERVAL_MS = 60_000;
 export function useNow(): number {
   const { clock } = useServices();
   const [now, setNow] = useState(() => clock.now());
+  useAppStateListener(() => setNow(clock.now()));
   useEffect(() => {
-    const updateNow = (): void => setNow(clock.now());
-    const timer = setInterval(updateNow, UPDATE_INTERVAL_MS);
-    const subscription = AppState.addEventListener('change', updateNow);
-    return () => {
-      clearInterval(timer);
-      subscription.remove();
-    };
+    const timer = setInterval(() => setNow(clock.now()), UPDATE_INTERVAL_MS);
+    return () => clearInterval(timer);
   }, [clock]);
   return now;
 }

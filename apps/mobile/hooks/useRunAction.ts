@@ -1,6 +1,7 @@
-import { getErrorCode, getErrorMessage, hasErrorCode } from '@waxwing/core/errors';
+import { getErrorMessage, hasErrorCode } from '@waxwing/core/errors';
 import { useToast } from '@waxwing/ui';
 import { useCallback, useRef, useState } from 'react';
+import { logUnexpectedError } from '../components/shared/logUnexpectedError';
 import { useServices } from './useServices';
 
 export type RunAction = (action: () => Promise<unknown>) => void;
@@ -13,7 +14,7 @@ export function useRunAction(): RunAction {
     (action) => {
       action().catch((error: unknown) => {
         if (hasErrorCode(error, 'cancelled')) return;
-        if (getErrorCode(error) === 'internal') logger.logError('A user action failed', error);
+        logUnexpectedError(logger, 'A user action failed', error);
         toast.show({ message: getErrorMessage(error), tone: 'danger' });
       });
     },

@@ -1,6 +1,6 @@
 import { focusManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { AppState } from 'react-native';
+import { useAppStateListener } from '../hooks/useAppStateListener';
 
 /** The cache lasts as long as this component, so nothing in it outlives a sign-out. */
 export function QueryProvider({ children }: { children: ReactNode }): ReactElement {
@@ -15,15 +15,8 @@ export function QueryProvider({ children }: { children: ReactNode }): ReactEleme
       }),
   );
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) =>
-      focusManager.setFocused(state === 'active'),
-    );
-    return () => {
-      subscription.remove();
-      queryClient.clear();
-    };
-  }, [queryClient]);
+  useAppStateListener((state) => focusManager.setFocused(state === 'active'));
+  useEffect(() => () => queryClient.clear(), [queryClient]);
 
   return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
 }

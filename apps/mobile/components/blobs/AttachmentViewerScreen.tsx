@@ -3,7 +3,7 @@ import FolderDown from 'lucide-react-native/icons/folder-down';
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '../../navigation/types';
 import { useAttachmentActions } from './useAttachmentActions';
-import { useAttachmentLoader } from './useBlobImageUri';
+import { useAttachmentLoader } from './useAttachmentLoader';
 import { Viewer } from './Viewer';
 
 export function AttachmentViewerScreen({ route }: ScreenProps<'AttachmentViewer'>): ReactElement {

@@ -8,7 +8,7 @@ import { ScrollView } from 'react-native';
 import { useServices } from '../../hooks/useServices';
 import { getFileAppearance } from '../shared/fileAppearance';
 import { getPreviewKind } from './preview.model';
-import { useImageUri } from './useBlobImageUri';
+import { useImageUri } from './useImageUri';
 import { ZoomableImage } from './ZoomableImage';
 
 interface FilePreviewProps {
@@ -40,7 +40,6 @@ function TextPreview(props: FilePreviewProps): ReactElement {
   const { data: text, isError } = useQuery({
     queryKey: ['textPreview', uri, sizeBytes],
     queryFn: async () => decodeUtf8(await fileSystem.readBytes(uri, 0, sizeBytes)),
-    networkMode: 'always',
     staleTime: Infinity,
     gcTime: 0,
   });

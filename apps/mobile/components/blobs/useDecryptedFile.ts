@@ -3,6 +3,7 @@ import type { TemporaryFile } from '@waxwing/client/blobs/downloads';
 import { getErrorCode, type ErrorCode } from '@waxwing/core/errors';
 import { useEffect, useState } from 'react';
 import { useSession } from '../../hooks/useSession';
+import { logUnexpectedError } from '../shared/logUnexpectedError';
 
 export type LoadFile = (options: ProgressOptions) => Promise<TemporaryFile>;
 
@@ -37,7 +38,7 @@ export function useDecryptedFile(loadFile: LoadFile | null): DecryptedFile {
       },
       (error: unknown) => {
         const errorCode = getErrorCode(error);
-        if (errorCode === 'internal') services.logger.logError('Opening a file failed', error);
+        logUnexpectedError(services.logger, 'Opening a file failed', error);
         reportOutcome({ status: 'error', errorCode });
         return null;
       },

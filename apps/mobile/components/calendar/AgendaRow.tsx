@@ -14,7 +14,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
 import { getAgendaTimes, getItemLabel, isInactive, type CalendarItem } from './calendarItem.model';
 import { getItemColors } from './itemColors';
-import { useOpenItem } from './useCalendarItems';
+import { useOpenItem } from './useOpenItem';
 
 const TIME_COLUMN_WIDTHS = { h24: 48, h12: 66 };
 

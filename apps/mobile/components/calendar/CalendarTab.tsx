@@ -31,8 +31,8 @@ import { getDefaultStart, getMonthTitle, type CalendarView } from './CalendarTab
 import { DayView } from './DayView';
 import { GoToDateSheet } from './GoToDateSheet';
 import { MonthView } from './MonthView';
-import { useToday } from './useCalendarItems';
 import { useCalendarMenu } from './useCalendarMenu';
+import { useToday } from './useToday';
 import { useUnansweredInvitations } from './useUnansweredInvitations';
 import { WeekView } from './WeekView';
 

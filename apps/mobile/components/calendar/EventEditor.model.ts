@@ -11,15 +11,11 @@ import { getSlotStart } from './CalendarTab.model';
 const DEFAULT_REMINDER_MIN = 15;
 const NOON_MINUTE = 12 * 60;
 
-export function createBlankForm(
-  startAt: number,
-  timeZone: string,
-  prefill?: { title: string; description?: string },
-): EventForm {
+export function createBlankForm(startAt: number, timeZone: string, prefill?: { title: string }): EventForm {
   const event = createEventFields({
     uid: '',
     title: prefill?.title.replace(/\s+/g, ' ').slice(0, eventLimits.titleLength) ?? '',
-    description: prefill?.description?.slice(0, eventLimits.descriptionLength) ?? '',
+
     startAt,
     endAt: startAt + HOUR_MS,
     timeZone,

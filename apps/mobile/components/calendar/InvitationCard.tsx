@@ -16,7 +16,7 @@ import { Conflicts, EventFacts, Fact } from './EventFacts';
 import { getEventTitle, getPersonName } from './eventText.model';
 import { getInvitationState, getMailedOccurrence } from './InvitationCard.model';
 import { ResponseButtons } from './ResponseButtons';
-import { useToday } from './useCalendarItems';
+import { useToday } from './useToday';
 
 type Mail = Pick<MailDocument, 'fromAddr' | 'authVerdict' | 'phishFlag' | 'folder'>;
 

@@ -14,7 +14,7 @@ import { useOrganizer } from './AttendeeList';
 import { Conflicts, EventFacts } from './EventFacts';
 import { getEventTitle, getPersonName } from './eventText.model';
 import { ResponseButtons } from './ResponseButtons';
-import { useToday } from './useCalendarItems';
+import { useToday } from './useToday';
 import { useUnansweredInvitations } from './useUnansweredInvitations';
 
 const InvitationRow = memo(function InvitationRow({

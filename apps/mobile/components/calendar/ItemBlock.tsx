@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
 import { getBlockDetail, getItemLabel, isInactive, type CalendarItem } from './calendarItem.model';
 import { getItemColors } from './itemColors';
-import { useOpenItem } from './useCalendarItems';
+import { useOpenItem } from './useOpenItem';
 
 /** The gap between blocks, the border and the padding, above and below. */
 const VERTICAL_INSET = 8;

@@ -32,10 +32,8 @@ export function useCalendarImport(file: LocalFile): CalendarImport {
       calendar
         .previewImport(file, { signal, onProgress: setProgress })
         .finally(() => blobs.discardPickedFiles([file])),
-    networkMode: 'always',
     staleTime: Infinity,
     gcTime: 0,
-    retry: false,
     structuralSharing: false,
   });
 

@@ -1,12 +1,10 @@
 import { expandGroups } from '@waxwing/client/calendar/eventIndex';
-import { getDay, listDays, type DayRange } from '@waxwing/core/calendar/days';
+import { listDays, type DayRange } from '@waxwing/core/calendar/days';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useNow } from '../../hooks/useNow';
 import { useSession } from '../../hooks/useSession';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { createEventItem, createTaskItems, mergeItems, type CalendarItem } from './calendarItem.model';
 
 /** The events and due tasks of `range`. They are computed again only when one near it changes. */
@@ -31,16 +29,4 @@ export function useCalendarItems({ firstDay, lastDay }: DayRange): CalendarItem[
     const eventItems = occurrences.map((occurrence) => createEventItem(occurrence, memberId, formatters));
     return mergeItems(eventItems, createTaskItems(dueTasks, memberId));
   }, [groups, dueTasks, firstDay, lastDay, memberId, timeZone, formatters]);
-}
-
-export function useOpenItem(): (item: CalendarItem) => void {
-  const navigation = useAppNavigation();
-  return ({ status, recordId, originalStartAt }) => {
-    if (status === 'task') navigation.navigate('TaskEditor', { taskId: recordId });
-    else navigation.navigate('EventDetail', { eventId: recordId, originalStartAt });
-  };
-}
-
-export function useToday(): number {
-  return getDay(useNow(), useFormatters().locale.timeZone);
 }

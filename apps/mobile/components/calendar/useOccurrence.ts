@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useRecord } from '../../hooks/useRecords';
 import { useSession } from '../../hooks/useSession';
-import { useToday } from './useCalendarItems';
+import { useToday } from './useToday';
 
 /** The named occurrence or, when the series has moved or none is named, the next one. */
 export function useOccurrence(eventId: string | undefined, originalStartAt?: number): Occurrence | undefined {

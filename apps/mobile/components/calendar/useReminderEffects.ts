@@ -1,22 +1,18 @@
-import { useEffect } from 'react';
-import { AppState } from 'react-native';
+import { useCallback, useEffect } from 'react';
+import { useAppStateListener } from '../../hooks/useAppStateListener';
 import { useSession } from '../../hooks/useSession';
 
-/** Refills the pending reminders when the app returns. */
+/** Schedules the reminders again when the permission changes and when the app enters the foreground. */
 export function useReminderEffects(): void {
   const session = useSession();
 
-  useEffect(() => {
-    const refreshReminders = (): void =>
-      session.runInBackground('Scheduling reminders', session.calendar.reminders.refresh);
-    const unsubscribeFromPermission = session.chat.push.store.subscribe(refreshReminders);
-    const subscription = AppState.addEventListener(
-      'change',
-      (state) => state === 'active' && refreshReminders(),
-    );
-    return () => {
-      unsubscribeFromPermission();
-      subscription.remove();
-    };
-  }, [session]);
+  const refreshReminders = useCallback(
+    () => session.runInBackground('Scheduling reminders', session.calendar.reminders.refresh),
+    [session],
+  );
+
+  useEffect(() => session.chat.push.store.subscribe(refreshReminders), [session, refreshReminders]);
+  useAppStateListener((state) => {
+    if (state === 'active') refreshReminders();
+  });
 }

@@ -1,10 +1,10 @@
 import type { ProgressOptions } from '@waxwing/client/async';
 import type { ImportPreview } from '@waxwing/client/contacts/importPreview';
 import type { LocalFile } from '@waxwing/client/services';
-import { getErrorCode } from '@waxwing/core/errors';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
+import { logUnexpectedError } from '../shared/logUnexpectedError';
 import { getImportErrorMessage } from './ContactImportScreen.model';
 
 export type ImportState =
@@ -33,8 +33,7 @@ export function useContactImport(file: LocalFile): ContactImport {
         setState,
         (error: unknown) => {
           if (signal.aborted) return;
-          if (getErrorCode(error) === 'internal')
-            logger.logError(`The contact import failed in step ${step}`, error);
+          logUnexpectedError(logger, `The contact import failed in step ${step}`, error);
           setState({ step: 'failed', message: getImportErrorMessage(error) });
         },
       );

@@ -12,6 +12,7 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useSelection } from '../shared/useSelection';
 import { Breadcrumb } from './Breadcrumb';
 import { FileListScreen } from './FileListScreen';
+import { getFileId } from './FileRow.model';
 import { MissingItemScreen, TrashedItemScreen } from './unavailableScreens';
 import { SortButton, useSortOrder } from './SortButton';
 import { useAddToFolder } from './useAddToFolder';
@@ -21,7 +22,7 @@ function FolderContents({ folder }: { folder: FileEntry }): ReactElement {
   const { files, identity } = useSession();
   const navigation = useAppNavigation();
   const entries = useGroup(files.getListings(useSortOrder()), folder.id);
-  const selection = useSelection();
+  const selection = useSelection(entries, getFileId);
   const actions = useFileActions();
   const addToFolder = useAddToFolder(folder.id);
   const isOwn = folder.ownerId === identity.memberId;

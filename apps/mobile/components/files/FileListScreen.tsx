@@ -14,7 +14,7 @@ interface FileListScreenProps {
   /** A new key starts the list at its top. */
   listKey: string;
   entries: readonly FileEntry[];
-  selection: Selection;
+  selection: Selection<FileEntry>;
   actions: FileActions;
   header: ReactNode;
   /** Stays above the list. */
@@ -37,9 +37,14 @@ export function FileListScreen({
   onAdd,
 }: FileListScreenProps): ReactElement {
   const { files } = useSession();
-  const { selectedIds, toggleId, selectIds, clearSelection } = selection;
-  const selectedEntries = selection.isSelecting ? entries.filter(({ id }) => selectedIds.has(id)) : [];
-  const isSelecting = selectedEntries.length > 0;
+  const {
+    selectedIds,
+    selectedItems: selectedEntries,
+    isSelecting,
+    toggleId,
+    selectIds,
+    clearSelection,
+  } = selection;
 
   // Rows are memoized, so their handler keeps its identity while `actions` changes with every render.
   const actionsRef = useRef(actions);

@@ -3,7 +3,9 @@ import { DAY_MS, limits } from '@waxwing/core/limits';
 import type { Formatters } from '../shared/formatters';
 import { formatCount } from '../shared/text';
 
-interface FileRowFacts {
+export const getFileId = ({ id }: FileEntry): string => id;
+
+interface FileRowContext {
   childCount: number;
   ownerName: string | undefined;
   now: number;
@@ -17,13 +19,13 @@ function describeRemainingTime(trashedAt: number, now: number): string {
 
 export function describeFile(
   file: Pick<FileEntry, 'kind' | 'sizeBytes' | 'modifiedAt' | 'trashedAt' | 'sharedWith' | 'listingKey'>,
-  { childCount, ownerName, now }: FileRowFacts,
+  { childCount, ownerName, now }: FileRowContext,
   { formatSize, formatListTime }: Pick<Formatters, 'formatSize' | 'formatListTime'>,
 ): string {
-  const extent = file.kind === 'folder' ? formatCount(childCount, 'item') : formatSize(file.sizeBytes);
-  if (file.trashedAt !== null) return `${extent}, ${describeRemainingTime(file.trashedAt, now)}`;
-  if (file.listingKey === ROOT_LISTINGS.shared && ownerName) return `${extent}, from ${ownerName}`;
-  const parts = [extent];
+  const sizeText = file.kind === 'folder' ? formatCount(childCount, 'item') : formatSize(file.sizeBytes);
+  if (file.trashedAt !== null) return `${sizeText}, ${describeRemainingTime(file.trashedAt, now)}`;
+  if (file.listingKey === ROOT_LISTINGS.shared && ownerName) return `${sizeText}, from ${ownerName}`;
+  const parts = [sizeText];
   if (file.kind === 'file') parts.push(formatListTime(file.modifiedAt));
   if (file.sharedWith.length > 0) parts.push(`shared with ${file.sharedWith.length}`);
   return parts.join(', ');

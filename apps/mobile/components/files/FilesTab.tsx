@@ -12,14 +12,15 @@ import { HomeHeader } from '../shared/HomeHeader';
 import { useAndroidBack } from '../shared/useAndroidBack';
 import { useSelection } from '../shared/useSelection';
 import { FileListScreen } from './FileListScreen';
+import { getFileId } from './FileRow.model';
 import { QuotaCard } from './QuotaCard';
 import { SortButton, useSortOrder } from './SortButton';
 import { useAddToFolder } from './useAddToFolder';
 import { useFileActions } from './useFileActions';
 
-type View = keyof typeof ROOT_LISTINGS;
+type ListingName = keyof typeof ROOT_LISTINGS;
 
-const VIEW_OPTIONS: { value: View; label: string }[] = [
+const VIEW_OPTIONS: { value: ListingName; label: string }[] = [
   { value: 'own', label: 'My files' },
   { value: 'shared', label: 'Shared with me' },
   { value: 'trash', label: 'Trash' },
@@ -47,15 +48,15 @@ const EMPTY_STATES = {
 
 export function FilesTab(): ReactElement {
   const { files } = useSession();
-  const [view, setView] = useState<View>('own');
+  const [view, setView] = useState<ListingName>('own');
   const entries = useGroup(files.getListings(useSortOrder()), ROOT_LISTINGS[view]);
-  const selection = useSelection();
+  const selection = useSelection(entries, getFileId);
   const actions = useFileActions();
   const addToFolder = useAddToFolder(null);
   const isOwnView = view === 'own';
   useAndroidBack(!isOwnView && !selection.isSelecting, () => setView('own'));
 
-  function changeView(nextView: View): void {
+  function changeView(nextView: ListingName): void {
     selection.clearSelection();
     setView(nextView);
   }

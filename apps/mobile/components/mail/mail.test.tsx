@@ -49,6 +49,17 @@ describe('the mail list', () => {
     expect(screen.queryByText('Board pack')).not.toBeOnTheScreen();
   });
 
+  it('deselects a thread that leaves the list', async () => {
+    const app = await createAppWithMail([buildMailMessage()]);
+    await app.renderScreen('Home', { screen: 'Mail' });
+    fireEvent(screen.getByRole('button', { name: /Board pack/ }), 'longPress');
+    await screen.findByText('1 selected');
+
+    await app.receiveRecords(app.session.mail.messages, [buildMailMessage({ folder: 'archive' })]);
+
+    expect(screen.queryByText('1 selected')).not.toBeOnTheScreen();
+  });
+
   it('archives the selected threads', async () => {
     const app = await createAppWithMail([
       buildMailMessage(),

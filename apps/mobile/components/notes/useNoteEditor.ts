@@ -1,6 +1,6 @@
 import { createNoteEditor, type NoteEditor } from '@waxwing/client/notes/noteEditor';
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { useAppStateListener } from '../../hooks/useAppStateListener';
 import { useSession } from '../../hooks/useSession';
 
 /** Also saves when the screen closes and when the app leaves the foreground. */
@@ -8,12 +8,13 @@ export function useNoteEditor(noteId: string): NoteEditor {
   const { notes } = useSession();
   const [editor] = useState(() => createNoteEditor(notes, noteId));
 
+  useAppStateListener(() => void editor.save());
   useEffect(() => {
     const stopFollowing = editor.followRemoteEdits();
-    const subscription = AppState.addEventListener('change', () => void editor.save());
+
     return () => {
       stopFollowing();
-      subscription.remove();
+
       void editor.save();
     };
   }, [editor]);

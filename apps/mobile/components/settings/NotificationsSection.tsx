@@ -4,7 +4,6 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import Mail from 'lucide-react-native/icons/mail';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useEffect, type ReactElement } from 'react';
-import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 import { useRunAction } from '../../hooks/useRunAction';
 import { useServices } from '../../hooks/useServices';
@@ -22,12 +21,7 @@ function PermissionBanner(): ReactElement | null {
   const runAction = useRunAction();
   const { permission } = useStore(push.store);
 
-  useEffect(() => {
-    const refreshPermission = (): void => runAction(push.refreshPermission);
-    refreshPermission();
-    const subscription = AppState.addEventListener('change', refreshPermission);
-    return () => subscription.remove();
-  }, [push, runAction]);
+  useEffect(() => runAction(push.refreshPermission), [push, runAction]);
 
   if (permission === 'denied') {
     return (

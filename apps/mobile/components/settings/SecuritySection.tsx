@@ -1,43 +1,16 @@
-import { Banner, Card, CardRow, Section, SwitchRow, Tag } from '@waxwing/ui';
+import { Card, CardRow, Section, SwitchRow, Tag } from '@waxwing/ui';
 import AtSign from 'lucide-react-native/icons/at-sign';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Lock from 'lucide-react-native/icons/lock';
-import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { useFormatters } from '../../hooks/useFormatters';
 import { useRunAction } from '../../hooks/useRunAction';
 import { useSession } from '../../hooks/useSession';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { describeKeyReset } from './keyReset.model';
-import { useAccountAction } from './useAccountAction';
 import { useDeviceAuthentication } from './useDeviceAuthentication';
 import { useOperationQuery } from './useOperationQuery';
-
-export function OwnKeyResetBanner(): ReactElement | null {
-  const { api } = useSession();
-  const formatters = useFormatters();
-  const { runAccountAction, isPending } = useAccountAction();
-  const keyReset = useOperationQuery('getAccountSecurity', {}).data?.keyReset;
-  if (!keyReset) return null;
-
-  const cancelReset = (): void =>
-    runAccountAction({
-      run: () => api.callOperation('cancelKeyReset', {}),
-      successMessage: 'Key reset cancelled',
-    });
-  return (
-    <Banner
-      tone="danger"
-      icon={ShieldAlert}
-      title="Someone asked to reset your keys"
-      message={`${describeKeyReset(keyReset, formatters)} A reset signs this device out and makes your encrypted data unreadable.`}
-      actions={[{ label: 'Cancel the reset', isLoading: isPending, onPress: cancelReset }]}
-    />
-  );
-}
 
 export function SecuritySection(): ReactElement {
   const { navigate } = useAppNavigation();

@@ -30,7 +30,8 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { MemberAvatar } from '../shared/MemberAvatar';
 import { MailSection } from './MailSection';
 import { NotificationsSection } from './NotificationsSection';
-import { OwnKeyResetBanner, SecuritySection } from './SecuritySection';
+import { OwnKeyResetBanner } from './OwnKeyResetBanner';
+import { SecuritySection } from './SecuritySection';
 import { buildSignOutConfirmation, formatFontScale } from './SettingsScreen.model';
 
 const THEME_OPTIONS: Option<ThemePreference>[] = [

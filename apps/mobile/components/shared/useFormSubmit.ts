@@ -2,6 +2,7 @@ import { getErrorCode, getErrorMessage, type ErrorCode } from '@waxwing/core/err
 import { useRef } from 'react';
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 import { useServices } from '../../hooks/useServices';
+import { logUnexpectedError } from './logUnexpectedError';
 
 export interface FormSubmit {
   submit: () => void;
@@ -24,7 +25,7 @@ export function useFormSubmit<Values extends FieldValues, Output>(
       await onValid(values);
     } catch (error) {
       const errorCode = getErrorCode(error);
-      if (errorCode === 'internal') logger.logError('Submitting a form failed', error);
+      logUnexpectedError(logger, 'Submitting a form failed', error);
       form.setError(
         fieldsByErrorCode[errorCode] ?? 'root',
         { message: getErrorMessage(error) },

@@ -1,7 +1,8 @@
 import type { DataExport, ExportKind } from '@waxwing/client/transfer/export/exportData';
-import { getErrorCode, getErrorMessage } from '@waxwing/core/errors';
+import { getErrorMessage } from '@waxwing/core/errors';
 import { useEffect, useRef, useState } from 'react';
 import { useSession } from '../../hooks/useSession';
+import { logUnexpectedError } from '../shared/logUnexpectedError';
 
 type ExportStep =
   | { step: 'choosing'; errorMessage?: string }
@@ -32,8 +33,7 @@ export function useDataExport(): DataExportFlow {
       setState({ step: 'ready', result });
     } catch (error) {
       if (signal.aborted) return;
-      if (getErrorCode(error) === 'internal')
-        session.services.logger.logError('Exporting data failed', error);
+      logUnexpectedError(session.services.logger, 'Exporting data failed', error);
       setState({ step: 'choosing', errorMessage: getErrorMessage(error) });
     }
   }

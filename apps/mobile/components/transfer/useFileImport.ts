@@ -1,5 +1,5 @@
 import type { LocalFile } from '@waxwing/client/services';
-import { getErrorCode, getErrorMessage, hasErrorCode } from '@waxwing/core/errors';
+import { getErrorMessage, hasErrorCode } from '@waxwing/core/errors';
 import { splitExtension } from '@waxwing/core/files/fileName';
 import { useDialogs } from '@waxwing/ui';
 import Archive from 'lucide-react-native/icons/archive';
@@ -9,6 +9,7 @@ import Tag from 'lucide-react-native/icons/tag';
 import { useState } from 'react';
 import { useRunAction } from '../../hooks/useRunAction';
 import { useSession } from '../../hooks/useSession';
+import { logUnexpectedError } from '../shared/logUnexpectedError';
 import { useFilePicker } from '../shared/useFilePicker';
 
 interface RefusedFile extends LocalFile {
@@ -41,8 +42,7 @@ export function useFileImport(): FileImport {
       try {
         await transfer.importFile(file, folderName ?? splitExtension(file.name).stem);
       } catch (error) {
-        if (getErrorCode(error) === 'internal')
-          services.logger.logError('Queueing a mail file failed', error);
+        logUnexpectedError(services.logger, 'Queueing a mail file failed', error);
         setRefusedFiles((earlier) => [...earlier, { ...file, message: describeRefusal(error) }]);
       }
     }

@@ -16,7 +16,7 @@ export type CalendarParamList = {
         originalStartAt?: number;
         /** The start of a new event. The default is the next half hour. */
         startAt?: number;
-        prefill?: { title: string; description?: string; source?: MessageSource };
+        prefill?: { title: string; source?: MessageSource };
       }
     | undefined;
   Invitations: undefined;

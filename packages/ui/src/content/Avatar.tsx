@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import User from 'lucide-react-native/icons/user';
 import type { ReactElement } from 'react';
-import { Image, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { getToneColorName, Icon, type IconComponent } from '../base/Icon';
 import { Text } from '../base/Text';
 import { useColorPair, useTheme } from '../theme/ThemeProvider';
@@ -39,20 +39,17 @@ export function IconTile({
 
 interface AvatarProps extends Partial<IconTileProps> {
   name: string;
-  /** Selects the tint. Defaults to `name`, so a person has one tint on every screen. */
-  tintKey?: string;
-  imageUri?: string;
+
   isSelected?: boolean;
 }
 
-/** Decorative: the row or button around it carries the name. */
+/** Decorative: the row or button around it carries the name. `name` selects the default tint. */
 export function Avatar({
   name,
-  tintKey = name,
-  imageUri,
+
   icon,
   tone,
-  tint = tone ? undefined : getTintForKey(tintKey),
+  tint = tone ? undefined : getTintForKey(name),
   size = sizes.avatar,
   shape = 'circle',
   isSelected,
@@ -69,13 +66,7 @@ export function Avatar({
       </View>
     );
   }
-  if (imageUri) {
-    return (
-      <View aria-hidden style={[frameStyle, { backgroundColor: fill }]}>
-        <Image source={{ uri: imageUri }} style={{ width: size, height: size }} />
-      </View>
-    );
-  }
+
   if (icon || !initials)
     return <IconTile icon={icon ?? User} tint={tint} tone={tone} size={size} shape={shape} />;
 

@@ -42,8 +42,7 @@ interface ListRowProps extends Omit<TouchableProps, 'feedback'> {
   indicator?: ReactNode;
   /** A control at the end, rendered outside the row's own touch target. */
   action?: ReactNode;
-  /** A control at the start, rendered outside the row's own touch target. */
-  leadingAction?: ReactNode;
+
   isEmphasized?: boolean;
   isSelected?: boolean;
 }
@@ -57,7 +56,6 @@ export function ListRow({
   trailing,
   indicator,
   action,
-  leadingAction,
   isEmphasized,
   isSelected,
   children,
@@ -80,16 +78,10 @@ export function ListRow({
         isLargeText && { borderBottomWidth: 1, borderColor: colors.border },
       ]}
     >
-      {leadingAction && <View style={styles.leadingAction}>{leadingAction}</View>}
       <OptionalTouchable
         aria-selected={isSelected}
         {...touchableProps}
-        style={[
-          styles.content,
-          Boolean(leadingAction) && styles.afterAction,
-          Boolean(action) && styles.beforeAction,
-          style,
-        ]}
+        style={[styles.content, Boolean(action) && styles.beforeAction, style]}
       >
         {(!isLargeText || isSelected) && leading}
         <Stack flex={1} gap={isLargeText ? 'xxs' : 1}>
@@ -147,9 +139,9 @@ const styles = StyleSheet.create({
   },
   // Lets a long address wrap.
   title: { minWidth: 0 },
-  afterAction: { paddingStart: spacing.xxs },
+
   beforeAction: { paddingEnd: spacing.xxs },
-  leadingAction: { paddingStart: spacing.sm },
+
   action: { paddingEnd: 6 },
   extra: { paddingTop: spacing.xs },
   meta: { flexShrink: 0 },

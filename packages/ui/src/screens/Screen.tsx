@@ -52,14 +52,13 @@ export function Screen({ header, footer, avoidsKeyboard, testID, children }: Scr
   );
 }
 
-type ScrollScreenProps = Omit<ScreenProps, 'avoidsKeyboard'> &
-  Pick<ScrollViewProps, 'contentContainerStyle' | 'refreshControl'>;
+type ScrollScreenProps = Omit<ScreenProps, 'avoidsKeyboard'> & Pick<ScrollViewProps, 'contentContainerStyle'>;
 
 /** Scrolling content with the gutter and a gap between children. */
 export function ScrollScreen({
   children,
   contentContainerStyle,
-  refreshControl,
+
   ...screenProps
 }: ScrollScreenProps): ReactElement {
   const styles = useStyles();
@@ -67,7 +66,7 @@ export function ScrollScreen({
     <Screen {...screenProps}>
       <ScrollView
         keyboardShouldPersistTaps="handled"
-        refreshControl={refreshControl}
+
         contentContainerStyle={[styles.content, contentContainerStyle]}
       >
         {children}
@@ -81,7 +80,7 @@ export function FormScreen({
   footer,
   children,
   contentContainerStyle,
-  refreshControl,
+
   ...screenProps
 }: ScrollScreenProps): ReactElement {
   const styles = useStyles();
@@ -93,7 +92,7 @@ export function FormScreen({
         bottomOffset={(footer ? footerHeight : 0) + spacing.xxl + spacing.lg}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
-        refreshControl={refreshControl}
+
         contentContainerStyle={[styles.content, contentContainerStyle]}
       >
         {children}

@@ -1,6 +1,6 @@
 import type { ChatDraft } from '@waxwing/client/chat/drafts';
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { AppState } from 'react-native';
+import { useAppStateListener } from '../../../hooks/useAppStateListener';
 import { useRunAction } from '../../../hooks/useRunAction';
 import { useSession } from '../../../hooks/useSession';
 
@@ -26,13 +26,8 @@ export function useDraft(conversationId: string): [ChatDraft, UpdateDraft] {
   }, [drafts, conversationId, runAction]);
 
   // Timers stop in the background, where the system can end the app at any time.
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', savePendingDraft);
-    return () => {
-      subscription.remove();
-      savePendingDraft();
-    };
-  }, [savePendingDraft]);
+  useAppStateListener(savePendingDraft);
+  useEffect(() => () => savePendingDraft(), [savePendingDraft]);
 
   const updateDraft = useCallback<UpdateDraft>(
     (getFields) => {

@@ -22,7 +22,6 @@ export function useSafetyNumber(memberId: string): SafetyNumber {
   const { data: digits } = useQuery({
     queryKey: ['safetyNumber', keyring.ownKey.keyId, memberId, key?.id],
     queryFn: () => (key ? chat.getSafetyNumber(key) : null),
-    networkMode: 'always',
     staleTime: Infinity,
   });
   return {

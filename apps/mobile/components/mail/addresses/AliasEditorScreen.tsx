@@ -97,7 +97,7 @@ function AliasEditor({ alias, prefill }: AliasEditorProps): ReactElement {
           returnKeyType="done"
         />
       )}
-      {kind.value === 'group' && (
+      {(kind.value === 'group' || form.formState.errors.groupName) && (
         <FormTextField
           control={control}
           name="groupName"

@@ -47,7 +47,7 @@ function AutoReplyEditor({ autoReply }: { autoReply: AutoReply | undefined }): R
       <Card>
         <SwitchRow label="Reply automatically" value={isEnabled.value} onChange={isEnabled.onChange} />
       </Card>
-      {isEnabled.value && (
+      {(isEnabled.value || form.formState.errors.text) && (
         <>
           <FormTextField
             control={control}

@@ -164,10 +164,8 @@ export function ComposeScreen({ route, navigation }: ScreenProps<'Compose'>): Re
   } = useQuery({
     queryKey: ['mailDraft', route.key],
     queryFn: loadDraft,
-    networkMode: 'always',
     staleTime: 'static',
     gcTime: 0,
-    retry: false,
   });
 
   if (draft) return <DraftEditor key={draft.id} draft={draft} onClose={navigation.goBack} />;

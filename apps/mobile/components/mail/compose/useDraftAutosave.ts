@@ -3,7 +3,7 @@ import { getErrorMessage } from '@waxwing/core/errors';
 import { SECOND_MS } from '@waxwing/core/limits';
 import { useDialogs, useToast } from '@waxwing/ui';
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { AppState } from 'react-native';
+import { useAppStateListener } from '../../../hooks/useAppStateListener';
 import { useRunAction } from '../../../hooks/useRunAction';
 import { useSession } from '../../../hooks/useSession';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
@@ -42,16 +42,16 @@ export function useDraftAutosave(initialDraft: Draft, getDraft: () => Draft): Dr
     setStatusText('Draft saved');
   }, [mail, getDraft]);
 
+  const autosaveDraft = useCallback(
+    () => void save().catch((error: unknown) => setStatusText(`Draft not saved. ${getErrorMessage(error)}`)),
+    [save],
+  );
+
+  useAppStateListener(autosaveDraft);
   useEffect(() => {
-    const autosaveDraft = (): void =>
-      void save().catch((error: unknown) => setStatusText(`Draft not saved. ${getErrorMessage(error)}`));
     const timer = setInterval(autosaveDraft, AUTOSAVE_INTERVAL_MS);
-    const subscription = AppState.addEventListener('change', autosaveDraft);
-    return () => {
-      clearInterval(timer);
-      subscription.remove();
-    };
-  }, [save]);
+    return () => clearInterval(timer);
+  }, [autosaveDraft]);
 
   useEffect(() => {
     async function saveOrConfirmLoss(): Promise<boolean> {

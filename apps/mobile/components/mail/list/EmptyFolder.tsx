@@ -7,10 +7,10 @@ import { useCopyText } from '../../../hooks/useCopyText';
 import { useCurrentMember } from '../../../hooks/useDirectory';
 import { FOLDERS } from '../folders';
 import { getEmptyMessage } from './mailList.model';
-import type { MailList } from './useMailList';
+import type { MailListState } from './useMailList';
 
 interface EmptyFolderProps extends Pick<ScrollViewProps, 'refreshControl'> {
-  list: MailList;
+  list: MailListState;
 }
 
 export function EmptyFolder({

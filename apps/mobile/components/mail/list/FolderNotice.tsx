@@ -8,10 +8,14 @@ import { useRunAction } from '../../../hooks/useRunAction';
 import { useSession } from '../../../hooks/useSession';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { FOLDERS } from '../folders';
-import type { MailList } from './useMailList';
+import type { MailListState } from './useMailList';
 
 /** Offers to empty Trash and Spam, and tells in the inbox of mail that was not sent. */
-export function FolderNotice({ list: { folder, isFolderEmpty } }: { list: MailList }): ReactElement | null {
+export function FolderNotice({
+  list: { folder, isFolderEmpty },
+}: {
+  list: MailListState;
+}): ReactElement | null {
   const { mail } = useSession();
   const dialogs = useDialogs();
   const navigation = useAppNavigation();

@@ -12,7 +12,7 @@ import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { FOLDERS } from '../folders';
 import { LabelIcon } from '../labels/LabelMarks';
 import { useLabels } from '../labels/useLabels';
-import type { MailList } from './useMailList';
+import type { MailListState } from './useMailList';
 
 interface LabelOptionProps {
   label: MailLabel;
@@ -36,7 +36,7 @@ function LabelOption({ label, isSelected, onPress }: LabelOptionProps): ReactEle
 }
 
 interface FolderSheetProps {
-  list: MailList;
+  list: MailListState;
   visible: boolean;
   onClose: () => void;
 }

@@ -7,9 +7,9 @@ import { FOLDERS } from '../folders';
 import { useOrganizeSheets } from '../useOrganizeSheets';
 import { useThreadActions } from '../useThreadActions';
 import { FolderSheet } from './FolderSheet';
-import type { MailList } from './useMailList';
+import type { MailListState } from './useMailList';
 
-function FolderHeader({ list }: { list: MailList }): ReactElement {
+function FolderHeader({ list }: { list: MailListState }): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const title = list.folder === 'labelled' ? (list.label?.name ?? '') : FOLDERS[list.folder].label;
   return (
@@ -24,15 +24,18 @@ function FolderHeader({ list }: { list: MailList }): ReactElement {
   );
 }
 
-function SelectedThreadsHeader({ list: { folder, threads, selection } }: { list: MailList }): ReactElement {
+function SelectedThreadsHeader({
+  list: { folder, threads, selection },
+}: {
+  list: MailListState;
+}): ReactElement {
   const dialogs = useDialogs();
-  const { selectedIds, selectIds, clearSelection } = selection;
+  const { selectedIds, selectedItems: selectedThreads, selectIds, clearSelection } = selection;
   const threadSelection = { folder, threadIds: [...selectedIds] };
   const { filing, deletion, getMenuActions } = useThreadActions()(threadSelection, clearSelection);
   const organize = useOrganizeSheets(threadSelection, clearSelection);
 
   function showMenu(): void {
-    const selectedThreads = threads.filter(({ threadId }) => selectedIds.has(threadId));
     dialogs.showActions([
       ...organize.menuActions,
       ...getMenuActions({
@@ -65,6 +68,6 @@ function SelectedThreadsHeader({ list: { folder, threads, selection } }: { list:
   );
 }
 
-export function MailListHeader({ list }: { list: MailList }): ReactElement {
+export function MailListHeader({ list }: { list: MailListState }): ReactElement {
   return list.selection.isSelecting ? <SelectedThreadsHeader list={list} /> : <FolderHeader list={list} />;
 }

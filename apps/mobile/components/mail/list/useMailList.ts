@@ -16,26 +16,28 @@ import { useSession } from '../../../hooks/useSession';
 import { useAndroidBack } from '../../shared/useAndroidBack';
 import { useSelection, type Selection } from '../../shared/useSelection';
 
-interface MailView {
+interface MailListParams {
   folder: MailFolder;
   /** Shown in place of the folder, for as long as the label exists. */
   labelId: string | null;
   filter: MailFilter;
 }
 
-const INBOX_VIEW: MailView = { folder: 'inbox', labelId: null, filter: 'all' };
+const INBOX_VIEW: MailListParams = { folder: 'inbox', labelId: null, filter: 'all' };
 
-export interface MailList {
+const getThreadId = ({ threadId }: MailThread): string => threadId;
+
+export interface MailListState {
   folder: MailScope;
   label: MailLabel | undefined;
   listKey: string;
   filter: MailFilter;
   threads: readonly MailThread[];
   isFolderEmpty: boolean;
-  /** Changes at midnight, when the rows' times need new words. */
+  /** Changes at midnight, when the rows' relative dates change. */
   today: string;
   /** Of thread ids. */
-  selection: Selection;
+  selection: Selection<MailThread>;
   isRefreshing: boolean;
   setFolder(folder: MailFolder): void;
   setLabel(labelId: string): void;
@@ -43,19 +45,21 @@ export interface MailList {
   refresh(): void;
 }
 
-export function useMailList(): MailList {
+export function useMailList(): MailListState {
   const { mail } = useSession();
   const [view, setView] = useState(INBOX_VIEW);
   const label = useRecord(mail.labels, view.labelId);
-  const selection = useSelection();
+
   const { runAction, isPending } = usePendingAction();
   const getKey = (filter: MailFilter): string =>
     label ? getLabelListKey(label.id, filter) : getListKey(view.folder, filter);
   const listKey = getKey(view.filter);
+  const threads = useGroup(mail.lists, listKey);
+  const selection = useSelection(threads, getThreadId);
   const isInbox = view.folder === 'inbox' && label === undefined;
   useAndroidBack(!isInbox && !selection.isSelecting, () => setView(INBOX_VIEW));
 
-  function showView(nextView: MailView): void {
+  function showView(nextView: MailListParams): void {
     selection.clearSelection();
     setView(nextView);
   }
@@ -66,7 +70,7 @@ export function useMailList(): MailList {
     listKey,
     filter: view.filter,
     selection,
-    threads: useGroup(mail.lists, listKey),
+    threads,
     isFolderEmpty: useStore(mail.lists.store, ({ groups }) => !groups.has(getKey('all'))),
     today: new Date(useNow()).toDateString(),
     isRefreshing: isPending,

@@ -1,9 +1,7 @@
-import { SERVER_AUTHOR_ID } from '@waxwing/core/crypto/item';
 import { getMessageForCode } from '@waxwing/core/errors';
 import type { MailMessage } from '@waxwing/core/mail/schema';
 import { Banner, type ButtonAction } from '@waxwing/ui';
 import Clock from 'lucide-react-native/icons/clock';
-import KeyRound from 'lucide-react-native/icons/key-round';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
@@ -68,32 +66,6 @@ export function DeliveryBanner({ message }: { message: MailMessage }): ReactElem
       message={describeFailedRecipients(message)}
       actions={[
         { label: 'Retry', isLoading: isPending, onPress: () => runAction(() => outbox.retry(message.id)) },
-      ]}
-    />
-  );
-}
-
-/** The server could publish a key of its own in a member's name, so an unaccepted key proves nothing. */
-export function AuthorKeyBanner({
-  message: { authorId, authorKeyId, fromName },
-}: {
-  message: MailMessage;
-}): ReactElement | null {
-  const { pins } = useSession().keyring;
-  const navigation = useAppNavigation();
-  const isAccepted = useStore(
-    pins.records.store,
-    () => authorId === SERVER_AUTHOR_ID || pins.isKeyAccepted(authorId, authorKeyId),
-  );
-  if (isAccepted) return null;
-  return (
-    <Banner
-      tone="warning"
-      icon={KeyRound}
-      title={getMessageForCode('key-changed')}
-      message={`This was written with a key that you have not accepted for ${fromName}. Compare safety numbers before you rely on it.`}
-      actions={[
-        { label: 'Review key', onPress: () => navigation.navigate('SafetyNumber', { memberId: authorId }) },
       ]}
     />
   );

@@ -34,7 +34,8 @@ import { getRecipientNames, getSenderName, NOT_SENT_LABEL, SENDER_WARNING_TITLE 
 import { BlockedSenderBanner } from '../blocks/BlockedSenderBanner';
 import { SenderAvatar } from '../SenderAvatar';
 import { useThreadActions } from '../useThreadActions';
-import { AuthorKeyBanner, DeliveryBanner } from './DeliveryBanner';
+import { AuthorKeyBanner } from './AuthorKeyBanner';
+import { DeliveryBanner } from './DeliveryBanner';
 import { MessageBody } from './MessageBody';
 import { SenderWarningBanner } from './SenderWarningBanner';
 import { describeProtection, getForeignReplyAddresses } from './thread.model';

@@ -6,7 +6,7 @@ import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useSession } from '../../../hooks/useSession';
 
 /** The device's storage is the cache, so decrypted content leaves memory with the screen that shows it. */
-const LOCAL_QUERY_OPTIONS = { networkMode: 'always', staleTime: Infinity, gcTime: 0, retry: false } as const;
+const LOCAL_QUERY_OPTIONS = { staleTime: Infinity, gcTime: 0 } as const;
 const NO_IMAGES = {};
 
 export function useMailBody({ id }: MailMessage): UseQueryResult<MailBody> {
