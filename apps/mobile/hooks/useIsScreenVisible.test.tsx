@@ -1,4 +1,5 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { pressButton } from '@waxwing/dev/testing/screens/steps';
 import { createTestApp, type TestApp } from '@waxwing/dev/testing/screens/testApp';
 import { Text } from '@waxwing/ui';
 import type { ReactElement } from 'react';
@@ -33,7 +34,7 @@ describe('useIsScreenVisible', () => {
     const app = await renderLockedScreen();
     app.device.isLocalAuthenticationAccepted = true;
 
-    await userEvent.press(screen.getByRole('button', { name: 'Unlock' }));
+    await pressButton('Unlock');
 
     expect(await screen.findByText('visible')).toBeOnTheScreen();
   });

@@ -1,7 +1,6 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
-import type { LocalFile } from '@waxwing/client/services';
 import { getDirectConversationId } from '@waxwing/core/chat/conversationId';
-import { encodeUtf8 } from '@waxwing/core/encoding';
+import { createLocalFile, pressButton, pressControl } from '@waxwing/dev/testing/screens/steps';
 import { createTestApp, renderApp, type TestApp } from '@waxwing/dev/testing/screens/testApp';
 import { createTestCredentials } from '@waxwing/dev/testing/screens/testClient';
 import { BackHandler } from 'react-native';
@@ -19,12 +18,6 @@ const VCARD = 'BEGIN:VCARD\r\nVERSION:3.0\r\nFN:Ingrid Larsen\r\nEND:VCARD\r\n';
 const ICALENDAR =
   'BEGIN:VCALENDAR\r\nVERSION:2.0\r\nBEGIN:VEVENT\r\nUID:1\r\nSUMMARY:Site visit\r\nDTSTART:20300107T090000Z\r\nEND:VEVENT\r\nEND:VCALENDAR\r\n';
 
-async function createLocalFile({ services: { fileSystem } }: TestApp, text: string): Promise<LocalFile> {
-  const uri = fileSystem.getUri('cache', 'import.txt');
-  await fileSystem.appendBytes(uri, encodeUtf8(text));
-  return { uri, name: 'import.txt', mime: 'text/plain', sizeBytes: text.length };
-}
-
 /** The routes that no feature's own screen tests open. The app is offline and has no records. */
 const ROUTE_CASES: RouteCase[] = [
   { name: 'Members', expectedText: 'Priya Raman' },
@@ -34,7 +27,7 @@ const ROUTE_CASES: RouteCase[] = [
   { name: 'Invitations', expectedText: 'No invitations' },
   {
     name: 'CalendarImport',
-    buildParams: async (app) => ({ file: await createLocalFile(app, ICALENDAR) }),
+    buildParams: async (app) => ({ file: await createLocalFile(app, 'import.txt', ICALENDAR) }),
     expectedText: 'Site visit',
   },
   {
@@ -46,7 +39,7 @@ const ROUTE_CASES: RouteCase[] = [
   { name: 'SafetyNumber', buildParams: () => ({ memberId: 'dana' }), expectedText: 'You and Dana Whitfield' },
   {
     name: 'ContactImport',
-    buildParams: async (app) => ({ file: await createLocalFile(app, VCARD) }),
+    buildParams: async (app) => ({ file: await createLocalFile(app, 'import.txt', VCARD) }),
     expectedText: '1 contact to import',
   },
   {
@@ -89,7 +82,7 @@ describe('a link or a notification', () => {
   it("closes a screen's sheet", async () => {
     const app = await createTestApp();
     await app.renderScreen('Home', { screen: 'Mail' });
-    await userEvent.press(screen.getByRole('button', { name: 'Inbox, choose folder' }));
+    await pressButton('Inbox, choose folder');
 
     await act(async () => app.device.notifications.simulateTap({}));
 
@@ -99,7 +92,7 @@ describe('a link or a notification', () => {
   it('cancels a dialog', async () => {
     const app = await createTestApp();
     await app.renderScreen('Settings');
-    await userEvent.press(screen.getByRole('button', { name: 'Sign out' }));
+    await pressButton('Sign out');
 
     await act(async () => app.device.openLink('waxwing://notes'));
 
@@ -130,7 +123,7 @@ describe('a link or a notification', () => {
 it('cancels a dialog when the device is revoked', async () => {
   const app = await createTestApp();
   await app.renderScreen('Settings');
-  await userEvent.press(screen.getByRole('button', { name: 'Sign out' }));
+  await pressButton('Sign out');
 
   await act(async () =>
     app.client.store.setState({ status: 'signedOut', reason: 'revoked', loginEmail: null }, true),
@@ -167,19 +160,19 @@ describe("Android's back button", () => {
     expect(screen.getByRole('button', { name: 'Add to Files' })).toBeOnTheScreen();
   });
 
-  it('leads from a mail folder to Inbox', async () => {
+  it('navigates from a mail folder to Inbox', async () => {
     await (await createTestApp()).renderScreen('Home', { screen: 'Mail' });
-    await userEvent.press(screen.getByRole('button', { name: 'Inbox, choose folder' }));
-    await userEvent.press(screen.getByRole('radio', { name: /^Sent/ }));
+    await pressButton('Inbox, choose folder');
+    await pressControl('radio', /^Sent/);
 
     await pressBack();
 
     expect(screen.getByRole('button', { name: 'Inbox, choose folder' })).toBeOnTheScreen();
   });
 
-  it('leads from Trash to My files', async () => {
+  it('navigates from Trash to My files', async () => {
     await (await createTestApp()).renderScreen('Home', { screen: 'Files' });
-    await userEvent.press(screen.getByRole('radio', { name: 'Trash' }));
+    await pressControl('radio', 'Trash');
 
     await pressBack();
 

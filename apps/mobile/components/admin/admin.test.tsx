@@ -1,6 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import type { CheckedRecord, DomainStatus } from '@waxwing/core/admin/schema';
 import { AppError } from '@waxwing/core/errors';
+import { pressButton } from '@waxwing/dev/testing/screens/steps';
 import { createTestApp, type TestApp } from '@waxwing/dev/testing/screens/testApp';
 
 const MX_RECORD: CheckedRecord = {
@@ -36,20 +37,35 @@ describe('Workspace admin', () => {
     expect(screen.getByText('For admins only')).toBeOnTheScreen();
   });
 
-  it('shows what was found instead, and copies the expected value', async () => {
-    const app = await renderDomain();
-
-    await userEvent.press(screen.getByRole('button', { name: 'Copy the MX record' }));
+  it('shows the value that was found instead', async () => {
+    await renderDomain();
 
     expect(screen.getByText('10 mx.oldhost.example')).toBeOnTheScreen();
+  });
+
+  it('copies the expected value', async () => {
+    const app = await renderDomain();
+
+    await pressButton('Copy the MX record');
+
     expect(app.device.copiedText).toBe('mx.waxwing.test');
   });
 
-  it('names who is not ready before it shows the MX record', async () => {
-    await renderDomain({ memberIdsWithoutKeys: ['priya'], memberIdsWithLoginOnDomain: ['dana'] });
+  it('names the members whose sign-in email is on the domain', async () => {
+    await renderDomain({ memberIdsWithLoginOnDomain: ['dana'] });
 
     expect(screen.getByText(/change their sign-in email.*Dana Whitfield$/)).toBeOnTheScreen();
+  });
+
+  it('names the members who have not joined', async () => {
+    await renderDomain({ memberIdsWithoutKeys: ['priya'] });
+
     expect(screen.getByText(/not joined yet.*Priya Raman$/)).toBeOnTheScreen();
+  });
+
+  it('hides the MX record while a member has not joined', async () => {
+    await renderDomain({ memberIdsWithoutKeys: ['priya'] });
+
     expect(screen.queryByText('mx.waxwing.test')).not.toBeOnTheScreen();
   });
 });
@@ -68,7 +84,7 @@ describe('Member', () => {
     const app = await createTestApp({ operations: { removeMember } });
     await app.renderScreen('MemberAdmin', { memberId: 'dana' });
 
-    await userEvent.press(screen.getByRole('button', { name: 'Remove from workspace' }));
+    await pressButton('Remove from workspace');
 
     expect(screen.getByText(/mail, notes and unshared files become unreadable/)).toBeOnTheScreen();
     expect(removeMember).not.toHaveBeenCalled();
@@ -76,16 +92,26 @@ describe('Member', () => {
 });
 
 describe('Invite by email', () => {
-  it('keeps the form when the suggested address is taken', async () => {
+  async function submitTakenAddress(): Promise<void> {
     const inviteMember = (): Promise<never> => Promise.reject(new AppError('address-taken', 'Refused'));
     const app = await createTestApp({ operations: { inviteMember } });
     await app.renderScreen('InviteMember');
     await userEvent.paste(screen.getByLabelText('Name'), 'Dana Lind');
     await userEvent.paste(screen.getByLabelText('Their current email'), 'dana@lind.example');
 
-    await userEvent.press(screen.getByRole('button', { name: 'Send invitation' }));
+    await pressButton('Send invitation');
+  }
+
+  it('reports an address that is taken', async () => {
+    await submitTakenAddress();
 
     expect(await screen.findByText('That address is taken. Choose another.')).toBeOnTheScreen();
+  });
+
+  it('keeps the suggested address after a failure', async () => {
+    await submitTakenAddress();
+    await screen.findByText(/^That address is taken/);
+
     expect(screen.getByLabelText('Their new address')).toHaveDisplayValue('dana');
   });
 });

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, userEvent } from '@testing-library/react-native
 import type { Client, ClientState } from '@waxwing/client/auth/client';
 import { createInvitationChoiceError } from '@waxwing/core/auth/invitationChoice';
 import { AppError, type ErrorCode } from '@waxwing/core/errors';
+import { pressButton, pressControl } from '@waxwing/dev/testing/screens/steps';
 import { createTestApp, renderApp } from '@waxwing/dev/testing/screens/testApp';
 import { createTestClient } from '@waxwing/dev/testing/screens/testClient';
 import { createTestServices } from '@waxwing/dev/testing/screens/testServices';
@@ -21,10 +22,6 @@ function rejectWith(code: ErrorCode): () => Promise<never> {
 
 async function fillField(label: string, text: string): Promise<void> {
   await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
-}
-
-function pressButton(name: string): Promise<void> {
-  return userEvent.press(screen.getByRole('button', { name }));
 }
 
 describe('a damaged queue', () => {
@@ -56,10 +53,15 @@ describe('Sign in', () => {
     expect(client.requestLoginCode).toHaveBeenCalledWith('maya@okafor.example');
   });
 
-  it('explains an unreachable server and keeps the address', async () => {
+  it('explains an unreachable server', async () => {
     await requestCode({ requestLoginCode: rejectWith('offline') });
 
     expect(screen.getByText(/Waxwing cannot be reached/)).toBeOnTheScreen();
+  });
+
+  it('keeps the address after a failure', async () => {
+    await requestCode({ requestLoginCode: rejectWith('offline') });
+
     expect(screen.getByLabelText('Sign-in email')).toHaveDisplayValue('maya@okafor.example');
   });
 
@@ -164,18 +166,25 @@ describe('Create workspace', () => {
     expect(screen.getByText('Enter a name of 1 to 60 characters')).toBeOnTheScreen();
   });
 
-  it('reports a taken subdomain and keeps the form', async () => {
+  it('reports a subdomain that is taken', async () => {
     await fillForm({ requestWorkspaceCode: rejectWith('subdomain-taken') });
 
     await pressButton('Continue');
 
     expect(screen.getByText('That subdomain is taken. Choose another.')).toBeOnTheScreen();
+  });
+
+  it('keeps the form after a failure', async () => {
+    await fillForm({ requestWorkspaceCode: rejectWith('subdomain-taken') });
+
+    await pressButton('Continue');
+
     expect(screen.getByLabelText('Workspace name')).toHaveDisplayValue('Alder Works');
   });
 
   it('requires the domain once My own domain is chosen', async () => {
     await fillForm();
-    await userEvent.press(screen.getByRole('radio', { name: 'My own domain' }));
+    await pressControl('radio', 'My own domain');
 
     await pressButton('Continue');
 
@@ -231,7 +240,7 @@ describe('Forgot passphrase', () => {
     await renderInState({ status: 'needsPassphrase', ...PENDING_ACCOUNT });
     await pressButton('I forgot my passphrase');
 
-    await userEvent.press(screen.getByRole('button', { name: option }));
+    await pressButton(option);
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });

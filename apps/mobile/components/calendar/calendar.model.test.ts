@@ -50,7 +50,7 @@ describe('the editor', () => {
     expect(switchAllDay(form, true, null)).toEqual({ allDay: true, startAt: date, endAt: date });
   });
 
-  it('brings the times back when all-day is turned off again', () => {
+  it('restores the times when all-day is turned off again', () => {
     const form = buildEventForm({ startAt: parseLocalTime('2030-01-07T15:30') });
     const allDayForm = { ...form, ...switchAllDay(form, true, null) };
     expect(switchAllDay(allDayForm, false, form)).toEqual({
@@ -71,7 +71,7 @@ describe('describeRepeat', () => {
     ['FREQ=WEEKLY;INTERVAL=3;BYDAY=MO,WE', 'Every 3 weeks on Mon, Wed'],
     ['FREQ=MONTHLY;BYDAY=1MO', 'Every month on the first Monday'],
     ['FREQ=MONTHLY;BYDAY=FR;BYSETPOS=-1', 'Every month on the last Friday'],
-  ])('words %s as "%s"', (rule, expectedText) => {
+  ])('describes %s as "%s"', (rule, expectedText) => {
     expect(describeRepeat(buildSeries(rule), formatters)).toBe(expectedText);
   });
 });

@@ -1,16 +1,15 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getDay } from '@waxwing/core/calendar/days';
 import type { CalendarEvent } from '@waxwing/core/calendar/schema';
 import { getDeviceTimeZone } from '@waxwing/core/calendar/timeZones';
 import { DAY_MS } from '@waxwing/core/limits';
 import { buildCalendarText, buildEvent, buildSeries, listOccurrences } from '@waxwing/dev/testing/calendar';
+import { pressButton, pressControl } from '@waxwing/dev/testing/screens/steps';
 import { createTestApp, type TestApp } from '@waxwing/dev/testing/screens/testApp';
 import type { ComponentProps } from 'react';
 import { InvitationCard } from './InvitationCard';
 
 const NOOR = { email: 'noor@harbor.example', name: 'Noor Haddad' };
-const pressButton = async (name: string | RegExp): Promise<void> =>
-  userEvent.press(await screen.findByRole('button', { name }));
 const listEvents = (app: TestApp): CalendarEvent[] => app.session.calendar.events.getAll();
 
 async function createAppWithEvents(...events: CalendarEvent[]): Promise<TestApp> {
@@ -36,7 +35,7 @@ describe('Calendar', () => {
     const app = await createAppWithEvents(buildEvent({ ownerId: 'maya', startAt, endAt: startAt + 1 }));
     await app.renderScreen('Home', { screen: 'Calendar' });
 
-    await userEvent.press(await screen.findByRole('radio', { name: 'Week' }));
+    await pressControl('radio', 'Week');
 
     expect(await screen.findByRole('button', { name: /^Planning/ })).toBeOnTheScreen();
   });
@@ -44,7 +43,7 @@ describe('Calendar', () => {
   it('opens a day from its column in the week', async () => {
     const app = await createTestApp();
     await app.renderScreen('Home', { screen: 'Calendar' });
-    await userEvent.press(await screen.findByRole('radio', { name: 'Week' }));
+    await pressControl('radio', 'Week');
 
     await pressButton(/, today$/);
 

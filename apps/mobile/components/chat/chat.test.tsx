@@ -1,7 +1,7 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDirectConversationId } from '@waxwing/core/chat/conversationId';
 import type { ChatMessage, MessageContent } from '@waxwing/core/chat/schema';
-import { encodeUtf8 } from '@waxwing/core/encoding';
+import { createLocalFile, pressButton, pressControl } from '@waxwing/dev/testing/screens/steps';
 import { createTestApp, type TestApp } from '@waxwing/dev/testing/screens/testApp';
 import { AppState } from 'react-native';
 
@@ -68,8 +68,8 @@ async function openChat(senderId: 'maya' | 'dana', fields: Partial<MessageConten
 }
 
 async function chooseAction(text: string, action: string): Promise<void> {
-  await userEvent.press(screen.getByRole('button', { name: text }));
-  await userEvent.press(screen.getByRole('button', { name: action }));
+  await pressButton(text);
+  await pressButton(action);
 }
 
 describe('Chat list', () => {
@@ -96,7 +96,7 @@ describe('Conversation', () => {
     await openChat('dana', { text: 'hi' });
 
     fireEvent.changeText(screen.getByLabelText('Message'), 'On my way');
-    await userEvent.press(screen.getByRole('button', { name: 'Send' }));
+    await pressButton('Send');
 
     expect(await screen.findByLabelText('Sending')).toBeOnTheScreen();
   });
@@ -107,12 +107,19 @@ describe('Conversation', () => {
     await waitFor(() => expect(app.session.chat.getUnreadCount(conversationId)).toBe(0));
   });
 
-  it('keeps a message that is too long, and names the limit', async () => {
+  it('names the limit for a message that is too long', async () => {
     await openChat('dana', { text: 'hi' });
 
     fireEvent.changeText(screen.getByLabelText('Message'), 'a'.repeat(10_001));
 
     expect(screen.getByText('A message can have up to 10,000 characters.')).toBeOnTheScreen();
+  });
+
+  it('disables Send for a message that is too long', async () => {
+    await openChat('dana', { text: 'hi' });
+
+    fireEvent.changeText(screen.getByLabelText('Message'), 'a'.repeat(10_001));
+
     expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
   });
 
@@ -137,13 +144,11 @@ describe('Conversation', () => {
 
   it('attaches a file from Files', async () => {
     const app = await createChatApp('dana', { text: 'hi' });
-    const uri = app.services.fileSystem.getUri('cache', 'Agenda.txt');
-    await app.services.fileSystem.appendBytes(uri, encodeUtf8('Agenda'));
-    await app.session.files.uploadFile({ uri, name: 'Agenda.txt', mime: 'text/plain', sizeBytes: 6 });
+    await app.session.files.uploadFile(await createLocalFile(app, 'Agenda.txt', 'Agenda'));
     await app.renderScreen('Conversation', { conversationId });
 
     await chooseAction('Attach', 'Attach from Files');
-    await userEvent.press(await screen.findByRole('button', { name: /Agenda\.txt/ }));
+    await pressButton(/Agenda\.txt/);
 
     expect(await screen.findByRole('button', { name: 'Remove Agenda.txt' })).toBeOnTheScreen();
   });
@@ -159,7 +164,7 @@ describe('Conversation', () => {
 
     await chooseAction('At nine', 'Edit');
     fireEvent.changeText(screen.getByLabelText('Message'), 'At ten');
-    await userEvent.press(screen.getByRole('button', { name: 'Save edit' }));
+    await pressButton('Save edit');
 
     expect(await screen.findByText(/^Edited/)).toBeOnTheScreen();
   });
@@ -175,7 +180,7 @@ describe('Conversation', () => {
   it('opens a link', async () => {
     const app = await openChat('dana', { text: 'See alder.com/launch.' });
 
-    await userEvent.press(screen.getByRole('link', { name: 'alder.com/launch' }));
+    await pressControl('link', 'alder.com/launch');
 
     expect(app.device.openedUrls).toEqual(['https://alder.com/launch']);
   });

@@ -1,16 +1,13 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { Contact } from '@waxwing/core/contacts/schema';
 import { buildContact } from '@waxwing/dev/testing/contacts';
+import { pressButton } from '@waxwing/dev/testing/screens/steps';
 import { createTestApp, type TestApp } from '@waxwing/dev/testing/screens/testApp';
 
 async function createAppWithContact(fields: Partial<Contact> = {}): Promise<TestApp> {
   const app = await createTestApp();
   await app.receiveRecords(app.session.contacts.records, [buildContact(fields)]);
   return app;
-}
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe('Contacts', () => {

@@ -1,28 +1,13 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
-import type { LocalFile } from '@waxwing/client/services';
-import { encodeUtf8 } from '@waxwing/core/encoding';
 import { AppError } from '@waxwing/core/errors';
+import { createLocalFile, pressButton } from '@waxwing/dev/testing/screens/steps';
 import { createTestApp, type TestApp } from '@waxwing/dev/testing/screens/testApp';
-
-async function createLocalFile(
-  { services: { fileSystem } }: TestApp,
-  name: string,
-  text: string,
-): Promise<LocalFile> {
-  const uri = fileSystem.getUri('cache', name);
-  await fileSystem.appendBytes(uri, encodeUtf8(text));
-  return { uri, name, mime: 'text/plain', sizeBytes: text.length };
-}
 
 async function renderFolders(...names: string[]): Promise<TestApp> {
   const app = await createTestApp();
   for (const name of names) await app.session.files.createFolder(name);
   await app.renderScreen('Home', { screen: 'Files' });
   return app;
-}
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe('Files', () => {
@@ -99,7 +84,7 @@ describe('Attachment viewer', () => {
     });
     await app.renderScreen('AttachmentViewer', { attachment });
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Open in another app' }));
+    await pressButton('Open in another app');
 
     expect(app.services.openFile).toHaveBeenCalledWith(expect.objectContaining({ name: 'Contract.pdf' }));
   });

@@ -1,4 +1,5 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { pressControl } from '@waxwing/dev/testing/screens/steps';
 import { createTestApp } from '@waxwing/dev/testing/screens/testApp';
 
 describe('Home', () => {
@@ -6,7 +7,7 @@ describe('Home', () => {
     const app = await createTestApp();
     await app.renderScreen('Home');
 
-    await userEvent.press(screen.getByRole('tab', { name: 'More' }));
+    await pressControl('tab', 'More');
 
     expect(screen.getByRole('tab', { name: 'More' })).toBeSelected();
   });

@@ -1,10 +1,10 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { createMailBody } from '@waxwing/core/mail/body';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { MailBody, MailMessage } from '@waxwing/core/mail/schema';
 import { buildMailMessage } from '@waxwing/dev/testing/mailMessage';
+import { openThread, pressButton, pressControl, receiveMail } from '@waxwing/dev/testing/screens/steps';
 import { createTestApp, type TestApp } from '@waxwing/dev/testing/screens/testApp';
 
-const IMITATION = buildMailMessage({
+const LOOKALIKE_MESSAGE = buildMailMessage({
   fromAddr: 'dana@aider.waxwing.test',
   fromName: 'Dana Whitfield',
   phishFlag: true,
@@ -19,21 +19,15 @@ const IMITATION = buildMailMessage({
 
 async function createAppWithMail(messages: MailMessage[], body: Partial<MailBody> = {}): Promise<TestApp> {
   const app = await createTestApp();
-  for (const { id } of messages)
-    await app.session.storage.write(`mail/bodies/${id}`, createMailBody({ bodyHtml: '<p>Hi</p>', ...body }));
-  await app.receiveRecords(app.session.mail.messages, messages);
+  await receiveMail(app, messages, body);
   return app;
 }
 
-async function openThread(messages: MailMessage[], body?: Partial<MailBody>): Promise<TestApp> {
+async function renderThread(messages: MailMessage[], body?: Partial<MailBody>): Promise<TestApp> {
   const app = await createAppWithMail(messages, body);
-  await app.renderScreen('MailThread', { threadId: 'thread' });
-  await screen.findAllByLabelText(/^Message from/);
+  await openThread(app);
   return app;
 }
-
-const pressButton = async (name: string | RegExp): Promise<void> =>
-  userEvent.press(await screen.findByRole('button', { name }));
 
 describe('the mail list', () => {
   it('shows only unread threads under the Unread filter', async () => {
@@ -43,7 +37,7 @@ describe('the mail list', () => {
     ]);
     await app.renderScreen('Home', { screen: 'Mail' });
 
-    await userEvent.press(screen.getByRole('radio', { name: 'Unread' }));
+    await pressControl('radio', 'Unread');
 
     expect(screen.getByText('Invoice')).toBeOnTheScreen();
     expect(screen.queryByText('Board pack')).not.toBeOnTheScreen();
@@ -77,13 +71,13 @@ describe('the mail list', () => {
 
 describe('a thread', () => {
   it('is marked as read when it opens', async () => {
-    const { session } = await openThread([buildMailMessage({ read: false })]);
+    const { session } = await renderThread([buildMailMessage({ read: false })]);
 
     await waitFor(() => expect(session.mail.counts.getState().inbox).toBe(0));
   });
 
   it('mounts one body of 200 messages', async () => {
-    await openThread(
+    await renderThread(
       Array.from({ length: 200 }, (_, index) => buildMailMessage({ id: `m${index}`, receivedAt: index })),
     );
 
@@ -91,7 +85,7 @@ describe('a thread', () => {
   });
 
   it('opens the chat with the member whom a sender imitates', async () => {
-    const app = await openThread([IMITATION]);
+    const app = await renderThread([LOOKALIKE_MESSAGE]);
 
     await pressButton('Ask Dana');
 
@@ -99,7 +93,7 @@ describe('a thread', () => {
   });
 
   it('names a Reply-To at another domain before replying', async () => {
-    await openThread([buildMailMessage()], { replyTo: ['pay@other.example'] });
+    await renderThread([buildMailMessage()], { replyTo: ['pay@other.example'] });
 
     await pressButton('Reply');
 
@@ -109,7 +103,7 @@ describe('a thread', () => {
   });
 
   it('writes to the list’s address to unsubscribe', async () => {
-    const app = await openThread([buildMailMessage()], {
+    const app = await renderThread([buildMailMessage()], {
       unsubscribe: { webUrl: null, mailtoUrl: 'mailto:leave@khan.example', isOneClick: false },
     });
     await pressButton('More actions');

@@ -1,33 +1,10 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { Attachment } from '@waxwing/core/blobs/schema';
 import { encodeUtf8 } from '@waxwing/core/encoding';
-import { createMailBody } from '@waxwing/core/mail/body';
-import type { MailBody, MailMessage } from '@waxwing/core/mail/schema';
 import { buildMailMessage } from '@waxwing/dev/testing/mailMessage';
+import { openThread, pressButton, receiveMail } from '@waxwing/dev/testing/screens/steps';
 import { createTestApp, type TestApp } from '@waxwing/dev/testing/screens/testApp';
 import { AppState, RefreshControl, type AppStateStatus } from 'react-native';
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
-async function receiveMessage(
-  app: TestApp,
-  fields: Partial<MailMessage> = {},
-  body: Partial<MailBody> = {},
-): Promise<void> {
-  const message = buildMailMessage(fields);
-  await app.session.storage.write(
-    `mail/bodies/${message.id}`,
-    createMailBody({ bodyHtml: '<p>Hi</p>', ...body }),
-  );
-  await app.receiveRecords(app.session.mail.messages, [message]);
-}
-
-async function openThread(app: TestApp): Promise<void> {
-  await app.renderScreen('MailThread', { threadId: 'thread' });
-  await screen.findByLabelText(/^Message from/);
-}
 
 async function createAttachment({ session }: TestApp): Promise<Attachment> {
   return {
@@ -37,7 +14,7 @@ async function createAttachment({ session }: TestApp): Promise<Attachment> {
   };
 }
 
-async function changeDanasKey({ session, members, receiveRecords }: TestApp): Promise<void> {
+async function changeMemberKey({ session, members, receiveRecords }: TestApp): Promise<void> {
   await act(() => session.keyring.pins.acceptKey('dana', String(members.dana.keyId)));
   await receiveRecords(session.members, [{ ...members.dana, keyId: 'newKey' }]);
 }
@@ -46,7 +23,7 @@ describe('opening mail', () => {
   it('refreshes the list when it is pulled down', async () => {
     const app = await createTestApp();
     const refresh = jest.spyOn(app.session.mail, 'refresh');
-    await receiveMessage(app);
+    await receiveMail(app, [buildMailMessage()]);
     await app.renderScreen('Home', { screen: 'Mail' });
 
     await act(async () => fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh'));
@@ -77,7 +54,7 @@ describe('opening mail', () => {
 
   it('shows the thread that a waxwing link names', async () => {
     const app = await createTestApp();
-    await receiveMessage(app);
+    await receiveMail(app, [buildMailMessage()]);
     await app.renderScreen('Home');
 
     await act(async () => app.device.openLink('waxwing://mail/thread'));
@@ -93,7 +70,7 @@ describe('a message', () => {
     ['Add to contacts', 'amir@khan.example'],
   ])('fills in the editor that %s opens', async (actionName, expectedValue) => {
     const app = await createTestApp();
-    await receiveMessage(app);
+    await receiveMail(app, [buildMailMessage()]);
     await openThread(app);
     await pressButton('More actions');
 
@@ -104,7 +81,7 @@ describe('a message', () => {
 
   it('offers Reply all when its only recipient is a mailing list', async () => {
     const app = await createTestApp();
-    await receiveMessage(app, { to: ['board@lists.example'] });
+    await receiveMail(app, [buildMailMessage({ to: ['board@lists.example'] })]);
 
     await openThread(app);
 
@@ -113,7 +90,9 @@ describe('a message', () => {
 
   it('saves an attachment to Files', async () => {
     const app = await createTestApp();
-    await receiveMessage(app, {}, { attachments: [{ ...(await createAttachment(app)), contentId: null }] });
+    await receiveMail(app, [buildMailMessage()], {
+      attachments: [{ ...(await createAttachment(app)), contentId: null }],
+    });
     await openThread(app);
     await pressButton('Actions for terms.txt');
 
@@ -176,7 +155,7 @@ describe('Compose', () => {
     await app.renderScreen('Compose', { to: [app.members.dana.email] });
     await screen.findByLabelText('Message');
 
-    await changeDanasKey(app);
+    await changeMemberKey(app);
 
     expect(await screen.findByText('Dana Whitfield: Security key changed')).toBeOnTheScreen();
   });
@@ -196,10 +175,10 @@ describe('Compose', () => {
   it('says that another device has sent the open draft', async () => {
     const app = await createTestApp();
     const draft = { fromAddr: '', bodyHtml: '', attachments: [], references: [], quote: null };
-    await receiveMessage(app, { status: 'draft', folder: 'drafts', draft });
+    await receiveMail(app, [buildMailMessage({ status: 'draft', folder: 'drafts', draft })]);
     await app.renderScreen('Compose', { draftId: 'maya_message' });
     await screen.findByLabelText('Subject');
-    await receiveMessage(app, { status: 'sent', folder: 'sent' });
+    await receiveMail(app, [buildMailMessage({ status: 'sent', folder: 'sent' })]);
 
     await pressButton('Send');
 
@@ -210,8 +189,8 @@ describe('Compose', () => {
 describe('a member’s message', () => {
   it('warns when its key is not the accepted one', async () => {
     const app = await createTestApp();
-    await changeDanasKey(app);
-    await receiveMessage(app, { authorId: 'dana', authorKeyId: 'newKey' });
+    await changeMemberKey(app);
+    await receiveMail(app, [buildMailMessage({ authorId: 'dana', authorKeyId: 'newKey' })]);
 
     await openThread(app);
 

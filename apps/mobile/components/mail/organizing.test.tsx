@@ -1,28 +1,18 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { createMailBody } from '@waxwing/core/mail/body';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import type { MailMessage } from '@waxwing/core/mail/schema';
 import { buildMailMessage } from '@waxwing/dev/testing/mailMessage';
+import { openThread, pressButton, pressControl, receiveMail } from '@waxwing/dev/testing/screens/steps';
 import { createTestApp, type TestApp } from '@waxwing/dev/testing/screens/testApp';
-
-const pressControl = async (role: 'button' | 'checkbox', name: string | RegExp): Promise<void> =>
-  userEvent.press(await screen.findByRole(role, { name }));
 
 async function createAppWithMail(fields: Partial<MailMessage> = {}): Promise<TestApp> {
   const app = await createTestApp();
-  const message = buildMailMessage(fields);
-  await app.session.storage.write(`mail/bodies/${message.id}`, createMailBody({ bodyHtml: '<p>Hi</p>' }));
-  await app.receiveRecords(app.session.mail.messages, [message]);
+  await receiveMail(app, [buildMailMessage(fields)]);
   return app;
 }
 
-async function openThread(app: TestApp): Promise<void> {
-  await app.renderScreen('MailThread', { threadId: 'thread' });
-  await screen.findAllByLabelText(/^Message from/);
-}
-
 async function chooseFromMenu(name: string): Promise<void> {
-  await pressControl('button', 'More actions');
-  await pressControl('button', name);
+  await pressButton('More actions');
+  await pressButton(name);
 }
 
 describe('an open thread', () => {
@@ -30,8 +20,8 @@ describe('an open thread', () => {
     const app = await createAppWithMail();
     await openThread(app);
 
-    await pressControl('button', 'Create rule');
-    await pressControl('button', 'Archive it');
+    await pressButton('Create rule');
+    await pressButton('Archive it');
 
     await waitFor(() =>
       expect(app.session.mail.rules.getAll()).toMatchObject([
@@ -45,7 +35,7 @@ describe('an open thread', () => {
     await openThread(app);
 
     await chooseFromMenu('Mark as spam');
-    await pressControl('button', 'Block everyone at khan.example');
+    await pressButton('Block everyone at khan.example');
 
     await waitFor(() => expect(app.session.mail.blocks.getAll()).toMatchObject([{ sender: 'khan.example' }]));
   });
@@ -53,7 +43,7 @@ describe('an open thread', () => {
   it('offers no block of a sender who was forged', async () => {
     await openThread(await createAppWithMail({ authVerdict: 'fail' }));
 
-    await pressControl('button', 'Mark as spam');
+    await pressButton('Mark as spam');
 
     await screen.findByText('Moved to Spam');
     expect(screen.queryByRole('button', { name: /^Block/ })).not.toBeOnTheScreen();
@@ -66,7 +56,7 @@ describe('an open thread', () => {
 
     await chooseFromMenu('Labels…');
     await pressControl('checkbox', 'Board');
-    await pressControl('button', 'Done');
+    await pressButton('Done');
 
     expect(await screen.findByRole('button', { name: 'Labels: Board' })).toBeOnTheScreen();
   });
@@ -97,7 +87,7 @@ describe('the editors', () => {
   it('refuses a rule without a condition', async () => {
     await (await createTestApp()).renderScreen('MailRuleEditor', { prefill: { starred: true } });
 
-    await pressControl('button', 'Save');
+    await pressButton('Save');
 
     expect(await screen.findByText('Enter a sender, a recipient or a subject')).toBeOnTheScreen();
   });
@@ -106,7 +96,7 @@ describe('the editors', () => {
     const prefill = { kind: 'alias' as const, localPart: 'billing', memberIds: ['dana'] };
     await (await createTestApp()).renderScreen('MailAliasEditor', { prefill });
 
-    await pressControl('button', 'Save');
+    await pressButton('Save');
 
     await screen.findByText(/Waxwing cannot be reached/);
     expect(screen.getByDisplayValue('billing')).toBeOnTheScreen();

@@ -1,4 +1,5 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { pressButton } from '@waxwing/dev/testing/screens/steps';
 import { createTestApp } from '@waxwing/dev/testing/screens/testApp';
 
 async function createAppWithNote() {
@@ -28,10 +29,10 @@ describe('Notes', () => {
   it('restores a trashed note with Undo', async () => {
     const app = await createAppWithNote();
     await app.renderScreen('Notes');
-    await userEvent.press(await screen.findByRole('button', { name: 'Options for Site visit' }));
-    await userEvent.press(await screen.findByRole('button', { name: 'Move to Trash' }));
+    await pressButton('Options for Site visit');
+    await pressButton('Move to Trash');
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Undo' }));
+    await pressButton('Undo');
 
     expect(await screen.findByText('Site visit')).toBeOnTheScreen();
   });

@@ -108,14 +108,22 @@ describe('server search', () => {
     expect(screen.queryByText(SERVER_ROW)).toBeNull();
   });
 
-  it('sends the query only after a tap', async () => {
+  it('sends no query before a tap', async () => {
     const searchMail = jest.fn(async () => ({ messageIds: [], nextCursor: null }));
     reportOnline(await openSearch({ operations: { searchMail } }));
-    typeQuery('venue');
-    const row = await screen.findByText(SERVER_ROW);
-    expect(searchMail).not.toHaveBeenCalled();
 
-    await userEvent.press(row);
+    typeQuery('venue');
+    await screen.findByText(SERVER_ROW);
+
+    expect(searchMail).not.toHaveBeenCalled();
+  });
+
+  it('searches after a tap', async () => {
+    const searchMail = jest.fn(async () => ({ messageIds: [], nextCursor: null }));
+    reportOnline(await openSearch({ operations: { searchMail } }));
+
+    typeQuery('venue');
+    await userEvent.press(await screen.findByText(SERVER_ROW));
 
     expect(await screen.findByText('Searched the server')).toBeOnTheScreen();
   });

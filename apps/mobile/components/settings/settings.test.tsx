@@ -1,24 +1,28 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { AppError } from '@waxwing/core/errors';
 import { createAdjustableClock } from '@waxwing/dev/fakes/adjustableClock';
+import { pressButton, pressControl } from '@waxwing/dev/testing/screens/steps';
 import { createTestApp, type TestApp } from '@waxwing/dev/testing/screens/testApp';
 import { createTestCredentials } from '@waxwing/dev/testing/screens/testClient';
 import { AppState, type AppStateStatus } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
-function pressButton(name: string | RegExp): Promise<void> {
-  return userEvent.press(screen.getByRole('button', { name }));
-}
-
 describe('Settings', () => {
-  it('leads to the system settings when notifications are denied', async () => {
+  it('shows a banner when notifications are denied', async () => {
+    const app = await createTestApp();
+    app.device.notifications.permission = 'denied';
+    await app.renderScreen('Settings');
+
+    expect(await screen.findByText('Notifications are off')).toBeOnTheScreen();
+  });
+
+  it('opens the system settings when notifications are denied', async () => {
     const app = await createTestApp();
     app.device.notifications.permission = 'denied';
     await app.renderScreen('Settings');
 
     await pressButton('Open Settings');
 
-    expect(screen.getByText('Notifications are off')).toBeOnTheScreen();
     expect(app.device.systemSettingsOpenCount).toBe(1);
   });
 
@@ -26,7 +30,7 @@ describe('Settings', () => {
     const app = await createTestApp();
     await app.renderScreen('Settings');
 
-    await userEvent.press(screen.getByRole('switch', { name: 'Chat messages' }));
+    await pressControl('switch', 'Chat messages');
 
     expect(await screen.findByRole('switch', { name: 'Chat messages', checked: false })).toBeOnTheScreen();
   });
@@ -53,7 +57,7 @@ describe('Settings', () => {
     const app = await createTestApp({ operations: { getAccountSecurity, cancelKeyReset } });
     await app.renderScreen('Settings');
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Cancel the reset' }));
+    await pressButton('Cancel the reset');
 
     expect(cancelKeyReset).toHaveBeenCalledTimes(1);
   });
@@ -78,7 +82,7 @@ describe('Unsynced changes', () => {
 });
 
 describe('Change passphrase', () => {
-  it('keeps the form when the current passphrase is wrong', async () => {
+  async function submitWrongPassphrase(): Promise<void> {
     const changePassphrase = (): Promise<void> =>
       Promise.reject(new AppError('passphrase-incorrect', 'Refused'));
     const app = await createTestApp({ client: { credentials: createTestCredentials({ changePassphrase }) } });
@@ -88,8 +92,18 @@ describe('Change passphrase', () => {
     }
 
     await pressButton('Change passphrase');
+  }
+
+  it('reports a wrong current passphrase', async () => {
+    await submitWrongPassphrase();
 
     expect(await screen.findByText('Passphrase incorrect')).toBeOnTheScreen();
+  });
+
+  it('keeps the new passphrase after a failure', async () => {
+    await submitWrongPassphrase();
+    await screen.findByText('Passphrase incorrect');
+
     expect(screen.getByLabelText('New passphrase')).toHaveDisplayValue('lantern orchard velvet');
   });
 
@@ -140,22 +154,33 @@ describe('App lock', () => {
     return app;
   }
 
-  it('starts locked, and opens after authentication', async () => {
-    const app = await startLockedApp({ isAccepted: false });
-    expect(screen.getByText('Waxwing is locked')).toBeOnTheScreen();
-    app.device.isLocalAuthenticationAccepted = true;
+  it('starts locked', async () => {
+    await startLockedApp({ isAccepted: false });
 
+    expect(screen.getByText('Waxwing is locked')).toBeOnTheScreen();
+  });
+
+  it('opens after authentication', async () => {
+    const app = await startLockedApp({ isAccepted: false });
+
+    app.device.isLocalAuthenticationAccepted = true;
     await pressButton('Unlock');
 
     await waitFor(() => expect(screen.queryByText('Waxwing is locked')).not.toBeOnTheScreen());
   });
 
-  it('opens a link only after authentication', async () => {
+  it('does not open a link while locked', async () => {
     const app = await startLockedApp({ isAccepted: false });
     await act(async () => app.device.openLink('waxwing://search'));
-    expect(app.getCurrentRoute()?.name).toBe('Mail');
-    app.device.isLocalAuthenticationAccepted = true;
 
+    expect(app.getCurrentRoute()?.name).toBe('Mail');
+  });
+
+  it('opens a pending link after authentication', async () => {
+    const app = await startLockedApp({ isAccepted: false });
+    await act(async () => app.device.openLink('waxwing://search'));
+
+    app.device.isLocalAuthenticationAccepted = true;
     await pressButton('Unlock');
 
     await waitFor(() => expect(app.getCurrentRoute()?.name).toBe('Search'));
@@ -170,13 +195,18 @@ describe('App lock', () => {
     expect(KeyboardController.dismiss).toHaveBeenCalled();
   });
 
-  it('hides the app from the app switcher', async () => {
-    const app = await startLockedApp({ isAccepted: true });
+  it('covers the app while it is inactive', async () => {
+    await startLockedApp({ isAccepted: true });
 
     await changeAppState('inactive');
 
     expect(screen.getByRole('img', { name: 'Waxwing' })).toBeOnTheScreen();
-    expect(app.device.isScreenProtected).toBe(true);
+  });
+
+  it('turns on the system’s screen protection', async () => {
+    const app = await startLockedApp({ isAccepted: true });
+
+    await waitFor(() => expect(app.device.isScreenProtected).toBe(true));
   });
 
   it.each([

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { AppError } from '@waxwing/core/errors';
+import { pressButton } from '@waxwing/dev/testing/screens/steps';
 import { createTestApp, type TestApp } from '@waxwing/dev/testing/screens/testApp';
 import { Button, Text } from '@waxwing/ui';
 import type { ReactElement } from 'react';
@@ -9,10 +10,6 @@ import { useThemePreference } from '../../hooks/useThemePreference';
 import { ListState } from './ListState';
 import { MemberPicker } from './MemberPicker';
 import { useFilePicker } from './useFilePicker';
-
-function pressButton(name: string): Promise<void> {
-  return userEvent.press(screen.getByRole('button', { name }));
-}
 
 describe('MemberPicker', () => {
   async function renderPicker(app: TestApp, allowsMultiple: boolean): Promise<jest.Mock> {
@@ -82,7 +79,7 @@ describe('useFilePicker', () => {
     return <Button label="Attach" onPress={() => showAttachSheet({ onPicked: jest.fn() })} />;
   }
 
-  it('leads to the system settings when photo access is denied', async () => {
+  it('opens the system settings when photo access is denied', async () => {
     const app = await createTestApp();
     app.device.isPickerDenied = true;
     await app.renderComponent(AttachButton);

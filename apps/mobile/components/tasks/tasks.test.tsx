@@ -1,6 +1,7 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createDueDateOnDay } from '@waxwing/core/tasks/dueDate';
 import type { Task } from '@waxwing/core/tasks/schema';
+import { pressButton, pressControl } from '@waxwing/dev/testing/screens/steps';
 import { createTestApp, type TestApp } from '@waxwing/dev/testing/screens/testApp';
 import { buildTask, buildTaskList } from '@waxwing/dev/testing/tasks';
 
@@ -17,17 +18,13 @@ async function createAppWithTask(fields: Partial<Task> = {}): Promise<TestApp> {
   return app;
 }
 
-async function pressControl(role: string, name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
-
 describe('a task list', () => {
   it('restores the earlier status when completing is undone', async () => {
     const app = await createAppWithTask({ status: 'in_progress' });
     await app.renderScreen('TaskList', { listId: 'launch' });
 
     await pressControl('checkbox', 'Send the press kit');
-    await pressControl('button', 'Undo');
+    await pressButton('Undo');
 
     expect(await screen.findByText('In progress')).toBeOnTheScreen();
   });
@@ -54,7 +51,7 @@ describe('a task list', () => {
     const app = await createAppWithTask();
     await app.renderScreen('TaskList', { listId: 'launch' });
 
-    await pressControl('button', 'List options');
+    await pressButton('List options');
 
     expect(await screen.findByText('Leave list')).toBeOnTheScreen();
     expect(screen.queryByText('Delete list')).not.toBeOnTheScreen();
@@ -66,7 +63,7 @@ describe('the task editor', () => {
     const app = await createTestApp();
     await app.renderScreen('TaskEditor');
 
-    await pressControl('button', 'Save');
+    await pressButton('Save');
 
     expect(await screen.findByText('Enter a title')).toBeOnTheScreen();
   });
@@ -75,7 +72,7 @@ describe('the task editor', () => {
     const app = await createAppWithTask();
     await app.renderScreen('TaskEditor', { taskId: 'task-1' });
 
-    await pressControl('button', /Assignee/);
+    await pressButton(/Assignee/);
 
     expect(await screen.findByText('Dana Whitfield')).toBeOnTheScreen();
     expect(screen.queryByText('Priya Raman')).not.toBeOnTheScreen();
@@ -87,7 +84,7 @@ describe('the task editor', () => {
     await app.renderScreen('TaskEditor', { prefill: { title: 'Pay it, the code is 4921', source } });
 
     fireEvent.changeText(screen.getByLabelText('Title'), 'Pay it');
-    await pressControl('button', 'Save');
+    await pressButton('Save');
 
     await waitFor(() =>
       expect(app.session.tasks.records.getAll()).toMatchObject([{ title: 'Pay it', source }]),
@@ -104,7 +101,7 @@ describe('the task editor', () => {
     );
 
     await pressControl('radio', 'Today');
-    await pressControl('button', 'Save');
+    await pressButton('Save');
 
     await waitFor(() => expect(records.get('task-1')?.hasDueTime).toBe(false));
   });

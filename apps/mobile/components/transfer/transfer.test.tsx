@@ -1,6 +1,7 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { AppError, getMessageForCode, type ErrorCode } from '@waxwing/core/errors';
 import { EMPTY_REPORT, type MailImport } from '@waxwing/core/transfer/schema';
+import { pressButton } from '@waxwing/dev/testing/screens/steps';
 import { createTestApp } from '@waxwing/dev/testing/screens/testApp';
 
 async function renderImport(fields: Partial<MailImport>): Promise<void> {
@@ -30,7 +31,7 @@ async function submitAccount(errorCode: ErrorCode): Promise<void> {
   await app.renderScreen('ImapImport');
   fireEvent.changeText(screen.getByLabelText('Email or username'), 'maya@gmail.com');
   fireEvent.changeText(screen.getByLabelText('App password'), 'secret');
-  await userEvent.press(screen.getByRole('button', { name: 'Start import' }));
+  await pressButton('Start import');
 }
 
 describe('Import mail', () => {
@@ -38,7 +39,7 @@ describe('Import mail', () => {
     const app = await createTestApp();
     await app.renderScreen('Settings');
 
-    await userEvent.press(screen.getByRole('button', { name: 'Import mail' }));
+    await pressButton('Import mail');
 
     expect(app.getCurrentRoute()?.name).toBe('ImportMail');
   });
@@ -49,7 +50,7 @@ describe('Import mail', () => {
     expect(await screen.findByText('Importing, 1,200 messages so far')).toBeOnTheScreen();
   });
 
-  it('says that an import which waits for its provider carries on', async () => {
+  it('says that a throttled import resumes', async () => {
     await renderImport({ status: 'running', errorCode: 'imap-throttled' });
 
     expect(await screen.findByText(/The import carries on by itself\.$/)).toBeOnTheScreen();
@@ -91,7 +92,7 @@ describe('Export my data', () => {
     app.session.mail.messages.status.setState({ isComplete: false });
     await app.renderScreen('ExportData');
 
-    await userEvent.press(screen.getByRole('button', { name: 'Export' }));
+    await pressButton('Export');
 
     expect(await screen.findByText(getMessageForCode('offline'))).toBeOnTheScreen();
   });

@@ -92,7 +92,7 @@ describe('a long history', () => {
     expect(getWindowEnd(messages, NOON + 30)).toBe(NOON + 91);
   });
 
-  it('stays open to new messages once it reaches the latest', () => {
+  it('has no upper bound once it includes the latest message', () => {
     expect(getWindowEnd(messages, NOON + 49_990)).toBe(Infinity);
   });
 
