@@ -57,7 +57,7 @@ function setScreenProtection(isEnabled: boolean): Promise<void> {
 
 /** Call it once, while the entry module loads. */
 export function createDeviceServices(): Omit<AppServices, keyof FirebaseServices> {
-  runDetached('Holding the splash screen', SplashScreen.preventAutoHideAsync());
+  runDetached('Preventing the splash screen from hiding', SplashScreen.preventAutoHideAsync());
   // Decrypted copies that the last run opened or shared must not stay on the device.
   runDetached('Emptying the temporary directory', fileSystem.remove(fileSystem.getUri('temporary')));
 

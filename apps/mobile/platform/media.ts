@@ -15,7 +15,7 @@ const THUMBNAIL_QUALITY = 0.7;
  * Moves a picker's plaintext copy to the temporary directory, so that it cannot outlast the process. Only a
  * large file may: its upload encrypts it in the background, also after a restart, and then deletes it.
  */
-async function adoptCopy(
+async function movePickedCopy(
   uri: string,
   name: string | null | undefined,
   mime: string | undefined,
@@ -36,7 +36,7 @@ async function adoptCopy(
 }
 
 /** The system's pickers normally need no permission. Where one is refused, the error's code says so. */
-async function runPicker(pickFiles: () => Promise<LocalFile[] | null>): Promise<PickResult> {
+async function getPickResult(pickFiles: () => Promise<LocalFile[] | null>): Promise<PickResult> {
   try {
     const files = await pickFiles();
     return files ? { status: 'picked', files } : { status: 'cancelled' };
@@ -49,17 +49,19 @@ async function runPicker(pickFiles: () => Promise<LocalFile[] | null>): Promise<
 
 export const pickers: PickerService = {
   pickDocuments: ({ allowsMultiple = false, mimeTypes }) =>
-    runPicker(async () => {
+    getPickResult(async () => {
       const { assets } = await getDocumentAsync({
         multiple: allowsMultiple,
         type: mimeTypes,
         // iOS always hands over a copy, which the module would leave behind after copying it again.
         copyToCacheDirectory: Platform.OS === 'android',
       });
-      return assets && Promise.all(assets.map(({ uri, name, mimeType }) => adoptCopy(uri, name, mimeType)));
+      return (
+        assets && Promise.all(assets.map(({ uri, name, mimeType }) => movePickedCopy(uri, name, mimeType)))
+      );
     }),
   pickPhotos: ({ allowsMultiple = false }) =>
-    runPicker(async () => {
+    getPickResult(async () => {
       const { assets } = await launchImageLibraryAsync({
         mediaTypes: ['images'],
         allowsMultipleSelection: allowsMultiple,
@@ -67,7 +69,8 @@ export const pickers: PickerService = {
         preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
       });
       return (
-        assets && Promise.all(assets.map(({ uri, fileName, mimeType }) => adoptCopy(uri, fileName, mimeType)))
+        assets &&
+        Promise.all(assets.map(({ uri, fileName, mimeType }) => movePickedCopy(uri, fileName, mimeType)))
       );
     }),
 };

@@ -49,7 +49,7 @@ function ThemedStatusBar(): ReactElement {
 
 export function App({ services, client }: { services: AppServices; client: Client }): ReactNode {
   const [areFontsLoaded, fontError] = useFonts(fonts);
-  // After a failure the system font takes over, which beats an app that never opens.
+  // After a failure the system font is the fallback, so the app still starts.
   if (!areFontsLoaded && fontError === null) return null;
   return (
     <AppProviders services={services} client={client}>

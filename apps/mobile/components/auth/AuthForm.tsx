@@ -23,7 +23,7 @@ interface AuthFormProps {
   children: ReactNode;
 }
 
-/** The frame of each step before Home, and of the account's forms in Settings. */
+/** The layout of each step before Home, and of the account's forms in Settings. */
 export function AuthForm({
   icon,
   title,

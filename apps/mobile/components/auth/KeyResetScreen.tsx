@@ -26,7 +26,7 @@ export function useKeyResetQuery(): StepProps['query'] {
   return useQuery({ queryKey: ['keyReset'], queryFn: () => client.getKeyReset(), gcTime: 0 });
 }
 
-function ResetLosses(): ReactElement {
+function DataLossBanner(): ReactElement {
   return (
     <Banner tone="warning" title="What becomes unreadable">
       <BulletList
@@ -75,7 +75,7 @@ function RequestStep({ query, onBack }: StepProps): ReactElement {
       submitError={request.error ? getErrorMessage(request.error) : undefined}
       onBack={onBack}
     >
-      <ResetLosses />
+      <DataLossBanner />
     </AuthForm>
   );
 }
@@ -126,7 +126,7 @@ function CompletionStep({ onBack }: Pick<StepProps, 'onBack'>): ReactElement {
       <FormProvider {...form}>
         <NewPassphraseFields onSubmit={submission.submit} />
       </FormProvider>
-      <ResetLosses />
+      <DataLossBanner />
     </AuthForm>
   );
 }

@@ -7,51 +7,51 @@ import { logUnexpectedError } from '../shared/logUnexpectedError';
 
 export type LoadFile = (options: ProgressOptions) => Promise<TemporaryFile>;
 
-type Outcome =
+type DecryptionState =
   | { status: 'loading'; progress: number }
   | { status: 'ready'; file: TemporaryFile }
   | { status: 'error'; errorCode: ErrorCode };
 
-export type DecryptedFile = Outcome & { retry: () => void };
+export type DecryptedFile = DecryptionState & { retry: () => void };
 
-const INITIAL_OUTCOME: Outcome = { status: 'loading', progress: 0 };
+const INITIAL_STATE: DecryptionState = { status: 'loading', progress: 0 };
 
 /** The plaintext exists while the component is mounted. Unmounting, or another `loadFile`, cancels and deletes it. */
 export function useDecryptedFile(loadFile: LoadFile | null): DecryptedFile {
   const { connection, runInBackground, services } = useSession();
   const [attemptIndex, setAttemptIndex] = useState(0);
-  const [outcome, setOutcome] = useState<Outcome>(INITIAL_OUTCOME);
+  const [state, setState] = useState<DecryptionState>(INITIAL_STATE);
 
   useEffect(() => {
     if (loadFile === null) return undefined;
     const controller = new AbortController();
-    const reportOutcome = (next: Outcome): void => {
-      if (!controller.signal.aborted) setOutcome(next);
+    const setStateUnlessAborted = (next: DecryptionState): void => {
+      if (!controller.signal.aborted) setState(next);
     };
     const loading = loadFile({
       signal: controller.signal,
-      onProgress: (progress) => reportOutcome({ status: 'loading', progress }),
+      onProgress: (progress) => setStateUnlessAborted({ status: 'loading', progress }),
     }).then(
       (file) => {
-        reportOutcome({ status: 'ready', file });
+        setStateUnlessAborted({ status: 'ready', file });
         return file;
       },
       (error: unknown) => {
         const errorCode = getErrorCode(error);
         logUnexpectedError(services.logger, 'Opening a file failed', error);
-        reportOutcome({ status: 'error', errorCode });
+        setStateUnlessAborted({ status: 'error', errorCode });
         return null;
       },
     );
     return () => {
       controller.abort();
-      setOutcome(INITIAL_OUTCOME);
+      setState(INITIAL_STATE);
       runInBackground('Deleting a temporary file', async () => (await loading)?.remove());
     };
   }, [loadFile, attemptIndex, runInBackground, services]);
 
   // A photo in a conversation has no Retry button.
-  const needsConnection = outcome.status === 'error' && outcome.errorCode === 'offline';
+  const needsConnection = state.status === 'error' && state.errorCode === 'offline';
   useEffect(() => {
     if (!needsConnection) return undefined;
     return connection.store.subscribe(({ status }) => {
@@ -59,5 +59,5 @@ export function useDecryptedFile(loadFile: LoadFile | null): DecryptedFile {
     });
   }, [needsConnection, connection]);
 
-  return { ...outcome, retry: () => setAttemptIndex((index) => index + 1) };
+  return { ...state, retry: () => setAttemptIndex((index) => index + 1) };
 }

@@ -58,7 +58,7 @@ export function AttendeeField({ editor }: { editor: EventEditor }): ReactElement
   );
 }
 
-/** Goes in the screen's footer, which stays above the keyboard. */
+/** Render it in the screen's footer, which stays above the keyboard. */
 export function AttendeeSuggestions({
   input: { suggestions, addPerson },
 }: {

@@ -23,7 +23,7 @@ export interface DaySelection {
 export const SLOT_MINUTES = 30;
 const DEFAULT_START_MINUTE = 9 * 60;
 
-/** Numbers the pages of a view, so that neighbours differ by 1. */
+/** Numbers the pages of a view, so that adjacent pages differ by 1. */
 export function getPageIndex(view: CalendarView, day: number, firstWeekday: number): number {
   if (view === 'month') return getMonthIndex(day);
   return view === 'day'

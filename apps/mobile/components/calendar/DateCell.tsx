@@ -7,7 +7,7 @@ import { getDayLabel, isInactive, type CalendarItem } from './calendarItem.model
 import { formatCalendarDay } from './eventText.model';
 import { getItemColors } from './itemColors';
 
-/** What seven touch targets leave on each side of a 320 point screen. */
+/** The margin that remains beside seven touch targets on a 320 point screen. */
 export const WEEK_MARGIN = 6;
 /** Seven columns have to fit a 320 point screen. */
 const MAX_DATE_SCALE = 1.4;

@@ -27,9 +27,9 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { LinkedText } from '../shared/LinkedText';
 import { SourceRow } from '../shared/SourceRow';
 import { AttendeeList } from './AttendeeList';
-import { Conflicts, EventFacts } from './EventFacts';
+import { Conflicts, EventDetailRows } from './EventDetailRows';
 import { getEventTitle } from './eventText.model';
-import { MissingEvent } from './MissingEvent';
+import { MissingEventScreen } from './MissingEventScreen';
 import { ReminderSection } from './ReminderSection';
 import { ResponseButtons } from './ResponseButtons';
 import { useDeleteEvent } from './useDeleteEvent';
@@ -87,7 +87,7 @@ function EventDetail({ occurrence }: { occurrence: Occurrence }): ReactElement {
       {event.isCancelled && (
         <Banner tone="danger" icon={CalendarX} message="The organizer cancelled this event." />
       )}
-      <EventFacts occurrence={occurrence} />
+      <EventDetailRows occurrence={occurrence} />
       {response !== null && response !== 'declined' && <Conflicts occurrence={occurrence} />}
       {!event.isCancelled && (
         <ReminderSection
@@ -98,9 +98,7 @@ function EventDetail({ occurrence }: { occurrence: Occurrence }): ReactElement {
       )}
       {description !== '' && (
         <Section title="Description">
-          <Text selectable>
-            <LinkedText text={description} />
-          </Text>
+          <LinkedText text={description} selectable />
         </Section>
       )}
       <AttendeeList event={event} />
@@ -111,7 +109,7 @@ function EventDetail({ occurrence }: { occurrence: Occurrence }): ReactElement {
 
 export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>): ReactElement {
   const occurrence = useOccurrence(route.params.eventId, route.params.originalStartAt);
-  return occurrence ? <EventDetail occurrence={occurrence} /> : <MissingEvent />;
+  return occurrence ? <EventDetail occurrence={occurrence} /> : <MissingEventScreen />;
 }
 
 const styles = StyleSheet.create({

@@ -48,7 +48,7 @@ export function moveStart(form: EventForm, startAt: number): Partial<EventForm> 
   };
 }
 
-/** Keeps the dates. Turning all-day off brings back the times of day of `timedTimes`, or 9:00 to 10:00. */
+/** Keeps the dates. Turning all-day off restores the times of day of `timedTimes`, or 9:00 to 10:00. */
 export function switchAllDay(form: EventForm, allDay: boolean, timedTimes: EventTimes | null): EventTimes {
   const { timeZone } = form;
   const { firstDay, lastDay } = getCoveredDays(form, timeZone);

@@ -12,7 +12,7 @@ import { FormTextField } from '../shared/FormTextField';
 import { SourceRow } from '../shared/SourceRow';
 import { AttendeeField, AttendeeSuggestions } from './AttendeeField';
 import { describeRepeat } from './eventText.model';
-import { MissingEvent } from './MissingEvent';
+import { MissingEventScreen } from './MissingEventScreen';
 import { ReminderSection } from './ReminderSection';
 import { RepeatFields, TimeFields } from './ScheduleFields';
 import { useEventEditor, type EditorParams } from './useEventEditor';
@@ -94,8 +94,8 @@ export function EventEditorScreen({ route: { params = {} } }: ScreenProps<'Event
   const occurrence = useOccurrence(params.eventId, params.originalStartAt);
   const canOpen =
     params.eventId === undefined || (occurrence !== undefined && isEditableBy(occurrence.event, memberId));
-  // Once open, the form stays, so that a deletion on another device does not take the typed text with it.
+  // Once open, the form stays, so that a deletion on another device does not discard the typed text.
   const [isOpen, setIsOpen] = useState(canOpen);
   if (canOpen && !isOpen) setIsOpen(true);
-  return isOpen ? <EventEditorForm occurrence={occurrence} params={params} /> : <MissingEvent />;
+  return isOpen ? <EventEditorForm occurrence={occurrence} params={params} /> : <MissingEventScreen />;
 }

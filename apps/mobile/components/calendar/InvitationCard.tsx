@@ -12,7 +12,7 @@ import { useGroup } from '../../hooks/useRecords';
 import { usePendingAction } from '../../hooks/useRunAction';
 import { useSession } from '../../hooks/useSession';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { Conflicts, EventFacts, Fact } from './EventFacts';
+import { Conflicts, EventDetailRows, DetailRow } from './EventDetailRows';
 import { getEventTitle, getPersonName } from './eventText.model';
 import { getInvitationState, getMailedOccurrence } from './InvitationCard.model';
 import { ResponseButtons } from './ResponseButtons';
@@ -55,17 +55,17 @@ function ReadableInvitation({ mail, message }: { mail: Mail; message: CalendarMe
       <Text role="heading" variant="header">
         {getEventTitle(occurrence ?? message.main)}
       </Text>
-      {occurrence && <EventFacts occurrence={occurrence} />}
+      {occurrence && <EventDetailRows occurrence={occurrence} />}
       {event?.organizer && message.method !== 'REPLY' && (
-        <Fact icon={User} detail={event.organizer.name && event.organizer.email}>
+        <DetailRow icon={User} detail={event.organizer.name && event.organizer.email}>
           {getPersonName(event.organizer)}
-        </Fact>
+        </DetailRow>
       )}
       {occurrence && isAnswerable && <Conflicts occurrence={occurrence} />}
       {warning !== null && (
-        <Fact icon={Info} color="warning">
+        <DetailRow icon={Info} color="warning">
           {warning}
-        </Fact>
+        </DetailRow>
       )}
       {event && isAnswerable && (
         <ResponseButtons

@@ -11,7 +11,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { ListState } from '../shared/ListState';
 import { useOrganizer } from './AttendeeList';
-import { Conflicts, EventFacts } from './EventFacts';
+import { Conflicts, EventDetailRows } from './EventDetailRows';
 import { getEventTitle, getPersonName } from './eventText.model';
 import { ResponseButtons } from './ResponseButtons';
 import { useToday } from './useToday';
@@ -49,7 +49,7 @@ const InvitationRow = memo(function InvitationRow({
             </Text>
           )}
         </Touchable>
-        <EventFacts occurrence={occurrence} />
+        <EventDetailRows occurrence={occurrence} />
         <Conflicts occurrence={occurrence} />
         <ResponseButtons response="pending" onRespond={sendResponse} />
       </Card>

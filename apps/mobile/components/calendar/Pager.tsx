@@ -12,7 +12,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 const ANIMATION = { duration: 220, easing: Easing.out(Easing.cubic) };
 const ACTIVATION_DISTANCE = 14;
-/** A swipe turns the page if, with this much of its momentum, it passes `PAGE_THRESHOLD` of the width. */
+/** A swipe changes the page if, with this much of its momentum, it exceeds `PAGE_THRESHOLD` of the width. */
 const MOMENTUM_SECONDS = 0.15;
 const PAGE_THRESHOLD = 0.3;
 
@@ -27,7 +27,7 @@ export interface PagerState {
 export function usePagerState(pageIndex: number, onPageChange: (pageIndex: number) => void): PagerState {
   const position = useSharedValue(pageIndex);
   useEffect(() => {
-    // Only neighbours are mounted, so a jump slides in from the adjacent page.
+    // Only adjacent pages are mounted, so a jump slides in from the adjacent page.
     position.set(Math.min(Math.max(position.get(), pageIndex - 1), pageIndex + 1));
     position.set(withTiming(pageIndex, ANIMATION));
   }, [pageIndex, position]);
@@ -47,7 +47,7 @@ function Page({ index, isCurrent, position, children }: PageProps): ReactElement
     [index, position],
   );
   return (
-    <Animated.View aria-hidden={!isCurrent} style={[!isCurrent && styles.neighbour, offsetStyle]}>
+    <Animated.View aria-hidden={!isCurrent} style={[!isCurrent && styles.adjacentPage, offsetStyle]}>
       {children}
     </Animated.View>
   );
@@ -63,7 +63,7 @@ interface PagerProps {
 /** Endless horizontal paging. It has the height of the current page. */
 export function Pager({ state, renderPage, style, testID }: PagerProps): ReactElement {
   const { pageIndex, position, onPageChange } = state;
-  // A neighbour mounts in a deferred render, which React splits into short tasks.
+  // An adjacent page mounts in a deferred render, which React splits into short tasks.
   const deferredPageIndex = useDeferredValue(pageIndex, Infinity);
   const mountedIndexes = [pageIndex - 1, pageIndex, pageIndex + 1].filter(
     (index) => index === pageIndex || Math.abs(index - deferredPageIndex) <= 1,
@@ -100,5 +100,5 @@ export function Pager({ state, renderPage, style, testID }: PagerProps): ReactEl
 
 const styles = StyleSheet.create({
   viewport: { overflow: 'hidden' },
-  neighbour: { position: 'absolute', top: 0, left: 0, width: '100%', pointerEvents: 'none' },
+  adjacentPage: { position: 'absolute', top: 0, left: 0, width: '100%', pointerEvents: 'none' },
 });

@@ -71,7 +71,7 @@ export function createEventItem(
   };
 }
 
-/** Leaves out a task that is someone else's to do. */
+/** Omits a task that is assigned to another member. */
 export function createTaskItems(tasks: readonly Task[], memberId: string): CalendarItem[] {
   return tasks.flatMap(({ id, title, dueAt, hasDueTime, assigneeId }): CalendarItem[] => {
     if (dueAt === null || (assigneeId ?? memberId) !== memberId) return [];

@@ -30,20 +30,20 @@ export function useDeleteEvent(occurrence: Occurrence): () => void {
   }
 
   async function deleteSingleEvent(): Promise<void> {
-    const question = {
-      title: `Delete "${title}"?`,
+    const confirmation = {
+      title: `Delete “${title}”?`,
       message: CANCELLATION_NOTE,
       confirmLabel: 'Delete',
       isDestructive: true,
     };
-    if (!hasAttendees || (await dialogs.confirm(question))) await deleteEvent('all');
+    if (!hasAttendees || (await dialogs.confirm(confirmation))) await deleteEvent('all');
   }
 
   async function removeInvitation(): Promise<void> {
     const isAccepted = !event.isCancelled && getMemberResponse(event, identity.memberId) === 'accepted';
     const notifiesOrganizer = event.organizer === null || isAccepted;
     const isConfirmed = await dialogs.confirm({
-      title: `Remove "${title}"?`,
+      title: `Remove “${title}”?`,
       message: notifiesOrganizer
         ? 'It leaves your calendar, and the organizer sees that you declined.'
         : 'It leaves your calendar.',
@@ -60,7 +60,7 @@ export function useDeleteEvent(occurrence: Occurrence): () => void {
     if (!isEditableBy(event, identity.memberId)) return runAction(removeInvitation);
     if (!isSeries(event)) return runAction(deleteSingleEvent);
     promptForScope({
-      title: `Delete "${title}"?`,
+      title: `Delete “${title}”?`,
       message: hasAttendees ? CANCELLATION_NOTE : 'This event repeats.',
       scopes: getDeleteScopes(occurrence),
       isDestructive: true,

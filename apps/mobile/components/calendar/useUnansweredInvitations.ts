@@ -7,7 +7,7 @@ import { useNow } from '../../hooks/useNow';
 import { useGroup } from '../../hooks/useRecords';
 import { useSession } from '../../hooks/useSession';
 
-/** Leaves out invitations to events that are over. */
+/** Omits invitations to events that have ended. */
 export function useUnansweredInvitations(): CalendarEvent[] {
   const events = useGroup(useSession().calendar.unansweredIndex, UNANSWERED_KEY);
   const now = useNow();

@@ -2,7 +2,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { getDayOnPage, getPageIndex, type DaySelection } from './CalendarTab.model';
 import { usePagerState, type PagerState } from './Pager';
 
-/** Turning the page selects the same weekday of the new week. */
+/** A page change selects the same weekday of the new week. */
 export function useWeekPager({ selectedDay, onSelectDay }: DaySelection): PagerState {
   const { firstWeekday } = useFormatters().locale;
   return usePagerState(getPageIndex('week', selectedDay, firstWeekday), (pageIndex) =>

@@ -15,7 +15,7 @@ export function joinNames(names: readonly string[]): string {
   return names.length < 2 ? names.join('') : `${names.slice(0, -1).join(', ')} and ${names.at(-1)}`;
 }
 
-/** One line that stands for a message, in the list and in a quote. */
+/** The one-line summary of a message, for the list and for a quote. */
 export function getMessagePreview(
   content: (Pick<MessageContent, 'text' | 'attachments'> & { isDeleted?: boolean }) | null,
 ): string {

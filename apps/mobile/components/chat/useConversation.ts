@@ -5,7 +5,7 @@ import { useRecord } from '../../hooks/useRecords';
 import { useSession } from '../../hooks/useSession';
 import { useConversationTitle } from './useMemberNames';
 
-export interface ConversationView {
+export interface ConversationState {
   id: string;
   /** Null for a group. */
   peerId: string | null;
@@ -20,7 +20,7 @@ export interface ConversationView {
   readOnlyReason: string | undefined;
 }
 
-export function useConversation(id: string): ConversationView {
+export function useConversation(id: string): ConversationState {
   const { chat, identity } = useSession();
   const peerId = getPeerId(id, identity.memberId);
   const peer = useMember(peerId);

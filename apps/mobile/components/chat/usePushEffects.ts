@@ -1,7 +1,7 @@
 import { useAppStateListener } from '../../hooks/useAppStateListener';
 import { useSession } from '../../hooks/useSession';
 
-/** Notices a permission that was changed in the system settings. */
+/** Detects a permission that was changed in the system settings. */
 export function usePushEffects(): void {
   const { chat, runInBackground } = useSession();
 

@@ -58,7 +58,7 @@ export function ContactDetailScreen({ navigation, route }: ScreenProps<'ContactD
   const dialogs = useDialogs();
   const toast = useToast();
   const runAction = useRunAction();
-  // Stays on screen while the screen slides out.
+  // Keeps the deleted contact rendered during the exit transition.
   const [deletedContact, setDeletedContact] = useState<Contact>();
   const contact = useRecord(records, route.params.contactId) ?? deletedContact;
   const member = useMember(route.params.contactId);

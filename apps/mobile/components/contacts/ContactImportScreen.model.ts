@@ -36,7 +36,7 @@ export function summarizeSkipped({
 }
 
 /** What the import leaves out of, or changes in, the contacts that it adds. */
-export function getImportRemarks({ contacts, format, ignoredColumns }: ImportPreview): string[] {
+export function getImportWarnings({ contacts, format, ignoredColumns }: ImportPreview): string[] {
   const adjustedNames = contacts
     .filter(({ hasInvalidValues }) => hasInvalidValues)
     .map(({ fields }) => getContactName(fields));

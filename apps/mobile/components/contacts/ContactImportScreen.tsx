@@ -20,7 +20,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { FooterButton } from '../shared/FooterButton';
 import { Headline } from '../shared/Headline';
 import { formatCount } from '../shared/text';
-import { getImportRemarks, summarizeSkipped } from './ContactImportScreen.model';
+import { getImportWarnings, summarizeSkipped } from './ContactImportScreen.model';
 import { useContactFiles } from './useContactFiles';
 import { useContactImport } from './useContactImport';
 
@@ -31,7 +31,7 @@ function NewContacts({ preview }: { preview: ImportPreview }): ReactElement | nu
   if (contacts.length === 0) return null;
   const title = contacts.length > PREVIEWED_CONTACT_COUNT ? `The first ${PREVIEWED_CONTACT_COUNT}` : 'New';
   return (
-    <Section title={title} footer={getImportRemarks(preview).join(' ')}>
+    <Section title={title} footer={getImportWarnings(preview).join(' ')}>
       <Card>
         {contacts.slice(0, PREVIEWED_CONTACT_COUNT).map(({ id, fields }) => {
           const name = getContactName(fields);

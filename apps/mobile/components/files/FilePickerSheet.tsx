@@ -28,7 +28,7 @@ interface FilePickerSheetProps {
   folderAction?: { label: string; onPick: (folderId: string | null) => void };
 }
 
-function PickerRow({
+function FileOptionRow({
   file,
   disabledReason,
   onPress,
@@ -85,7 +85,7 @@ function PickerContent({ getDisabledReason, onPickFile, folderAction }: FilePick
           keyExtractor={({ id }) => id}
           maintainVisibleContentPosition={{ disabled: true }}
           renderItem={({ item }) => (
-            <PickerRow
+            <FileOptionRow
               file={item}
               disabledReason={getDisabledReason(item)}
               onPress={() => (item.kind === 'folder' ? setFolderId(item.id) : onPickFile?.(item))}

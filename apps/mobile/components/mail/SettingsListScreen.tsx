@@ -18,7 +18,7 @@ import { ListState } from '../shared/ListState';
 
 interface SettingsListScreenProps<Item> {
   title: string;
-  /** Heads the list, and is the message while it is empty. */
+  /** The list's header, and the message of its empty state. */
   explanation: string;
   empty: { icon: IconComponent; title: string };
   addAction: { label: string; onPress: () => void };
@@ -27,7 +27,7 @@ interface SettingsListScreenProps<Item> {
   renderRow: (item: Item) => ReactElement;
 }
 
-/** The frame of the lists of labels, rules and blocked senders. */
+/** The layout of the lists of labels, rules and blocked senders. */
 export function SettingsListScreen<Item extends { id: string }>({
   title,
   explanation,

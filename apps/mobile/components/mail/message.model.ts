@@ -21,7 +21,7 @@ export function getRecipientNames(
   return [...to, ...cc, ...bcc].map(getName).join(', ');
 }
 
-/** The time of a message that was scheduled, as opposed to one that waits out the undo period. */
+/** The send time of a scheduled message, or null for one that is delayed only by the undo period. */
 export function getScheduledTime({
   status,
   sendAt,

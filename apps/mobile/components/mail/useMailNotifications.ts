@@ -6,7 +6,7 @@ export function useMailNotifications(): void {
   const { chat, runInBackground } = useSession();
   const hasUnreadMail = useMailBadgeCount() > 0;
 
-  // The system asks only once, so the question waits until there is mail to be told about.
+  // The system shows its prompt only once, so the request is deferred until there is unread mail.
   useEffect(() => {
     if (hasUnreadMail)
       runInBackground('Requesting the notification permission', () => chat.push.requestPermission());

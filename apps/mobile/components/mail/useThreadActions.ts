@@ -23,7 +23,7 @@ interface ThreadState {
 
 export interface ThreadActions {
   /** Archive, or back to the inbox. Drafts have none. */
-  filing: ThreadAction | undefined;
+  primaryMove: ThreadAction | undefined;
   /** Moves to Trash, or deletes permanently where that move does not apply. */
   deletion: ThreadAction;
   markAsSpam(): void;
@@ -91,7 +91,7 @@ export function useThreadActions(): GetThreadActions {
         onPress: () => moveTo(target),
       });
       const notSpam = { ...getMoveAction('inbox', 'Not spam'), icon: ShieldCheck };
-      const filings: Record<MailScope, ThreadAction | undefined> = {
+      const primaryMoves: Record<MailScope, ThreadAction | undefined> = {
         inbox: getMoveAction('archive'),
         snoozed: getMoveAction('inbox', 'Unsnooze'),
         labelled: getMoveAction('archive'),
@@ -135,7 +135,7 @@ export function useThreadActions(): GetThreadActions {
       }
 
       return {
-        filing: filings[folder],
+        primaryMove: primaryMoves[folder],
         deletion: isDeletionPermanent(folder)
           ? { label: 'Delete forever', icon: FOLDERS.trash.icon, onPress: deletePermanently }
           : getMoveAction('trash', 'Delete'),

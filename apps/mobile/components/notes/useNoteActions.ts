@@ -38,9 +38,9 @@ export function useNoteActions(): NoteActions {
       const name = first && !second ? `“${getNoteTitle(first)}”` : `${deletedNotes.length} notes`;
       runAction(async () => {
         const isConfirmed = await dialogs.confirm({
-          title: `Delete ${name} for good?`,
+          title: `Delete ${name} forever?`,
           message: 'This cannot be undone.',
-          confirmLabel: 'Delete for good',
+          confirmLabel: 'Delete forever',
           isDestructive: true,
         });
         if (isConfirmed) await notes.deletePermanently(deletedNotes);
@@ -61,7 +61,7 @@ export function useNoteActions(): NoteActions {
           : [
               { label: 'Restore', icon: RotateCcw, onPress: () => restore(note) },
               {
-                label: 'Delete for good',
+                label: 'Delete forever',
                 icon: Trash,
                 isDestructive: true,
                 onPress: () => deletePermanently([note]),

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSession } from '../../hooks/useSession';
 
-/** A smaller backlog is gone before its progress could be read. */
+/** A smaller backlog is indexed before its progress could be read. */
 const MIN_SHOWN_PENDING_COUNT = 200;
 
 export function IndexProgress(): ReactElement | null {

@@ -31,13 +31,13 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactElemen
   const year = new Date(connection.getServerTime()).getFullYear();
   const hint = getOperatorHint(query, year);
 
-  function startWith(operator: string): void {
+  function insertOperator(operator: string): void {
     search.setText(operator);
     fieldRef.current?.focus();
   }
 
   function renderContent(): ReactElement {
-    if (search.isEmpty) return <SearchTips year={year} onChoose={startWith} />;
+    if (search.isEmpty) return <SearchTips year={year} onChoose={insertOperator} />;
     if (search.hasFailed) {
       const message = 'This device’s search index could not be read. Your mail and files are not affected.';
       return <ErrorState title="Search failed" message={message} onRetry={search.retry} />;

@@ -150,12 +150,16 @@ function TaskRow({ record, phrases }: RecordRowProps<Task>): ReactElement {
   const { formatDate, locale } = useFormatters();
   const { dueAt, hasDueTime, status } = record;
   const isOverdue = status !== 'done' && isPastDue(record, connection.getServerTime(), locale.timeZone);
-  const facts = [tasks.getList(record.listId)?.name, status === 'done' && 'done', isOverdue && 'overdue'];
+  const descriptionParts = [
+    tasks.getList(record.listId)?.name,
+    status === 'done' && 'done',
+    isOverdue && 'overdue',
+  ];
   return (
     <HitRow
       phrases={phrases}
       title={record.title}
-      description={facts.filter(Boolean).join(', ')}
+      description={descriptionParts.filter(Boolean).join(', ')}
       meta={dueAt === null ? undefined : formatDate(getDueInstant(dueAt, hasDueTime, locale.timeZone))}
       leading={<IconTile icon={ListChecks} />}
       onPress={() => navigation.navigate('TaskEditor', { taskId: record.id })}

@@ -10,7 +10,7 @@ const HITS_PER_GROUP = 3;
 const PAGE_SIZE = 50;
 
 export interface SearchResults {
-  /** The query and the filter that `groups` answer. They are behind the field while a search runs. */
+  /** The query and the filter that `groups` answer. They are stale while a search runs. */
   phrases: Phrase[];
   filter: SearchFilter;
   listKey: string;

@@ -33,7 +33,7 @@ function ChangeRow({ mutation }: { mutation: Mutation }): ReactElement {
   const failure = useStore(replayer.store, ({ failures }) => failures[mutation.id]);
   const { text, isRefused } = getChangeStatus(failure, useIsOffline());
 
-  async function discard(): Promise<void> {
+  async function discardChange(): Promise<void> {
     const isConfirmed = await dialogs.confirm({
       title: 'Discard this change?',
       message: `Your change to “${mutation.description}” will be lost.`,
@@ -65,7 +65,7 @@ function ChangeRow({ mutation }: { mutation: Mutation }): ReactElement {
             size="small"
             label="Discard"
             isDestructive
-            onPress={() => runAction(discard)}
+            onPress={() => runAction(discardChange)}
           />
         </Row>
       )}

@@ -10,7 +10,7 @@ interface AccountAction {
   successMessage: string;
 }
 
-/** Asks if need be, runs a server operation, reports the outcome and reloads what it may have changed. */
+/** Asks for `confirmation` if given, runs a server operation, shows the result and invalidates the account queries. */
 export function useAccountAction(): {
   runAccountAction: (action: AccountAction) => void;
   isPending: boolean;

@@ -8,7 +8,7 @@ interface HeadlineProps {
   detail: string;
 }
 
-/** Heads one step of an import or an export. */
+/** The heading of one step of an import or an export. */
 export function Headline({ icon, tone, title, detail }: HeadlineProps): ReactElement {
   return (
     <Stack align="center" gap="xs" paddingY="sm">

@@ -1,22 +1,22 @@
 import { Text, type ColorName } from '@waxwing/ui';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, type ComponentProps, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useRunAction } from '../../hooks/useRunAction';
 import { useServices } from '../../hooks/useServices';
 import { splitLinks } from './links.model';
 
-interface LinkedTextProps {
+interface LinkedTextProps extends Omit<ComponentProps<typeof Text>, 'children'> {
   text: string;
   linkColor?: ColorName;
 }
 
-/** Plain text whose web and mail addresses are links. Render it inside a `Text`. */
-export function LinkedText({ text, linkColor = 'accent' }: LinkedTextProps): ReactElement {
+/** Plain text whose web and mail addresses are links. */
+export function LinkedText({ text, linkColor = 'accent', ...textProps }: LinkedTextProps): ReactElement {
   const { links } = useServices();
   const runAction = useRunAction();
   const parts = useMemo(() => splitLinks(text), [text]);
   return (
-    <>
+    <Text {...textProps}>
       {parts.map(({ text: partText, url }, index) =>
         url === undefined ? (
           partText
@@ -32,7 +32,7 @@ export function LinkedText({ text, linkColor = 'accent' }: LinkedTextProps): Rea
           </Text>
         ),
       )}
-    </>
+    </Text>
   );
 }
 

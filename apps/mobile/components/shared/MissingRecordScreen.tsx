@@ -11,7 +11,7 @@ interface MissingRecordScreenProps {
   message: string;
 }
 
-/** Stands in for the screen of a record that is still loading, failed to load, or is gone. */
+/** The fallback screen for a record that is loading, failed to load, or was deleted. */
 export function MissingRecordScreen({ collection, ...emptyState }: MissingRecordScreenProps): ReactElement {
   const navigation = useAppNavigation();
   return (

@@ -6,7 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { useRunAction } from '../../hooks/useRunAction';
 import { useUnsavedChangesGuard } from '../shared/useUnsavedChangesGuard';
 
-const FILL = { flex: 1 };
+const FIELD_STYLE = { flex: 1 };
 
 /** Keeps the keyboard open, so that several tasks can be entered in a row. */
 export function QuickAddField({ onAdd }: { onAdd: (title: string) => Promise<void> }): ReactElement {
@@ -37,7 +37,7 @@ export function QuickAddField({ onAdd }: { onAdd: (title: string) => Promise<voi
         maxLength={taskLimits.titleLength}
         returnKeyType="done"
         submitBehavior={hasTitle ? 'submit' : 'blurAndSubmit'}
-        containerStyle={FILL}
+        containerStyle={FIELD_STYLE}
       />
       {hasTitle && <IconButton icon={ArrowUp} label="Add" variant="primary" onPress={submitTitle} />}
     </BottomBar>

@@ -34,7 +34,7 @@ interface ListRowProps extends Omit<TouchableProps, 'feedback'> {
   subtitle?: ReactNode;
   /** Short text at the end of the title line, such as a time. */
   meta?: string;
-  /** An avatar or icon tile. Large text hides it to leave the width to the words. */
+  /** An avatar or icon tile. It is hidden at large text sizes, so that the text has the full width. */
   leading?: ReactNode;
   /** Content that is not a control, such as a tag or a count. */
   trailing?: ReactNode;

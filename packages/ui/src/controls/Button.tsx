@@ -56,8 +56,8 @@ export function Button({
     plain: undefined,
   };
   const isSolid = variant === 'primary' || variant === 'danger';
-  const quietColor: ColorName = isDestructive ? 'danger' : 'textPrimary';
-  const color = isSolid ? 'textInverse' : quietColor;
+  const labelColor: ColorName = isDestructive ? 'danger' : 'textPrimary';
+  const color = isSolid ? 'textInverse' : labelColor;
   return (
     <Touchable
       aria-label={label}

@@ -86,7 +86,7 @@ export interface SingleChoiceProps<Value> {
   onChange: (value: Value) => void;
 }
 
-/** Scrolls horizontally, brings its own gutter, and keeps the selected chip in view. */
+/** Scrolls horizontally, has its own gutter, and keeps the selected chip in view. */
 export function FilterChips<Value>({ options, value, onChange }: SingleChoiceProps<Value>): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
   const [layouts, setLayouts] = useState<Record<string, LayoutRectangle>>({});

@@ -40,7 +40,7 @@ export function Banner({
   const { fill } = useColorPair(tone);
   const isLargeText = useIsLargeText();
   const color = getToneColorName(tone, title ? 'textPrimary' : 'textSecondary');
-  // Large text leaves the width to the words, as rows do.
+  // At large text sizes the icon is hidden, as in rows, so that the text has the full width.
   const iconElement = icon && !isLargeText && <Icon icon={icon} size={19} color={color} isInline />;
   const role = tone === 'danger' ? 'alert' : undefined;
   const containerStyle = [styles.banner, { backgroundColor: fill }, style];

@@ -61,8 +61,8 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
 
-  // The label lies over the input's top padding, so that the whole field is the touch target.
-  // Large text can wrap the label, which then sits above the field instead.
+  // The label overlaps the input's top padding, so that the whole field is the touch target.
+  // Large text can wrap the label, which is then rendered above the field.
   const paddingTop = isLargeText ? spacing.md : LABEL_TOP + captionLineHeight + spacing.xxs;
   const minHeight = paddingTop + bodyLineHeight * (inputProps.multiline ? 4 : 1) + spacing.sm;
   const isLabelRaised =

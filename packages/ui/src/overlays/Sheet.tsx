@@ -25,7 +25,7 @@ export interface SheetProps {
   message?: string;
   /** Fills the screen and leaves scrolling to `children`, for a search field over a long list. */
   isFullHeight?: boolean;
-  /** False for full-width rows that bring their own gutter. */
+  /** False for full-width rows that have their own gutter. */
   isPadded?: boolean;
   /** Ignores `closeOpenSheets`, for a sheet that belongs to no screen and is shown only once. */
   isPersistent?: boolean;

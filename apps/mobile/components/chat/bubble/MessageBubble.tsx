@@ -17,7 +17,7 @@ import { View } from 'react-native';
 import { useServices } from '../../../hooks/useServices';
 import { MemberAvatar } from '../../shared/MemberAvatar';
 import { useMemberNames } from '../useMemberNames';
-import { BubbleContent } from './BubbleContent';
+import { ChatMessageBody } from './ChatMessageBody';
 import { MessageFooter } from './MessageFooter';
 
 const AVATAR_SIZE = 28;
@@ -92,7 +92,7 @@ export const MessageBubble = memo(function MessageBubble({
               {senderName}
             </Text>
           )}
-          <BubbleContent
+          <ChatMessageBody
             message={message}
             isOwn={isOwn}
             isRunStart={isRunStart}

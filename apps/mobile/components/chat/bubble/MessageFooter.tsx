@@ -49,7 +49,7 @@ interface MessageFooterProps {
   onShowMenu: () => void;
 }
 
-/** What stands under a bubble: reactions, warnings, the time and the tick. */
+/** The content below a bubble: reactions, warnings, the time and the tick. */
 export function MessageFooter({ message, isOwn, isRunEnd, onShowMenu }: MessageFooterProps): ReactElement {
   const styles = useStyles();
   const { membership } = useSession().chat;

@@ -7,14 +7,14 @@ import type { TextInput } from 'react-native';
 import { useRecord } from '../../../hooks/useRecords';
 import { useRunAction } from '../../../hooks/useRunAction';
 import { useSession } from '../../../hooks/useSession';
-import { EMPTY_DRAFT, useDraft, type UpdateDraft } from './useDraft';
+import { EMPTY_DRAFT, useChatDraft, type UpdateDraft } from './useChatDraft';
 
 export interface ComposerHandle {
   startReply(messageId: string): void;
   startEdit(messageId: string): void;
 }
 
-interface ComposerState {
+interface ComposerController {
   inputRef: RefObject<TextInput | null>;
   draft: ChatDraft;
   updateDraft: UpdateDraft;
@@ -32,11 +32,11 @@ export function useComposer(
   conversationId: string,
   handleRef: Ref<ComposerHandle>,
   onSent: () => void,
-): ComposerState {
+): ComposerController {
   const { chat } = useSession();
   const runAction = useRunAction();
   const inputRef = useRef<TextInput>(null);
-  const [draft, updateDraft] = useDraft(conversationId);
+  const [draft, updateDraft] = useChatDraft(conversationId);
   const [edit, setEdit] = useState<{ messageId: string; text: string }>();
   const editedContent = useRecord(chat.messages, edit?.messageId)?.content;
   const text = edit?.text ?? draft.text;

@@ -10,7 +10,7 @@ import { useServices } from '../../../hooks/useServices';
 import { useSession } from '../../../hooks/useSession';
 import { useAttachFromFiles } from '../../blobs/useAttachFromFiles';
 import { useFilePicker } from '../../shared/useFilePicker';
-import type { UpdateDraft } from './useDraft';
+import type { UpdateDraft } from './useChatDraft';
 
 const PHOTO_MIME_PATTERN = /^image\/(jpeg|png|gif|webp)$/;
 const MEASURING_SIZE = 128;

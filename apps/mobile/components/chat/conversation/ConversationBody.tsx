@@ -10,7 +10,7 @@ import { MessageBubble, type BubbleHandlers } from '../bubble/MessageBubble';
 import { MessageMenu } from '../bubble/MessageMenu';
 import { Composer } from '../composer/Composer';
 import type { ComposerHandle } from '../composer/useComposer';
-import type { ConversationView } from '../useConversation';
+import type { ConversationState } from '../useConversation';
 import { ConversationBanner } from './ConversationBanner';
 import type { TimelineRow } from './timeline.model';
 import { TimelineMarker } from './TimelineMarker';
@@ -22,7 +22,7 @@ const KEEP_POSITION = { startRenderingFromBottom: true };
 const FOLLOW_LATEST = { ...KEEP_POSITION, autoscrollToBottomThreshold: 0.2 };
 
 interface ConversationBodyProps {
-  conversation: ConversationView;
+  conversation: ConversationState;
   initialMessageId: string | undefined;
 }
 
@@ -38,9 +38,9 @@ export function ConversationBody({ conversation, initialMessageId }: Conversatio
   const [menu, setMenu] = useState<{ messageId: string; isVisible: boolean }>();
   useMarkRead(id, conversation.hasUnread);
 
-  // A push first matters once the user takes part in a conversation.
+  // The permission is requested once the member is in a stored conversation.
   useEffect(() => {
-    if (isStored) runInBackground('Asking for the push permission', chat.push.requestPermission);
+    if (isStored) runInBackground('Requesting the notification permission', chat.push.requestPermission);
   }, [isStored, chat, runInBackground]);
 
   const handlers = useMemo<BubbleHandlers>(

@@ -13,7 +13,7 @@ import { MemberAvatar } from '../../shared/MemberAvatar';
 import { MemberPicker } from '../../shared/MemberPicker';
 import { formatCount } from '../../shared/text';
 import { ConversationAvatar } from '../ConversationAvatar';
-import { useConversation, type ConversationView } from '../useConversation';
+import { useConversation, type ConversationState } from '../useConversation';
 import { useKeyStatus } from '../useKeyStatus';
 import { useMemberNames } from '../useMemberNames';
 import { KeyStatusTag } from './KeyStatusTag';
@@ -38,7 +38,7 @@ function MemberRow({ memberId, onPress }: { memberId: string; onPress: () => voi
   );
 }
 
-function GroupSections({ conversation }: { conversation: ConversationView }): ReactElement {
+function GroupSections({ conversation }: { conversation: ConversationState }): ReactElement {
   const { ownId, getName } = useMemberNames();
   const { renameGroup, addMembers, leaveGroup, showMemberMenu } = useGroupActions(conversation);
   const [isPickerVisible, setIsPickerVisible] = useState(false);

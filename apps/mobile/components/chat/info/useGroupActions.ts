@@ -6,7 +6,7 @@ import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useRunAction } from '../../../hooks/useRunAction';
 import { useSession } from '../../../hooks/useSession';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import type { ConversationView } from '../useConversation';
+import type { ConversationState } from '../useConversation';
 import { useMemberNames } from '../useMemberNames';
 
 interface GroupActions {
@@ -16,7 +16,7 @@ interface GroupActions {
   showMemberMenu: (memberId: string) => void;
 }
 
-export function useGroupActions({ id, title }: ConversationView): GroupActions {
+export function useGroupActions({ id, title }: ConversationState): GroupActions {
   const { chat } = useSession();
   const navigation = useAppNavigation();
   const dialogs = useDialogs();

@@ -4,7 +4,7 @@ import type { Member } from '@waxwing/core/workspace/schema';
 
 export type AliasWithAddress = MailAlias & { address: string };
 
-/** One removed member for each address that reaches nobody now. */
+/** One removed member for each address that has no recipient. */
 export function findUnassignedMembers(members: readonly Member[], aliases: readonly MailAlias[]): Member[] {
   const usedLocalParts = new Set([
     ...members.filter(({ status }) => status !== 'removed').map(({ email }) => getLocalPart(email)),

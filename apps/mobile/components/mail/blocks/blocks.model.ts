@@ -10,7 +10,7 @@ export interface BlockOption {
   senders: string[];
 }
 
-/** A forged message names someone who did not send it, and blocking them would lose their real mail. */
+/** A forged message has someone else's address, and blocking it would send their real mail to Spam. */
 function isBlockable({ status, fromAddr, authVerdict, phishWarning }: MailMessage): boolean {
   return (
     status === 'received' && fromAddr !== '' && authVerdict !== 'fail' && phishWarning?.kind !== 'ownDomain'

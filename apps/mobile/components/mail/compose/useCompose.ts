@@ -25,7 +25,7 @@ export interface Compose {
   isSending: boolean;
   /** A picked file is being encrypted, and is not in the draft yet. */
   isAttaching: boolean;
-  /** Without `sendAt` the message leaves after the undo period. */
+  /** Without `sendAt` the message is sent after the undo period. */
   send(sendAt?: number): void;
   attachFiles(files: LocalFile[]): Promise<void>;
   filesAttacher: FilesAttacher;
@@ -43,7 +43,7 @@ export function useCompose(initialDraft: Draft): Compose {
   const form = useForm<ComposeForm>({
     defaultValues: toComposeForm(initialDraft),
     resolver: zodResolver(composeFormSchema),
-    // A name that is being typed is not an error yet.
+    // A partly typed name is not an error.
     reValidateMode: 'onSubmit',
   });
   const { getValues, setValue } = form;
@@ -78,7 +78,7 @@ export function useCompose(initialDraft: Draft): Compose {
     });
   }
 
-  // Saving at once ties each upload to the draft, in case the app is closed.
+  // Saving immediately stores each upload's reference, in case the app is terminated.
   function addAttachments(added: MailAttachment[]): Promise<void> {
     setValue('attachments', [...getValues('attachments'), ...added]);
     return autosave.save();

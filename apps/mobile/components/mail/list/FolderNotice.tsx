@@ -10,7 +10,7 @@ import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { FOLDERS } from '../folders';
 import type { MailListState } from './useMailList';
 
-/** Offers to empty Trash and Spam, and tells in the inbox of mail that was not sent. */
+/** The action that empties Trash or Spam, or in the inbox a warning about mail that was not sent. */
 export function FolderNotice({
   list: { folder, isFolderEmpty },
 }: {

@@ -32,7 +32,7 @@ function SelectedThreadsHeader({
   const dialogs = useDialogs();
   const { selectedIds, selectedItems: selectedThreads, selectIds, clearSelection } = selection;
   const threadSelection = { folder, threadIds: [...selectedIds] };
-  const { filing, deletion, getMenuActions } = useThreadActions()(threadSelection, clearSelection);
+  const { primaryMove, deletion, getMenuActions } = useThreadActions()(threadSelection, clearSelection);
   const organize = useOrganizeSheets(threadSelection, clearSelection);
 
   function showMenu(): void {
@@ -57,7 +57,7 @@ function SelectedThreadsHeader({
         onClose={clearSelection}
         actions={
           <>
-            {filing && <IconButton {...filing} />}
+            {primaryMove && <IconButton {...primaryMove} />}
             <IconButton {...deletion} />
             <IconButton icon={Ellipsis} label="More actions" onPress={showMenu} />
           </>

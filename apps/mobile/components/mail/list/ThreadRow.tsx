@@ -30,7 +30,7 @@ import { LabelTags } from '../labels/LabelMarks';
 import { useLabels } from '../labels/useLabels';
 import { SenderAvatar } from '../SenderAvatar';
 import { useThreadActions } from '../useThreadActions';
-import { getRowContent, type RowContent, type RowTag } from './mailList.model';
+import { getThreadRowContent, type ThreadRowContent, type RowTag } from './mailList.model';
 
 const TAG_APPEARANCES: Record<RowTag['kind'], { icon: IconComponent; tone: Tone; isTruncated?: boolean }> = {
   warning: { icon: TriangleAlert, tone: 'danger' },
@@ -43,7 +43,7 @@ const TAG_APPEARANCES: Record<RowTag['kind'], { icon: IconComponent; tone: Tone;
 
 interface RowTextProps {
   thread: MailThread;
-  content: RowContent;
+  content: ThreadRowContent;
   labels: readonly MailLabel[];
 }
 
@@ -117,9 +117,9 @@ export const ThreadRow = memo(function ThreadRow({
   const { haptics } = useServices();
   const navigation = useAppNavigation();
   const { threadId, folder, latest, isUnread, hasWarning } = thread;
-  const { filing, deletion } = useThreadActions()({ folder, threadIds: [threadId] });
+  const { primaryMove, deletion } = useThreadActions()({ folder, threadIds: [threadId] });
   const labels = useLabels(thread.labelIds);
-  const content = getRowContent(
+  const content = getThreadRowContent(
     thread,
     labels.map(({ name }) => name),
     {
@@ -139,7 +139,12 @@ export const ThreadRow = memo(function ThreadRow({
       isDisabled={isSelecting}
       leftAction={{ label: 'Delete', icon: deletion.icon, tone: 'danger', onTrigger: deletion.onPress }}
       rightAction={
-        filing && { label: filing.label, icon: filing.icon, tone: 'success', onTrigger: filing.onPress }
+        primaryMove && {
+          label: primaryMove.label,
+          icon: primaryMove.icon,
+          tone: 'success',
+          onTrigger: primaryMove.onPress,
+        }
       }
       onThreshold={haptics.playImpact}
     >

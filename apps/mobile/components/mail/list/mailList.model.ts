@@ -21,7 +21,7 @@ export interface RowTag {
   label: string;
 }
 
-export interface RowContent {
+export interface ThreadRowContent {
   name: string;
   avatarName: string;
   subject: string;
@@ -54,17 +54,17 @@ function getTags(thread: MailThread, { formatDateTime }: RowFormatters): RowTag[
   if (folder === 'inbox' && latest.snoozeEndedAt !== null && !latest.read)
     tags.push({ kind: 'snoozed', label: 'Back from snooze' });
   if (hasDraft && folder !== 'drafts') tags.push({ kind: 'draft', label: 'Draft' });
-  // A suspicious message does not get to advertise its attachment.
+  // The attachment name of a suspicious message is not shown.
   if (firstAttachmentName !== null && !hasWarning)
     tags.push({ kind: 'attachment', label: firstAttachmentName });
   return tags;
 }
 
-export function getRowContent(
+export function getThreadRowContent(
   thread: MailThread,
   labelNames: string[],
   formatters: RowFormatters,
-): RowContent {
+): ThreadRowContent {
   const { latest, isUnread, isStarred, messageCount } = thread;
   const isOwn = latest.status !== 'received';
   const recipientNames = getRecipientNames(latest, formatters.getName);
@@ -73,7 +73,7 @@ export function getRowContent(
   const subject = getSubjectText(latest);
   const time = formatters.formatListTime(latest.receivedAt);
   const tags = getTags(thread, formatters);
-  const spokenParts = [
+  const labelParts = [
     isUnread && 'Unread',
     ...tags.map(({ label }) => label),
     name,
@@ -91,7 +91,7 @@ export function getRowContent(
     snippet: latest.snippet,
     time,
     tags,
-    accessibilityLabel: spokenParts.filter(Boolean).join(', '),
+    accessibilityLabel: labelParts.filter(Boolean).join(', '),
   };
 }
 

@@ -15,7 +15,7 @@ import { useLabels } from '../labels/useLabels';
 
 const MAX_OFFERED_LABEL_COUNT = 3;
 
-/** Two taps make a rule for the message's sender: this button, then what to do with their mail. */
+/** Creates a rule for the message's sender in two taps: this button, then the rule's action. */
 export function QuickRuleButton({ message }: { message: MailMessage }): ReactElement | null {
   const { rules } = useSession().mail;
   const navigation = useAppNavigation();

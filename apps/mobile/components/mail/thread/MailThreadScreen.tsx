@@ -86,7 +86,10 @@ function ThreadView({ folder, messages, newest, messageId, onBack }: ThreadViewP
     messages,
     messageId,
   );
-  const { filing, deletion, getMenuActions } = useThreadActions()({ folder, threadIds: [threadId] }, onBack);
+  const { primaryMove, deletion, getMenuActions } = useThreadActions()(
+    { folder, threadIds: [threadId] },
+    onBack,
+  );
   const { replyActions, showMenu } = useMessageActions(newest);
   const organize = useOrganizeSheets({ folder, threadIds: [threadId] }, onBack);
   const lastReceived = messages.filter(({ status }) => status === 'received').at(-1);
@@ -110,7 +113,7 @@ function ThreadView({ folder, messages, newest, messageId, onBack }: ThreadViewP
   const actions = (
     <>
       {lastReceived && folder !== 'spam' && <QuickRuleButton message={lastReceived} />}
-      {filing && <IconButton {...filing} />}
+      {primaryMove && <IconButton {...primaryMove} />}
       <IconButton {...deletion} />
       <IconButton
         icon={Ellipsis}

@@ -26,7 +26,7 @@ interface MessageBodyProps {
   body: MailBody;
 }
 
-function useRemoteImages(message: MailMessage): { areAllowed: boolean; load: () => void } {
+function useRemoteImages(message: MailMessage): { areAllowed: boolean; loadImages: () => void } {
   const { senders } = useSession().mail;
   const toast = useToast();
   const runAction = useRunAction();
@@ -34,7 +34,7 @@ function useRemoteImages(message: MailMessage): { areAllowed: boolean; load: () 
   const isSenderAllowed = useGroupSize(senders.imageSenders, message.fromAddr) > 0;
   const canAllowSender = isSenderTrusted(message);
 
-  function load(): void {
+  function loadImages(): void {
     setAreLoaded(true);
     if (!canAllowSender) return;
     const onPress = (): void => runAction(() => senders.setImagesAllowed(message.fromAddr, true));
@@ -44,7 +44,7 @@ function useRemoteImages(message: MailMessage): { areAllowed: boolean; load: () 
     });
   }
 
-  return { areAllowed: areLoaded || (isSenderAllowed && canAllowSender), load };
+  return { areAllowed: areLoaded || (isSenderAllowed && canAllowSender), loadImages };
 }
 
 export function MessageBody({ message, body }: MessageBodyProps): ReactElement {
@@ -58,7 +58,7 @@ export function MessageBody({ message, body }: MessageBodyProps): ReactElement {
   const [isQuoteShown, setIsQuoteShown] = useState(false);
   const [hasOriginalColors, setHasOriginalColors] = useState(false);
 
-  const traits = useMemo(
+  const bodyProperties = useMemo(
     () => ({
       hasQuote: !isForwardSubject(message.subject) && hasFoldableQuote(bodyHtml),
       containsRemoteImage: containsRemoteImage(bodyHtml),
@@ -67,13 +67,13 @@ export function MessageBody({ message, body }: MessageBodyProps): ReactElement {
     }),
     [bodyHtml, message.subject],
   );
-  const isDarkenable = theme.scheme === 'dark' && traits.hasOwnColors;
+  const isDarkenable = theme.scheme === 'dark' && bodyProperties.hasOwnColors;
 
   const html = useMemo(() => {
     const { colors } = isDarkenable ? themes.light : theme;
     return buildMailDocument(bodyHtml, {
       areRemoteImagesAllowed: remoteImages.areAllowed,
-      isQuoteFolded: traits.hasQuote && !isQuoteShown,
+      isQuoteFolded: bodyProperties.hasQuote && !isQuoteShown,
       isInverted: isDarkenable && !hasOriginalColors,
       inlineImages,
       fontScale,
@@ -88,7 +88,7 @@ export function MessageBody({ message, body }: MessageBodyProps): ReactElement {
   }, [
     bodyHtml,
     remoteImages.areAllowed,
-    traits,
+    bodyProperties,
     isQuoteShown,
     isDarkenable,
     hasOriginalColors,
@@ -99,14 +99,14 @@ export function MessageBody({ message, body }: MessageBodyProps): ReactElement {
 
   return (
     <Stack gap="md">
-      {traits.containsRemoteImage && !remoteImages.areAllowed && (
+      {bodyProperties.containsRemoteImage && !remoteImages.areAllowed && (
         <Banner
           icon={ImageOff}
           message="Remote images are hidden"
-          actions={[{ label: 'Load images', onPress: remoteImages.load }]}
+          actions={[{ label: 'Load images', onPress: remoteImages.loadImages }]}
         />
       )}
-      {(traits.trackerCount > 0 || isDarkenable) && (
+      {(bodyProperties.trackerCount > 0 || isDarkenable) && (
         <Row gap="sm" wrap>
           {isDarkenable && (
             <Chip
@@ -115,11 +115,11 @@ export function MessageBody({ message, body }: MessageBodyProps): ReactElement {
               onPress={() => setHasOriginalColors(!hasOriginalColors)}
             />
           )}
-          {traits.trackerCount > 0 && (
+          {bodyProperties.trackerCount > 0 && (
             <Tag
               icon={EyeOff}
               tone="success"
-              label={`${formatCount(traits.trackerCount, 'tracker')} blocked`}
+              label={`${formatCount(bodyProperties.trackerCount, 'tracker')} blocked`}
             />
           )}
         </Row>
@@ -127,7 +127,7 @@ export function MessageBody({ message, body }: MessageBodyProps): ReactElement {
       {bodyHtml !== '' && (
         <HtmlView html={html} label={`Message from ${getSenderName(message)}`} onLinkPress={openLink} />
       )}
-      {traits.hasQuote && (
+      {bodyProperties.hasQuote && (
         <Row>
           <Chip
             icon={TextQuote}

@@ -19,7 +19,7 @@ export interface DocumentOptions {
   isInverted: boolean;
 }
 
-/** White becomes the dark theme's background, and hues stay. Images are turned back. */
+/** White becomes the dark theme's background, and hues stay. Images are inverted again. */
 const INVERSION_CSS = `#mail { filter: invert(0.94) hue-rotate(180deg) }
 #mail img[src] { filter: invert(1) hue-rotate(180deg) }`;
 

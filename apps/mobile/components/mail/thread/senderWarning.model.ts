@@ -10,8 +10,8 @@ export interface WarningPart {
 
 const MAX_MARKED_LENGTH = 2;
 
-const toPlain = (text: string): WarningPart => ({ text, style: 'plain' });
-const toAddress = (text: string): WarningPart => ({ text, style: 'address' });
+const createPlainPart = (text: string): WarningPart => ({ text, style: 'plain' });
+const createAddressPart = (text: string): WarningPart => ({ text, style: 'address' });
 
 /** The sender's address and the end of the sentence. A small difference is easy to miss, so it is marked. */
 function describeActualAddress(actual: string, expected: string): WarningPart[] {
@@ -21,15 +21,17 @@ function describeActualAddress(actual: string, expected: string): WarningPart[] 
   if (differenceLength === 0 || differenceLength > MAX_MARKED_LENGTH) {
     const hasForeignLetters = /(^|\.)xn--|[^ -~]/.test(domain);
     return [
-      toAddress(actual),
-      toPlain(hasForeignLetters ? ', which uses letters from another alphabet.' : '.'),
+      createAddressPart(actual),
+      createPlainPart(hasForeignLetters ? ', which uses letters from another alphabet.' : '.'),
     ];
   }
   return [
-    toAddress(actual.slice(0, -domain.length) + commonPrefix),
+    createAddressPart(actual.slice(0, -domain.length) + commonPrefix),
     { text: firstRest.join(''), style: 'difference' },
-    toAddress(commonSuffix),
-    toPlain(differenceLength === 1 ? ', which differs by one letter.' : ', which differs by two letters.'),
+    createAddressPart(commonSuffix),
+    createPlainPart(
+      differenceLength === 1 ? ', which differs by one letter.' : ', which differs by two letters.',
+    ),
   ];
 }
 
@@ -38,25 +40,25 @@ export function explainSenderWarning({
   fromAddr,
   phishWarning,
 }: Pick<MailMessage, 'fromAddr' | 'phishWarning'>): WarningPart[] {
-  if (fromAddr === '') return [toPlain('This message does not say who sent it.')];
+  if (fromAddr === '') return [createPlainPart('This message does not say who sent it.')];
   if (phishWarning === null || phishWarning.kind === 'ownDomain') {
     const authority = phishWarning ? 'your workspace' : getAddressDomain(fromAddr);
     return [
-      toPlain('This claims to come from '),
-      toAddress(fromAddr),
-      toPlain(`, but ${authority} did not confirm sending it.`),
+      createPlainPart('This claims to come from '),
+      createAddressPart(fromAddr),
+      createPlainPart(`, but ${authority} did not confirm sending it.`),
     ];
   }
   const { kind, expectedName, expectedAddress } = phishWarning;
-  const opening = {
+  const prefix = {
     name: `${expectedName} writes from `,
     domain: 'In your workspace the address would be ',
     addressInName: 'The sender’s name shows ',
   }[kind];
   return [
-    toPlain(opening),
-    toAddress(expectedAddress),
-    toPlain(', but this came from '),
+    createPlainPart(prefix),
+    createAddressPart(expectedAddress),
+    createPlainPart(', but this came from '),
     ...describeActualAddress(fromAddr, expectedAddress),
   ];
 }

@@ -9,7 +9,7 @@ import { getRegistrableDomain } from '@waxwing/core/mail/links';
 
 /** Each expanded message is a web view. */
 const MAX_EXPANDED_UNREAD_COUNT = 3;
-/** Fewer earlier messages take no more room than the button that would show them. */
+/** Fewer messages are no taller than the button that would show them. */
 const MIN_FOLDED_COUNT = 3;
 
 /** The folder whose view of the thread opens, when the route names none. */
@@ -25,7 +25,7 @@ export function chooseFolder(messages: readonly MailMessage[], messageId: string
 
 export interface InitialLayout {
   expandedIds: string[];
-  /** How many of the oldest messages wait behind a button, so that the thread opens at what is new. */
+  /** The number of oldest messages that are hidden at first, so that the thread opens at the new ones. */
   foldedCount: number;
 }
 

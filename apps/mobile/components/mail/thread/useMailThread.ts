@@ -17,7 +17,7 @@ export interface OpenThread {
   showFolded(): void;
 }
 
-/** A thread that was just deleted keeps its messages while its screen slides away. */
+/** A deleted thread keeps its messages during its screen's exit transition. */
 export function useShownMessages(threadId: string, folder: MailFolder): MailMessage[] {
   const messages = useGroup(useSession().mail.messagesByThread, threadId);
   const shownMessages = useMemo(() => getShownMessages(messages, folder), [messages, folder]);

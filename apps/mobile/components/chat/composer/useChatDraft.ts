@@ -11,7 +11,7 @@ export const EMPTY_DRAFT: ChatDraft = { text: '', attachments: [], replyToId: nu
 export type UpdateDraft = (getFields: (current: ChatDraft) => Partial<ChatDraft>) => void;
 
 /** The conversation's draft, saved shortly after each change, when the screen closes and when the app leaves the foreground. */
-export function useDraft(conversationId: string): [ChatDraft, UpdateDraft] {
+export function useChatDraft(conversationId: string): [ChatDraft, UpdateDraft] {
   const { drafts } = useSession().chat;
   const runAction = useRunAction();
   const [draft, setDraft] = useState<ChatDraft>(() => drafts.get(conversationId) ?? EMPTY_DRAFT);

@@ -5,7 +5,7 @@ import { useSession } from '../../hooks/useSession';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { ListState } from '../shared/ListState';
 
-export function MissingEvent(): ReactElement {
+export function MissingEventScreen(): ReactElement {
   const navigation = useAppNavigation();
   return (
     <Screen header={<Header title="Event" onBack={navigation.goBack} />}>

@@ -16,14 +16,14 @@ import { LinkedText } from '../shared/LinkedText';
 import { abbreviateList } from '../shared/text';
 import { describeRepeat, describeRepeatEnd, describeTimes, getEventTitle } from './eventText.model';
 
-interface FactProps {
+interface DetailRowProps {
   icon: IconComponent;
   color?: ColorName;
   detail?: string | null;
   children: ReactNode;
 }
 
-export function Fact({ icon, color, detail, children }: FactProps): ReactElement {
+export function DetailRow({ icon, color, detail, children }: DetailRowProps): ReactElement {
   return (
     <Row gap="md" align="flex-start">
       <Stack paddingY={1}>
@@ -44,7 +44,7 @@ export function Fact({ icon, color, detail, children }: FactProps): ReactElement
 }
 
 /** When and where an event happens. */
-export function EventFacts({ occurrence }: { occurrence: Occurrence<EventFields> }): ReactElement {
+export function EventDetailRows({ occurrence }: { occurrence: Occurrence<EventFields> }): ReactElement {
   const formatters = useFormatters();
   const { event, startAt, allDay, location } = occurrence;
   const [dateText, timeText] = describeTimes(occurrence, formatters);
@@ -57,24 +57,24 @@ export function EventFacts({ occurrence }: { occurrence: Occurrence<EventFields>
   const hourCycle = formatters.locale.uses24HourClock ? 'h23' : 'h12';
   return (
     <>
-      <Fact icon={Clock} detail={timeText}>
+      <DetailRow icon={Clock} detail={timeText}>
         {dateText}
-      </Fact>
+      </DetailRow>
       {isInOtherZone && (
-        <Fact icon={Globe}>
+        <DetailRow icon={Globe}>
           {formatters.formatWithOptions(startAt, { hour: 'numeric', minute: '2-digit', hourCycle, timeZone })}{' '}
           in {timeZone.split('/').at(-1)?.replaceAll('_', ' ')}
-        </Fact>
+        </DetailRow>
       )}
       {repeatText !== null && (
-        <Fact icon={Repeat} detail={describeRepeatEnd(event, formatters)}>
+        <DetailRow icon={Repeat} detail={describeRepeatEnd(event, formatters)}>
           {repeatText}
-        </Fact>
+        </DetailRow>
       )}
       {location !== '' && (
-        <Fact icon={MapPin}>
+        <DetailRow icon={MapPin}>
           <LinkedText text={location} />
-        </Fact>
+        </DetailRow>
       )}
     </>
   );
@@ -94,8 +94,8 @@ export function Conflicts({ occurrence }: { occurrence: Occurrence<EventFields> 
   if (conflicts.length === 0) return null;
 
   return (
-    <Fact icon={TriangleAlert} color="warning">
+    <DetailRow icon={TriangleAlert} color="warning">
       Conflicts with {abbreviateList(conflicts)}
-    </Fact>
+    </DetailRow>
   );
 }

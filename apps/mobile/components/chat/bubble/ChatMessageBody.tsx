@@ -2,44 +2,16 @@ import type { ChatMessage } from '@waxwing/core/chat/schema';
 import { createStyles, Icon, radii, Row, spacing, Text, Touchable } from '@waxwing/ui';
 import Ban from 'lucide-react-native/icons/ban';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useRunAction } from '../../../hooks/useRunAction';
-import { useServices } from '../../../hooks/useServices';
+import { LinkedText } from '../../shared/LinkedText';
 import { getMessagePreview } from '../chatText.model';
-import { splitLinks } from '../../shared/links.model';
 import { MessageAttachments } from './MessageAttachments';
 import { Quote, useQuotedMessage } from './Quote';
 
 const JOINED_RADIUS = 6;
 
-function LinkedText({ text, isOwn }: { text: string; isOwn: boolean }): ReactElement {
-  const styles = useStyles();
-  const { links } = useServices();
-  const runAction = useRunAction();
-  const parts = useMemo(() => splitLinks(text), [text]);
-  return (
-    <Text color={isOwn ? 'textInverse' : 'textPrimary'}>
-      {parts.map(({ text: partText, url }, index) =>
-        url === undefined ? (
-          partText
-        ) : (
-          <Text
-            key={index}
-            role="link"
-            color={isOwn ? 'textInverse' : 'accent'}
-            style={styles.link}
-            onPress={() => runAction(() => links.openUrl(url))}
-          >
-            {partText}
-          </Text>
-        ),
-      )}
-    </Text>
-  );
-}
-
-interface BubbleContentProps {
+interface ChatMessageBodyProps {
   message: ChatMessage;
   isOwn: boolean;
   isRunStart: boolean;
@@ -48,14 +20,14 @@ interface BubbleContentProps {
   onShowQuoted: (messageId: string) => void;
 }
 
-export function BubbleContent({
+export function ChatMessageBody({
   message,
   isOwn,
   isRunStart,
   isRunEnd,
   onShowMenu,
   onShowQuoted,
-}: BubbleContentProps): ReactElement {
+}: ChatMessageBodyProps): ReactElement {
   const styles = useStyles();
   const { conversationId, content } = message;
   const quoted = useQuotedMessage(conversationId, content?.replyToId);
@@ -107,7 +79,11 @@ export function BubbleContent({
               onLongPress={onShowMenu}
               style={[styles.text, replyToId !== null && styles.reply]}
             >
-              <LinkedText text={text} isOwn={isOwn} />
+              <LinkedText
+                text={text}
+                color={isOwn ? 'textInverse' : 'textPrimary'}
+                linkColor={isOwn ? 'textInverse' : 'accent'}
+              />
             </Touchable>
           )}
         </View>
@@ -123,5 +99,4 @@ const useStyles = createStyles(({ colors }) => ({
   text: { justifyContent: 'center', paddingHorizontal: 14, paddingVertical: spacing.sm + spacing.xxs },
   quote: { paddingBottom: 0 },
   reply: { paddingTop: 6 },
-  link: { textDecorationLine: 'underline' },
 }));
