@@ -23,17 +23,14 @@ const ES_MODULE_PACKAGES = [
 ];
 
 function createProject(platform) {
-  const babelOptions = {
-    presets: ['babel-preset-expo'],
-    caller: { name: 'metro', bundler: 'metro', platform },
-  };
+  const transformer = ['<rootDir>/dev/testing/screens/transformer.js', { platform }];
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/{apps/mobile,packages/ui}/**/*.test.tsx'],
     roots: ['<rootDir>/apps/mobile', '<rootDir>/packages/ui'],
     resolver: 'react-native-worklets/jest/resolver',
-    transform: { '\\.[jt]sx?$': ['babel-jest', babelOptions], '\\.mjs$': ['babel-jest', babelOptions] },
+    transform: { '\\.[jt]sx?$': transformer, '\\.mjs$': transformer },
     transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
     moduleNameMapper: {
       '^firebase/(app|auth|firestore)$': path.join(__dirname, 'dev/testing/screens/offlineFirebase.ts'),
@@ -42,4 +39,5 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 30_000 };
+// The first test of a file also compiles and loads the screens.
+module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 90_000 };

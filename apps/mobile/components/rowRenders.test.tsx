@@ -6,11 +6,16 @@ import { buildContact } from '@waxwing/dev/testing/contacts';
 import { buildMailMessage } from '@waxwing/dev/testing/mailMessage';
 import { createTestApp, type TestApp } from '@waxwing/dev/testing/screens/testApp';
 import { buildTask } from '@waxwing/dev/testing/tasks';
+import { Text } from '@waxwing/ui';
 
 const TITLES = ['Item 1', 'Item 2', 'Item 3'];
 const EDITED_TITLE = 'Item 2 edited';
 
-const renderText = jest.spyOn(require('../../../packages/ui/src/base/Text'), 'Text');
+jest.mock('../../../packages/ui/src/base/Text', () => {
+  const textModule = jest.requireActual('../../../packages/ui/src/base/Text');
+  return { ...textModule, Text: jest.fn(textModule.Text) };
+});
+const renderText = jest.mocked(Text);
 
 /** The title of each row that renders during `edit`, once per render. */
 async function listRowRenders(edit: () => Promise<void>): Promise<string[]> {

@@ -1,6 +1,11 @@
 /// <reference types="jest" />
 import 'react-native-gesture-handler/jestSetup';
 
+import { configure } from '@testing-library/react-native';
+
+// A screen's modules are compiled and loaded when it first renders, which can be during a wait.
+configure({ asyncUtilTimeout: 10_000 });
+
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock(
   'react-native-safe-area-context',
@@ -10,13 +15,17 @@ jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom
 jest.mock('react-native-enriched-html', () => ({
   EnrichedTextInput: require('./MockRichTextInput').MockRichTextInput,
 }));
+// `createTestApp` reads the results of the real function.
+jest.mock('@waxwing/client/sync/collection', () => {
+  const collectionModule = jest.requireActual('@waxwing/client/sync/collection');
+  return { ...collectionModule, createCollection: jest.fn(collectionModule.createCollection) };
+});
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 // Without transitions a screen is shown, or gone, as soon as the navigation state changes.
-jest.mock('react-native-reanimated', () => ({
-  __esModule: true,
-  ...jest.requireActual('react-native-reanimated'),
-  useReducedMotion: () => true,
-}));
+jest.mock('react-native-reanimated', () =>
+  // Spreading the exports would load every one of them.
+  Object.create(jest.requireActual('react-native-reanimated'), { useReducedMotion: { value: () => true } }),
+);
 
 // Where Buffer exists, the library takes Expo's UTF-8-only TextDecoder for Node's. Hermes has no Buffer.
 // It detects the engine once, for all of its modules.
@@ -52,3 +61,6 @@ for (const level of ['warn', 'error'] as const) {
     if (!LIBRARY_WARNING.test(text)) log(...parts);
   };
 }
+
+// Node's default instead of Jest's 100: React's development build captures a stack for each element.
+Error.stackTraceLimit = 10;

@@ -4,7 +4,7 @@ import { act, cleanup, render } from '@testing-library/react-native';
 import type { Api } from '@waxwing/client/api/api';
 import type { Client } from '@waxwing/client/auth/client';
 import { startSession, type Session } from '@waxwing/client/session';
-import type { Collection, ManagedCollection } from '@waxwing/client/sync/collection';
+import { createCollection, type Collection, type ManagedCollection } from '@waxwing/client/sync/collection';
 import { KEY_BYTES } from '@waxwing/core/crypto/cryptoProvider';
 import { generateKeyPair, type KeyPair } from '@waxwing/core/crypto/keyPair';
 import { createKeyWrapper } from '@waxwing/core/crypto/keyWrapping';
@@ -110,17 +110,16 @@ export async function createTestApp({ role = 'admin', ...options }: TestAppOptio
   };
 
   // Only the sync engine can store the server's records, so the test observes the collections it creates.
-  const createCollection = jest.spyOn(require('@waxwing/client/sync/collection'), 'createCollection');
+  const collectionFactory = jest.mocked(createCollection).mockClear();
   const session = await startSession(services, createTestApi(options.operations ?? {}), {
     identity: { memberId: 'maya', workspaceId: WORKSPACE_ID, deviceId: 'maya-phone' },
     keyWrapper: createKeyWrapper(services.crypto, keyPairs.maya),
     storageKey: services.crypto.getRandomBytes(KEY_BYTES),
   });
   openSessions.push(session);
-  const managedCollections = createCollection.mock.results.map(
+  const managedCollections = collectionFactory.mock.results.map(
     ({ value }) => value as ManagedCollection<SyncedRecord>,
   );
-  createCollection.mockRestore();
   for (const { collection } of managedCollections) {
     await collection.waitUntilLoaded();
     collection.status.setState({ isComplete: true });
