@@ -3,7 +3,18 @@ import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { getChromiumPath } from '@waxwing/dev/support/prerequisites';
 
-export default defineConfig({
+import type { AppTestOptions } from './e2e/support/fixtures';
+
+const launchOptions = {
+  executablePath: getChromiumPath(),
+  // No host name resolves, so neither Chromium nor a message's content can leave loopback.
+  args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1', '--disable-quic'],
+};
+
+/** A flow's page is closed before optimizing SQLite's WebAssembly repays its cost. */
+const BASELINE_WASM_FLAGS = '--js-flags=--no-wasm-dynamic-tiering --no-wasm-tier-up';
+
+export default defineConfig<AppTestOptions>({
   testDir: 'e2e',
   globalSetup: './e2e/support/globalSetup.ts',
   forbidOnly: Boolean(process.env.CI),
@@ -20,15 +31,18 @@ export default defineConfig({
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: {
-      executablePath: getChromiumPath(),
-      // No host name resolves, so neither Chromium nor a message's content can leave loopback.
-      args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1', '--disable-quic'],
-    },
+    launchOptions,
   },
   projects: [
-    { name: 'flows', testMatch: '*.spec.ts', testIgnore: 'acceptance/**' },
-    { name: 'acceptance', testMatch: 'acceptance/*.spec.ts' },
+    // With the acceptance checks, because each project starts workers and browsers of its own.
+    {
+      name: 'flows',
+      testMatch: '*.spec.ts',
+      use: {
+        isScryptReduced: true,
+        launchOptions: { ...launchOptions, args: [...launchOptions.args, BASELINE_WASM_FLAGS] },
+      },
+    },
     { name: 'timings', testDir: 'bench/screens', testMatch: '*.timings.ts', timeout: 600_000 },
     { name: 'layout', testMatch: 'screens/*.screens.ts' },
     { name: 'screenshots', testMatch: 'screens/*.screens.ts', use: { deviceScaleFactor: 2 } },

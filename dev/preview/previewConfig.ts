@@ -4,6 +4,7 @@ import type { NotificationRecorder } from '../fakes/notificationRecorder';
 export interface PreviewConfig {
   backend: BackendAddress;
   fontScale?: number;
+  isScryptReduced?: boolean;
   /** Written before start-up into stores that are still empty. */
   initialStorage?: { keyValueStore: Record<string, string>; secureStore: Record<string, string> };
 }

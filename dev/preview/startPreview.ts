@@ -8,6 +8,7 @@ import { registerApp } from '@waxwing/mobile/root/registerApp';
 import { Dimensions } from 'react-native';
 import { createDeviceRecorder } from '../fakes/deviceRecorder';
 import { connectToEmulators } from '../fakes/emulatorFirebase';
+import { createReducedScrypt } from '../fakes/reducedScrypt';
 import { createWasmSqlService } from '../fakes/wasmSql';
 import { readBackendAddress } from './backendAddress';
 import { createBrowserFileSystem } from './browserFileSystem';
@@ -78,7 +79,9 @@ export function startPreview(): void {
     ...createBrowserMedia(fileSystem, device),
     fetch: (input, init) => fetch(input, init),
     device: { platform: 'ios', name: 'Browser preview' },
-    crypto: webCrypto,
+    crypto: config.isScryptReduced
+      ? { ...webCrypto, deriveScryptKey: createReducedScrypt(webCrypto) }
+      : webCrypto,
     keyValueStore,
     secureStore: createIndexedDbStore('secureStore', config.initialStorage?.secureStore),
     fileSystem,

@@ -1,6 +1,8 @@
 import { choosePassphrase, createWorkspace } from '../support/authSteps';
 import { expect, test } from '../support/fixtures';
 
+test.use({ isScryptReduced: false });
+
 test('acceptance 1: a fresh account has an Inbox with "No messages" and every count at 0', async ({
   openApp,
   backend,

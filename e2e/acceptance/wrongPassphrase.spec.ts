@@ -9,6 +9,8 @@ function getStoredKeys(page: Page): Promise<readonly string[]> {
   return page.evaluate(() => window.waxwingPreview.getStoredKeys());
 }
 
+test.use({ isScryptReduced: false });
+
 test('acceptance 10: a wrong recovery passphrase shows "Passphrase incorrect" and decrypts nothing', async ({
   openApp,
   backend,

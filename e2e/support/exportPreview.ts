@@ -5,6 +5,7 @@ import path from 'node:path';
 import { runCommand } from '@waxwing/dev/support/childProcess';
 import { expoCliPath, getExpoEnvironment } from '@waxwing/dev/support/expo';
 import { repositoryRoot } from '@waxwing/dev/support/paths';
+import { build } from 'esbuild';
 
 const SOURCE_DIRECTORIES = ['apps/mobile', 'packages', 'dev'];
 const UNBUNDLED_PATH_PATTERN =
@@ -26,6 +27,23 @@ function hashSources(): string {
   return hash.digest('hex');
 }
 
+/**
+ * Every page parses the bundle anew, so its size counts. Metro's minifier would take longer than
+ * that saves. Identifiers stay, for stack traces.
+ */
+async function compactScripts(outputDirectory: string): Promise<void> {
+  await build({
+    entryPoints: [path.join(outputDirectory, '_expo/static/js/web/*.js')],
+    outbase: outputDirectory,
+    outdir: outputDirectory,
+    allowOverwrite: true,
+    minifyWhitespace: true,
+    legalComments: 'none',
+    tsconfigRaw: {},
+    logLevel: 'error',
+  });
+}
+
 /** Exports the browser preview, unless its sources are unchanged. Resolves to the directory. */
 export async function exportPreview(): Promise<string> {
   const outputDirectory = path.join(repositoryRoot, 'dev/dist');
@@ -35,12 +53,14 @@ export async function exportPreview(): Promise<string> {
 
   await runCommand(
     process.execPath,
-    [expoCliPath, 'export', '--platform=web', '--no-minify', '--max-workers=2'],
+    // With V8's default young generation, Babel's syntax trees are collected many times over.
+    ['--max-semi-space-size=128', expoCliPath, 'export', '--platform=web', '--no-minify', '--max-workers=2'],
     {
       cwd: path.join(repositoryRoot, 'dev'),
       env: getExpoEnvironment(),
     },
   );
+  await compactScripts(outputDirectory);
   writeFileSync(hashPath, sourceHash);
   return outputDirectory;
 }

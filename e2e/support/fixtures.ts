@@ -1,9 +1,17 @@
 import { test as baseTest, expect, type BrowserContext, type Page } from '@playwright/test';
+import { memoizedCrypto } from '@waxwing/dev/fakes/memoizedCrypto';
+import { createReducedScrypt } from '@waxwing/dev/fakes/reducedScrypt';
 import type { Backend } from '@waxwing/dev/testing/backend';
 import { startTestBackend, type TestBackend } from '@waxwing/dev/testing/testBackend';
 import type { TestDevice } from '@waxwing/dev/testing/testDevice';
+import { nodeCrypto } from '@waxwing/functions/services/nodeCrypto';
 
 import { copyDeviceStorage, openPreview, type PreviewApp } from './previewApp';
+
+export interface AppTestOptions {
+  /** Applies to the test's Node devices and browser devices alike. */
+  isScryptReduced: boolean;
+}
 
 interface OpenAppOptions {
   fontScale?: number;
@@ -29,15 +37,19 @@ function closeNewDeviceAlerts(page: Page): Promise<void> {
   });
 }
 
-export const test = baseTest.extend<{ backend: TestBackend; openApp: OpenApp }>({
-  // oxlint-disable-next-line no-empty-pattern -- Playwright reads the dependencies from the pattern.
-  backend: async ({}, provide) => {
+export const test = baseTest.extend<AppTestOptions & { backend: TestBackend; openApp: OpenApp }>({
+  isScryptReduced: [false, { option: true }],
+
+  backend: async ({ isScryptReduced }, provide) => {
+    const realCrypto = { ...memoizedCrypto };
+    if (isScryptReduced) memoizedCrypto.deriveScryptKey = createReducedScrypt(nodeCrypto);
     const backend = await startTestBackend();
     await provide(backend);
+    Object.assign(memoizedCrypto, realCrypto);
     await backend.stop();
   },
 
-  openApp: async ({ browser, backend }, provide) => {
+  openApp: async ({ browser, backend, isScryptReduced }, provide) => {
     const contexts: BrowserContext[] = [];
     const uncaughtErrors: Error[] = [];
     await provide(async (device, { fontScale, keepsNewDeviceAlert, ...contextOptions } = {}) => {
@@ -46,7 +58,12 @@ export const test = baseTest.extend<{ backend: TestBackend; openApp: OpenApp }>(
       context.on('weberror', (webError) => uncaughtErrors.push(webError.error()));
       const { address }: Backend = device?.backend ?? backend;
       const initialStorage = device && (await copyDeviceStorage(device));
-      const app = await openPreview(context, { backend: address, fontScale, initialStorage });
+      const app = await openPreview(context, {
+        backend: address,
+        fontScale,
+        initialStorage,
+        isScryptReduced,
+      });
       if (!keepsNewDeviceAlert) await closeNewDeviceAlerts(app.page);
       return app;
     });
