@@ -133,6 +133,16 @@ describe('Compose', () => {
     expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
   });
 
+  it('asks before it closes while a file is being prepared', async () => {
+    const app = await createTestApp();
+    jest.spyOn(app.session.files, 'createAttachment').mockReturnValue(new Promise(() => {}));
+    await pickFromFiles(app);
+
+    await pressButton('Close');
+
+    expect(await screen.findByText('Close without the attachment?')).toBeOnTheScreen();
+  });
+
   it('saves the draft when the app enters the background', async () => {
     const listeners = new Set<(state: AppStateStatus) => void>();
     jest.spyOn(AppState, 'addEventListener').mockImplementation((_type, listener) => {

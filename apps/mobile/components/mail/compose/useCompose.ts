@@ -39,7 +39,7 @@ export function useCompose(initialDraft: Draft): Compose {
   const { formatDateTime } = useFormatters();
   const runAction = useRunAction();
   const sending = usePendingAction();
-  const [isAttaching, setIsAttaching] = useState(false);
+  const [isEncrypting, setIsEncrypting] = useState(false);
   const form = useForm<ComposeForm>({
     defaultValues: toComposeForm(initialDraft),
     resolver: zodResolver(composeFormSchema),
@@ -49,7 +49,12 @@ export function useCompose(initialDraft: Draft): Compose {
   const { getValues, setValue } = form;
   const attachments = useWatch({ control: form.control, name: 'attachments' });
   const getDraft = useCallback(() => applyComposeForm(initialDraft, getValues()), [initialDraft, getValues]);
-  const autosave = useDraftAutosave(initialDraft, getDraft);
+  const filesAttacher = useAttachFromFiles(
+    (copies) => addAttachments(copies.map((copy) => ({ ...copy, contentId: null }))),
+    { maxBytes: limits.attachmentBytesPerMessage - getTotalBytes(attachments) },
+  );
+  const isAttaching = isEncrypting || filesAttacher.isPending;
+  const autosave = useDraftAutosave(initialDraft, getDraft, isAttaching);
 
   // This screen has closed by the time Undo is pressed, and another Compose may be open.
   async function undoSend(): Promise<void> {
@@ -84,22 +89,17 @@ export function useCompose(initialDraft: Draft): Compose {
     return autosave.save();
   }
 
-  const filesAttacher = useAttachFromFiles(
-    (copies) => addAttachments(copies.map((copy) => ({ ...copy, contentId: null }))),
-    { maxBytes: limits.attachmentBytesPerMessage - getTotalBytes(attachments) },
-  );
-
   return {
     form,
     saveStatusText: autosave.statusText,
     isSending: sending.isPending,
-    isAttaching: isAttaching || filesAttacher.isPending,
+    isAttaching,
     send: (sendAt) => sending.runAction(() => form.handleSubmit(() => sendDraft(sendAt))()),
 
     async attachFiles(files) {
-      setIsAttaching(true);
+      setIsEncrypting(true);
       await addAttachments(
-        await mail.drafts.uploadAttachments(getDraft(), files).finally(() => setIsAttaching(false)),
+        await mail.drafts.uploadAttachments(getDraft(), files).finally(() => setIsEncrypting(false)),
       );
     },
 

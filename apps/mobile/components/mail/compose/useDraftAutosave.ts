@@ -20,7 +20,11 @@ export interface DraftAutosave {
 }
 
 /** Saves every 5 s, when the app leaves the foreground and when the screen closes. `getDraft` is stable. */
-export function useDraftAutosave(initialDraft: Draft, getDraft: () => Draft): DraftAutosave {
+export function useDraftAutosave(
+  initialDraft: Draft,
+  getDraft: () => Draft,
+  isAttaching: boolean,
+): DraftAutosave {
   const { mail } = useSession();
   const navigation = useAppNavigation();
   const dialogs = useDialogs();
@@ -70,7 +74,17 @@ export function useDraftAutosave(initialDraft: Draft, getDraft: () => Draft): Dr
       }
     }
 
+    function confirmAttachmentLoss(): Promise<boolean> {
+      return dialogs.confirm({
+        title: 'Close without the attachment?',
+        message: 'A file is still being added to this draft.',
+        confirmLabel: 'Close anyway',
+        cancelLabel: 'Keep editing',
+        isDestructive: true,
+      });
+    }
     async function leaveEditor(close: () => void): Promise<void> {
+      if (isAttaching && !(await confirmAttachmentLoss())) return;
       if (!(await saveOrConfirmLoss())) return;
       const { id, attachments } = getDraft();
       isFinished.current = true;
@@ -89,7 +103,7 @@ export function useDraftAutosave(initialDraft: Draft, getDraft: () => Draft): Dr
       event.preventDefault();
       runAction(() => leaveEditor(() => navigation.dispatch(event.data.action)));
     });
-  }, [navigation, dialogs, toast, runAction, mail, save, getDraft, initialDraft]);
+  }, [navigation, dialogs, toast, runAction, mail, save, getDraft, initialDraft, isAttaching]);
 
   return {
     statusText,
