@@ -10,6 +10,8 @@ import { Text } from '@waxwing/ui';
 
 const TITLES = ['Item 1', 'Item 2', 'Item 3'];
 const EDITED_TITLE = 'Item 2 edited';
+/** The items, and the section title of the tasks. */
+const ROW_TITLE_PATTERN = /^Item |^No due date$/;
 
 jest.mock('../../../packages/ui/src/base/Text', () => {
   const textModule = jest.requireActual('../../../packages/ui/src/base/Text');
@@ -24,7 +26,7 @@ async function listRowRenders(edit: () => Promise<void>): Promise<string[]> {
   await edit();
   return renderText.mock.calls
     .flatMap(([{ children }]) => children)
-    .filter((text): text is string => typeof text === 'string' && text.startsWith('Item '));
+    .filter((text): text is string => typeof text === 'string' && ROW_TITLE_PATTERN.test(text));
 }
 
 function buildChatMessage({ members }: TestApp, peerId: string, id: string, text: string): ChatMessage {

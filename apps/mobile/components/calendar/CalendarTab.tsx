@@ -22,6 +22,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useCollectionState } from '../../hooks/useCollectionState';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useHasMounted } from '../../hooks/useHasMounted';
 import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -67,6 +68,7 @@ export function CalendarTab(): ReactElement {
   const syncState = useCollectionState(useSession().calendar.events);
   const { showMenu, isBusy } = useCalendarMenu();
   const today = useToday();
+  const hasMounted = useHasMounted();
   const [view, setView] = useState<CalendarView>('day');
   // Null follows today, so that the calendar shows the new day after midnight.
   const [chosenDay, setChosenDay] = useState<number | null>(null);
@@ -118,7 +120,7 @@ export function CalendarTab(): ReactElement {
           />
         )}
       </Stack>
-      {view === 'day' && (
+      {view === 'day' && hasMounted && (
         <DayView {...selection} todayPressCount={todayPressCount} onShowAgenda={() => setView('month')} />
       )}
       {view === 'week' && <WeekView {...selection} onOpenDay={openDay} />}

@@ -1,6 +1,7 @@
 import { ErrorState, SkeletonRows } from '@waxwing/ui';
 import type { ReactNode } from 'react';
 import { useCollectionState, type SyncedCollection } from '../../hooks/useCollectionState';
+import { useHasMounted } from '../../hooks/useHasMounted';
 
 interface ListStateProps {
   collection: SyncedCollection;
@@ -19,7 +20,8 @@ export function ListState({
   children,
 }: ListStateProps): ReactNode {
   const state = useCollectionState(collection);
-  if (!isEmpty) return children;
+  const hasMounted = useHasMounted();
+  if (!isEmpty) return hasMounted && children;
   if (state.status === 'error') return <ErrorState message={state.message} onRetry={state.retry} />;
   return state.status === 'loading' ? <SkeletonRows hasAvatar={hasAvatars} /> : emptyState;
 }

@@ -126,7 +126,9 @@ export function createCollectionSync<Item extends SyncedRecord>(
     const documents = snapshot
       .docChanges({ includeMetadataChanges: true })
       .filter((change) => change.type !== 'removed' && !change.doc.metadata.hasPendingWrites)
-      .flatMap((change) => toStoredDocument(change.doc) ?? []);
+      .flatMap((change) => toStoredDocument(change.doc) ?? [])
+      // With the newest first, a burst replaces the visible rows once, and the rest arrives below them.
+      .sort((first, second) => Number(second[backfillField] ?? 0) - Number(first[backfillField] ?? 0));
     await confirmed.applyDocuments(documents);
     // The SDK reports a dropped stream as a snapshot from its cache.
     if (snapshot.metadata.fromCache && status.getState().isCurrent) status.setState({ isCurrent: false });

@@ -11,7 +11,7 @@ import { shareEqualValues } from './shareEqualValues';
 const DECODE_BATCH_SIZE = 10;
 /** Each report of new records makes their list render, so a burst is reported a few times a second. */
 const REPORT_INTERVAL_MS = 250;
-const MAX_REPORTED_COUNT = 250;
+const MAX_REPORTED_COUNT = 150;
 
 export interface RecordVersion<Item> {
   id: string;
@@ -109,6 +109,7 @@ export function createConfirmedRecords<Item extends SyncedRecord>(
       if (batchIndex > 0) await waitForMacrotask();
       decoded.push(...(await Promise.all(batch.map(decodeVersion))).flat());
       if (Date.now() < reportAt && decoded.length < MAX_REPORTED_COUNT) continue;
+      await waitForMacrotask();
       onChange(applyInMemory(decoded.splice(0)));
       reportAt = Date.now() + REPORT_INTERVAL_MS;
     }

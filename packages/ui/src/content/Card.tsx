@@ -1,5 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
+import { Children, Fragment, isValidElement, memo, type ReactElement, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, type IconComponent } from '../base/Icon';
 import { Divider, Row, Stack } from '../base/layout';
@@ -122,7 +122,7 @@ interface SectionTitleProps {
   isInList?: boolean;
 }
 
-export function SectionTitle({
+export const SectionTitle = memo(function SectionTitle({
   title,
   color = 'textSecondary',
   action,
@@ -144,7 +144,7 @@ export function SectionTitle({
       )}
     </Row>
   );
-}
+});
 
 interface SectionProps extends Partial<Omit<SectionTitleProps, 'isInList'>> {
   footer?: string;

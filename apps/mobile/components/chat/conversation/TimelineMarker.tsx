@@ -1,13 +1,18 @@
 import { createStyles, Row, spacing, Tag, Text } from '@waxwing/ui';
 import Check from 'lucide-react-native/icons/check';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { MessageRow, TimelineRow } from './timeline.model';
 
-/** A row of the timeline that is not a message. */
-export function TimelineMarker({ row }: { row: Exclude<TimelineRow, MessageRow> }): ReactElement {
+type Marker = Exclude<TimelineRow, MessageRow>;
+
+/** A row of the timeline that is not a message. Each change builds new rows, so their fields are compared. */
+export const TimelineMarker = memo(MarkerContent, (previous, next) => shallow(previous.row, next.row));
+
+function MarkerContent({ row }: { row: Marker }): ReactElement {
   const styles = useStyles();
   const { formatDay } = useFormatters();
   if (row.kind === 'unread') {
