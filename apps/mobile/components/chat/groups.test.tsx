@@ -1,5 +1,6 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { GroupChange } from '@waxwing/core/chat/group';
+import { pressButton, pressControl } from '@waxwing/dev/testing/screens/steps';
 import { createTestApp, type TestApp } from '@waxwing/dev/testing/screens/testApp';
 
 const conversationId = 'maya_launch';
@@ -28,10 +29,6 @@ async function createGroupApp(listedIds = ['maya', 'dana']): Promise<TestApp> {
   return app;
 }
 
-async function pressControl(role: string, name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole(role, { name }, { timeout: 5000 }));
-}
-
 async function expectQueuedChange({ session }: TestApp, change: GroupChange): Promise<void> {
   await waitFor(() =>
     expect(session.sync.queue.store.getState().mutations).toMatchObject([
@@ -50,9 +47,9 @@ describe('Group info', () => {
   it('renames the group', async () => {
     await openGroupInfo();
 
-    await pressControl('button', 'Rename group');
+    await pressButton('Rename group');
     fireEvent.changeText(await screen.findByLabelText('Group name'), 'Press');
-    await pressControl('button', 'Save');
+    await pressButton('Save');
 
     expect(await screen.findByText('Press')).toBeOnTheScreen();
   });
@@ -60,9 +57,9 @@ describe('Group info', () => {
   it('adds a member', async () => {
     const app = await openGroupInfo();
 
-    await pressControl('button', 'Add people');
+    await pressButton('Add people');
     await pressControl('checkbox', /Priya Raman/);
-    await pressControl('button', 'Add');
+    await pressButton('Add');
 
     await expectQueuedChange(app, { kind: 'added', memberIds: ['priya'] });
   });
@@ -70,9 +67,9 @@ describe('Group info', () => {
   it('removes a member after a confirmation', async () => {
     const app = await openGroupInfo();
 
-    await pressControl('button', /Dana Whitfield/);
-    await pressControl('button', 'Remove from group');
-    await pressControl('button', 'Remove');
+    await pressButton(/Dana Whitfield/);
+    await pressButton('Remove from group');
+    await pressButton('Remove');
 
     await expectQueuedChange(app, { kind: 'removed', memberIds: ['dana'] });
   });
@@ -80,8 +77,8 @@ describe('Group info', () => {
   it('leaves the group after a confirmation', async () => {
     const app = await openGroupInfo();
 
-    await pressControl('button', 'Leave group');
-    await pressControl('button', 'Leave');
+    await pressButton('Leave group');
+    await pressButton('Leave');
 
     await expectQueuedChange(app, { kind: 'removed', memberIds: ['maya'] });
   });
@@ -95,7 +92,7 @@ describe('"Review who is in this group"', () => {
     const app = await createGroupApp(['maya', 'dana', 'priya']);
     await app.renderScreen('Conversation', { conversationId });
 
-    await pressControl('button', label);
+    await pressButton(label);
 
     await expectQueuedChange(app, { kind, memberIds: ['priya'] });
   });
