@@ -45,6 +45,18 @@ function loseFunctionResponse(device: MemberDevice): void {
   });
 }
 
+const refusedRequests = new WeakMap<MemberDevice, string>();
+
+/** The retry of a refused request passes: it has a refreshed token, whose refusal would sign the device out. */
+function expireToken(device: MemberDevice): void {
+  interceptNextRequest(device, async (input, init) => {
+    const request = JSON.stringify([input, init?.body]);
+    if (refusedRequests.get(device) === request) return fetch(input, init);
+    refusedRequests.set(device, request);
+    return new Response(null, { status: 401 });
+  });
+}
+
 function failWritesAfter(device: MemberDevice, passedWriteCount: number): void {
   let remainingCount = passedWriteCount;
   device.keyValueStore.shouldFail = (operation, key) =>
@@ -71,7 +83,7 @@ function startFault(device: MemberDevice, fault: Fault): void {
     case 'loseFirestoreResponse':
       return device.loseFirestoreResponse(fault.passedChunkCount);
     case 'expireToken':
-      return interceptNextRequest(device, async () => new Response(null, { status: 401 }));
+      return expireToken(device);
     case 'setClock':
       device.clock.offsetMs = fault.offsetHours * HOUR_MS;
   }

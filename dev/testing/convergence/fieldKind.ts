@@ -16,6 +16,8 @@ export interface FieldKind {
   getFields(context: EditContext): Field[];
   /** For a field with few values. Any other field gets a value that no other edit writes. */
   values?: readonly string[];
+  /** A removal gives way to a concurrent edit. Otherwise it is final. */
+  isRestoredByEdit?: boolean;
   /** Resolves with the field's id. */
   create?(context: EditContext, value: string): Promise<string>;
   update?(context: EditContext, id: string, value: string): Promise<unknown>;

@@ -22,7 +22,7 @@ function getContextsOfMember({ contexts }: Outcome, { device: { account } }: Edi
   return contexts.filter(({ device }) => device.account.memberId === account.memberId);
 }
 
-function isReader({ account }: MemberDevice, readerIds: string[]): boolean {
+export function isReader({ account }: MemberDevice, readerIds: string[]): boolean {
   return readerIds.includes(account.memberId) || readerIds.includes(account.workspaceId);
 }
 
@@ -110,7 +110,7 @@ function isEditLost(outcome: Outcome, attempt: FieldAttempt): boolean {
   return getContextsOfMember(outcome, attempt.context).some((context) => {
     const field = fieldKinds[attempt.kindName].getFields(context).find(({ id }) => id === attempt.id);
     if (field === undefined) return !attemptsOnRecord.some(({ value }) => value === null);
-    const isRemovalUndone = attempt.value === null;
+    const isRemovalUndone = attempt.value === null && !fieldKinds[attempt.kindName].isRestoredByEdit;
     return (
       isRemovalUndone ||
       !attemptsOnField.some(

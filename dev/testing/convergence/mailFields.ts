@@ -21,6 +21,7 @@ function buildSenderField(address: string, updatedAt: number): Field {
 
 export const mailFieldKinds = {
   draft: {
+    isRestoredByEdit: true,
     // The draft of an interrupted send has recipients, and is skipped.
     getFields: mapOwnRecords(
       ({ mail }) => mail.messages,

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { splitIntoBatches } from '@waxwing/core/arrays';
-import { MINUTE_MS } from '@waxwing/core/limits';
+import { MINUTE_MS, SECOND_MS } from '@waxwing/core/limits';
 import { createEditContexts, type EditContext } from '@waxwing/dev/testing/convergence/editContext';
 import { applyEdit, createHistory } from '@waxwing/dev/testing/convergence/edits';
 import { endFaults, runWithFault } from '@waxwing/dev/testing/convergence/faults';
@@ -11,6 +11,7 @@ import {
   SUBJECT_GROUPS,
   type Step,
 } from '@waxwing/dev/testing/convergence/sequences';
+import { resendUndeliveredWrites } from '@waxwing/dev/testing/convergence/undeliveredWrites';
 import { startTestBackend, type TestBackend } from '@waxwing/dev/testing/testBackend';
 import fc from 'fast-check';
 import { afterAll, describe, it, type ExpectStatic } from 'vitest';
@@ -19,8 +20,9 @@ const SEQUENCE_COUNT = Number(process.env.WAXWING_SEQUENCE_COUNT ?? SUBJECT_GROU
 const FIRST_SEED = Number(process.env.WAXWING_SEQUENCE_SEED ?? 1);
 /** Signing up is slow, and so is comparing a large account, so a workspace serves this many sequences. */
 const SEQUENCES_PER_WORKSPACE = 100;
-/** The SDK's backoff reaches a minute, and so does the emulator's wait for a lock of a dropped transaction. */
-const CONVERGENCE_TIMEOUT_MS = 4 * MINUTE_MS;
+/** The emulator sometimes fails a write that it has committed. After a delivery's claim, that costs its 10-minute lease. */
+const CONVERGENCE_TIMEOUT_MS = Number(process.env.WAXWING_CONVERGENCE_MINUTES ?? 4) * MINUTE_MS;
+const RESEND_DELAY_MS = 30 * SECOND_MS;
 
 const seeds = Array.from({ length: SEQUENCE_COUNT }, (_, sequenceIndex) => FIRST_SEED + sequenceIndex);
 
@@ -41,6 +43,7 @@ async function runSequence(
   expect: ExpectStatic,
 ): Promise<void> {
   const history = createHistory();
+  const startedAt = new Date();
   for (const { deviceIndex, edit, fault, waitsForReplay } of steps) {
     const context = contexts[deviceIndex] as EditContext;
     const value = `v${randomUUID().slice(0, 8)}`;
@@ -48,14 +51,19 @@ async function runSequence(
     if (waitsForReplay) await context.device.session.sync.replayer.waitUntilIdle();
   }
 
-  for (const { device } of contexts) endFaults(device);
+  const devices = contexts.map(({ device }) => device);
+  devices.forEach(endFaults);
 
-  await expect
-    .poll(() => findViolations({ backend, contexts, history }), {
-      timeout: CONVERGENCE_TIMEOUT_MS,
-      interval: 200,
-    })
-    .toEqual([]);
+  let resendAt = Date.now() + RESEND_DELAY_MS;
+  async function pollViolations(): Promise<string[]> {
+    if (Date.now() > resendAt) {
+      resendAt = Date.now() + RESEND_DELAY_MS;
+      await resendUndeliveredWrites(backend, devices, startedAt);
+    }
+    return findViolations({ backend, contexts, history });
+  }
+
+  await expect.poll(pollViolations, { timeout: CONVERGENCE_TIMEOUT_MS, interval: 200 }).toEqual([]);
 }
 
 // A sequence mostly waits for backoff timers, so workspaces run side by side.

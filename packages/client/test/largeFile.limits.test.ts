@@ -76,6 +76,7 @@ it('refuses a file of ten times the limit on the server', async () => {
   const input = { blobId: randomUUID(), sizeBytes: 10 * limits.fileBytes, replacedBlobId: null };
 
   await expect(maya.session.api.callOperation('reserveBlob', input)).rejects.toMatchObject({
-    code: 'file-too-large',
+    code: 'invalid-input',
+    details: { paths: ['sizeBytes'] },
   });
 });

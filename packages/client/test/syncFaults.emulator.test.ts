@@ -215,6 +215,21 @@ it('deletes a chat message although another device edited it later', async () =>
   await expect.poll(() => dana.session.chat.messages.get(messageId)?.content?.isDeleted).toBe(true);
 });
 
+it('keeps the queued edit of a chat message whose deletion could not be stored', async () => {
+  const messageId = await sendText(phone, conversationId, 'Original');
+  await phone.waitUntilReplayed();
+  phone.goOffline();
+  await phone.session.chat.editMessage(messageId, 'Edited');
+  await getContacts(phone).create(buildContactFields());
+  let queueWriteCount = 0;
+  phone.keyValueStore.shouldFail = (operation, key) =>
+    operation === 'write' && key.includes('mutations') && ++queueWriteCount > 1;
+
+  await Promise.allSettled([phone.session.chat.deleteMessage(messageId)]);
+
+  expect(phone.session.chat.messages.get(messageId)?.content?.text).not.toBe('Original');
+});
+
 it('replays other changes past one that always times out', async () => {
   phone.fetch = async (input, init) =>
     typeof init?.body === 'string' && init.body.includes('createTask')

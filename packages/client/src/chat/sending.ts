@@ -130,9 +130,12 @@ export function createSending(
         replyToId: null,
         isDeleted: true,
       });
-      for (const { id } of findMutations(messageId).reverse()) await sync.queue.discard(id);
+      const send = findMutations(messageId).find(({ changes }) => changes[0]?.kind === 'put');
+      if (send) await sync.queue.discard(send.id);
       // A discarded send may have reached the server without a response. If it did not, this changes nothing.
       await sync.commit([deletion]);
+      // Only now, so that a deletion that cannot be stored does not cost the edits before it.
+      for (const { id } of findMutations(messageId).slice(0, -1)) await sync.queue.discard(id);
       if (attachments.length > 0) await blobs.releaseBlobs(getRecordKey('chatMessages', messageId));
       for (const { blob } of attachments) await blobs.cancelUpload(blob.blobId);
     },

@@ -1,0 +1,35 @@
+import { FieldValue, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import { doc, getDocFromCache } from 'firebase/firestore';
+
+import type { TestBackend } from '../testBackend';
+import type { MemberDevice } from '../testDevice';
+import { isReader } from './invariants';
+
+async function isUndelivered(device: MemberDevice, document: QueryDocumentSnapshot): Promise<boolean> {
+  if (!isReader(device, document.get('readerIds'))) return false;
+  const [cached] = await Promise.allSettled([
+    getDocFromCache(doc(device.session.services.firestore, document.ref.path)),
+  ]);
+  return cached.status === 'rejected' || cached.value.get('revision') !== document.get('revision');
+}
+
+/**
+ * The emulator never reports a write that commits while it adds a listener for that document. This makes it
+ * report each document changed since `startedAt` that a reader's SDK does not hold.
+ * `syncedAt` stays, so a device whose cursor has skipped a document still misses it.
+ */
+export async function resendUndeliveredWrites(
+  { firestore }: TestBackend,
+  devices: MemberDevice[],
+  startedAt: Date,
+): Promise<void> {
+  for (const name of devices[0]?.session.sync.getCollections().keys() ?? []) {
+    const { docs } = await firestore.collection(name).where('syncedAt', '>=', startedAt).get();
+    for (const document of docs) {
+      const results = await Promise.all(devices.map((device) => isUndelivered(device, document)));
+      if (!results.includes(true)) continue;
+      await document.ref.update({ isResent: true });
+      await document.ref.update({ isResent: FieldValue.delete() });
+    }
+  }
+}
