@@ -14,9 +14,9 @@ async function isUndelivered(device: MemberDevice, document: QueryDocumentSnapsh
 }
 
 /**
- * The emulator never reports a write that commits while it adds a listener for that document. This makes it
- * report each document changed since `startedAt` that a reader's SDK does not hold.
- * `syncedAt` stays, so a device whose cursor has skipped a document still misses it.
+ * The emulator does not report a write to a listener that it is adding at that moment, nor to the listeners after
+ * one whose connection has closed. This makes it report each document changed since `startedAt` that a reader's
+ * SDK does not hold. `syncedAt` stays, so a device whose cursor has skipped a document still misses it.
  */
 export async function resendUndeliveredWrites(
   { firestore }: TestBackend,
