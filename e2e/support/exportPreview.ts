@@ -53,8 +53,7 @@ export async function exportPreview(): Promise<string> {
 
   await runCommand(
     process.execPath,
-    // With V8's default young generation, Babel's syntax trees are collected many times over.
-    ['--max-semi-space-size=128', expoCliPath, 'export', '--platform=web', '--no-minify', '--max-workers=2'],
+    [expoCliPath, 'export', '--platform=web', '--no-minify', '--max-workers=2'],
     {
       cwd: path.join(repositoryRoot, 'dev'),
       env: getExpoEnvironment(),

@@ -37,7 +37,7 @@ function getSwcOptions(source, filePath, platform) {
 /** SWC compiles every file that does not need Babel, in a fraction of the time. */
 exports.createTransformer = ({ platform }) => {
   const babelTransformer = babelJest.createTransformer({
-    presets: ['babel-preset-expo'],
+    presets: [require.resolve('babel-preset-expo')],
     caller: { name: 'metro', bundler: 'metro', platform },
   });
   const selectTransformer = (source, filePath) =>
