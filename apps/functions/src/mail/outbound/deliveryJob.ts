@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { MINUTE_MS, SECOND_MS } from '@waxwing/core/limits';
 import { mailDocumentSchema, type FailedRecipient } from '@waxwing/core/mail/schema';
 import { idSchema } from '@waxwing/core/ids';
@@ -56,10 +57,13 @@ function replaceDraft(
 /** Only one job gets each attempt. Any other gets the time at which to look again, or null after the end. */
 function claimAttempt(services: ServerServices, outboxId: string): Promise<OutboxEntry | number | null> {
   const { firestore, clock } = services;
+  const claimId = randomUUID();
   return firestore.runTransaction(async (transaction) => {
     const snapshot = await transaction.get(getOutboxReference(firestore, outboxId));
     const entry = parseActiveEntry(snapshot);
     if (entry === null) return null;
+    // The SDK runs this again when a commit's response is lost. The message would then wait out its own lease.
+    if (entry.claimId === claimId) return entry;
     if (entry.dueAt > clock.now()) return entry.dueAt;
 
     if (entry.attemptCount === 0 && entry.messageId !== null) {
@@ -71,7 +75,7 @@ function claimAttempt(services: ServerServices, outboxId: string): Promise<Outbo
       }
       replaceDraft(services, transaction, senderCopy, entry);
     }
-    const claim = { attemptCount: entry.attemptCount + 1, dueAt: clock.now() + ATTEMPT_LEASE_MS };
+    const claim = { claimId, attemptCount: entry.attemptCount + 1, dueAt: clock.now() + ATTEMPT_LEASE_MS };
     transaction.update(snapshot.ref, claim);
     return { ...entry, ...claim };
   });

@@ -26,6 +26,8 @@ export interface OutboxEntry {
   /** Of the next attempt. While one runs, it is when that attempt counts as crashed. */
   dueAt: number;
   attemptCount: number;
+  /** Identifies the job that claimed the latest attempt. */
+  claimId?: string;
   headers: OutgoingHeaders;
   isAutoReply: boolean;
   mail: EncryptedMail;
