@@ -20,8 +20,8 @@ const SEQUENCE_COUNT = Number(process.env.WAXWING_SEQUENCE_COUNT ?? SUBJECT_GROU
 const FIRST_SEED = Number(process.env.WAXWING_SEQUENCE_SEED ?? 1);
 /** Signing up is slow, and so is comparing a large account, so a workspace serves this many sequences. */
 const SEQUENCES_PER_WORKSPACE = 100;
-/** The emulator sometimes fails a write that it has committed. After a delivery's claim, that costs its 10-minute lease. */
-const CONVERGENCE_TIMEOUT_MS = Number(process.env.WAXWING_CONVERGENCE_MINUTES ?? 4) * MINUTE_MS;
+/** The SDK's backoff reaches a minute, and a dropped transaction holds its locks in the emulator. */
+const CONVERGENCE_TIMEOUT_MS = 4 * MINUTE_MS;
 const RESEND_DELAY_MS = 30 * SECOND_MS;
 
 const seeds = Array.from({ length: SEQUENCE_COUNT }, (_, sequenceIndex) => FIRST_SEED + sequenceIndex);

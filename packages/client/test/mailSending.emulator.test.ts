@@ -380,3 +380,21 @@ describe('sending once', () => {
     expect(await waitForMailStatus(yuki, draft.id, 'sent')).toMatchObject({ folder: 'sent' });
   });
 });
+
+it('delivers at once when the SDK repeats a transaction that had committed', async () => {
+  const draft = await writeDraft(maya, { to: ['repeat@outside.example'], subject: 'Repeated commit' });
+  await backend.jobs.pause();
+  await maya.session.mail.outbox.send(draft, { sendAt: 0 });
+  await maya.waitUntilReplayed();
+  const runTransaction = backend.firestore.runTransaction.bind(backend.firestore);
+  const spy = vi.spyOn(backend.firestore, 'runTransaction').mockImplementation(async (update) => {
+    await runTransaction(update);
+    return runTransaction(update);
+  });
+
+  await backend.jobs.runDueJobs();
+  spy.mockRestore();
+  backend.jobs.resume();
+
+  expect(backend.smtpSink.getMessagesTo('repeat@outside.example')).toHaveLength(1);
+});
