@@ -101,7 +101,7 @@ export function FileSharingScreen({ navigation, route }: ScreenProps<'FileSharin
   const readerIds = isOwner ? getAllowedReaderIds(file, files.getAncestors(file)) : file.readerIds;
   const footer =
     file.kind === 'folder'
-      ? 'They can view everything in this folder, also what is added later. Only the owner can change it.'
+      ? 'They can view everything in this folder, including what is added later. Only the owner can change it.'
       : 'They can view and export this file. Only the owner can change it.';
   return (
     <ScrollScreen

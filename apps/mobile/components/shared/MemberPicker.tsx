@@ -80,7 +80,7 @@ function MemberList({
     return (
       <EmptyState
         icon={Users}
-        title="Nobody to choose"
+        title="Nobody else is here"
         message={
           isAdmin
             ? 'Invite a colleague to your workspace.'

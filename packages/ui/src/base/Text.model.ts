@@ -1,7 +1,7 @@
 const ZERO_WIDTH_SPACE = '\u200b';
-const SEPARATOR_PATTERN = /(\w)([@./][a-z])/gi;
+const BEFORE_BREAK_PATTERN = /\w@|\w(?=[./+][a-z])/gi;
 
-/** Lets an address, a link or a file name wrap before an `@`, a dot or a slash instead of inside a word. */
+/** Lets an address, a link or a file name wrap after an `@` or before a `.`, `/` or `+`, not inside a word. */
 export function addBreakOpportunities(text: string): string {
-  return text.replace(SEPARATOR_PATTERN, `$1${ZERO_WIDTH_SPACE}$2`);
+  return text.replace(BEFORE_BREAK_PATTERN, `$&${ZERO_WIDTH_SPACE}`);
 }

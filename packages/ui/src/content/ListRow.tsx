@@ -81,7 +81,12 @@ export function ListRow({
       <OptionalTouchable
         aria-selected={isSelected}
         {...touchableProps}
-        style={[styles.content, Boolean(action) && styles.beforeAction, style]}
+        style={[
+          styles.content,
+          Boolean(action) && styles.beforeAction,
+          touchableProps.isDisabled && styles.disabled,
+          style,
+        ]}
       >
         {(!isLargeText || isSelected) && leading}
         <Stack flex={1} gap={isLargeText ? 'xxs' : 1}>
@@ -139,9 +144,9 @@ const styles = StyleSheet.create({
   },
   // Lets a long address wrap.
   title: { minWidth: 0 },
-
   beforeAction: { paddingEnd: spacing.xxs },
-
+  // Fades less than a button, because the subtitle gives the reason.
+  disabled: { opacity: 0.65 },
   action: { paddingEnd: 6 },
   extra: { paddingTop: spacing.xs },
   meta: { flexShrink: 0 },

@@ -7,6 +7,9 @@ import { spacing } from '../theme/tokens';
 import { useIsLargeText } from '../theme/typography';
 import type { SingleChoiceProps } from './Chip';
 
+/** Three one-word options fit a 320 point screen side by side. */
+const MAX_LABEL_SCALE = 1.7;
+
 export function SegmentedControl<Value>({
   options,
   value,
@@ -33,6 +36,7 @@ export function SegmentedControl<Value>({
                 variant="secondary"
                 weight="medium"
                 align="center"
+                maxScale={MAX_LABEL_SCALE}
                 color={isSelected ? 'textInverse' : 'textSecondary'}
               >
                 {option.label}

@@ -7,6 +7,7 @@ import { Row } from '../base/layout';
 import { IconButton } from '../controls/IconButton';
 import { useNeutralFill } from '../theme/ThemeProvider';
 import { spacing } from '../theme/tokens';
+import { useIsLargeText } from '../theme/typography';
 import { Input, type InputProps } from './Input';
 
 interface PillFieldProps extends InputProps {
@@ -25,6 +26,7 @@ export function PillField({
   style,
   ...inputProps
 }: PillFieldProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <Row
       gap="sm"
@@ -35,7 +37,7 @@ export function PillField({
         containerStyle,
       ]}
     >
-      {icon && <Icon icon={icon} size={19} color="textTertiary" isInline />}
+      {icon && !isLargeText && <Icon icon={icon} size={19} color="textTertiary" isInline />}
       <Input aria-label={inputProps.placeholder} {...inputProps} style={[styles.input, style]} />
       {action}
     </Row>

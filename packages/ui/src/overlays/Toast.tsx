@@ -7,6 +7,7 @@ import { Text } from '../base/Text';
 import { Touchable } from '../base/Touchable';
 import { createStyles } from '../theme/ThemeProvider';
 import { radii, spacing } from '../theme/tokens';
+import { useIsLargeText } from '../theme/typography';
 
 const MESSAGE_DURATION_MS = 4000;
 const ACTION_DURATION_MS = 7000;
@@ -48,6 +49,7 @@ interface ToastViewProps {
 function ToastView({ toast, onHide, onHeightChange }: ToastViewProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   const action = toast.onUndo ? { label: 'Undo', onPress: toast.onUndo } : toast.action;
   const durationMs =
     toast.durationMs ?? (action || toast.tone === 'danger' ? ACTION_DURATION_MS : MESSAGE_DURATION_MS);
@@ -66,15 +68,15 @@ function ToastView({ toast, onHide, onHeightChange }: ToastViewProps): ReactElem
       <Animated.View entering={FadeIn.duration(150)}>
         <View
           role="status"
-          style={[styles.toast, toast.tone === 'danger' && styles.danger]}
+          style={[styles.toast, isLargeText && styles.stacked, toast.tone === 'danger' && styles.danger]}
           onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
         >
-          <Text color="textInverse" style={styles.message}>
+          <Text color="textInverse" style={[styles.message, !isLargeText && styles.inlineMessage]}>
             {toast.message}
           </Text>
           {action && (
             <Touchable
-              style={styles.action}
+              style={[styles.action, isLargeText && styles.stackedAction]}
               onPress={() => {
                 onHide();
                 action.onPress();
@@ -122,7 +124,10 @@ const useStyles = createStyles(({ colors }) => ({
     boxShadow: `0 6px 16px ${colors.shadow}`,
   },
   danger: { backgroundColor: colors.danger },
-  message: { flex: 1, paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
+  stacked: { flexDirection: 'column', alignItems: 'stretch' },
+  stackedAction: { alignSelf: 'flex-end', paddingBottom: spacing.md },
+  inlineMessage: { flex: 1 },
+  message: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
   action: {
     alignSelf: 'stretch',
     justifyContent: 'center',

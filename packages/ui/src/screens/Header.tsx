@@ -10,12 +10,14 @@ import { IsInHeaderContext } from '../controls/Button';
 import { IconButton } from '../controls/IconButton';
 import { createStyles } from '../theme/ThemeProvider';
 import { sizes, spacing } from '../theme/tokens';
-import { MAX_HEADER_SCALE, useIsLargeText } from '../theme/typography';
+import { MAX_HEADER_SCALE, useHasShortLines, useIsLargeText } from '../theme/typography';
 
 const MAX_TAB_TITLE_SCALE = 1.25;
 
 interface HeaderProps {
   title?: string;
+  /** The accessible name of an abbreviated title. */
+  titleLabel?: string;
   subtitle?: string;
   onBack?: () => void;
   onClose?: () => void;
@@ -31,6 +33,7 @@ interface HeaderProps {
 
 export function Header({
   title,
+  titleLabel,
   subtitle,
   onBack,
   onClose,
@@ -61,6 +64,7 @@ export function Header({
           <Stack flex={1}>
             <TextSlot
               role="heading"
+              aria-label={titleLabel}
               variant="header"
               maxScale={MAX_HEADER_SCALE}
               numberOfLines={isLargeText ? 3 : 1}
@@ -123,9 +127,13 @@ interface SelectionHeaderProps {
 }
 
 export function SelectionHeader({ selectedCount, onClose, actions }: SelectionHeaderProps): ReactElement {
+  const title = `${selectedCount} selected`;
+  // Beside four actions a short line has room for the count alone.
+  const hasShortLines = useHasShortLines();
   return (
     <Header
-      title={`${selectedCount} selected`}
+      title={hasShortLines ? String(selectedCount) : title}
+      titleLabel={title}
       closeLabel="Cancel selection"
       onClose={onClose}
       actions={actions}

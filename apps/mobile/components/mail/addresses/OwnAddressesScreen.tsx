@@ -56,7 +56,7 @@ export function OwnAddressesScreen({ navigation }: ScreenProps<'MailAddresses'>)
           footer="Put + and any word before the @. The mail still reaches you, and a rule can sort it."
         >
           <Card>
-            <AddressRow address={member.email.replace('@', '+receipts@')} description="An example" />
+            <AddressRow address={member.email.replace('@', '+shop@')} description="An example" />
           </Card>
         </Section>
       )}

@@ -45,7 +45,7 @@ function AutoReplyEditor({ autoReply }: { autoReply: AutoReply | undefined }): R
       footer={<SubmitFooter {...submission} />}
     >
       <Card>
-        <SwitchRow label="Reply automatically" value={isEnabled.value} onChange={isEnabled.onChange} />
+        <SwitchRow label="Send auto-replies" value={isEnabled.value} onChange={isEnabled.onChange} />
       </Card>
       {(isEnabled.value || form.formState.errors.text) && (
         <>

@@ -25,6 +25,9 @@ import { getScheduleOptions } from '../timeOptions.model';
 import { describeEncryption } from './compose.model';
 import type { Compose } from './useCompose';
 
+/** The status stays above the keyboard, where each line of it hides a line of the message. */
+const MAX_STATUS_SCALE = 1.4;
+
 const FORMATS = ['bold', 'italic', 'unorderedList'] as const;
 
 function ComposeStatus({ compose: { form, saveStatusText } }: { compose: Compose }): ReactElement {
@@ -61,11 +64,11 @@ function ComposeStatus({ compose: { form, saveStatusText } }: { compose: Compose
               isInline
             />
           )}
-          <Text variant="footnote" weight="medium" color={color}>
+          <Text variant="footnote" weight="medium" color={color} maxScale={MAX_STATUS_SCALE}>
             {encryption?.text}
           </Text>
         </Row>
-        <Text variant="footnote" color="textTertiary">
+        <Text variant="footnote" color="textTertiary" maxScale={MAX_STATUS_SCALE}>
           {saveStatusText}
         </Text>
       </Row>

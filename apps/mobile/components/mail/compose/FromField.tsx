@@ -1,5 +1,5 @@
 import type { ComposeForm } from '@waxwing/core/mail/composeForm';
-import { createStyles, Icon, OptionSheet, spacing, Stack, Text, Touchable } from '@waxwing/ui';
+import { createStyles, Icon, OptionSheet, Row, spacing, Text, Touchable } from '@waxwing/ui';
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import { useState, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
@@ -38,12 +38,10 @@ export function FromField({ control, initialAddress }: FromFieldProps): ReactEle
   return (
     <>
       <Touchable feedback="highlight" aria-label={`From ${fromAddr}`} onPress={openSheet} style={styles.row}>
-        <Text color="textTertiary" style={styles.label}>
-          From
-        </Text>
-        <Stack flex={1}>
+        <Row flex={1} wrap style={styles.text}>
+          <Text color="textTertiary">From</Text>
           <Text>{fromAddr}</Text>
-        </Stack>
+        </Row>
         <Icon icon={ChevronsUpDown} size={20} color="textSecondary" />
       </Touchable>
       <OptionSheet
@@ -70,5 +68,5 @@ const useStyles = createStyles(({ colors }) => ({
     borderBottomWidth: 1,
     borderColor: colors.border,
   },
-  label: { flexShrink: 0 },
+  text: { columnGap: spacing.sm },
 }));

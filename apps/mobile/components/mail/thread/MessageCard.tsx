@@ -154,6 +154,7 @@ function MessageHeader({ message, onToggle }: Pick<MessageCardProps, 'message' |
 }
 
 function MessageContent({ message }: { message: MailMessage }): ReactElement {
+  const styles = useStyles();
   const { data: body, error, refetch } = useMailBody(message);
   if (body) {
     const foreignAddresses = getForeignReplyAddresses(message, body);
@@ -171,7 +172,13 @@ function MessageContent({ message }: { message: MailMessage }): ReactElement {
       </>
     );
   }
-  if (error === null) return <SkeletonRows rowCount={2} hasAvatar={false} />;
+  if (error === null) {
+    return (
+      <View style={styles.skeleton}>
+        <SkeletonRows rowCount={2} hasAvatar={false} />
+      </View>
+    );
+  }
   const explanation =
     getErrorCode(error) === 'offline'
       ? 'This message has not been downloaded yet. It opens when you are online.'
@@ -243,6 +250,8 @@ export const MessageCard = memo(function MessageCard(props: MessageCardProps): R
 const useStyles = createStyles(({ colors }) => ({
   divider: { borderBottomWidth: 1, borderColor: colors.border },
   sender: { flex: 1, gap: 1 },
+  // The rows bring their own gutter.
+  skeleton: { marginHorizontal: -spacing.gutter },
   time: { flexShrink: 0 },
   menuButton: { marginTop: -spacing.sm, marginHorizontal: -10 },
 }));

@@ -41,5 +41,5 @@ export function ThreadTags({ messages, onEditLabels }: ThreadTagsProps): ReactEl
 
 // The touch target reaches into the gaps above and below, so that the tags stay close to the subject.
 const styles = StyleSheet.create({
-  labels: { justifyContent: 'center', marginVertical: -12, paddingVertical: 12 },
+  labels: { justifyContent: 'center', marginTop: -12, marginBottom: -4, paddingTop: 12, paddingBottom: 4 },
 });
