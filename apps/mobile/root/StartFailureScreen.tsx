@@ -25,7 +25,7 @@ export function StartFailureScreen({ errorCode }: { errorCode: ErrorCode }): Rea
     <Screen
       footer={
         errorCode === 'queue-damaged' && (
-          <FooterButton variant="secondary" label="Sign out" onPress={() => runAction(confirmSignOut)} />
+          <FooterButton label="Sign out" onPress={() => runAction(confirmSignOut)} />
         )
       }
     >
