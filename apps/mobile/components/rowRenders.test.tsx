@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import type { RecordSource } from '@waxwing/client/sync/recordMap';
 import { getDirectConversationId } from '@waxwing/core/chat/conversationId';
 import type { ChatMessage, MessageContent } from '@waxwing/core/chat/schema';
 import { buildEvent } from '@waxwing/dev/testing/calendar';
@@ -29,6 +30,12 @@ async function listRowRenders(edit: () => Promise<void>): Promise<string[]> {
     .filter((text): text is string => typeof text === 'string' && ROW_TITLE_PATTERN.test(text));
 }
 
+function getEditedRecord<Item>(source: RecordSource<Item>, id = 'Item 2'): Item {
+  const record = source.get(id);
+  if (!record) throw new Error(`source has no record with id ${id}`);
+  return record;
+}
+
 function buildChatMessage({ members }: TestApp, peerId: string, id: string, text: string): ChatMessage {
   const content: MessageContent = {
     text,
@@ -48,7 +55,7 @@ function buildChatMessage({ members }: TestApp, peerId: string, id: string, text
     clientId: id,
     sentAt: 1,
     content,
-    authorKeyId: members.maya.keyId,
+    authorKeyId: String(members.maya.keyId),
   };
 }
 
@@ -61,7 +68,7 @@ describe('an edit from another device renders one row, once', () => {
     await app.renderScreen('Home');
 
     const renders = await listRowRenders(() =>
-      app.receiveRecords(messages, [{ ...records[1], subject: EDITED_TITLE }]),
+      app.receiveRecords(messages, [{ ...getEditedRecord(messages), subject: EDITED_TITLE }]),
     );
 
     expect(renders).toEqual([EDITED_TITLE]);
@@ -75,7 +82,7 @@ describe('an edit from another device renders one row, once', () => {
     await app.renderScreen('Contacts');
 
     const renders = await listRowRenders(() =>
-      app.receiveRecords(records, [{ ...contacts[1], name: EDITED_TITLE }]),
+      app.receiveRecords(records, [{ ...getEditedRecord(records), name: EDITED_TITLE }]),
     );
 
     expect(renders).toEqual([EDITED_TITLE]);
@@ -89,7 +96,7 @@ describe('an edit from another device renders one row, once', () => {
     await app.renderScreen('TaskList', {});
 
     const renders = await listRowRenders(() =>
-      app.receiveRecords(records, [{ ...tasks[1], title: EDITED_TITLE }]),
+      app.receiveRecords(records, [{ ...getEditedRecord(records), title: EDITED_TITLE }]),
     );
 
     expect(renders).toEqual([EDITED_TITLE]);
@@ -102,7 +109,7 @@ describe('an edit from another device renders one row, once', () => {
     await app.renderScreen('Notes');
 
     const renders = await listRowRenders(() =>
-      app.receiveRecords(records, [{ ...records.get('Item 2'), isPinned: false }]),
+      app.receiveRecords(records, [{ ...getEditedRecord(records), isPinned: false }]),
     );
 
     expect(renders).toEqual(['Item 2']);
@@ -116,7 +123,7 @@ describe('an edit from another device renders one row, once', () => {
     await app.renderScreen('Home', { screen: 'Files' });
 
     const renders = await listRowRenders(() =>
-      app.receiveRecords(records, [{ ...folder, name: EDITED_TITLE }]),
+      app.receiveRecords(records, [{ ...getEditedRecord(records, folder?.id), name: EDITED_TITLE }]),
     );
 
     expect(renders).toEqual([EDITED_TITLE]);
@@ -130,7 +137,7 @@ describe('an edit from another device renders one row, once', () => {
     await app.renderScreen('Home', { screen: 'Calendar' });
 
     const renders = await listRowRenders(() =>
-      app.receiveRecords(events, [{ ...records[1], title: EDITED_TITLE }]),
+      app.receiveRecords(events, [{ ...getEditedRecord(events), title: EDITED_TITLE }]),
     );
 
     expect(renders).toEqual([EDITED_TITLE]);
