@@ -96,6 +96,27 @@ describe('a device clock that is set hours ahead', () => {
     expect((await loadDocument(`contacts/${id}`))?.company).toBe('Later');
   });
 
+  it('does not let a repeated operation undo a later edit', async () => {
+    const getName = ({ session, account }: MemberDevice) =>
+      session.members.get(account.memberId)?.displayName;
+    phone.clock.offsetMs = 5 * HOUR_MS;
+    phone.fetch = async (input, init) => {
+      const response = await fetch(input, init);
+      if (!response.ok || !JSON.stringify(init).includes('setDisplayName')) return response;
+      phone.goOffline();
+      throw new TypeError('Simulated loss of a response');
+    };
+    await phone.session.settings.setDisplayName('Ahead');
+    await waitUntil(() => getName(tablet) === 'Ahead');
+    await tablet.session.settings.setDisplayName('On time');
+    await tablet.waitUntilReplayed();
+
+    endFaults(phone);
+    await phone.waitUntilReplayed();
+
+    expect(getName(phone)).toBe('On time');
+  });
+
   it('does not hide a later edit of a chat message from its readers', async () => {
     const messageId = await sendText(phone, conversationId, 'Original');
     await receiveMessage(tablet, messageId);

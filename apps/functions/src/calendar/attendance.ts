@@ -1,6 +1,6 @@
 import type { CalendarEvent, EventFields } from '@waxwing/core/calendar/schema';
 import type { OperationInput } from '@waxwing/core/operations';
-import { clampEditTime } from '@waxwing/core/sync/mergeFields';
+import { resolveEditTime } from '@waxwing/core/sync/mergeFields';
 import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 import type { Caller } from '../feature';
 import { sendMailAsMember } from '../mail/outbound/sendAsMember';
@@ -45,7 +45,7 @@ function applyInviteeEdit(
   now: number,
 ): boolean {
   const timePath = `inviteeEditTimes.${memberId}.${edit.name}`;
-  const editedAt = clampEditTime(edit.editedAt, now);
+  const editedAt = resolveEditTime(edit.editedAt, now);
   if (editedAt < (snapshot.get(timePath) ?? 0)) return false;
   transaction.update(
     snapshot.ref,

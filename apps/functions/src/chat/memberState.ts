@@ -8,7 +8,7 @@ import {
 } from '@waxwing/core/chat/schema';
 import { MINUTE_MS } from '@waxwing/core/limits';
 import type { OperationInput } from '@waxwing/core/operations';
-import { clampEditTime } from '@waxwing/core/sync/mergeFields';
+import { resolveEditTime } from '@waxwing/core/sync/mergeFields';
 import {
   FieldValue,
   type DocumentData,
@@ -88,7 +88,7 @@ export async function setConversationMuted(
   const { firestore, clock } = context.services;
   const conversation = await firestore.doc(`conversations/${conversationId}`).get();
   requireMembership(parseRecord(conversation, conversationSchema), context.caller.memberId);
-  const editTime = clampEditTime(editedAt, clock.now());
+  const editTime = resolveEditTime(editedAt, clock.now());
   const reference = getChatStateReference(firestore, context.caller.memberId, conversationId);
   await firestore.runTransaction(async (transaction) => {
     const snapshot = await transaction.get(reference);

@@ -1,5 +1,5 @@
 import type { settingsOperations } from '@waxwing/core/settings/operations';
-import { clampEditTime } from '@waxwing/core/sync/mergeFields';
+import { resolveEditTime } from '@waxwing/core/sync/mergeFields';
 import { deleteOwnAccount } from '../admin/membership';
 import { loadAccount } from '../auth/accounts';
 import { loadVerifiedDevices, revokeDevice } from '../auth/devices';
@@ -36,7 +36,7 @@ export const settingsHandlers: OperationHandlers<typeof settingsOperations> = {
         transaction,
         member,
         buildNameFields(displayName),
-        clampEditTime(editedAt, clock.now()),
+        resolveEditTime(editedAt, clock.now()),
       );
     });
   },

@@ -1,5 +1,5 @@
 import { AppError } from '@waxwing/core/errors';
-import { createFieldTimes, clampEditTime, mergeFields } from '@waxwing/core/sync/mergeFields';
+import { createFieldTimes, resolveEditTime, mergeFields } from '@waxwing/core/sync/mergeFields';
 import type { createTaskInputSchema, updateTaskInputSchema } from '@waxwing/core/tasks/operations';
 import {
   createPersonalList,
@@ -82,7 +82,7 @@ export async function createTask(
       ownerId: list.ownerId,
       readerIds: list.readerIds,
     };
-    transaction.create(reference, buildDocument(ownership, fields, clampEditTime(editedAt, clock.now())));
+    transaction.create(reference, buildDocument(ownership, fields, resolveEditTime(editedAt, clock.now())));
   });
 }
 
@@ -92,7 +92,7 @@ export async function updateTask(
   { taskId, fields, editedAt }: z.output<typeof updateTaskInputSchema>,
 ): Promise<void> {
   const { firestore, clock } = context.services;
-  const fieldTimes = createFieldTimes(fields, clampEditTime(editedAt, clock.now()));
+  const fieldTimes = createFieldTimes(fields, resolveEditTime(editedAt, clock.now()));
   await firestore.runTransaction(async (transaction) => {
     const current = await loadEditableTask(context, transaction, taskId);
     const merged = current && mergeFields<Task>(getMetadata(current.snapshot), { fields, fieldTimes });

@@ -1,8 +1,11 @@
-import { SECOND_MS } from '../limits';
+import { AppError } from '../errors';
+import { MINUTE_MS, SECOND_MS } from '../limits';
 import type { DocumentMetadata, FieldTimes } from './document';
 
 /** Covers the error of a device's measured clock offset. */
 const FUTURE_TOLERANCE_MS = 5 * SECOND_MS;
+/** As in `firestore.rules`. */
+const MAX_ACCEPTED_LEAD_MS = MINUTE_MS;
 
 export interface FieldEdit<Fields> {
   fields: Partial<Fields>;
@@ -19,7 +22,13 @@ export function isInFuture(editedAt: number, serverTime: number): boolean {
   return editedAt > serverTime + FUTURE_TOLERANCE_MS;
 }
 
-export function clampEditTime(editedAt: number, now: number): number {
+/**
+ * For an operation that applies a queued edit. It refuses a time as far ahead as the rules do, which makes the
+ * device store a corrected one. Replacing it here would make each repeated replay a later edit.
+ */
+export function resolveEditTime(editedAt: number, now: number): number {
+  if (editedAt > now + MAX_ACCEPTED_LEAD_MS)
+    throw new AppError('no-access', `editedAt ${editedAt} is in the future`);
   return isInFuture(editedAt, now) ? now : editedAt;
 }
 
