@@ -26,7 +26,10 @@ export function useBlockOffer(): OfferBlock {
         onPress: () =>
           runAction(async () => {
             await mail.blocks.block(senders);
-            toast.show({ message: 'Blocked', onUndo: () => runAction(() => mail.blocks.unblock(senders)) });
+            toast.show({
+              message: 'Sender blocked',
+              onUndo: () => runAction(() => mail.blocks.unblock(senders)),
+            });
           }),
       });
       const options = getBlockOptions(

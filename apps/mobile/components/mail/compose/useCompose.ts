@@ -66,7 +66,7 @@ export function useCompose(initialDraft: Draft): Compose {
     if (sendAt !== undefined) return `Scheduled: ${formatDateTime(sendAt)}`;
     return connection.store.getState().status === 'offline'
       ? 'Queued. It will be sent when you are online.'
-      : 'Sending…';
+      : 'Sending mail…';
   }
 
   async function sendDraft(sendAt: number | undefined): Promise<void> {
