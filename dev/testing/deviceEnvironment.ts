@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
+import { setTimeout as delay } from 'node:timers/promises';
 
 import type { ClientServices, FileSystem, LocalFile } from '@waxwing/client/services';
 import { deleteApp, type FirebaseApp } from 'firebase/app';
@@ -83,6 +84,8 @@ export async function createDeviceEnvironment(
   };
   const { keyValueStore, fileSystem } = persistentServices;
   let firebaseApp: FirebaseApp | undefined;
+  // Until the event loop has polled its sockets, `fetch` would reuse a connection that `goOffline` has cut.
+  let socketsPolled = Promise.resolve();
 
   function setProxiesConnected(isConnected: boolean): void {
     for (const proxy of Object.values(proxies)) proxy.setConnected(isConnected);
@@ -102,7 +105,7 @@ export async function createDeviceEnvironment(
       return {
         ...persistentServices,
         ...firebaseServices,
-        fetch: (input, init) => environment.fetch(input, init),
+        fetch: (input, init) => socketsPolled.then(() => environment.fetch(input, init)),
         device: { platform: 'ios', name },
         crypto: memoizedCrypto,
         sql,
@@ -111,6 +114,7 @@ export async function createDeviceEnvironment(
     },
     goOffline({ isReported = true } = {}) {
       setProxiesConnected(false);
+      socketsPolled = delay(0).then(() => delay(0));
       if (isReported) network.setConnected(false);
     },
     goOnline() {
