@@ -31,16 +31,24 @@ const HISTORY_LENGTH = 200;
 async function storeHistory(backend: TestBackend, maya: MemberDevice, dana: MemberDevice): Promise<string[]> {
   const conversationId = getChatId(maya, dana);
   const startedAt = Date.now() - HISTORY_LENGTH * MINUTE_MS;
+  // After each commit the emulator sends a listener all of its documents again.
+  const batch = backend.firestore.batch();
   const messageIds = await Promise.all(
     Array.from({ length: HISTORY_LENGTH }, (_, index) =>
-      storeEnvelope(backend, dana, {
-        conversationId,
-        readerIds: getMemberIds(maya),
-        content: buildMessageContent(`Message ${index}`),
-        sentAt: startedAt + index * MINUTE_MS,
-      }),
+      storeEnvelope(
+        backend,
+        dana,
+        {
+          conversationId,
+          readerIds: getMemberIds(maya),
+          content: buildMessageContent(`Message ${index}`),
+          sentAt: startedAt + index * MINUTE_MS,
+        },
+        batch,
+      ),
     ),
   );
+  await batch.commit();
   await waitUntil(() => getTexts(maya, conversationId).length === HISTORY_LENGTH);
   await maya.session.chat.markRead(conversationId);
   return messageIds;

@@ -7,7 +7,7 @@ import { generateKeyPair, type KeyPair } from '@waxwing/core/crypto/keyPair';
 import { encodeBase64 } from '@waxwing/core/encoding';
 import { nodeCrypto } from '@waxwing/functions/services/nodeCrypto';
 import { buildDocument, buildUpdate } from '@waxwing/functions/sync/documents';
-import { Timestamp, type DocumentData } from 'firebase-admin/firestore';
+import { Timestamp, type DocumentData, type WriteBatch } from 'firebase-admin/firestore';
 
 import type { TestBackend } from './testBackend';
 import type { MemberDevice } from './testDevice';
@@ -83,20 +83,25 @@ export async function createTestGroup(
   return conversationId;
 }
 
-/** Stores an envelope of `sender`, bypassing the rules on `sentAt` and `readerIds`. Resolves with its id. */
+/**
+ * Stores an envelope of `sender`, or adds it to `batch`, bypassing the rules on `sentAt` and `readerIds`.
+ * Resolves with its id.
+ */
 export async function storeEnvelope(
   { firestore }: TestBackend,
   { account, session }: MemberDevice,
   { kind = 'chatMessage', conversationId, readerIds, content, sentAt = Date.now() }: EnvelopeOptions,
+  batch?: WriteBatch,
 ): Promise<string> {
   const { memberId: senderId, workspaceId } = account;
   const clientId = randomUUID();
   const id = getAuthoredId(senderId, clientId);
   const sealed = await sealEnvelope(session, kind, { id, conversationId, content }, readerIds);
   const fields = { conversationId, senderId, clientId, sentAt: Timestamp.fromMillis(sentAt), ...sealed };
-  await firestore
-    .doc(`${kind}s/${id}`)
-    .create(buildDocument({ workspaceId, ownerId: senderId, readerIds }, fields, sentAt));
+  const reference = firestore.doc(`${kind}s/${id}`);
+  const document = buildDocument({ workspaceId, ownerId: senderId, readerIds }, fields, sentAt);
+  if (batch) batch.create(reference, document);
+  else await reference.create(document);
   return id;
 }
 
