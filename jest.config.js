@@ -39,5 +39,10 @@ function createProject(platform) {
   };
 }
 
-// The first test of a file also compiles and loads the screens.
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 90_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  // The default leaves one core idle, which on two cores is half of them.
+  maxWorkers: '100%',
+  // The first test of a file also compiles and loads the screens.
+  testTimeout: 90_000,
+};

@@ -4,6 +4,8 @@ import { configDefaults, defineConfig } from 'vitest/config';
 
 const exclude = [...configDefaults.exclude, '**/dist/**', '.dev-data/**'];
 
+const DEV_STACK_TEST = 'dev/test/devStack.emulator.test.ts';
+
 const serverTestOptions = {
   exclude,
   globalSetup: 'dev/emulators/globalSetup.ts',
@@ -28,6 +30,16 @@ export default defineConfig({
           isolate: false,
         },
       },
+      // Projects start in the order of their names, and this file takes longest. It starts its own emulators.
+      {
+        test: {
+          ...serverTestOptions,
+          name: 'devStack',
+          include: [DEV_STACK_TEST],
+          globalSetup: [],
+          setupFiles: 'dev/testing/reduceScryptCost.ts',
+        },
+      },
       {
         test: {
           name: 'emulator',
@@ -38,6 +50,7 @@ export default defineConfig({
           // The SDKs allocate many short-lived objects, which a larger young generation collects in fewer passes.
           execArgv: ['--max-semi-space-size=64'],
           ...serverTestOptions,
+          exclude: [...exclude, DEV_STACK_TEST],
         },
       },
       { test: { name: 'deploy', include: ['**/*.deploy.test.ts'], ...serverTestOptions } },
