@@ -91,7 +91,8 @@ export function useDraftAutosave(
       close();
       // A forward that was closed untouched has copied attachments that no draft holds.
       if (!mail.messages.get(id)) return mail.drafts.releaseAttachments(id, attachments);
-      if (savedDraft.current === initialDraft) return;
+      const hasDiscardedEdits = needsSaving(getDraft(), savedDraft.current, true);
+      if (savedDraft.current === initialDraft || hasDiscardedEdits) return;
       toast.show({
         message: 'Draft saved',
         action: { label: 'Discard', onPress: () => runAction(() => mail.deleteMessages([id])) },
