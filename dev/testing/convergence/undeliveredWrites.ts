@@ -7,6 +7,8 @@ import { isReader } from './invariants';
 
 async function isUndelivered(device: MemberDevice, document: QueryDocumentSnapshot): Promise<boolean> {
   if (!isReader(device, document.get('readerIds'))) return false;
+  const collection = device.session.sync.getCollections().get(document.ref.parent.id);
+  if (collection?.status.getState().isCurrent === false) return true;
   const [cached] = await Promise.allSettled([
     getDocFromCache(doc(device.session.services.firestore, document.ref.path)),
   ]);
@@ -15,8 +17,9 @@ async function isUndelivered(device: MemberDevice, document: QueryDocumentSnapsh
 
 /**
  * The emulator does not report a write to a listener that it is adding at that moment, nor to the listeners after
- * one whose connection has closed. This makes it report each document changed since `startedAt` that a reader's
- * SDK does not hold. `syncedAt` stays, so a device whose cursor has skipped a document still misses it.
+ * one whose connection has closed, and it can interleave its reports of two writes. This makes it report each
+ * document changed since `startedAt` that a reader's SDK does not hold or has not confirmed. `syncedAt` stays, so a
+ * device that has stopped listening, or whose cursor has skipped a document, still fails the test.
  */
 export async function resendUndeliveredWrites(
   { firestore }: TestBackend,
