@@ -2,7 +2,7 @@ import { parseQuery } from '@waxwing/core/search/query';
 import { createNodeSqlService } from '@waxwing/dev/fakes/nodeSql';
 import { beforeEach, describe, expect, it } from 'vitest';
 import type { SqlDatabase } from '../services';
-import { createTables, findRowids, readHits, replaceEntries } from './indexTables';
+import { createTables, findRowids, readHits, replaceEntries, type SearchHit } from './indexTables';
 import { ATTACHMENT_TAG, getAuthorTag, getLabelTag, type SearchDocument } from './searchDocument';
 
 const NAMED_RECORDS = {
@@ -25,10 +25,28 @@ function indexDocuments(documents: Record<string, Partial<SearchDocument>>): Pro
   return replaceEntries(database, 'mail', Object.keys(documents), entries);
 }
 
-async function findIds(text: string): Promise<string[]> {
-  const rowids = await findRowids(database, parseQuery(text), NAMED_RECORDS, 50);
-  return (await readHits(database, 'mail', rowids.mail)).map(({ id }) => id);
+async function findHits(text: string): Promise<SearchHit[]> {
+  const query = parseQuery(text);
+  const rowids = await findRowids(database, query, NAMED_RECORDS, 50);
+  return readHits(database, 'mail', rowids.mail, query.phrases);
 }
+
+async function findIds(text: string): Promise<string[]> {
+  return (await findHits(text)).map(({ id }) => id);
+}
+
+describe('the hit of a long text', () => {
+  const text = `Opening ${'filler '.repeat(1000)}closing`;
+  beforeEach(() => indexDocuments({ long: { text } }));
+
+  it('holds only the leading text when that has the match', async () => {
+    expect(await findHits('opening')).toEqual([{ id: 'long', text: text.slice(0, 4000) }]);
+  });
+
+  it('holds the whole text when the match is later', async () => {
+    expect(await findHits('closing')).toEqual([{ id: 'long', text }]);
+  });
+});
 
 describe('matching', () => {
   it.each([

@@ -1,4 +1,5 @@
 import { SECOND_MS } from '@waxwing/core/limits';
+import { isLeadingTextSufficient, LEADING_TEXT_LENGTH } from '@waxwing/core/search/matching';
 import type { SearchQuery } from '@waxwing/core/search/query';
 import { foldForSearch } from '@waxwing/core/search/tokens';
 import type { SqlDatabase, SqlValue } from '../services';
@@ -193,18 +194,26 @@ export async function findRowids(
   return rowids;
 }
 
-/** Newest first. */
+/** Newest first. A hit has its whole text only where its excerpt for `phrases` needs that. */
 export async function readHits(
   database: SqlDatabase,
   kind: SearchKind,
   rowids: readonly number[],
+  phrases: SearchQuery['phrases'],
 ): Promise<SearchHit[]> {
-  const rows = await queryJson<[rowid: number, id: string, text: string][]>(
+  const rows = await queryJson<[rowid: number, id: string, leadingText: string][]>(
     database,
-    `SELECT json_group_array(json_array(entry.rowid, id, text))
+    `SELECT json_group_array(json_array(entry.rowid, id, substr(text, 1, ${LEADING_TEXT_LENGTH})))
      FROM ${kind}_entries AS entry JOIN ${kind}_texts AS texts ON texts.rowid = entry.rowid
      WHERE entry.rowid IN (SELECT value FROM json_each(?))`,
     [JSON.stringify(rowids)],
   );
-  return rows.sort(([first], [second]) => second - first).map(([, id, text]) => ({ id, text }));
+  const hits: SearchHit[] = [];
+  for (const [rowid, id, leadingText] of rows.sort(([first], [second]) => second - first)) {
+    const [row] = isLeadingTextSufficient(leadingText, phrases)
+      ? []
+      : await database.query<{ text: string }>(`SELECT text FROM ${kind}_texts WHERE rowid = ?`, [rowid]);
+    hits.push({ id, text: row?.text ?? leadingText });
+  }
+  return hits;
 }

@@ -57,7 +57,9 @@ export function createSearchFeature(context: SessionContext & SearchedFeatures):
       const groups: ResultGroup[] = [];
       for (const kind of SEARCH_KINDS.filter((candidate) => rowids[candidate].length > 0)) {
         const isRead = options.kind === null || options.kind === kind;
-        const hits = isRead ? await readHits(database, kind, rowids[kind].slice(0, options.limit)) : [];
+        const hits = isRead
+          ? await readHits(database, kind, rowids[kind].slice(0, options.limit), query.phrases)
+          : [];
         const count = rowids[kind].length;
         // The index can be behind a deletion or a loss of access, and must not show what is gone.
         const currentHits = hits.filter(({ id }) => sources[kind].getVersion(id) !== null);

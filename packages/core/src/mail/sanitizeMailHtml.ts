@@ -76,7 +76,8 @@ class Sanitizer implements TokenHandler {
     const contentKind = this.getContentKind();
     if (contentKind === 'css') this.css += text;
     if (contentKind !== 'markup') return;
-    this.output.append(NON_CANONICAL_TEXT.test(text) ? escapeHtml(decodeHTML(text)) : text, index);
+    if (NON_CANONICAL_TEXT.test(text)) this.output.append(escapeHtml(decodeHTML(text)), index);
+    else this.output.appendSource(index, text.length);
   }
 
   isInForeignElement(): boolean {

@@ -3,7 +3,10 @@ import { createOffsetMapper, foldForSearch, SEPARATOR_PATTERN } from './tokens';
 
 const EXCERPT_LEAD_LENGTH = 16;
 const EXCERPT_LENGTH = 140;
-const LEADING_TEXT_LENGTH = 4000;
+const MAX_MATCH_DISTANCE = EXCERPT_LENGTH - EXCERPT_LEAD_LENGTH - 1;
+
+/** Reading and folding cost time per character, so the rest of a long text is read only when needed. */
+export const LEADING_TEXT_LENGTH = 4000;
 
 export interface Excerpt {
   text: string;
@@ -64,18 +67,19 @@ function findExcerptStart(text: string, matchStart: number): number {
     : earliestStart + spaceIndex;
 }
 
-/** Folding costs time per character, so the rest of a long text is read only when its start has no match. */
-function findExcerptRanges(text: string, phrases: readonly Phrase[]): Excerpt['ranges'] {
-  const maxDistance = EXCERPT_LENGTH - EXCERPT_LEAD_LENGTH - 1;
-  const ranges = findRanges(text.slice(0, LEADING_TEXT_LENGTH), phrases, maxDistance);
-  const isClearOfCut = (ranges.at(-1)?.end ?? Infinity) < LEADING_TEXT_LENGTH - EXCERPT_LENGTH;
-  return isClearOfCut || text.length <= LEADING_TEXT_LENGTH ? ranges : findRanges(text, phrases, maxDistance);
+/** Whether the leading text alone gives the same excerpt as the whole text, which `text` may be a prefix of. */
+export function isLeadingTextSufficient(text: string, phrases: readonly Phrase[]): boolean {
+  if (text.length < LEADING_TEXT_LENGTH || phrases.length === 0) return true;
+  const leadingText = text.slice(0, LEADING_TEXT_LENGTH).normalize('NFC');
+  const lastRange = findRanges(leadingText, phrases, MAX_MATCH_DISTANCE).at(-1);
+  return lastRange !== undefined && lastRange.end < leadingText.length - EXCERPT_LENGTH;
 }
 
 /** One line that starts shortly before the first match, or at the start of a text without one. */
 export function createExcerpt(rawText: string, phrases: readonly Phrase[]): Excerpt {
-  const text = rawText.normalize('NFC');
-  const ranges = findExcerptRanges(text, phrases);
+  const readLength = isLeadingTextSufficient(rawText, phrases) ? LEADING_TEXT_LENGTH : Infinity;
+  const text = rawText.slice(0, readLength).normalize('NFC');
+  const ranges = findRanges(text, phrases, MAX_MATCH_DISTANCE);
   const start = findExcerptStart(text, ranges[0]?.start ?? 0);
   const end = alignToCharacter(text, Math.max(start + EXCERPT_LENGTH, ranges.at(-1)?.end ?? 0));
   const ellipsis = start > 0 ? '…' : '';

@@ -11,17 +11,19 @@ export class OutputBuffer {
 
   /** `sourceIndex` is where `source` may hold the same text. It affects only the speed. */
   append(text: string, sourceIndex = this.sliceEnd): void {
-    const sourceEnd = sourceIndex + text.length;
-    if (this.source.slice(sourceIndex, sourceEnd) !== text) {
-      this.text = this.getText() + text;
-      this.sliceStart = this.sliceEnd;
-      return;
-    }
+    if (this.source.slice(sourceIndex, sourceIndex + text.length) === text)
+      return this.appendSource(sourceIndex, text.length);
+    this.text = this.getText() + text;
+    this.sliceStart = this.sliceEnd;
+  }
+
+  /** Appends `length` characters of `source` unchanged. */
+  appendSource(sourceIndex: number, length: number): void {
     if (sourceIndex !== this.sliceEnd) {
       this.text = this.getText();
       this.sliceStart = sourceIndex;
     }
-    this.sliceEnd = sourceEnd;
+    this.sliceEnd = sourceIndex + length;
   }
 
   getText(): string {
