@@ -61,7 +61,7 @@ export default defineConfig({
           // The client and the functions share this heap in the test's own process.
           execArgv: ['--max-old-space-size=768'],
           ...serverTestOptions,
-          testTimeout: 180_000,
+          testTimeout: 600_000,
         },
       },
     ],

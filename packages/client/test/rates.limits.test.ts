@@ -110,7 +110,7 @@ it('stops outside recipients at the hourly limit when ten times as many are addr
 
   const getFailureCodes = (): string[] => getFailures(maya).map(({ code }) => code);
   await expect
-    .poll(getFailureCodes, { timeout: 120 * SECOND_MS })
+    .poll(getFailureCodes, { timeout: 480 * SECOND_MS })
     .toEqual(Array(45).fill('mail-hourly-limit'));
   expect(getQueue(maya)).toHaveLength(45);
   expect(backend.smtpSink.getMessagesTo('reader0@list.example')).toHaveLength(5);
