@@ -75,8 +75,8 @@ export async function startEmulators(options: EmulatorOptions): Promise<Backgrou
     {
       cwd: workingDirectory,
       env: {
-        // The optimizing compiler and the concurrent collector cost more CPU time than they save in a short run.
-        JAVA_TOOL_OPTIONS: '-Xms512m -Xmx3g -XX:TieredStopAtLevel=1 -XX:+UseSerialGC',
+        // The optimizing compiler costs more CPU time than it saves in a run of minutes.
+        JAVA_TOOL_OPTIONS: '-Xmx3g -XX:TieredStopAtLevel=1',
         ...process.env,
         TMPDIR: temporaryDirectory,
         METADATA_SERVER_DETECTION: 'none',
