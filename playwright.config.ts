@@ -18,8 +18,7 @@ export default defineConfig<AppTestOptions>({
   testDir: 'e2e',
   globalSetup: './e2e/support/globalSetup.ts',
   forbidOnly: Boolean(process.env.CI),
-  // A flow waits for part of its time, which the extra worker uses.
-  workers: availableParallelism() + 1,
+  workers: Math.max(2, availableParallelism() - 1),
   // The Firestore emulator can fail a write with CANCELLED when a listener has just disconnected.
   retries: process.env.CI ? 2 : 0,
   timeout: 120_000,
