@@ -1,9 +1,10 @@
-import type { MailMessage } from '@waxwing/core/mail/schema';
+import { MAIL_FIELD_DEFAULTS, type MailMessage } from '@waxwing/core/mail/schema';
 
 /** A decrypted, read and authenticated message in Maya's inbox. */
 export function buildMailMessage(fields: Partial<MailMessage> = {}): MailMessage {
   const id = fields.id ?? 'maya_message';
   return {
+    ...MAIL_FIELD_DEFAULTS,
     id,
     ownerId: 'maya',
     readerIds: ['maya'],
@@ -27,14 +28,6 @@ export function buildMailMessage(fields: Partial<MailMessage> = {}): MailMessage
     authVerdict: 'pass',
     isAuthenticated: true,
     isEndToEndEncrypted: false,
-    phishFlag: false,
-    phishWarning: null,
-    deliveredTo: '',
-    labelIds: [],
-    snoozedUntil: null,
-    snoozeEndedAt: null,
-    sendAt: null,
-    failedRecipients: [],
     attachmentCount: 0,
     firstAttachmentName: null,
     draft: null,

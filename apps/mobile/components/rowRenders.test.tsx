@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import type { Collection } from '@waxwing/client/sync/collection';
 import type { RecordSource } from '@waxwing/client/sync/recordMap';
 import { getDirectConversationId } from '@waxwing/core/chat/conversationId';
 import type { ChatMessage, MessageContent } from '@waxwing/core/chat/schema';
+import type { SyncedRecord } from '@waxwing/core/sync/document';
 import { buildEvent } from '@waxwing/dev/testing/calendar';
 import { buildContact } from '@waxwing/dev/testing/contacts';
 import { buildMailMessage } from '@waxwing/dev/testing/mailMessage';
@@ -20,11 +22,15 @@ jest.mock('../../../packages/ui/src/base/Text', () => {
 });
 const renderText = jest.mocked(Text);
 
-/** The title of each row that renders during `edit`, once per render. */
-async function listRowRenders(edit: () => Promise<void>): Promise<string[]> {
+/** The title of each row that renders when `editedRecord` arrives, once per render. */
+async function listRowRenders<Item extends SyncedRecord>(
+  app: TestApp,
+  collection: Collection<Item>,
+  editedRecord: Item,
+): Promise<string[]> {
   await screen.findByText('Item 3');
   renderText.mockClear();
-  await edit();
+  await app.receiveRecords(collection, [editedRecord]);
   return renderText.mock.calls
     .flatMap(([{ children }]) => children)
     .filter((text): text is string => typeof text === 'string' && ROW_TITLE_PATTERN.test(text));
@@ -67,9 +73,10 @@ describe('an edit from another device renders one row, once', () => {
     await app.receiveRecords(messages, records);
     await app.renderScreen('Home');
 
-    const renders = await listRowRenders(() =>
-      app.receiveRecords(messages, [{ ...getEditedRecord(messages), subject: EDITED_TITLE }]),
-    );
+    const renders = await listRowRenders(app, messages, {
+      ...getEditedRecord(messages),
+      subject: EDITED_TITLE,
+    });
 
     expect(renders).toEqual([EDITED_TITLE]);
   });
@@ -81,9 +88,7 @@ describe('an edit from another device renders one row, once', () => {
     await app.receiveRecords(records, contacts);
     await app.renderScreen('Contacts');
 
-    const renders = await listRowRenders(() =>
-      app.receiveRecords(records, [{ ...getEditedRecord(records), name: EDITED_TITLE }]),
-    );
+    const renders = await listRowRenders(app, records, { ...getEditedRecord(records), name: EDITED_TITLE });
 
     expect(renders).toEqual([EDITED_TITLE]);
   });
@@ -95,9 +100,7 @@ describe('an edit from another device renders one row, once', () => {
     await app.receiveRecords(records, tasks);
     await app.renderScreen('TaskList', {});
 
-    const renders = await listRowRenders(() =>
-      app.receiveRecords(records, [{ ...getEditedRecord(records), title: EDITED_TITLE }]),
-    );
+    const renders = await listRowRenders(app, records, { ...getEditedRecord(records), title: EDITED_TITLE });
 
     expect(renders).toEqual([EDITED_TITLE]);
   });
@@ -108,9 +111,7 @@ describe('an edit from another device renders one row, once', () => {
     for (const title of TITLES) await saveText(title, { title, bodyHtml: '' }, {});
     await app.renderScreen('Notes');
 
-    const renders = await listRowRenders(() =>
-      app.receiveRecords(records, [{ ...getEditedRecord(records), isPinned: false }]),
-    );
+    const renders = await listRowRenders(app, records, { ...getEditedRecord(records), isPinned: false });
 
     expect(renders).toEqual(['Item 2']);
   });
@@ -122,9 +123,10 @@ describe('an edit from another device renders one row, once', () => {
     const folder = records.getAll().find(({ name }) => name === 'Item 2');
     await app.renderScreen('Home', { screen: 'Files' });
 
-    const renders = await listRowRenders(() =>
-      app.receiveRecords(records, [{ ...getEditedRecord(records, folder?.id), name: EDITED_TITLE }]),
-    );
+    const renders = await listRowRenders(app, records, {
+      ...getEditedRecord(records, folder?.id),
+      name: EDITED_TITLE,
+    });
 
     expect(renders).toEqual([EDITED_TITLE]);
   });
@@ -136,9 +138,7 @@ describe('an edit from another device renders one row, once', () => {
     await app.receiveRecords(events, records);
     await app.renderScreen('Home', { screen: 'Calendar' });
 
-    const renders = await listRowRenders(() =>
-      app.receiveRecords(events, [{ ...getEditedRecord(events), title: EDITED_TITLE }]),
-    );
+    const renders = await listRowRenders(app, events, { ...getEditedRecord(events), title: EDITED_TITLE });
 
     expect(renders).toEqual([EDITED_TITLE]);
   });
@@ -152,8 +152,10 @@ describe('an edit from another device renders one row, once', () => {
     ]);
     await app.renderScreen('Home', { screen: 'Chat' });
 
-    const renders = await listRowRenders(() =>
-      app.receiveRecords(messages, [buildChatMessage(app, 'dana', 'Item 2', EDITED_TITLE)]),
+    const renders = await listRowRenders(
+      app,
+      messages,
+      buildChatMessage(app, 'dana', 'Item 2', EDITED_TITLE),
     );
 
     expect(renders).toEqual([EDITED_TITLE]);
@@ -168,8 +170,10 @@ describe('an edit from another device renders one row, once', () => {
     );
     await app.renderScreen('Conversation', { memberId: 'dana' });
 
-    const renders = await listRowRenders(() =>
-      app.receiveRecords(messages, [buildChatMessage(app, 'dana', 'Item 2', EDITED_TITLE)]),
+    const renders = await listRowRenders(
+      app,
+      messages,
+      buildChatMessage(app, 'dana', 'Item 2', EDITED_TITLE),
     );
 
     expect(renders).toEqual([EDITED_TITLE]);

@@ -17,6 +17,7 @@ import {
 import { buildTaskFields } from '@waxwing/dev/testing/tasks';
 import { doc, setDoc, updateDoc, type DocumentData } from 'firebase/firestore';
 import { afterAll, describe, it } from 'vitest';
+import { DRAFT, ENCRYPTED, FILE } from './validFields';
 
 const rules = await startRulesTest();
 afterAll(() => rules.stop());
@@ -24,32 +25,6 @@ afterAll(() => rules.stop());
 const buildText = (length: number): string => 'x'.repeat(length);
 const buildList = (length: number): string[] => Array.from({ length }, () => '');
 
-const ENCRYPTED = { cipherBody: 'AQ==', wrappedKeys: {} };
-const DRAFT = {
-  ...ENCRYPTED,
-  status: 'draft',
-  folder: 'drafts',
-  threadId: 'thread',
-  authorId: OWNER_ID,
-  to: [],
-  cc: [],
-  bcc: [],
-  subject: '',
-  receivedAt: 1,
-  read: true,
-  starred: false,
-};
-const FILE = {
-  ...ENCRYPTED,
-  kind: 'file',
-  parentId: null,
-  sizeBytes: 10,
-  blobId: 'blob-1',
-  trashedAt: null,
-  sharedWith: [],
-  authorId: OWNER_ID,
-  needsReencryption: false,
-};
 const EVENT = eventFieldsSchema.parse(buildEvent());
 
 interface FieldCases {

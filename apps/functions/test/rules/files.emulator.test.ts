@@ -15,6 +15,7 @@ import {
 } from '@waxwing/dev/testing/rulesTest';
 import { deleteDoc, doc, getDoc, setDoc, updateDoc, type DocumentData } from 'firebase/firestore';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { FILE } from './validFields';
 
 const SHARED = { readerIds: [OWNER_ID, OTHER_MEMBER_ID], sharedWith: [OTHER_MEMBER_ID] };
 
@@ -22,19 +23,7 @@ const rules = await startRulesTest();
 afterAll(() => rules.stop());
 
 function buildFile(fields: DocumentData = {}): DocumentData {
-  return buildSyncedDocument({
-    kind: 'file',
-    parentId: null,
-    sizeBytes: 10,
-    blobId: 'blob-1',
-    trashedAt: null,
-    sharedWith: [],
-    authorId: OWNER_ID,
-    needsReencryption: false,
-    cipherBody: 'ciphertext',
-    wrappedKeys: { [OWNER_ID]: {} },
-    ...fields,
-  });
+  return buildSyncedDocument({ ...FILE, wrappedKeys: { [OWNER_ID]: {} }, ...fields });
 }
 
 const createFilePath = (): string => `files/${randomUUID()}`;

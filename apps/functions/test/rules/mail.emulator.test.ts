@@ -18,22 +18,8 @@ import {
   type DocumentReference,
 } from 'firebase/firestore';
 import { afterAll, describe, expect, it } from 'vitest';
+import { DRAFT } from './validFields';
 
-const DRAFT = {
-  status: 'draft',
-  folder: 'drafts',
-  threadId: 'thread',
-  authorId: OWNER_ID,
-  to: [],
-  cc: [],
-  bcc: [],
-  subject: '',
-  receivedAt: 1,
-  read: true,
-  starred: false,
-  cipherBody: 'AA==',
-  wrappedKeys: {},
-};
 const RECEIVED = {
   ...DRAFT,
   status: 'received',

@@ -19,18 +19,13 @@ import {
   type DocumentReference,
 } from 'firebase/firestore';
 import { afterAll, describe, it } from 'vitest';
+import { ENCRYPTED } from './validFields';
 
 const rules = await startRulesTest();
 afterAll(() => rules.stop());
 
 function buildNote(fields: DocumentData = {}): DocumentData {
-  return buildSyncedDocument({
-    cipherBody: 'AQ==',
-    wrappedKeys: {},
-    isPinned: false,
-    trashedAt: null,
-    ...fields,
-  });
+  return buildSyncedDocument({ ...ENCRYPTED, isPinned: false, trashedAt: null, ...fields });
 }
 
 async function seedNote(caller: CallerName): Promise<DocumentReference> {

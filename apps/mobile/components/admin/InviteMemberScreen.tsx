@@ -10,7 +10,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { suggestLocalPart } from '../auth/CreateWorkspaceScreen.model';
 import { useRefreshAccountQueries } from '../settings/useOperationQuery';
 import { FormTextField } from '../shared/FormTextField';
-import { EMAIL_INPUT_PROPS } from '../shared/inputProps';
+import { EMAIL_INPUT_PROPS, getNextFieldProps } from '../shared/inputProps';
 import { SubmitFooter } from '../shared/SubmitFooter';
 import { suggestFieldValue } from '../shared/suggestFieldValue';
 import { useFormSubmit } from '../shared/useFormSubmit';
@@ -60,10 +60,8 @@ export function InviteMemberScreen({ navigation }: ScreenProps<'InviteMember'>):
         label="Name"
         autoFocus
         autoCapitalize="words"
-        returnKeyType="next"
-        submitBehavior="submit"
         onChangeText={(name) => suggestFieldValue(form, 'localPart', suggestLocalPart(name))}
-        onSubmitEditing={() => form.setFocus('loginEmail')}
+        {...getNextFieldProps(form, 'loginEmail')}
       />
       <FormTextField
         {...EMAIL_INPUT_PROPS}
@@ -72,9 +70,7 @@ export function InviteMemberScreen({ navigation }: ScreenProps<'InviteMember'>):
         name="loginEmail"
         label="Their current email"
         hint="The invitation and their sign-in codes go there."
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('localPart')}
+        {...getNextFieldProps(form, 'localPart')}
       />
       <FormTextField
         {...EMAIL_INPUT_PROPS}

@@ -1,12 +1,10 @@
 import { SectionTitle, SegmentedControl, type Option } from '@waxwing/ui';
 import Building from 'lucide-react-native/icons/building';
 import type { ReactElement } from 'react';
-import type { TextInputProps } from 'react-native';
 import { useWatch } from 'react-hook-form';
-import type { WorkspaceForm } from '@waxwing/core/auth/forms';
 import type { AuthScreenProps } from '../../navigation/authTypes';
 import { FormTextField } from '../shared/FormTextField';
-import { EMAIL_INPUT_PROPS } from '../shared/inputProps';
+import { EMAIL_INPUT_PROPS, getNextFieldProps } from '../shared/inputProps';
 import { suggestFieldValue } from '../shared/suggestFieldValue';
 import { AuthForm } from './AuthForm';
 import { suggestLocalPart, suggestSubdomain } from './CreateWorkspaceScreen.model';
@@ -31,10 +29,6 @@ export function CreateWorkspaceScreen({ navigation }: AuthScreenProps<'CreateWor
     serviceDomain &&
     `${localPart.trim()}@${subdomain.trim()}.${serviceDomain}`.toLowerCase();
 
-  function getNextFieldProps(name: keyof WorkspaceForm): TextInputProps {
-    return { returnKeyType: 'next', submitBehavior: 'submit', onSubmitEditing: () => form.setFocus(name) };
-  }
-
   return (
     <AuthForm
       {...submission}
@@ -44,7 +38,7 @@ export function CreateWorkspaceScreen({ navigation }: AuthScreenProps<'CreateWor
       onBack={navigation.goBack}
     >
       <FormTextField
-        {...getNextFieldProps(hasCustomDomain ? 'customDomain' : 'subdomain')}
+        {...getNextFieldProps(form, hasCustomDomain ? 'customDomain' : 'subdomain')}
         control={control}
         name="name"
         label="Workspace name"
@@ -55,7 +49,7 @@ export function CreateWorkspaceScreen({ navigation }: AuthScreenProps<'CreateWor
       {hasCustomDomain && (
         <FormTextField
           {...ADDRESS_INPUT_PROPS}
-          {...getNextFieldProps('subdomain')}
+          {...getNextFieldProps(form, 'subdomain')}
           control={control}
           name="customDomain"
           label="Mail domain"
@@ -65,7 +59,7 @@ export function CreateWorkspaceScreen({ navigation }: AuthScreenProps<'CreateWor
       )}
       <FormTextField
         {...ADDRESS_INPUT_PROPS}
-        {...getNextFieldProps('displayName')}
+        {...getNextFieldProps(form, 'displayName')}
         control={control}
         name="subdomain"
         label="Subdomain"
@@ -74,7 +68,7 @@ export function CreateWorkspaceScreen({ navigation }: AuthScreenProps<'CreateWor
       />
       <SectionTitle title="About you" />
       <FormTextField
-        {...getNextFieldProps('localPart')}
+        {...getNextFieldProps(form, 'localPart')}
         control={control}
         name="displayName"
         label="Your name"
@@ -84,7 +78,7 @@ export function CreateWorkspaceScreen({ navigation }: AuthScreenProps<'CreateWor
       />
       <FormTextField
         {...ADDRESS_INPUT_PROPS}
-        {...getNextFieldProps('loginEmail')}
+        {...getNextFieldProps(form, 'loginEmail')}
         control={control}
         name="localPart"
         label="Your address"

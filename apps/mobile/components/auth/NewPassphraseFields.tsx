@@ -3,6 +3,7 @@ import { StrengthMeter } from '@waxwing/ui';
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { FormTextField } from '../shared/FormTextField';
+import { getNextFieldProps } from '../shared/inputProps';
 import { estimateStrength } from './passphraseStrength';
 
 export const EMPTY_NEW_PASSPHRASE = { passphrase: '', confirmation: '' };
@@ -17,7 +18,8 @@ export function NewPassphraseFields({
   label?: string;
   onSubmit: () => void;
 }): ReactElement {
-  const { control, setFocus } = useFormContext<typeof EMPTY_NEW_PASSPHRASE>();
+  const form = useFormContext<typeof EMPTY_NEW_PASSPHRASE>();
+  const { control } = form;
   const passphrase = useWatch({ control, name: 'passphrase' });
   return (
     <>
@@ -28,9 +30,7 @@ export function NewPassphraseFields({
         hint={passphrase ? undefined : LENGTH_HINT}
         isSecure
         autoComplete="new-password"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('confirmation')}
+        {...getNextFieldProps(form, 'confirmation')}
       />
       {passphrase !== '' && <StrengthMeter {...estimateStrength(passphrase)} />}
       <FormTextField

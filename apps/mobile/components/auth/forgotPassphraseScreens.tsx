@@ -10,6 +10,7 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { useClient } from '../../hooks/useClient';
 import type { AuthScreenProps } from '../../navigation/authTypes';
 import { FormTextField } from '../shared/FormTextField';
+import { getNextFieldProps } from '../shared/inputProps';
 import { useFormSubmit } from '../shared/useFormSubmit';
 import { AuthForm } from './AuthForm';
 import { EMPTY_NEW_PASSPHRASE, NewPassphraseFields } from './NewPassphraseFields';
@@ -86,9 +87,7 @@ export function RecoverKeysScreen({ navigation }: AuthScreenProps<'RecoverKeys'>
         autoCapitalize="characters"
         autoCorrect={false}
         autoComplete="off"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('passphrase')}
+        {...getNextFieldProps(form, 'passphrase')}
       />
       <FormProvider {...form}>
         <NewPassphraseFields onSubmit={submission.submit} />

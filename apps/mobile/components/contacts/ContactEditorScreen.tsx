@@ -10,6 +10,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { getChangedFields } from '../shared/changedFields';
 import { FormTextField } from '../shared/FormTextField';
+import { getNextFieldProps } from '../shared/inputProps';
 import { useFormSubmit } from '../shared/useFormSubmit';
 import { useUnsavedChangesGuard } from '../shared/useUnsavedChangesGuard';
 import { ContactValueFields } from './ContactValueFields';
@@ -61,18 +62,14 @@ function ContactForm({ contactId, initialFields }: ContactFormProps): ReactEleme
           autoCapitalize="words"
           autoComplete="off"
           autoCorrect={false}
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('company')}
+          {...getNextFieldProps(form, 'company')}
         />
         <FormTextField
           control={control}
           name="company"
           label="Company"
           autoCapitalize="words"
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('emails.0.value')}
+          {...getNextFieldProps(form, 'emails.0.value')}
         />
       </Stack>
       <ContactValueFields control={control} name="emails" />

@@ -11,7 +11,7 @@ import { AuthForm } from '../auth/AuthForm';
 import { CodeForm } from '../auth/CodeForm';
 import { mapPassphraseErrors, PASSPHRASE_INPUT_PROPS } from '../auth/passphraseInput';
 import { FormTextField } from '../shared/FormTextField';
-import { EMAIL_INPUT_PROPS } from '../shared/inputProps';
+import { EMAIL_INPUT_PROPS, getNextFieldProps } from '../shared/inputProps';
 import { useFormSubmit } from '../shared/useFormSubmit';
 import { useOperationQuery, useRefreshAccountQueries } from './useOperationQuery';
 
@@ -73,9 +73,7 @@ export function LoginAddressScreen({ navigation }: ScreenProps<'LoginAddress'>):
         control={form.control}
         name="loginEmail"
         label="New sign-in email"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('passphrase')}
+        {...getNextFieldProps(form, 'passphrase')}
       />
       <FormTextField
         {...PASSPHRASE_INPUT_PROPS}

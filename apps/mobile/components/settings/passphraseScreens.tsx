@@ -12,6 +12,7 @@ import { AuthForm } from '../auth/AuthForm';
 import { EMPTY_NEW_PASSPHRASE, NewPassphraseFields } from '../auth/NewPassphraseFields';
 import { mapPassphraseErrors, PASSPHRASE_INPUT_PROPS } from '../auth/passphraseInput';
 import { FormTextField } from '../shared/FormTextField';
+import { getNextFieldProps } from '../shared/inputProps';
 import { useFormSubmit } from '../shared/useFormSubmit';
 import { useAccountAction } from './useAccountAction';
 import { useDeviceAuthentication } from './useDeviceAuthentication';
@@ -59,9 +60,7 @@ export function ChangePassphraseScreen({ navigation }: ScreenProps<'ChangePassph
         control={form.control}
         name="currentPassphrase"
         label="Current passphrase"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('passphrase')}
+        {...getNextFieldProps(form, 'passphrase')}
       />
       <FormProvider {...form}>
         <NewPassphraseFields onSubmit={submission.submit} />

@@ -41,15 +41,13 @@ export function useTaskListActions(): TaskListActions {
 
   async function deleteList({ id, name, sharedWith }: TaskList): Promise<void> {
     const message = `Its tasks are deleted too${sharedWith.length > 0 ? ', for everyone it is shared with' : ''}. This cannot be undone.`;
-    if (
-      !(await dialogs.confirm({
-        title: `Delete “${name}”?`,
-        message,
-        confirmLabel: 'Delete',
-        isDestructive: true,
-      }))
-    )
-      return;
+    const isConfirmed = await dialogs.confirm({
+      title: `Delete “${name}”?`,
+      message,
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
     navigation.goBack();
     await tasks.deleteList(id);
     toast.show('List deleted');
@@ -57,15 +55,13 @@ export function useTaskListActions(): TaskListActions {
 
   async function leaveList({ id, name }: TaskList): Promise<void> {
     const message = 'You will no longer see its tasks, and yours become unassigned.';
-    if (
-      !(await dialogs.confirm({
-        title: `Leave “${name}”?`,
-        message,
-        confirmLabel: 'Leave',
-        isDestructive: true,
-      }))
-    )
-      return;
+    const isConfirmed = await dialogs.confirm({
+      title: `Leave “${name}”?`,
+      message,
+      confirmLabel: 'Leave',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
     navigation.goBack();
     await tasks.leaveList(id);
     toast.show('You left the list');

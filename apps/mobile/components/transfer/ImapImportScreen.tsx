@@ -7,7 +7,7 @@ import { useController, useForm } from 'react-hook-form';
 import { useSession } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/types';
 import { FormTextField } from '../shared/FormTextField';
-import { EMAIL_INPUT_PROPS } from '../shared/inputProps';
+import { EMAIL_INPUT_PROPS, getNextFieldProps } from '../shared/inputProps';
 import { SubmitFooter } from '../shared/SubmitFooter';
 import { suggestFieldValue } from '../shared/suggestFieldValue';
 import { useFormSubmit } from '../shared/useFormSubmit';
@@ -51,10 +51,8 @@ export function ImapImportScreen({ navigation }: ScreenProps<'ImapImport'>): Rea
         name="user"
         label="Email or username"
         autoFocus
-        returnKeyType="next"
-        submitBehavior="submit"
         onChangeText={(user) => suggestFieldValue(form, 'host', suggestHost(user))}
-        onSubmitEditing={() => form.setFocus('password')}
+        {...getNextFieldProps(form, 'password')}
       />
       <FormTextField
         control={control}
@@ -64,9 +62,7 @@ export function ImapImportScreen({ navigation }: ScreenProps<'ImapImport'>): Rea
         isSecure
         autoCapitalize="none"
         autoComplete="off"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('host')}
+        {...getNextFieldProps(form, 'host')}
       />
       <FormTextField
         control={control}

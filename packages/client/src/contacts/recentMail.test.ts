@@ -1,31 +1,16 @@
-import { mailDocumentSchema, type MailDocument } from '@waxwing/core/mail/schema';
+import type { MailDocument } from '@waxwing/core/mail/schema';
+import { buildMailMessage } from '@waxwing/dev/testing/mailMessage';
 import { describe, expect, it } from 'vitest';
 import { createRecordMap } from '../sync/recordMap';
 import { getCorrespondentIndex, getRecentMail } from './recentMail';
 
 const ADDRESS = 'amir@example.test';
-const RECEIVED_MESSAGE = mailDocumentSchema.parse({
-  id: '',
-  ownerId: 'maya',
-  readerIds: ['maya'],
-  updatedAt: 1,
-  folder: 'inbox',
-  status: 'received',
-  threadId: 'thread',
-  to: [],
-  cc: [],
-  bcc: [],
-  subject: '',
-  receivedAt: 1,
-  read: true,
-  starred: false,
-  authorId: 'server',
-  fromAddr: ADDRESS,
-});
 
 function getRecentIds(messages: (Partial<MailDocument> & { id: string })[]): string[] {
   const source = createRecordMap<MailDocument>();
-  source.setRecords(messages.map((fields) => [fields.id, { ...RECEIVED_MESSAGE, ...fields }]));
+  source.setRecords(
+    messages.map((fields) => [fields.id, buildMailMessage({ fromAddr: ADDRESS, ...fields })]),
+  );
   return getRecentMail(getCorrespondentIndex(source), [ADDRESS]).map(({ id }) => id);
 }
 

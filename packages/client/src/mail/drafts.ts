@@ -7,6 +7,7 @@ import { escapeHtml } from '@waxwing/core/mail/mailHtml';
 import type { MailtoFields } from '@waxwing/core/mail/mailtoUrl';
 import {
   getMessagePath,
+  MAIL_FIELD_DEFAULTS,
   MAX_DRAFT_BYTES,
   type DraftContent,
   type MailAttachment,
@@ -122,6 +123,7 @@ export function createDrafts(
       draft,
     };
     const defaults: RecordFields<MailMessage> = {
+      ...MAIL_FIELD_DEFAULTS,
       ...fields,
       threadId,
       folder: 'drafts',
@@ -130,19 +132,6 @@ export function createDrafts(
       starred: false,
       authorId: identity.memberId,
       authorKeyId: keyring.ownKey.keyId,
-      fromAddr: '',
-      fromName: '',
-      providerMessageId: '',
-      authVerdict: 'none',
-      isAuthenticated: false,
-      phishFlag: false,
-      phishWarning: null,
-      deliveredTo: '',
-      labelIds: [],
-      snoozedUntil: null,
-      snoozeEndedAt: null,
-      sendAt: null,
-      failedRecipients: [],
     };
     // `upsert` would wait until the whole mailbox has loaded.
     await sync.commit([messages.buildUpsert(id, defaults, fields)]);

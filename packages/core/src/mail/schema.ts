@@ -71,21 +71,8 @@ export const mailSummarySchema = z.object({
   draft: draftContentSchema.nullable(),
 });
 
-/** `mailMessages/{ownerId}_{...}`. A draft has none of the fields with a default; the server writes those. */
-export const mailDocumentSchema = recordSchema.extend({
-  folder: z.enum(MAIL_FOLDERS),
-  status: z.enum(['draft', 'queued', 'sent', 'failed', 'received']),
-  threadId: z.string(),
-  to: z.array(z.string()),
-  cc: z.array(z.string()),
-  /** Only in the sender's own copy. */
-  bcc: z.array(z.string()),
-  subject: z.string(),
-  receivedAt: z.number(),
-  read: z.boolean(),
-  starred: z.boolean(),
-  /** The member who encrypted it, or `SERVER_AUTHOR_ID`. */
-  authorId: z.string(),
+/** The fields that a draft's document lacks. */
+const optionalFieldsSchema = z.object({
   fromAddr: z.string().default(''),
   fromName: z.string().default(''),
   /** The Message-ID without angle brackets. */
@@ -107,6 +94,26 @@ export const mailDocumentSchema = recordSchema.extend({
   sendAt: z.number().nullable().default(null),
   /** Who has not received a failed message. */
   failedRecipients: z.array(z.object({ address: z.string(), isPermanent: z.boolean() })).default([]),
+});
+
+export const MAIL_FIELD_DEFAULTS = optionalFieldsSchema.parse({});
+
+/** `mailMessages/{ownerId}_{...}`. */
+export const mailDocumentSchema = recordSchema.extend({
+  folder: z.enum(MAIL_FOLDERS),
+  status: z.enum(['draft', 'queued', 'sent', 'failed', 'received']),
+  threadId: z.string(),
+  to: z.array(z.string()),
+  cc: z.array(z.string()),
+  /** Only in the sender's own copy. */
+  bcc: z.array(z.string()),
+  subject: z.string(),
+  receivedAt: z.number(),
+  read: z.boolean(),
+  starred: z.boolean(),
+  /** The member who encrypted it, or `SERVER_AUTHOR_ID`. */
+  authorId: z.string(),
+  ...optionalFieldsSchema.shape,
 });
 
 /** `mailImageSenders/{id}`: remote images load without asking in this address's authenticated mail. */

@@ -2,6 +2,7 @@ import type { BlobReference } from '@waxwing/core/crypto/blob';
 import type { PublicKey } from '@waxwing/core/crypto/keyPair';
 import { summarizeBody } from '@waxwing/core/mail/body';
 import {
+  MAIL_FIELD_DEFAULTS,
   MAX_INLINE_BODY_BYTES,
   type DraftContent,
   type MailAttachment,
@@ -63,6 +64,7 @@ function getDefaultFields(
   now: number,
 ): MessageFields {
   return {
+    ...MAIL_FIELD_DEFAULTS,
     fromAddr,
     fromName,
     to,
@@ -75,12 +77,6 @@ function getDefaultFields(
     receivedAt: now,
     read: false,
     starred: false,
-    authVerdict: 'none',
-    isAuthenticated: false,
-    phishFlag: false,
-    phishWarning: null,
-    deliveredTo: '',
-    labelIds: [],
   };
 }
 

@@ -28,7 +28,7 @@ import { useSession } from '../../../hooks/useSession';
 import type { ScreenProps } from '../../../navigation/types';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { FormTextField } from '../../shared/FormTextField';
-import { EMAIL_INPUT_PROPS } from '../../shared/inputProps';
+import { EMAIL_INPUT_PROPS, getNextFieldProps } from '../../shared/inputProps';
 import { MissingRecordScreen } from '../../shared/MissingRecordScreen';
 import { SubmitFooter } from '../../shared/SubmitFooter';
 import { useFormSubmit } from '../../shared/useFormSubmit';
@@ -46,8 +46,6 @@ const PATTERN_INPUT_PROPS = {
   ...EMAIL_INPUT_PROPS,
   autoComplete: 'off',
   placeholder: 'Address or domain',
-  returnKeyType: 'next',
-  submitBehavior: 'submit',
 } as const;
 
 interface RuleEditorProps {
@@ -101,7 +99,7 @@ function RuleEditor({ rule, prefill }: RuleEditorProps): ReactElement {
           control={control}
           name="sender"
           label="From"
-          onSubmitEditing={() => form.setFocus('recipient')}
+          {...getNextFieldProps(form, 'recipient')}
         />
         <FormTextField
           {...PATTERN_INPUT_PROPS}
@@ -109,7 +107,7 @@ function RuleEditor({ rule, prefill }: RuleEditorProps): ReactElement {
           name="recipient"
           label="To"
           onChangeText={() => form.clearErrors('sender')}
-          onSubmitEditing={() => form.setFocus('subject')}
+          {...getNextFieldProps(form, 'subject')}
         />
         <FormTextField
           control={control}
