@@ -1,15 +1,14 @@
 import { SERVER_AUTHOR_ID } from '@waxwing/core/crypto/item';
-import { decodeUtf8 } from '@waxwing/core/encoding';
 import { AppError, hasErrorCode } from '@waxwing/core/errors';
 import { sanitizeMailHtml } from '@waxwing/core/mail/sanitizeMailHtml';
 import {
   BODY_KIND,
-  mailBodySchema,
   storedBodySchema,
   type DraftContent,
   type MailBody,
   type MailMessage,
 } from '@waxwing/core/mail/schema';
+import { readStoredBody } from '@waxwing/core/mail/storedBody';
 import { createStore } from 'zustand/vanilla';
 import { fetchDocument, type Collection } from '../sync/collection';
 import type { MailContext } from './mailContext';
@@ -44,10 +43,7 @@ export function createBodyStore(context: MailContext, messages: Collection<MailM
     if (document === null) throw new AppError('not-found', `messageId ${messageId} has no body`);
     const item = parseMailItem(BODY_KIND, document);
     const { fields } = await keyring.decrypt(item.context, item, storedBodySchema);
-    const body =
-      'bodyBlob' in fields
-        ? mailBodySchema.parse(JSON.parse(decodeUtf8(await blobs.downloadBytes(fields.bodyBlob))))
-        : fields;
+    const body = await readStoredBody(fields, blobs.downloadBytes);
     // The server sanitizes what it encrypts, but cannot read what a member wrote.
     return item.authorId === SERVER_AUTHOR_ID ? body : { ...body, bodyHtml: sanitizeMailHtml(body.bodyHtml) };
   }

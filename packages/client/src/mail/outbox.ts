@@ -1,6 +1,6 @@
 import { removeDuplicates } from '@waxwing/core/arrays';
 import { blobReferenceSchema } from '@waxwing/core/crypto/blob';
-import { encodeBase64, encodeUtf8 } from '@waxwing/core/encoding';
+import { encodeBase64 } from '@waxwing/core/encoding';
 import { AppError } from '@waxwing/core/errors';
 import { getTotalBytes, summarizeBody } from '@waxwing/core/mail/body';
 import { mailEnvelopeSchema, type MailEnvelope } from '@waxwing/core/mail/operations';
@@ -8,14 +8,12 @@ import {
   BODY_KIND,
   getMessagePath,
   mailSummarySchema,
-  MAX_INLINE_BODY_BYTES,
   storedBodySchema,
   SUMMARY_KIND,
   UNDO_SEND_MS,
-  type MailBody,
   type MailMessage,
-  type StoredBody,
 } from '@waxwing/core/mail/schema';
+import { toStoredBody } from '@waxwing/core/mail/storedBody';
 import {
   assertAttachmentBytes,
   assertRecipientCount,
@@ -115,11 +113,6 @@ export function createOutbox(
       .mutations.find(({ action, changes }) => action?.name === SEND_ACTION && changes[0]?.id === messageId);
   }
 
-  async function toStoredBody(body: MailBody): Promise<StoredBody> {
-    const bytes = encodeUtf8(JSON.stringify(body));
-    return bytes.length > MAX_INLINE_BODY_BYTES ? { bodyBlob: await blobs.uploadBytes(bytes) } : body;
-  }
-
   async function queueMessage(
     messageId: string,
     envelope: MailEnvelope,
@@ -140,7 +133,7 @@ export function createOutbox(
       sendAt: sendAt ?? connection.getServerTime(),
       envelope,
       summary: { ...summarizeBody(body), isEndToEndEncrypted },
-      body: await toStoredBody(body),
+      body: await toStoredBody(body, blobs.uploadBytes),
       attachmentBlobs: body.attachments.map(({ blob }) => blob),
       memberIds: resolved.flatMap(({ readerIds }) => readerIds),
       hasOutsideRecipients: resolved.some(({ readerIds }) => readerIds.length === 0),

@@ -1,10 +1,11 @@
 import nacl from 'tweetnacl';
 import { z } from 'zod';
-import { concatBytes, decodeBase64, decodeUtf8, encodeBase64, encodeUtf8 } from '../encoding';
+import { concatBytes, decodeBase64, encodeBase64, encodeUtf8 } from '../encoding';
 import { AppError } from '../errors';
 import { KEY_BYTES, type CryptoProvider } from './cryptoProvider';
 import type { KeyPair, PublicKey } from './keyPair';
 import { createKeyWrapper, wrappedKeySchema, type KeyWrapper, type WrappedKey } from './keyWrapping';
+import { decodePlaintext, encodePlaintext } from './plaintext';
 
 const ITEM_FORMAT_VERSION = 1;
 
@@ -58,8 +59,7 @@ export async function encryptItem(
   { context, privateFields, readers }: ItemToEncrypt,
 ): Promise<EncryptionResult> {
   const itemKey = crypto.getRandomBytes(KEY_BYTES);
-  const plaintext = encodeUtf8(JSON.stringify(privateFields));
-  const sealed = await crypto.encryptAesGcm(itemKey, plaintext, encodeContext(context));
+  const sealed = await crypto.encryptAesGcm(itemKey, encodePlaintext(privateFields), encodeContext(context));
   const body = concatBytes([Uint8Array.of(ITEM_FORMAT_VERSION), sealed]);
   // Sealing the digest with the key stops one reader from writing another body under the same key.
   const secret = concatBytes([itemKey, await crypto.hashSha256(body)]);
@@ -90,7 +90,7 @@ async function openBody<Fields>(
     throw new AppError('unsupported-format', `itemId ${context.itemId} has format version ${body[0]}`);
   }
   const plaintext = await crypto.decryptAesGcm(itemKey, body.subarray(1), encodeContext(context));
-  return schema.parse(JSON.parse(decodeUtf8(plaintext)));
+  return schema.parse(decodePlaintext(plaintext));
 }
 
 /** The cause is dropped because a JSON or schema error can quote plaintext. */

@@ -6,8 +6,6 @@ import { recordSchema } from '../sync/document';
 
 export const MAIL_FOLDERS = ['inbox', 'snoozed', 'sent', 'drafts', 'archive', 'spam', 'trash'] as const;
 export const UNDO_SEND_MS = 10 * SECOND_MS;
-/** Of JSON. With its encoding and 100 wrapped keys, this much fits in a Firestore document. */
-export const MAX_INLINE_BODY_BYTES = 512 * KB;
 /** Of the JSON of a draft's content. */
 export const MAX_DRAFT_BYTES = 500 * KB;
 
@@ -45,7 +43,7 @@ export const mailBodySchema = z.object({
   calendar: z.object({ method: z.string(), text: z.string() }).nullable(),
 });
 
-/** The plaintext of `mailBodies/{messageId}`: the body, or a blob of its JSON when that is too large. */
+/** The plaintext of `mailBodies/{messageId}`: the body, or a blob of it when that is too large. */
 export const storedBodySchema = z.union([mailBodySchema, z.object({ bodyBlob: blobReferenceSchema })]);
 
 export const draftContentSchema = z.object({

@@ -1,14 +1,8 @@
 import type { BlobReference } from '@waxwing/core/crypto/blob';
 import type { PublicKey } from '@waxwing/core/crypto/keyPair';
 import { summarizeBody } from '@waxwing/core/mail/body';
-import {
-  MAIL_FIELD_DEFAULTS,
-  MAX_INLINE_BODY_BYTES,
-  type DraftContent,
-  type MailAttachment,
-  type MailBody,
-  type StoredBody,
-} from '@waxwing/core/mail/schema';
+import { MAIL_FIELD_DEFAULTS, type DraftContent, type MailAttachment } from '@waxwing/core/mail/schema';
+import { toStoredBody } from '@waxwing/core/mail/storedBody';
 import { collectBlob } from '../../blobs/holders';
 import { storeBlob } from '../../blobs/serverBlobs';
 import type { MemberReference } from '../../feature';
@@ -50,13 +44,6 @@ async function storeAttachments(
     stored.push({ name: name ?? getDefaultName(mime), mime, contentId, blob: await storeBytes(content) });
   }
   return stored;
-}
-
-async function toStoredBody(body: MailBody, storeBytes: StoreBytes): Promise<StoredBody> {
-  const json = JSON.stringify(body);
-  return Buffer.byteLength(json) > MAX_INLINE_BODY_BYTES
-    ? { bodyBlob: await storeBytes(Buffer.from(json)) }
-    : body;
 }
 
 function getDefaultFields(

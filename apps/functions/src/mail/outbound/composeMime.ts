@@ -1,9 +1,10 @@
 import { decryptItemWithKey } from '@waxwing/core/crypto/item';
-import { decodeBase64, decodeUtf8 } from '@waxwing/core/encoding';
+import { decodeBase64 } from '@waxwing/core/encoding';
 import { AppError } from '@waxwing/core/errors';
 import type { BlobReference } from '@waxwing/core/crypto/blob';
 import { toHeaderText } from '@waxwing/core/mail/headerText';
-import { BODY_KIND, mailBodySchema, storedBodySchema, type MailBody } from '@waxwing/core/mail/schema';
+import { BODY_KIND, storedBodySchema, type MailBody } from '@waxwing/core/mail/schema';
+import { readStoredBody } from '@waxwing/core/mail/storedBody';
 import { convert } from 'html-to-text';
 import MailComposer from 'nodemailer/lib/mail-composer';
 import { readBlob } from '../../blobs/serverBlobs';
@@ -40,8 +41,7 @@ async function decryptBody({ mail, bodyKey }: OutboxEntry, readEntryBlob: ReadEn
     cipherBody: mail.body.cipherBody,
     schema: storedBodySchema,
   });
-  if (!('bodyBlob' in storedBody)) return storedBody;
-  return mailBodySchema.parse(JSON.parse(decodeUtf8(await readEntryBlob(storedBody.bodyBlob))));
+  return readStoredBody(storedBody, readEntryBlob);
 }
 
 /** Builds the unsigned message. It has no Bcc header: those recipients are only in the SMTP envelope. */
