@@ -18,7 +18,9 @@ export function HomeTabs(): ReactElement {
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
-      tabBar={(props) => <HomeTabBar {...props} />}
+      tabBar={({ state, navigation }) => (
+        <HomeTabBar activeName={state.routeNames[state.index] ?? 'Mail'} navigation={navigation} />
+      )}
       screenLayout={({ children }) => (
         <TabScene>
           <ErrorBoundary logger={logger}>{children}</ErrorBoundary>

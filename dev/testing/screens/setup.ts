@@ -20,6 +20,8 @@ jest.mock('@waxwing/client/sync/collection', () => {
   const collectionModule = jest.requireActual('@waxwing/client/sync/collection');
   return { ...collectionModule, createCollection: jest.fn(collectionModule.createCollection) };
 });
+// Without the steps a screen is complete after its first render. `List.test.tsx` tests them.
+jest.mock('@waxwing/mobile/hooks/useMountStep', () => ({ useMountStep: (lastStep: number) => lastStep }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 // Without transitions a screen is shown, or gone, as soon as the navigation state changes.
 jest.mock('react-native-reanimated', () =>

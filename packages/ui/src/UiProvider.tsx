@@ -6,6 +6,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { DialogProvider } from './overlays/DialogProvider';
 import { ToastProvider } from './overlays/Toast';
 import { ThemeProvider, type ThemePreference } from './theme/ThemeProvider';
+import { WindowSizeProvider } from './theme/windowSize';
 
 interface UiProviderProps {
   themePreference?: ThemePreference;
@@ -19,9 +20,11 @@ export function UiProvider({ themePreference = 'system', children }: UiProviderP
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <ThemeProvider preference={themePreference}>
-            <ToastProvider>
-              <DialogProvider>{children}</DialogProvider>
-            </ToastProvider>
+            <WindowSizeProvider>
+              <ToastProvider>
+                <DialogProvider>{children}</DialogProvider>
+              </ToastProvider>
+            </WindowSizeProvider>
           </ThemeProvider>
         </KeyboardProvider>
       </SafeAreaProvider>

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import type { AuditEntry } from '@waxwing/core/admin/schema';
 import { getErrorMessage } from '@waxwing/core/errors';
@@ -28,6 +27,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useSession } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/types';
 import { ACCOUNT_QUERY_KEY } from '../settings/useOperationQuery';
+import { List } from '../shared/List';
 import { describeAuditEvent } from './ActivityLogScreen.model';
 
 function getEntryIcon({ kind }: AuditEntry): IconComponent {
@@ -79,7 +79,7 @@ function ActivityList(): ReactElement {
     );
   }
   return (
-    <FlashList
+    <List
       data={entries}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <EntryRow entry={item} />}

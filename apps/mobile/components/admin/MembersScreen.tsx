@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { EmptyState, Header, IconButton, ListRow, Screen, SearchField, Stack } from '@waxwing/ui';
 import SearchX from 'lucide-react-native/icons/search-x';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactElement } from 'react';
 import { useMembers } from '../../hooks/useDirectory';
 import type { ScreenProps } from '../../navigation/types';
+import { List } from '../shared/List';
 import { MemberAvatar } from '../shared/MemberAvatar';
 import { searchMembers } from '../shared/searchMembers';
 import { MemberTags } from './MemberTags';
@@ -26,7 +26,7 @@ export function MembersScreen({ navigation }: ScreenProps<'Members'>): ReactElem
       {members.length === 0 ? (
         <EmptyState icon={SearchX} title="No members found" message="Try another name or address." />
       ) : (
-        <FlashList
+        <List
           data={members}
           keyExtractor={({ id }) => id}
           keyboardShouldPersistTaps="handled"

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { Member } from '@waxwing/core/workspace/schema';
 import {
   Button,
@@ -19,6 +18,7 @@ import { useSession } from '../../hooks/useSession';
 import { NEARLY_FULL_FRACTION, useStorageUsage } from '../../hooks/useStorageUsage';
 import type { ScreenProps } from '../../navigation/types';
 import { useAccountAction } from '../settings/useAccountAction';
+import { List } from '../shared/List';
 import { MemberAvatar } from '../shared/MemberAvatar';
 
 interface MemberUsage {
@@ -89,7 +89,7 @@ export function StorageScreen({ navigation }: ScreenProps<'WorkspaceStorage'>): 
 
   return (
     <Screen header={<Header title="Storage" onBack={navigation.goBack} />}>
-      <FlashList
+      <List
         data={rows}
         keyExtractor={({ member }) => member.id}
         renderItem={({ item }) => <UsageRow {...item} />}

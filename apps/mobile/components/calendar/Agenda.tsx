@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import type { DayRange } from '@waxwing/core/calendar/days';
 import { Divider, SectionTitle, sizes, Spacer, Stack, Text } from '@waxwing/ui';
 import type { ReactElement, ReactNode } from 'react';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSession } from '../../hooks/useSession';
+import { List } from '../shared/List';
 import { ListState } from '../shared/ListState';
 import { AgendaRow } from './AgendaRow';
 import { buildAgendaEntries } from './calendarItem.model';
@@ -25,7 +25,7 @@ export function Agenda({ range, header, emptyTitle, leadingAction }: AgendaProps
   const formatters = useFormatters();
   const entries = buildAgendaEntries(useCalendarItems(range), range, formatters.locale.timeZone);
   return (
-    <FlashList
+    <List
       data={entries}
       keyExtractor={({ day, item }) => `${day}:${item?.id ?? 'title'}`}
       getItemType={({ item }) => (item ? 'item' : 'title')}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { getRelevantOccurrence } from '@waxwing/core/calendar/occurrences';
 import type { CalendarEvent } from '@waxwing/core/calendar/schema';
 import { Card, EmptyState, Header, Screen, spacing, Stack, Text, Touchable, useToast } from '@waxwing/ui';
@@ -9,6 +8,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useSession } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { List } from '../shared/List';
 import { ListState } from '../shared/ListState';
 import { useOrganizer } from './AttendeeList';
 import { Conflicts, EventDetailRows } from './EventDetailRows';
@@ -75,7 +75,7 @@ export function InvitationsScreen({ navigation }: ScreenProps<'Invitations'>): R
           />
         }
       >
-        <FlashList
+        <List
           data={invitations}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <InvitationRow event={item} today={today} />}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ConversationFilter } from '@waxwing/client/chat/summaries';
 import { EmptyState, FilterChips, FloatingButton, ListRow, Screen, sizes } from '@waxwing/ui';
 import CheckCheck from 'lucide-react-native/icons/check-check';
@@ -11,6 +10,7 @@ import { useGroup } from '../../hooks/useRecords';
 import { useSession } from '../../hooks/useSession';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { HomeHeader } from '../shared/HomeHeader';
+import { List } from '../shared/List';
 import { ListState } from '../shared/ListState';
 import { MemberPicker } from '../shared/MemberPicker';
 import { ConversationAvatar } from './ConversationAvatar';
@@ -64,7 +64,7 @@ export function ChatTab(): ReactElement {
         hasAvatars
         emptyState={<EmptyState {...emptyStates[filter]} />}
       >
-        <FlashList
+        <List
           data={summaries}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <ConversationRow summary={item} />}

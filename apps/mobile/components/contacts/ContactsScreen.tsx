@@ -1,4 +1,4 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
 import { ALL_ENTRIES_KEY, searchEntries, type AddressBookEntry } from '@waxwing/client/contacts/addressBook';
 import {
   Avatar,
@@ -29,6 +29,7 @@ import { useGroup } from '../../hooks/useRecords';
 import { useSession } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { List } from '../shared/List';
 import { ListState } from '../shared/ListState';
 import { useContactFiles } from './useContactFiles';
 
@@ -136,7 +137,7 @@ export function ContactsScreen({ navigation }: ScreenProps<'Contacts'>): ReactEl
             message="Try another name, company, address or number."
           />
         ) : (
-          <FlashList
+          <List
             data={matches}
             keyExtractor={({ id }) => id}
             renderItem={renderEntry}

@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import type { FileEntry } from '@waxwing/client/files/fileTree';
 import { FloatingButton, IconButton, Screen, SelectionHeader, sizes } from '@waxwing/ui';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useSession } from '../../hooks/useSession';
+import { List } from '../shared/List';
 import { ListState } from '../shared/ListState';
 import type { Selection } from '../shared/useSelection';
 import { FileRow } from './FileRow';
@@ -87,7 +87,7 @@ export function FileListScreen({
     <Screen header={selectionHeader || header}>
       {toolbar}
       <ListState collection={files.records} isEmpty={entries.length === 0} emptyState={emptyState}>
-        <FlashList
+        <List
           key={listKey}
           data={entries}
           keyExtractor={({ id }) => id}

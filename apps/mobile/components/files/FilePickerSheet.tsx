@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { ROOT_LISTINGS, type FileEntry } from '@waxwing/client/files/fileTree';
 import { Button, EmptyState, FilterChips, Icon, ListRow, Sheet, Stack, useIsLargeText } from '@waxwing/ui';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -6,6 +5,7 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useGroup, useRecord } from '../../hooks/useRecords';
 import { useSession } from '../../hooks/useSession';
+import { List } from '../shared/List';
 import { ListState } from '../shared/ListState';
 import { Breadcrumb } from './Breadcrumb';
 import { FileIcon } from './FileIcon';
@@ -79,7 +79,7 @@ function PickerContent({ getDisabledReason, onPickFile, folderAction }: FilePick
         isEmpty={entries.length === 0}
         emptyState={<EmptyState icon={FolderOpen} title={showsFiles ? 'No files here' : 'No folders here'} />}
       >
-        <FlashList
+        <List
           key={folder?.id ?? rootKey}
           data={entries}
           keyExtractor={({ id }) => id}

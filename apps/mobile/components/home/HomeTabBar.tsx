@@ -5,11 +5,19 @@ import Folder from 'lucide-react-native/icons/folder';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Mail from 'lucide-react-native/icons/mail';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useChatBadgeCount } from '../chat/useChatBadgeCount';
 import { useMailBadgeCount } from '../mail/useMailBadgeCount';
 
-export function HomeTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
+interface HomeTabBarProps extends Pick<BottomTabBarProps, 'navigation'> {
+  activeName: string;
+}
+
+// The navigator renders several times for one navigation.
+export const HomeTabBar = memo(function HomeTabBar({
+  activeName,
+  navigation,
+}: HomeTabBarProps): ReactElement {
   const tabs: TabItem[] = [
     { key: 'Mail', label: 'Mail', icon: Mail, badgeCount: useMailBadgeCount() },
     { key: 'Chat', label: 'Chat', icon: MessageCircle, badgeCount: useChatBadgeCount() },
@@ -19,11 +27,11 @@ export function HomeTabBar({ state, navigation }: BottomTabBarProps): ReactEleme
   ];
 
   function selectTab(name: string): void {
-    const target = state.routes.find((route) => route.name === name)?.key;
+    const target = navigation.getState().routes.find((route) => route.name === name)?.key;
     // `useScrollToTop` listens for this event.
     const event = navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
     if (!event.defaultPrevented) navigation.navigate(name);
   }
 
-  return <TabBar tabs={tabs} activeKey={state.routeNames[state.index] ?? 'Mail'} onSelect={selectTab} />;
-}
+  return <TabBar tabs={tabs} activeKey={activeName} onSelect={selectTab} />;
+});

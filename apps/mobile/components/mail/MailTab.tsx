@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { MailThread } from '@waxwing/client/mail/threadIndex';
 import { FilterChips, FloatingButton, Screen, sizes, useTheme } from '@waxwing/ui';
 import SquarePen from 'lucide-react-native/icons/square-pen';
@@ -6,6 +5,7 @@ import { useCallback, type ReactElement } from 'react';
 import { RefreshControl, StyleSheet } from 'react-native';
 import { useSession } from '../../hooks/useSession';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { List } from '../shared/List';
 import { ListState } from '../shared/ListState';
 import { AutoReplyNotice } from './autoReply/AutoReplyNotice';
 import { EmptyFolder } from './list/EmptyFolder';
@@ -57,7 +57,7 @@ export function MailTab(): ReactElement {
         emptyState={<EmptyFolder list={list} refreshControl={refreshControl} />}
         hasAvatars
       >
-        <FlashList
+        <List
           key={list.listKey}
           data={threads}
           keyExtractor={getThreadKey}

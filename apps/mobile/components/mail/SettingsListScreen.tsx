@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import {
   EmptyState,
   Header,
@@ -14,6 +13,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { SyncedCollection } from '../../hooks/useCollectionState';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { List } from '../shared/List';
 import { ListState } from '../shared/ListState';
 
 interface SettingsListScreenProps<Item> {
@@ -46,7 +46,7 @@ export function SettingsListScreen<Item extends { id: string }>({
         isEmpty={items.length === 0}
         emptyState={<EmptyState {...empty} message={explanation} action={{ icon: Plus, ...addAction }} />}
       >
-        <FlashList
+        <List
           data={items}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => renderRow(item)}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { NoteList } from '@waxwing/client/notes/notesFeature';
 import {
   Banner,
@@ -18,6 +17,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useGroup } from '../../hooks/useRecords';
 import { useSession } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/types';
+import { List } from '../shared/List';
 import { ListState } from '../shared/ListState';
 import { NoteRow } from './NoteRow';
 import { buildNoteListItems } from './NotesScreen.model';
@@ -62,7 +62,7 @@ export function NotesScreen({ navigation }: ScreenProps<'Notes'>): ReactElement 
     <Screen header={<Header title="Notes" onBack={navigation.goBack} />}>
       <FilterChips options={LIST_OPTIONS} value={list} onChange={setList} />
       <ListState collection={notes.records} isEmpty={items.length === 0} emptyState={emptyState}>
-        <FlashList
+        <List
           key={list}
           data={items}
           keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}

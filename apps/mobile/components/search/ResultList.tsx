@@ -1,8 +1,9 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { EmptyState, SectionTitle, spacing } from '@waxwing/ui';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { List } from '../shared/List';
 import { RESULT_ROWS } from './resultRows';
 import { buildListItems, KIND_LABELS, type ResultListItem, type SearchFilter } from './SearchScreen.model';
 import type { SearchResults } from './useSearch';
@@ -54,7 +55,7 @@ export function ResultList({ results, footer, onFilterChange, onEndReached }: Re
     );
   }
   return (
-    <FlashList
+    <List
       ref={listRef}
       data={items}
       keyExtractor={({ key }) => key}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { Mutation } from '@waxwing/client/sync/mutation';
 import {
   Button,
@@ -22,6 +21,7 @@ import { useIsOffline } from '../../hooks/useIsOffline';
 import { useRunAction } from '../../hooks/useRunAction';
 import { useSession } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/types';
+import { List } from '../shared/List';
 import { getChangeStatus } from './UnsyncedChangesScreen.model';
 
 function ChangeRow({ mutation }: { mutation: Mutation }): ReactElement {
@@ -84,7 +84,7 @@ export function UnsyncedChangesScreen({ navigation }: ScreenProps<'UnsyncedChang
           message="Changes that you make offline wait here until they reach the server."
         />
       ) : (
-        <FlashList
+        <List
           data={mutations}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <ChangeRow mutation={item} />}

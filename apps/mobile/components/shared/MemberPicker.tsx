@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { Member } from '@waxwing/core/workspace/schema';
 import { Avatar, Button, CheckMark, EmptyState, ListRow, SearchField, Sheet, Stack } from '@waxwing/ui';
 import Users from 'lucide-react-native/icons/users';
@@ -6,6 +5,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useCurrentMember, useMembers } from '../../hooks/useDirectory';
 import { useSession } from '../../hooks/useSession';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { List } from './List';
 import { searchMembers } from './searchMembers';
 
 interface MemberPickerProps {
@@ -99,7 +99,7 @@ function MemberList({
       {matches.length === 0 ? (
         <EmptyState icon={Users} title="No matches" message="Try another name or address." />
       ) : (
-        <FlashList
+        <List
           data={matches}
           keyExtractor={({ id }) => id}
           renderItem={renderMember}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { getTaskGroupKey } from '@waxwing/client/tasks/taskIndex';
 import { TASK_FILTERS } from '@waxwing/core/tasks/filters';
 import { PERSONAL_LIST_ID } from '@waxwing/core/tasks/schema';
@@ -10,6 +9,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useGroup } from '../../hooks/useRecords';
 import { useSession } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/types';
+import { List } from '../shared/List';
 import { ListState } from '../shared/ListState';
 import { MissingRecordScreen } from '../shared/MissingRecordScreen';
 import { ListSharingButton } from './ListSharingButton';
@@ -93,7 +93,7 @@ export function TaskListScreen({ navigation, route }: ScreenProps<'TaskList'>): 
         hasAvatars={false}
         emptyState={<EmptyState icon={ListChecks} {...EMPTY_STATES[filter]} />}
       >
-        <FlashList
+        <List
           key={filter}
           data={items}
           keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}

@@ -57,7 +57,6 @@ export const TaskRow = memo(function TaskRow({ task, viewer, showsList }: TaskRo
 
   return (
     <SwipeableRow
-      key={task.id}
       leftAction={{
         label: isDone ? 'Reopen' : 'Complete',
         icon: isDone ? RotateCcw : Check,

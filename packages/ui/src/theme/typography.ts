@@ -1,4 +1,5 @@
-import { useWindowDimensions, type TextStyle } from 'react-native';
+import type { TextStyle } from 'react-native';
+import { useWindowSize } from './windowSize';
 
 export const fontFamilies = {
   regular: 'Geist_400Regular',
@@ -39,7 +40,7 @@ const textMetrics: Record<TextVariant, TextMetrics> = {
 
 /** The system text size as a multiplier, at most 2. */
 export function useFontScale(): number {
-  return Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  return Math.min(useWindowSize().fontScale, MAX_FONT_SCALE);
 }
 
 /** True when side-by-side content should stack. */
@@ -49,7 +50,7 @@ export function useIsLargeText(): boolean {
 
 /** True on a narrow phone or with enlarged text, where an address may be longer than a line. */
 export function useHasShortLines(): boolean {
-  const { width, fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowSize();
   return width / fontScale < SHORT_LINE_WIDTH;
 }
 

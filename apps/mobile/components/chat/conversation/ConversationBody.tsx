@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { createStyles, EmptyState, IconButton, spacing, Text } from '@waxwing/ui';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Lock from 'lucide-react-native/icons/lock';
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSession } from '../../../hooks/useSession';
+import { List } from '../../shared/List';
 import { ListState } from '../../shared/ListState';
 import { MessageBubble, type BubbleHandlers } from '../bubble/MessageBubble';
 import { MessageMenu } from '../bubble/MessageMenu';
@@ -84,7 +84,7 @@ export function ConversationBody({ conversation, initialMessageId }: Conversatio
           hasAvatars={false}
           emptyState={emptyState}
         >
-          <FlashList
+          <List
             key={scroll.listKey}
             ref={listRef}
             data={timeline.rows}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { MailFolder, MailMessage } from '@waxwing/core/mail/schema';
 import {
   BottomBar,
@@ -18,9 +17,11 @@ import MailX from 'lucide-react-native/icons/mail-x';
 import Star from 'lucide-react-native/icons/star';
 import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useHasMounted } from '../../../hooks/useHasMounted';
 import { useGroup } from '../../../hooks/useRecords';
 import { useSession } from '../../../hooks/useSession';
 import type { ScreenProps } from '../../../navigation/types';
+import { List } from '../../shared/List';
 import { MissingRecordScreen } from '../../shared/MissingRecordScreen';
 import { getSubjectText } from '../message.model';
 import { QuickRuleButton } from '../rules/QuickRuleButton';
@@ -95,6 +96,7 @@ function ThreadView({ folder, messages, newest, messageId, onBack }: ThreadViewP
   const lastReceived = messages.filter(({ status }) => status === 'received').at(-1);
   const isStarred = messages.some(({ starred }) => starred);
   const hasSeveralMessages = messages.length > 1;
+  const hasMounted = useHasMounted();
 
   const renderMessage = useCallback(
     ({ item }: { item: MailMessage }) => (
@@ -127,32 +129,36 @@ function ThreadView({ folder, messages, newest, messageId, onBack }: ThreadViewP
       header={<Header onBack={onBack} actions={actions} />}
       footer={newest.draft === null && <ReplyBar actions={replyActions} />}
     >
-      <FlashList
-        data={visibleMessages}
-        keyExtractor={getMessageKey}
-        renderItem={renderMessage}
-        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
-        contentContainerStyle={styles.list}
-        ListHeaderComponent={
-          <Stack gap="md" paddingX="gutter" style={styles.heading}>
-            <Row gap="sm">
-              <Text role="heading" variant="heading" selectable>
-                {getSubjectText(messages[0] ?? newest)}
-              </Text>
-              {isStarred && <Icon icon={Star} size={18} color="warning" label="Starred" isFilled isInline />}
-            </Row>
-            <ThreadTags messages={messages} onEditLabels={organize.openLabels} />
-            {foldedCount > 0 && (
-              <Button
-                variant="secondary"
-                size="small"
-                label={`Show ${foldedCount} earlier messages`}
-                onPress={showFolded}
-              />
-            )}
-          </Stack>
-        }
-      />
+      {hasMounted && (
+        <List
+          data={visibleMessages}
+          keyExtractor={getMessageKey}
+          renderItem={renderMessage}
+          maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+          contentContainerStyle={styles.list}
+          ListHeaderComponent={
+            <Stack gap="md" paddingX="gutter" style={styles.heading}>
+              <Row gap="sm">
+                <Text role="heading" variant="heading" selectable>
+                  {getSubjectText(messages[0] ?? newest)}
+                </Text>
+                {isStarred && (
+                  <Icon icon={Star} size={18} color="warning" label="Starred" isFilled isInline />
+                )}
+              </Row>
+              <ThreadTags messages={messages} onEditLabels={organize.openLabels} />
+              {foldedCount > 0 && (
+                <Button
+                  variant="secondary"
+                  size="small"
+                  label={`Show ${foldedCount} earlier messages`}
+                  onPress={showFolded}
+                />
+              )}
+            </Stack>
+          }
+        />
+      )}
       {organize.sheets}
     </Screen>
   );
