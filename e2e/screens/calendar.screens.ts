@@ -1,6 +1,8 @@
 import { expect, type Page } from '@playwright/test';
-import { buildCalendarText } from '@waxwing/dev/testing/calendar';
+import { HOUR_MS } from '@waxwing/core/limits';
+import { buildCalendarText, buildEventForm } from '@waxwing/dev/testing/calendar';
 import { waitForMail } from '@waxwing/dev/testing/mail';
+import { createTestWorkspace } from '@waxwing/dev/testing/testWorkspace';
 import { getEventButton, openCalendar } from '../support/calendarSteps';
 import { pickFiles, swipeLeft } from '../support/commonSteps';
 import { defineScreens } from '../support/defineScreens';
@@ -34,6 +36,18 @@ defineScreens('calendar', [
     name: 'day',
     open: async (app) =>
       (await openView(app)).getByRole('button', { name: /^Forecast review/ }).scrollIntoViewIfNeeded(),
+  },
+  {
+    name: 'day-crowded',
+    async account({ backend }) {
+      const [device] = (await createTestWorkspace(backend)).devices;
+      const startAt = Math.floor(Date.now() / HOUR_MS) * HOUR_MS;
+      for (const title of ['Budget', 'Design review', 'Interview', 'Legal call', 'Press', 'Sales']) {
+        await device.session.calendar.createEvent(buildEventForm({ title, startAt }));
+      }
+      return device;
+    },
+    open: async (app) => (await openView(app)).getByRole('button', { name: '3 more' }).waitFor(),
   },
   {
     name: 'week',

@@ -92,7 +92,7 @@ function DayGrid({
             testID="time-grid"
             state={pager}
             style={{ marginStart: labelWidth }}
-            renderPage={(day) => <DayPage day={day} scale={SCALE} />}
+            renderPage={(day) => <DayPage day={day} scale={SCALE} onShowAll={onShowAgenda} />}
           />
         </View>
       </ScrollView>

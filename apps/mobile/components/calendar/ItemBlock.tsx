@@ -60,8 +60,7 @@ export const ItemBlock = memo(function ItemBlock({
 });
 
 const styles = StyleSheet.create({
-  // Many simultaneous items share the width, and must not cover one another.
-  target: { minWidth: 0, padding: 1 },
+  target: { padding: 1 },
   block: {
     flex: 1,
     paddingHorizontal: spacing.sm + 1,

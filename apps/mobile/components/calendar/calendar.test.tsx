@@ -40,6 +40,19 @@ describe('Calendar', () => {
     expect(await screen.findByRole('button', { name: /^Planning/ })).toBeOnTheScreen();
   });
 
+  it('lists all of six simultaneous events from the overflow of the day', async () => {
+    const startAt = Date.now();
+    const events = Array.from({ length: 6 }, (_, index) =>
+      buildEvent({ id: `event-${index}`, ownerId: 'maya', startAt, endAt: startAt + 1 }),
+    );
+    const app = await createAppWithEvents(...events);
+    await app.renderScreen('Home', { screen: 'Calendar' });
+
+    await pressButton('3 more');
+
+    expect(await screen.findAllByRole('button', { name: /^Planning/ })).toHaveLength(6);
+  });
+
   it('opens a day from its column in the week', async () => {
     const app = await createTestApp();
     await app.renderScreen('Home', { screen: 'Calendar' });

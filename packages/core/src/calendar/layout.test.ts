@@ -1,19 +1,27 @@
 import { parseDay, parseLocalTime } from '@waxwing/dev/testing/calendar';
 import { describe, expect, it } from 'vitest';
-import { layoutDayBars, layoutTimedBlocks } from './layout';
+import { layoutDayBars, layoutTimedBlocks, limitColumns, type TimedBlock } from './layout';
 
 const DATE = '2030-01-07';
 
-/** Returns each block as `column index + span / column count`. */
-function layoutColumns(...times: [start: string, end: string][]): string[] {
+type Times = [start: string, end: string];
+
+function layoutBlocks(...times: Times[]) {
   const items = times.map(([start, end]) => ({
     startAt: parseLocalTime(`${DATE}T${start}`),
     endAt: parseLocalTime(`${DATE}T${end}`),
     allDay: false,
   }));
-  return layoutTimedBlocks(items, parseDay(DATE), 'UTC', 30).map(
-    ({ columnIndex, columnSpan, columnCount }) => `${columnIndex}+${columnSpan}/${columnCount}`,
-  );
+  return layoutTimedBlocks(items, parseDay(DATE), 'UTC', 30);
+}
+
+/** Returns `column index + span / column count`. */
+function formatColumns({ columnIndex, columnSpan, columnCount }: TimedBlock<unknown>): string {
+  return `${columnIndex}+${columnSpan}/${columnCount}`;
+}
+
+function layoutColumns(...times: Times[]): string[] {
+  return layoutBlocks(...times).map(formatColumns);
 }
 
 describe('layoutTimedBlocks', () => {
@@ -63,6 +71,34 @@ describe('layoutTimedBlocks', () => {
     expect(layoutTimedBlocks([item], parseDay(date), timeZone, 30)).toMatchObject([
       { startMinute: 540, endMinute: 600 },
     ]);
+  });
+});
+
+describe('limitColumns', () => {
+  it('keeps events that fill the columns exactly', () => {
+    const allBlocks = layoutBlocks(['09:00', '10:00'], ['09:00', '10:00']);
+
+    expect(limitColumns(allBlocks, 2)).toEqual({ blocks: allBlocks, overflowBlocks: [] });
+  });
+
+  it('joins the events that do not fit into one block in the last column', () => {
+    const allBlocks = layoutBlocks(['09:00', '12:00'], ['09:00', '10:00'], ['09:30', '11:00']);
+
+    expect(limitColumns(allBlocks, 2).overflowBlocks).toMatchObject([
+      { item: { length: 2 }, startMinute: 540, endMinute: 660, columnIndex: 1, columnCount: 2 },
+    ]);
+  });
+
+  it('keeps a widened event out of the last column', () => {
+    const allBlocks = layoutBlocks(
+      ['09:00', '13:00'],
+      ['09:00', '10:00'],
+      ['09:00', '10:00'],
+      ['09:00', '10:00'],
+      ['11:00', '12:00'],
+    );
+
+    expect(limitColumns(allBlocks, 3).blocks.map(formatColumns)).toEqual(['0+1/3', '1+1/3', '1+1/3']);
   });
 });
 

@@ -96,6 +96,35 @@ export function layoutTimedBlocks<Item extends EventTimes>(
   return blocks;
 }
 
+/**
+ * Fits the blocks into `maxColumnCount` columns. Where they need more, the last column holds
+ * overflow blocks, each with the overlapping items that it replaces.
+ */
+export function limitColumns<Item>(
+  allBlocks: readonly TimedBlock<Item>[],
+  maxColumnCount: number,
+): { blocks: TimedBlock<Item>[]; overflowBlocks: TimedBlock<Item[]>[] } {
+  const overflowIndex = maxColumnCount - 1;
+  const blocks: TimedBlock<Item>[] = [];
+  const overflowBlocks: TimedBlock<Item[]>[] = [];
+  for (const block of allBlocks) {
+    const lastOverflow = overflowBlocks.at(-1);
+    if (block.columnCount <= maxColumnCount) {
+      blocks.push(block);
+    } else if (block.columnIndex < overflowIndex) {
+      const columnSpan = Math.min(block.columnSpan, overflowIndex - block.columnIndex);
+      blocks.push({ ...block, columnSpan, columnCount: maxColumnCount });
+    } else if (lastOverflow && isOverlapping(lastOverflow, block)) {
+      lastOverflow.item.push(block.item);
+      lastOverflow.endMinute = Math.max(lastOverflow.endMinute, block.endMinute);
+    } else {
+      const position = { columnIndex: overflowIndex, columnSpan: 1, columnCount: maxColumnCount };
+      overflowBlocks.push({ ...block, ...position, item: [block.item] });
+    }
+  }
+  return { blocks, overflowBlocks };
+}
+
 /** Gives each bar the first row that is free on all of its days. */
 export function layoutDayBars<Item>(
   entries: readonly (DayRange & { item: Item })[],
