@@ -20,9 +20,9 @@ const NOTES = [
     title: 'Launch day plan',
     isPinned: true,
     bodyHtml:
-      '<p>Doors open at 18:00. Yuki greets the press, and Tomás runs the demo table.</p><h2>Before the day</h2>' +
+      '<p>Doors open at 18:00. Yuki greets the press, and Tomás runs the demo table.</p><br><h2>Before the day</h2>' +
       '<ul data-type="checkbox"><li checked>Confirm the date</li><li>Pay the venue deposit</li><li>Approve the print proofs</li></ul>' +
-      '<h2>Bring</h2><ul><li>Name badges</li><li>The oak samples, <i>both finishes</i></li></ul>',
+      '<br><h2>Bring</h2><ul><li>Name badges</li><li>The oak samples, <i>both finishes</i></li></ul>',
   },
 ];
 

@@ -71,7 +71,7 @@ defineScreens('auth', [
     name: 'key-setup',
     account: 'signedOut',
     async open({ page }, { backend }) {
-      await createWorkspace(page, backend, 'Birch Studio');
+      await createWorkspace(page, backend, 'Birch Studio', 'maya@birch.example');
       await page.getByLabel('Passphrase', { exact: true }).fill('lantern orchard velvet tide');
       await page.getByLabel('Passphrase again').fill('lantern orchard');
       await page.getByRole('button', { name: 'Continue' }).click();

@@ -89,7 +89,10 @@ defineScreens('files', [
   defineTabScreen('move', 'My files', (page) => chooseFileAction(page, 'Contracts', 'Move')),
   defineRouteScreen('folder', 'FileFolder', 'Press kit', 'Press release.pdf'),
   defineRouteScreen('sharing', 'FileSharing', 'Contracts', 'Priya Raman'),
-  defineRouteScreen('viewer-image', 'FileViewer', 'Venue-floor-plan.png', 'Venue-floor-plan.png'),
+  defineTabScreen('viewer-image', 'My files', async (page) => {
+    await getFileRow(page, 'Venue-floor-plan.png').click();
+    await page.getByAltText('Venue-floor-plan.png').evaluate((image: HTMLImageElement) => image.decode());
+  }),
   defineRouteScreen('viewer-text', 'FileViewer', 'Run of show.txt', 'Doors open'),
   defineRouteScreen('viewer-other', 'FileViewer', 'Board-pack.pdf', 'Ready to open'),
   {

@@ -76,7 +76,7 @@ defineScreens('settings', [
     name: 'recovery-offer',
     account: 'signedOut',
     async open({ page }, { backend }) {
-      await createWorkspace(page, backend, 'Rowan Studio');
+      await createWorkspace(page, backend, 'Rowan Studio', 'maya@rowan.example');
       await submitNewPassphrase(page);
       await page.getByText('Add a recovery code').waitFor();
     },

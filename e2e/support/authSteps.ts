@@ -3,8 +3,11 @@ import type { Backend } from '@waxwing/dev/testing/backend';
 import { receiveLoginCode, TEST_PASSPHRASE } from '@waxwing/dev/testing/testWorkspace';
 
 /** From the first screen. Resolves to the sign-in address that it entered. */
-export async function fillWorkspaceForm(page: Page, name = 'Alder Works'): Promise<string> {
-  const loginEmail = 'maya@okafor.example';
+export async function fillWorkspaceForm(
+  page: Page,
+  name = 'Alder Works',
+  loginEmail = 'maya@okafor.example',
+): Promise<string> {
   await page.getByRole('button', { name: 'Create workspace' }).click();
   await page.getByLabel('Workspace name').fill(name);
   await page.getByLabel('Your name').fill('Maya Okafor');
@@ -13,9 +16,14 @@ export async function fillWorkspaceForm(page: Page, name = 'Alder Works'): Promi
 }
 
 /** From the first screen to Key Setup. */
-export async function createWorkspace(page: Page, backend: Backend, name?: string): Promise<void> {
-  const loginEmail = await fillWorkspaceForm(page, name);
-  const code = await receiveLoginCode(backend, loginEmail, () =>
+export async function createWorkspace(
+  page: Page,
+  backend: Backend,
+  name?: string,
+  loginEmail?: string,
+): Promise<void> {
+  const enteredEmail = await fillWorkspaceForm(page, name, loginEmail);
+  const code = await receiveLoginCode(backend, enteredEmail, () =>
     page.getByRole('button', { name: 'Continue' }).click(),
   );
   await page.getByLabel('6-digit code').fill(code);

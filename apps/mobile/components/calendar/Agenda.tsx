@@ -1,5 +1,6 @@
 import type { DayRange } from '@waxwing/core/calendar/days';
-import { Divider, SectionTitle, sizes, Spacer, Stack, Text } from '@waxwing/ui';
+import { Divider, EmptyState, SectionTitle, sizes, Spacer } from '@waxwing/ui';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactElement, ReactNode } from 'react';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSession } from '../../hooks/useSession';
@@ -52,14 +53,7 @@ export function Agenda({ range, header, emptyTitle, leadingAction }: AgendaProps
           isEmpty
           hasAvatars={false}
           emptyState={
-            <Stack paddingX="gutter" paddingY="xl" gap="xxs">
-              <Text weight="medium" align="center">
-                {emptyTitle}
-              </Text>
-              <Text variant="secondary" color="textTertiary" align="center">
-                Tap + to plan something.
-              </Text>
-            </Stack>
+            <EmptyState icon={CalendarDays} title={emptyTitle} message="Tap + to plan something." />
           }
         />
       }

@@ -19,6 +19,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import type { ScreenProps } from '../../navigation/types';
 import { FooterButton } from '../shared/FooterButton';
 import { formatCount } from '../shared/text';
+import { useImportFileChoice } from '../shared/useImportFileChoice';
 import { describeTimes, getEventTitle } from './eventText.model';
 import { useCalendarImport } from './useCalendarImport';
 
@@ -73,6 +74,7 @@ function PreviewSummary({ events, duplicateCount, skipped }: ImportPreview): Rea
 export function CalendarImportScreen({ navigation, route }: ScreenProps<'CalendarImport'>): ReactElement {
   const { file } = route.params;
   const { preview, progress, isImporting, startImport } = useCalendarImport(file);
+  const chooseImportFile = useImportFileChoice('CalendarImport');
   const header = <Header title="Import events" subtitle={file.name} onClose={navigation.goBack} />;
   const closeScreen = (): void => navigation.goBack();
 
@@ -81,9 +83,10 @@ export function CalendarImportScreen({ navigation, route }: ScreenProps<'Calenda
       <Screen header={header}>
         <EmptyState
           icon={FileX}
+          tone="danger"
           title="This file cannot be imported"
           message={getErrorMessage(preview.error)}
-          action={{ label: 'Go back', onPress: closeScreen }}
+          action={{ label: 'Choose a file', onPress: chooseImportFile }}
         />
       </Screen>
     );

@@ -6,21 +6,15 @@ import { usePendingAction } from '../../hooks/useRunAction';
 import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { useFilePicker } from '../shared/useFilePicker';
+import { useImportFileChoice } from '../shared/useImportFileChoice';
 
 export function useCalendarMenu(): { showMenu: () => void; isBusy: boolean } {
   const { calendar } = useSession();
   const { shareFile } = useServices();
   const navigation = useAppNavigation();
   const dialogs = useDialogs();
-  const { pickFiles } = useFilePicker();
+  const chooseImportFile = useImportFileChoice('CalendarImport');
   const { runAction, isPending } = usePendingAction();
-
-  // Android's file providers report .ics under several types, so the picker does not filter.
-  async function importCalendar(): Promise<void> {
-    const [file] = await pickFiles('files');
-    if (file) navigation.navigate('CalendarImport', { file });
-  }
 
   async function exportCalendar(): Promise<void> {
     await shareFile(await calendar.exportFile());
@@ -35,7 +29,7 @@ export function useCalendarMenu(): { showMenu: () => void; isBusy: boolean } {
           label: 'Import events',
           description: 'From an .ics file',
           icon: Download,
-          onPress: () => runAction(importCalendar),
+          onPress: chooseImportFile,
         },
         {
           label: 'Export events',

@@ -57,7 +57,9 @@ export function ChatTab(): ReactElement {
 
   return (
     <Screen header={<HomeHeader title="Chat" />}>
-      <FilterChips options={FILTERS} value={filter} onChange={setFilter} />
+      {(summaries.length > 0 || filter !== 'all') && (
+        <FilterChips options={FILTERS} value={filter} onChange={setFilter} />
+      )}
       <ListState
         collection={chat.messages}
         isEmpty={summaries.length === 0}

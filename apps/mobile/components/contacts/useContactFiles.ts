@@ -2,8 +2,7 @@ import type { Contact } from '@waxwing/core/contacts/schema';
 import { usePendingAction } from '../../hooks/useRunAction';
 import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { useFilePicker } from '../shared/useFilePicker';
+import { useImportFileChoice } from '../shared/useImportFileChoice';
 
 interface ContactFiles {
   chooseImportFile: () => void;
@@ -15,16 +14,9 @@ interface ContactFiles {
 export function useContactFiles(): ContactFiles {
   const { contacts } = useSession();
   const { shareFile } = useServices();
-  const { pickFiles } = useFilePicker();
   const { runAction, isPending } = usePendingAction();
-  const navigation = useAppNavigation();
   return {
-    chooseImportFile: () =>
-      runAction(async () => {
-        // No type filter: Android's file providers label vCard and CSV files inconsistently.
-        const [file] = await pickFiles('files');
-        if (file) navigation.navigate('ContactImport', { file });
-      }),
+    chooseImportFile: useImportFileChoice('ContactImport'),
     shareVCard: (contact) => runAction(async () => shareFile(await contacts.exportFile(contact))),
     isPending,
   };

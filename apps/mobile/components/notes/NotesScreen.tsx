@@ -27,7 +27,6 @@ const LIST_OPTIONS: { value: NoteList; label: string }[] = [
   { value: 'notes', label: 'All notes' },
   { value: 'trash', label: 'Trash' },
 ];
-const TRASH_NOTICE = 'Notes in Trash are deleted after 30 days.';
 
 export function NotesScreen({ navigation }: ScreenProps<'Notes'>): ReactElement {
   const { notes } = useSession();
@@ -39,7 +38,7 @@ export function NotesScreen({ navigation }: ScreenProps<'Notes'>): ReactElement 
 
   const emptyState =
     list === 'trash' ? (
-      <EmptyState icon={Trash} title="Trash is empty" message={TRASH_NOTICE} />
+      <EmptyState icon={Trash} title="Trash is empty" message="Notes in Trash are deleted after 30 days." />
     ) : (
       <EmptyState
         icon={NotebookPen}
@@ -52,8 +51,8 @@ export function NotesScreen({ navigation }: ScreenProps<'Notes'>): ReactElement 
     <Stack paddingX="gutter" paddingY="sm">
       <Banner
         icon={Trash}
-        message={TRASH_NOTICE}
-        actions={[{ label: 'Empty', onPress: () => actions.deletePermanently(listedNotes) }]}
+        message="Kept for 30 days"
+        actions={[{ label: 'Empty Trash', onPress: () => actions.deletePermanently(listedNotes) }]}
       />
     </Stack>
   );

@@ -44,8 +44,9 @@ type RecordRowProps<Item> = Omit<ResultRowProps, 'id'> & { record: Item };
 
 function MailRow({ record, ...match }: RecordRowProps<MailMessage>): ReactElement {
   const navigation = useAppNavigation();
-  const { id, threadId, folder, status } = record;
-  const senderName = status === 'draft' ? 'Draft' : getSenderName(record);
+  const { id, threadId, folder, status, fromAddr, to, cc, bcc } = record;
+  const isDraft = status === 'draft';
+  const senderName = isDraft ? 'Draft' : getSenderName(record);
   const hasWarning = hasSenderWarning(record);
   const labels = useLabels(record.labelIds);
   const isSpamOrTrash = folder === 'spam' || folder === 'trash';
@@ -54,10 +55,17 @@ function MailRow({ record, ...match }: RecordRowProps<MailMessage>): ReactElemen
       {...match}
       title={getSubjectText(record)}
       description={record.snippet ? `${senderName}: ${record.snippet}` : senderName}
+      people={[`From ${fromAddr}`, ...[...to, ...cc, ...bcc].map((address) => `To ${address}`)]}
       meta={useFormatters().formatListTime(record.receivedAt)}
-      leading={<SenderAvatar name={senderName} hasWarning={hasWarning} />}
+      leading={
+        isDraft ? (
+          <IconTile icon={FOLDERS.drafts.icon} />
+        ) : (
+          <SenderAvatar name={senderName} hasWarning={hasWarning} />
+        )
+      }
       onPress={() =>
-        status === 'draft'
+        isDraft
           ? navigation.navigate('Compose', { draftId: id })
           : navigation.navigate('MailThread', { threadId, messageId: id, folder })
       }
@@ -132,11 +140,13 @@ function EventRow({ record, ...match }: RecordRowProps<CalendarEvent>): ReactEle
   const formatters = useFormatters();
   const { timeZone } = formatters.locale;
   const occurrence = getRelevantOccurrence(record, getDay(connection.getServerTime(), timeZone), timeZone);
+  const people = record.organizer ? [record.organizer, ...record.attendees] : record.attendees;
   return (
     <HitRow
       {...match}
       title={getEventTitle(record)}
       description={describeTimes(occurrence, formatters)[1]}
+      people={people.map(({ name, email }) => `${name} ${email}`.trim())}
       meta={formatters.formatDate(getDueInstant(occurrence.startAt, !occurrence.allDay, timeZone))}
       leading={<IconTile icon={Calendar} />}
       onPress={() => navigation.navigate('EventDetail', { eventId: record.id })}

@@ -28,6 +28,17 @@ function reportOnline({ session }: TestApp): void {
 }
 
 describe('Search', () => {
+  it('shows the address by which a mail was found', async () => {
+    const app = await openSearch();
+    const message = buildMailMessage({ id: 'mail-5', subject: 'Contract', cc: ['noor@harbor.example'] });
+    await app.receiveRecords(app.session.mail.messages, [message]);
+    await act(() => app.session.search.waitUntilCurrent());
+
+    typeQuery('harbor');
+
+    expect(await screen.findAllByText('To noor@harbor.example')).not.toHaveLength(0);
+  });
+
   it('counts the matches of each kind', async () => {
     await openSearch();
 

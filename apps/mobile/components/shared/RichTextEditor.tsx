@@ -12,6 +12,8 @@ import {
 import { createStore, type StoreApi } from 'zustand';
 
 const NO_MENTION_INDICATORS: string[] = [];
+/** The editor has no spacing between paragraphs, so its lines are further apart than the interface's. */
+const LINE_HEIGHT_RATIO = 1.55;
 
 interface EditorState {
   formats: OnChangeStateEvent | null;
@@ -88,7 +90,8 @@ export function RichTextEditor({
   ...inputProps
 }: RichTextEditorProps): ReactElement {
   const { colors } = useTheme();
-  const { fontFamily, fontSize, lineHeight } = useTextStyle('body');
+  const { fontFamily, fontSize } = useTextStyle('body');
+  const lineHeight = Math.round(fontSize * LINE_HEIGHT_RATIO);
   const [defaultValue] = useState(() => toEditorValue(initialHtml));
   const navigation = useNavigation();
   // The navigator closes the keyboard of a `TextInput` only.

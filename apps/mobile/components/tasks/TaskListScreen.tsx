@@ -86,7 +86,9 @@ export function TaskListScreen({ navigation, route }: ScreenProps<'TaskList'>): 
       footer={<QuickAddField onAdd={addTask} />}
       avoidsKeyboard
     >
-      <FilterChips options={FILTER_OPTIONS} value={filter} onChange={setFilter} />
+      {(items.length > 0 || filter !== 'all') && (
+        <FilterChips options={FILTER_OPTIONS} value={filter} onChange={setFilter} />
+      )}
       <ListState
         collection={tasks.records}
         isEmpty={items.length === 0}

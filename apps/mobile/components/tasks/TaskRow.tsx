@@ -13,6 +13,7 @@ import {
   Text,
   Touchable,
   useIsLargeText,
+  useTextStyle,
 } from '@waxwing/ui';
 import Check from 'lucide-react-native/icons/check';
 import Circle from 'lucide-react-native/icons/circle';
@@ -31,6 +32,7 @@ import { formatDueDate } from './taskLabels';
 import { useTaskActions } from './useTaskActions';
 import { useTaskList } from './useTaskLists';
 
+const VERTICAL_PADDING = 11;
 const STATUS_ICONS = {
   open: { icon: Circle, color: 'textTertiary' },
   in_progress: { icon: CircleDotDashed, color: 'accent' },
@@ -49,6 +51,7 @@ export const TaskRow = memo(function TaskRow({ task, viewer, showsList }: TaskRo
   const { haptics } = useServices();
   const { toggleDone, deleteTask } = useTaskActions();
   const isLargeText = useIsLargeText();
+  const { lineHeight } = useTextStyle('body');
   const assigneeName = useMember(task.assigneeId)?.displayName;
   const listName = useTaskList(showsList ? task.listId : undefined)?.name;
   const dueText = formatDueDate(task, viewer, useFormatters());
@@ -72,7 +75,7 @@ export const TaskRow = memo(function TaskRow({ task, viewer, showsList }: TaskRo
           aria-checked={isDone}
           aria-label={task.title}
           onPress={() => toggleDone(task)}
-          style={styles.checkbox}
+          style={[styles.checkbox, { height: lineHeight + 2 * VERTICAL_PADDING }]}
         >
           <Icon {...STATUS_ICONS[task.status]} size={isLargeText ? 32 : 24} />
         </Touchable>
@@ -123,7 +126,7 @@ const useStyles = createStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'flex-start',
     gap: spacing.md,
-    paddingVertical: 11,
+    paddingVertical: VERTICAL_PADDING,
     paddingStart: spacing.xxs,
     paddingEnd: spacing.gutter,
   },

@@ -47,7 +47,11 @@ export function ImportMailScreen({ navigation }: ScreenProps<'ImportMail'>): Rea
       {imports.length > 0 && (
         <Section
           title="Last 30 days"
-          footer="Keep Waxwing open while a file uploads. After that the import carries on without it."
+          footer={
+            imports.some(({ status }) => status === 'uploading')
+              ? 'Keep Waxwing open while a file uploads. After that the import carries on without it.'
+              : undefined
+          }
         >
           {imports.slice(0, shownCount).map((mailImport) => (
             <ImportCard key={mailImport.id} mailImport={mailImport} />

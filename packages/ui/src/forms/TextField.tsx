@@ -19,11 +19,14 @@ const LABEL_TOP = 8;
 
 /** Renders nothing without a message. */
 export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
+  const { lineHeight } = useTextStyle('secondary');
   useAnnouncement(message);
   if (!message) return null;
   return (
-    <Row gap={6} role="alert" accessible>
-      <Icon icon={CircleAlert} size={16} color="danger" isInline />
+    <Row gap={6} align="flex-start" role="alert" accessible>
+      <Row style={{ height: lineHeight }}>
+        <Icon icon={CircleAlert} size={16} color="danger" isInline />
+      </Row>
       <Text variant="secondary" color="danger">
         {message}
       </Text>

@@ -64,7 +64,7 @@ const useStyles = createStyles(({ colors }) => ({
     minHeight: 52,
     paddingStart: spacing.gutter,
     paddingEnd: 20,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
     borderBottomWidth: 1,
     borderColor: colors.border,
   },

@@ -26,6 +26,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useCopyText } from '../../../hooks/useCopyText';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useSession } from '../../../hooks/useSession';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
@@ -53,6 +54,7 @@ interface MessageCardProps {
 
 function MessageDetails({ message }: { message: MailMessage }): ReactElement {
   const { formatDateTime } = useFormatters();
+  const copyText = useCopyText();
   const { fromAddr, to, cc, bcc, receivedAt } = message;
   const lines = {
     From: fromAddr,
@@ -69,7 +71,7 @@ function MessageDetails({ message }: { message: MailMessage }): ReactElement {
           {Object.entries(lines)
             .filter(([, value]) => value !== '')
             .map(([label, value]) => (
-              <Text key={label} variant="secondary" selectable>
+              <Text key={label} variant="secondary" onLongPress={() => copyText(value)}>
                 <Text color="textSecondary">{label}: </Text>
                 {value}
               </Text>
