@@ -6,7 +6,7 @@ import {
   type ReaderKeys,
 } from '@waxwing/core/crypto/item';
 import { BODY_KIND, SUMMARY_KIND, type MailSummary, type StoredBody } from '@waxwing/core/mail/schema';
-import { generateNodeKeyPair, nodeCrypto } from '../services/nodeCrypto';
+import { generateOpaqueKeyPair, nodeCrypto } from '../services/nodeCrypto';
 
 /** A message's two encrypted items, which are the same in every reader's copy. */
 export interface EncryptedMail {
@@ -22,7 +22,7 @@ export async function encryptMail(
   content: { summary: MailSummary; body: StoredBody },
   readers: ReaderKeys,
 ): Promise<{ mail: EncryptedMail; bodyKey: Uint8Array }> {
-  const author = generateNodeKeyPair().then((keyPair) => createEphemeralAuthor(nodeCrypto, keyPair));
+  const author = createEphemeralAuthor(nodeCrypto, await generateOpaqueKeyPair());
   const authorId = SERVER_AUTHOR_ID;
   const encryptPart = (kind: string, privateFields: unknown): ReturnType<typeof encryptItem> =>
     encryptItem(nodeCrypto, author, { context: { kind, itemId, authorId }, privateFields, readers });

@@ -1,11 +1,14 @@
-import { restoreKeyPair } from '@waxwing/core/crypto/keyPair';
+import { generateKeyPair } from '@waxwing/core/crypto/keyPair';
 import { describe, expect, it } from 'vitest';
-import { generateNodeKeyPair, nodeCrypto } from './nodeCrypto';
+import { generateOpaqueKeyPair, nodeCrypto } from './nodeCrypto';
 
-describe('generateNodeKeyPair', () => {
-  it('returns the key pair that its private key restores', async () => {
-    const keyPair = await generateNodeKeyPair();
+describe('generateOpaqueKeyPair', () => {
+  it('derives the secret that a peer derives from its public key', async () => {
+    const keyPair = await generateOpaqueKeyPair();
+    const peer = await generateKeyPair(nodeCrypto);
 
-    expect(await restoreKeyPair(nodeCrypto, Buffer.from(keyPair.privateKey))).toEqual(keyPair);
+    expect(keyPair.deriveSharedSecret(peer.publicKey)).toEqual(
+      nodeCrypto.deriveSharedSecret(peer.privateKey, keyPair.publicKey),
+    );
   });
 });

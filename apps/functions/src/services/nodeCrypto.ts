@@ -5,23 +5,24 @@ import {
   createPrivateKey,
   createPublicKey,
   diffieHellman,
-  generateKeyPair,
+  generateKeyPairSync,
   hkdfSync,
   randomBytes,
   randomUUID,
   scrypt,
   type KeyObject,
 } from 'node:crypto';
-import { promisify } from 'node:util';
 import {
   AES_GCM_NONCE_BYTES,
   AES_GCM_TAG_BYTES,
   KEY_BYTES,
   type CryptoProvider,
 } from '@waxwing/core/crypto/cryptoProvider';
-import { deriveKeyId, type KeyPair } from '@waxwing/core/crypto/keyPair';
+import { deriveKeyId, type OpaqueKeyPair } from '@waxwing/core/crypto/keyPair';
+import { z } from 'zod';
 
 const PKCS8_X25519_PREFIX = Buffer.from('302e020100300506032b656e04220420', 'hex');
+const publicJwkSchema = z.object({ x: z.string() });
 
 // Parsing PKCS #8 costs several times more than the key agreement itself.
 const privateKeyObjects = new WeakMap<Uint8Array, KeyObject>();
@@ -72,12 +73,15 @@ export const nodeCrypto: CryptoProvider = {
     }),
 };
 
-/** As core's `generateKeyPair`, without the PKCS #8 import and the key agreement that derives the public key. */
-export async function generateNodeKeyPair(): Promise<KeyPair> {
-  const { privateKey: keyObject } = await promisify(generateKeyPair)('x25519');
-  const { d = '', x = '' } = keyObject.export({ format: 'jwk' });
-  const privateKey = Buffer.from(d, 'base64url');
-  const publicKey = Buffer.from(x, 'base64url');
-  privateKeyObjects.set(privateKey, keyObject);
-  return { keyId: await deriveKeyId(nodeCrypto, publicKey), publicKey, privateKey };
+/** Several times faster than core's `generateKeyPair`, which imports the private key as PKCS #8. */
+export async function generateOpaqueKeyPair(): Promise<OpaqueKeyPair> {
+  // On Node 20, calling `export` on a newly generated key can deadlock, so the generator encodes it.
+  const generated = generateKeyPairSync('x25519', { publicKeyEncoding: { format: 'jwk' } });
+  const publicKey = Buffer.from(publicJwkSchema.parse(generated.publicKey).x, 'base64url');
+  return {
+    keyId: await deriveKeyId(nodeCrypto, publicKey),
+    publicKey,
+    deriveSharedSecret: (peerKey) =>
+      diffieHellman({ privateKey: generated.privateKey, publicKey: importPublicKey(peerKey) }),
+  };
 }

@@ -17,7 +17,7 @@ import {
 import { buildTaskFields } from '@waxwing/dev/testing/tasks';
 import { doc, setDoc, updateDoc, type DocumentData } from 'firebase/firestore';
 import { afterAll, describe, it } from 'vitest';
-import { DRAFT, ENCRYPTED, FILE } from './validFields';
+import { DRAFT, FILE } from './validFields';
 
 const rules = await startRulesTest();
 afterAll(() => rules.stop());

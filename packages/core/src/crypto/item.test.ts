@@ -1,4 +1,4 @@
-import { nodeCrypto as crypto } from '@waxwing/functions/services/nodeCrypto';
+import { generateOpaqueKeyPair, nodeCrypto as crypto } from '@waxwing/functions/services/nodeCrypto';
 import { describe, expect, it } from 'vitest';
 import { z } from 'zod';
 import { concatBytes, decodeBase64, encodeBase64, encodeHex, encodeUtf8 } from '../encoding';
@@ -97,7 +97,7 @@ describe('encryptItem', () => {
     const { item } = await encryptText(
       'hello',
       { bob },
-      createEphemeralAuthor(crypto, await generateKeyPair(crypto)),
+      createEphemeralAuthor(crypto, await generateOpaqueKeyPair()),
     );
     const wrappedKey = item.wrappedKeys.bob;
     const authorPublicKey = decodeBase64(wrappedKey?.ephemeralPublicKey ?? '');

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { concatBytes, decodeBase64, encodeBase64, encodeUtf8 } from '../encoding';
 import { AppError } from '../errors';
 import { KEY_BYTES, type CryptoProvider } from './cryptoProvider';
-import type { KeyPair, PublicKey } from './keyPair';
+import type { OpaqueKeyPair, PublicKey } from './keyPair';
 import { createKeyWrapper, wrappedKeySchema, type KeyWrapper, type WrappedKey } from './keyWrapping';
 import { decodePlaintext, encodePlaintext } from './plaintext';
 
@@ -52,10 +52,9 @@ function encodeContext({ kind, itemId, authorId, conversationId }: ItemContext):
   return encodeUtf8(JSON.stringify([ITEM_FORMAT_VERSION, kind, itemId, authorId, conversationId ?? null]));
 }
 
-/** `pendingAuthor` is awaited last, so its key pair can be generated while the body is encrypted. */
 export async function encryptItem(
   crypto: CryptoProvider,
-  pendingAuthor: KeyWrapper | Promise<KeyWrapper>,
+  author: KeyWrapper,
   { context, privateFields, readers }: ItemToEncrypt,
 ): Promise<EncryptionResult> {
   const itemKey = crypto.getRandomBytes(KEY_BYTES);
@@ -63,7 +62,6 @@ export async function encryptItem(
   const body = concatBytes([Uint8Array.of(ITEM_FORMAT_VERSION), sealed]);
   // Sealing the digest with the key stops one reader from writing another body under the same key.
   const secret = concatBytes([itemKey, await crypto.hashSha256(body)]);
-  const author = await pendingAuthor;
   const wrappedKeys = Object.fromEntries(
     Object.entries(readers).map(([memberId, reader]) => [memberId, author.wrapSecret(secret, reader)]),
   );
@@ -71,7 +69,7 @@ export async function encryptItem(
 }
 
 /** Returns an author for items whose `authorId` is `SERVER_AUTHOR_ID`. Use `keyPair` for one message. */
-export function createEphemeralAuthor(crypto: CryptoProvider, keyPair: KeyPair): KeyWrapper {
+export function createEphemeralAuthor(crypto: CryptoProvider, keyPair: OpaqueKeyPair): KeyWrapper {
   const author = createKeyWrapper(crypto, keyPair);
   const ephemeralPublicKey = encodeBase64(author.publicKey);
   return {

@@ -10,6 +10,11 @@ export interface KeyPair extends PublicKey {
   privateKey: Uint8Array;
 }
 
+/** A key pair whose private key stays in the platform's crypto library. */
+export interface OpaqueKeyPair extends PublicKey {
+  deriveSharedSecret(peerKey: Uint8Array): Uint8Array;
+}
+
 /** RFC 7748: the u-coordinate 9, little-endian. */
 const X25519_BASE_POINT = Uint8Array.from({ length: KEY_BYTES }, (_, index) => (index === 0 ? 9 : 0));
 

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { concatBytes, decodeBase64, encodeBase64, encodeUtf8 } from '../encoding';
 import { AppError } from '../errors';
 import type { CryptoProvider } from './cryptoProvider';
-import type { KeyPair, PublicKey } from './keyPair';
+import type { KeyPair, OpaqueKeyPair, PublicKey } from './keyPair';
 
 export const wrappedKeySchema = z.object({
   authorKeyId: z.string().max(64),
@@ -23,13 +23,16 @@ export interface KeyWrapper extends PublicKey {
 
 const BOX_KEY_LABEL = encodeUtf8('waxwing box key 1');
 
-export function createKeyWrapper(crypto: CryptoProvider, keyPair: KeyPair): KeyWrapper {
+export function createKeyWrapper(crypto: CryptoProvider, keyPair: KeyPair | OpaqueKeyPair): KeyWrapper {
   const boxKeysByReader = new Map<string, Uint8Array>();
   const boxKeysByAuthor = new Map<string, Uint8Array>();
 
   // The info orders the two keys, so a box cannot be reflected back to its author as the reader's.
   function deriveBoxKey(peerKey: Uint8Array, authorKey: Uint8Array, readerKey: Uint8Array): Uint8Array {
-    const sharedSecret = crypto.deriveSharedSecret(keyPair.privateKey, peerKey);
+    const sharedSecret =
+      'privateKey' in keyPair
+        ? crypto.deriveSharedSecret(keyPair.privateKey, peerKey)
+        : keyPair.deriveSharedSecret(peerKey);
     return crypto.deriveHkdfKey(sharedSecret, concatBytes([BOX_KEY_LABEL, authorKey, readerKey]));
   }
 
