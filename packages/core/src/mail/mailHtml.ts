@@ -6,6 +6,8 @@ const LEADING_MARKUP_LENGTH = 8000;
 const ESCAPED_CHARACTER = /[&<>"]/;
 const UNESCAPES: Record<string, string> = { amp: '&', lt: '<', gt: '>', quot: '"' };
 const BLOCK_TAG = /<\/?(br|p|div|li|tr|td|th|h\d|blockquote|pre|hr)\b[^>]*>/g;
+/** Not a single space: replacing each one with itself takes most of the time. */
+const UNCOLLAPSED_WHITESPACE = /\s{2,}|[^\S ]/g;
 const WEB_URL = /\bhttps?:\/\/[^\s<>"]*[^\s<>".,;:!?)\]']/g;
 
 /** How Apple Mail, Thunderbird, Gmail, Yahoo, Proton and Outlook mark the message that a reply quotes. */
@@ -48,7 +50,7 @@ export function getHtmlText(html: string): string {
   // Newsletters pad their preview text with invisible characters.
   return unescapeHtml(text)
     .replace(/[\u00ad\u200b\u200c]|\u034f/g, '')
-    .replace(/\s+/g, ' ')
+    .replace(UNCOLLAPSED_WHITESPACE, ' ')
     .trim();
 }
 

@@ -166,6 +166,28 @@ it.each([
   );
 });
 
+/** Mostly start tags, of the elements that a browser closes without an end tag. */
+const omittedEndTagArbitrary = fc
+  .array(
+    fc.constantFrom(
+      ...'a b span p div body blockquote ul li dd dt h1 h2 hr table caption colgroup col tbody tr td'
+        .split(' ')
+        .flatMap((name) => [`<${name}>`, `<${name}>`, `<${name}>`, `</${name}>`]),
+    ),
+    { maxLength: 30, size: 'max' },
+  )
+  .map((tags) => tags.join(''));
+
+it.each(['div', 'blockquote'])('cannot close the %s that it is embedded in', (name) => {
+  fc.assert(
+    fc.property(omittedEndTagArbitrary, (html) => {
+      const { childNodes } = parseFragment(`<${name}>${sanitizeMailHtml(html)}Last</${name}>`);
+      expect(childNodes.map(({ nodeName }) => nodeName)).toEqual([name]);
+    }),
+    PROPERTY_OPTIONS,
+  );
+});
+
 it('closes every element that it opens, and no other', () => {
   fc.assert(
     fc.property(nestingArbitrary, (html) => {
@@ -193,6 +215,9 @@ it.each([
   ['nested CSS blocks', '<style>', 'a{'],
   ['digits in a size', '<img src="https://a.example/" style="width:.', '0'],
   ['slashes in a URL', '<img src="https://a.example', '/o.a'],
+  ['unclosed CSS URLs', '<style>', 'url('],
+  ['unclosed CSS imports', '<style>', '@import'],
+  ['list items in deep nesting', '<b>'.repeat(990), '<li></li>'],
   ['stray end tags', '<b>'.repeat(100), '</i>'],
 ])('sanitizes 1 MB of %s', (_name, start, repeated) => {
   const html = `${start}${repeated.repeat(2 ** 20 / repeated.length)}"><script>run()</script>`;

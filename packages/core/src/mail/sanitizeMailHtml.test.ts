@@ -29,8 +29,21 @@ describe('sanitizeMailHtml', () => {
     [
       'a CSS import',
       '<style>@import "https://a.example";p{color:red}</style>',
-      '<style>;p{color:red}</style>',
+      '<style> p{color:red}</style>',
     ],
+    [
+      'a CSS import with a semicolon in its URL',
+      `<style>@import url('https://a.example/?weights=400;700');p{color:red}</style>`,
+      '<style> p{color:red}</style>',
+    ],
+    [
+      'a CSS image with a semicolon in its URL',
+      `<p style="background:url('data:image/png;base64,AA');color:red">Hi</p>`,
+      '<p style=";color:red">Hi</p>',
+    ],
+    ['the fallback for frames', '<noframes><p>No frames</p></noframes>Hi', 'Hi'],
+    ['a null character', 'bank\0.example', 'bank.example'],
+    ['the tags of a cell outside a table', '<td>Hi</td>', 'Hi'],
     ['markup inside a style sheet', '<style>p{color:red}<img src=a></style>', '<style>p{color:red}</style>'],
   ])('removes %s', (_name, html, expected) => {
     expect(sanitizeMailHtml(html)).toBe(expected);
@@ -59,6 +72,7 @@ describe('sanitizeMailHtml', () => {
     ['one pixel wide', '<img src="https://a.example/a.gif" width="1" height="1">'],
     ['sized by CSS', '<img src="https://a.example/a.gif" style="height:1px !important">'],
     ['hidden', '<img src="https://a.example/a.gif" style="display: none">'],
+    ['at a tracking path with a line break', '<img src="https://a.example/wf/op&#10;en?id=7">'],
     ['at a tracking path', '<img src="https://a.example/wf/open?id=7">'],
   ])('replaces an image that is %s with a tracker mark', (_name, html) => {
     const sanitized = sanitizeMailHtml(html);
@@ -87,8 +101,21 @@ describe('sanitizeMailHtml', () => {
     ['paragraphs', '<p>a<p>b', '<p>a</p><p>b</p>'],
     ['list items', '<ul><li>a<li>b</ul>', '<ul><li>a</li><li>b</li></ul>'],
     ['rows', '<table><tr><td>a<tr><td>b</table>', '<table><tr><td>a</td></tr><tr><td>b</td></tr></table>'],
+    ['an element in a cell', '<table><td><b>a<td>b</table>', '<table><td><b>a</b></td><td>b</td></table>'],
+    ['a div in a list item', '<li><div>a<li>b', '<li><div>a</div></li><li>b</li>'],
+    ['a table outside a cell', '<table><div><table>', '<table><div></div></table><table></table>'],
   ])('adds the omitted end tags of %s', (_name, html, expected) => {
     expect(sanitizeMailHtml(html)).toBe(expected);
+  });
+
+  it('keeps every row when each cell leaves an element open', () => {
+    expect(sanitizeMailHtml(`<table>${'<tr><td><font>a'.repeat(1000)}Last`)).toContain('Last');
+  });
+
+  it('keeps a style sheet to its media', () => {
+    expect(sanitizeMailHtml('<style media="print">p{display:none}</style>')).toBe(
+      '<style>@media print{p{display:none}}</style>',
+    );
   });
 
   it('ignores an end tag that would reach out of a table', () => {
@@ -105,6 +132,14 @@ describe('sanitizeMailHtml', () => {
     expect(sanitizeMailHtml('<a href="https://a.example" HREF="https://b.example">Hi</a>')).toBe(
       '<a href="https://a.example">Hi</a>',
     );
+  });
+
+  it('gives an attribute without a value none from the previous tag', () => {
+    expect(sanitizeMailHtml('<img alt="Logo"><img alt>')).toBe('<img alt="Logo" /><img alt="" />');
+  });
+
+  it('ignores the attributes after the first 200', () => {
+    expect(sanitizeMailHtml(`<p ${'a '.repeat(199)}id="last" class="ignored">`)).toBe('<p id="last"></p>');
   });
 
   it('writes no end tag for a start tag that is cut off', () => {

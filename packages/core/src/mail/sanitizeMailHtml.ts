@@ -1,10 +1,10 @@
 import { decodeHTML } from 'entities/decode';
 import { escapeHtml } from './mailHtml';
 import { ElementStack } from './sanitizer/elementStack';
-import { ELEMENT_TYPES, type ContentKind } from './sanitizer/htmlElements';
+import { ELEMENT_TYPES, type ContentKind, type ElementType } from './sanitizer/htmlElements';
 import { HtmlReader, type TokenHandler } from './sanitizer/htmlReader';
 import { OutputBuffer } from './sanitizer/outputBuffer';
-import { sanitizeCss } from './sanitizer/sanitizeCss';
+import { limitToMedia, sanitizeCss } from './sanitizer/sanitizeCss';
 import { sanitizeStartTag, type SanitizedTag } from './sanitizer/sanitizeStartTag';
 import { addStyleSheet, type StyleSheetVisibility } from './sanitizer/trackingPixels';
 
@@ -12,7 +12,13 @@ import { addStyleSheet, type StyleSheetVisibility } from './sanitizer/trackingPi
 const MAX_ELEMENT_DEPTH = 1000;
 const MAX_CACHED_TAG_COUNT = 5000;
 /** Matches any text that decoding and escaping would change. */
-const NON_CANONICAL_TEXT = /[<>"]|&(?!(?:amp|lt|gt|quot);)/;
+const NON_CANONICAL_TEXT = /[<>"\0]|&(?!(?:amp|lt|gt|quot);)/;
+
+interface StartTag extends SanitizedTag {
+  type: ElementType;
+  /** The output equals the source, hidden or not. */
+  isUnchanged: boolean;
+}
 
 /**
  * Writes new HTML from the input's tokens: names come from allow-lists, and every value and text is escaped.
@@ -26,8 +32,9 @@ class Sanitizer implements TokenHandler {
   private readonly stack = new ElementStack();
   private readonly visibility: StyleSheetVisibility = { hiddenNames: new Set(), shownNames: new Set() };
   /** Mail has inline styles, so it repeats the same long tags. */
-  private readonly tagsBySource = new Map<string, SanitizedTag>();
+  private readonly tagsBySource = new Map<string, StartTag>();
   private css = '';
+  private mediaQuery = '';
 
   constructor(html: string) {
     this.reader = new HtmlReader(html, this);
@@ -36,7 +43,7 @@ class Sanitizer implements TokenHandler {
 
   sanitizeSource(): string {
     this.reader.readTokens();
-    while (this.stack.current) this.closeElement();
+    this.closeToDepth(0);
     return this.output.getText();
   }
 
@@ -44,7 +51,8 @@ class Sanitizer implements TokenHandler {
     const tag = this.tagsBySource.get(source) ?? this.readStartTag(source);
     if (tag === undefined) return;
     const { type } = tag;
-    while (this.stack.current && type.closedNames.includes(this.stack.current.type.name)) this.closeElement();
+    if (type.tableParentNames && this.stack.findDepth('table') === 0) return;
+    if (this.getContentKind() === 'markup') this.addOmittedEndTags(type);
     if (this.stack.getDepth() === MAX_ELEMENT_DEPTH) {
       this.isTruncated = true;
       return this.reader.stopReading();
@@ -54,9 +62,14 @@ class Sanitizer implements TokenHandler {
     const contentKind = !parent || parent.contentKind === 'markup' ? type.contentKind : 'discarded';
     const isHidden = tag.isHidden || (parent?.isHidden ?? false);
     const isForeign = type.isForeign || this.isInForeignElement();
-    if (contentKind === 'markup') this.output.append(isHidden ? tag.htmlIfHidden : tag.html, index);
+    if (contentKind === 'markup') {
+      if (tag.isUnchanged) this.output.appendSource(index, source.length);
+      else this.output.append(isHidden ? tag.htmlIfHidden : tag.html);
+    }
     if (type.isVoid || (isSelfClosing && isForeign)) return;
-    this.stack.push({ type, contentKind, isHidden, isForeign });
+    if (contentKind === 'css') this.mediaQuery = this.reader.readAttributes().media ?? '';
+    const containerName = type.isContainer ? type.name : (parent?.containerName ?? '');
+    this.stack.push({ type, contentKind, isHidden, isForeign, containerName });
   }
 
   handleEndTag(name: string, index: number): void {
@@ -66,7 +79,7 @@ class Sanitizer implements TokenHandler {
     const depth = this.stack.findDepth(type.name);
     // As in a browser, an end tag does not reach out of a table.
     if (depth > 0 && depth >= this.stack.findDepth('table')) {
-      while (this.stack.getDepth() >= depth) this.closeElement();
+      this.closeToDepth(depth - 1);
     } else if (type.strayEndTagHtml !== '' && this.getContentKind() === 'markup') {
       this.output.append(type.strayEndTagHtml);
     }
@@ -76,8 +89,9 @@ class Sanitizer implements TokenHandler {
     const contentKind = this.getContentKind();
     if (contentKind === 'css') this.css += text;
     if (contentKind !== 'markup') return;
-    if (NON_CANONICAL_TEXT.test(text)) this.output.append(escapeHtml(decodeHTML(text)), index);
-    else this.output.appendSource(index, text.length);
+    if (!NON_CANONICAL_TEXT.test(text)) return this.output.appendSource(index, text.length);
+    // A browser shows nothing for U+0000, which could otherwise hide a link's text from the link check.
+    this.output.append(escapeHtml(decodeHTML(text).replaceAll('\0', '')));
   }
 
   isInForeignElement(): boolean {
@@ -88,12 +102,25 @@ class Sanitizer implements TokenHandler {
     return this.stack.current?.contentKind ?? 'markup';
   }
 
-  private readStartTag(source: string): SanitizedTag | undefined {
+  private readStartTag(source: string): StartTag | undefined {
     const type = ELEMENT_TYPES.get(this.reader.readTagName());
     if (type === undefined) return undefined;
-    const tag = sanitizeStartTag(type, this.reader.readAttributes(), this.visibility);
-    if (this.tagsBySource.size < MAX_CACHED_TAG_COUNT) this.tagsBySource.set(source, tag);
+    const attributes = this.reader.readAttributes();
+    const { html, htmlIfHidden, isHidden } = sanitizeStartTag(type, attributes, this.visibility);
+    const tag = { type, html, htmlIfHidden, isHidden, isUnchanged: html === source && htmlIfHidden === html };
+    // A tag with a URL rarely repeats, and would only slow the lookup of the others.
+    const hasUrl = attributes.href !== undefined || attributes.src !== undefined;
+    if (!hasUrl && this.tagsBySource.size < MAX_CACHED_TAG_COUNT) this.tagsBySource.set(source, tag);
     return tag;
+  }
+
+  private addOmittedEndTags(type: ElementType): void {
+    this.closeToDepth(this.stack.findParentDepth(type));
+    while (this.stack.current && type.closedNames.includes(this.stack.current.type.name)) this.closeElement();
+  }
+
+  private closeToDepth(depth: number): void {
+    while (this.stack.getDepth() > depth) this.closeElement();
   }
 
   private closeElement(sourceIndex?: number): void {
@@ -103,7 +130,7 @@ class Sanitizer implements TokenHandler {
   }
 
   private writeStyleSheet(): void {
-    const css = sanitizeCss(this.css, { isWidthFitted: true });
+    const css = sanitizeCss(limitToMedia(this.css, this.mediaQuery), { isWidthFitted: true });
     this.css = '';
     this.output.append(`<style>${css}</style>`);
     addStyleSheet(this.visibility, css);

@@ -11,8 +11,14 @@ export interface ElementType {
   isVoid: boolean;
   /** SVG and MathML, in which `/>` closes an element and no element holds raw text. */
   isForeign: boolean;
-  /** The elements whose end tag may be omitted before this one's start tag. */
+  /** A block other than `address`, `div` and `p`, a heading, a list item or a part of a table. */
+  isContainer: boolean;
+  /** This start tag closes the current element while it has one of these names. */
   closedNames: readonly string[];
+  /** This start tag closes the innermost container if it has one of these names. */
+  closedContainerNames: readonly string[];
+  /** For a part of a table: its start tag closes every element inside the innermost of these. */
+  tableParentNames: readonly string[] | undefined;
 }
 
 function splitNames(names: string): string[] {
@@ -30,19 +36,35 @@ const OTHER_ALLOWED_NAMES = splitNames(
 );
 const VOID_NAMES = splitNames('br col hr img wbr');
 const FOREIGN_NAMES = splitNames('math svg');
-const DISCARDED_NAMES = splitNames('datalist iframe object script select template textarea title xmp');
+const DISCARDED_NAMES = splitNames(
+  'datalist iframe noembed noframes object script select template textarea title xmp',
+);
 const STRAY_END_TAG_HTML: Record<string, string> = { br: '<br />', p: '<p></p>' };
+const LIST_ITEM_NAMES = splitNames('li dd dt');
+const ROW_PARENT_NAMES = splitNames('table thead tbody tfoot');
+const TABLE_PARENT_NAMES: Record<string, string[]> = {
+  caption: ['table'],
+  colgroup: ['table'],
+  thead: ['table'],
+  tbody: ['table'],
+  tfoot: ['table'],
+  col: ['table', 'colgroup'],
+  tr: ROW_PARENT_NAMES,
+  td: ['tr', ...ROW_PARENT_NAMES],
+  th: ['tr', ...ROW_PARENT_NAMES],
+};
+const PARAGRAPH_CLOSING_NAMES = [...BLOCK_NAMES, ...HEADING_NAMES, ...LIST_ITEM_NAMES];
+const CONTAINER_NAMES = [...PARAGRAPH_CLOSING_NAMES, ...Object.keys(TABLE_PARENT_NAMES)].filter(
+  (name) => !['address', 'div', 'p'].includes(name),
+);
 
 function getClosedNames(name: string): string[] {
-  if (BLOCK_NAMES.includes(name)) return ['p'];
-  if (HEADING_NAMES.includes(name)) return ['p', ...HEADING_NAMES];
-  if (['a', 'colgroup'].includes(name)) return [name];
-  if (name === 'li') return ['p', 'li'];
-  if (['dd', 'dt'].includes(name)) return ['p', 'dd', 'dt'];
-  if (['td', 'th'].includes(name)) return ['p', 'td', 'th'];
-  if (name === 'tr') return splitNames('p td th tr colgroup');
-  if (['thead', 'tbody', 'tfoot'].includes(name)) return splitNames('p td th tr colgroup thead tbody tfoot');
-  return [];
+  if (PARAGRAPH_CLOSING_NAMES.includes(name)) return ['p'];
+  return name === 'a' ? ['a'] : [];
+}
+
+function getClosedContainerNames(name: string): string[] {
+  return [HEADING_NAMES, ['li'], ['dd', 'dt']].find((names) => names.includes(name)) ?? [];
 }
 
 function defineElement(name: string, contentKind: ContentKind, outputName = name): ElementType {
@@ -54,7 +76,10 @@ function defineElement(name: string, contentKind: ContentKind, outputName = name
     strayEndTagHtml: STRAY_END_TAG_HTML[name] ?? '',
     isVoid: VOID_NAMES.includes(outputName),
     isForeign: FOREIGN_NAMES.includes(name),
+    isContainer: CONTAINER_NAMES.includes(name),
     closedNames: getClosedNames(name),
+    closedContainerNames: getClosedContainerNames(name),
+    tableParentNames: TABLE_PARENT_NAMES[name],
   };
 }
 

@@ -16,13 +16,6 @@ export interface TokenHandler {
 /** Bounds the memory for one tag. Later attributes are ignored. */
 const MAX_ATTRIBUTE_COUNT = 200;
 
-interface AttributeRange {
-  nameStart: number;
-  nameEnd: number;
-  valueStart: number;
-  valueEnd: number;
-}
-
 /** `toLowerCase` is slow on a slice of text that has non-Latin characters, and most names need none. */
 function convertToLowerCase(name: string): string {
   return /[A-Z]/.test(name) ? name.toLowerCase() : name;
@@ -36,8 +29,12 @@ export class HtmlReader implements TokenizerCallbacks {
   private readonly tokenizer = new Tokenizer({ decodeEntities: false }, this);
   private nameStart = 0;
   private nameEnd = 0;
-  private attributeRanges: AttributeRange[] = [];
-  private lastRange: AttributeRange | undefined;
+  private attributeCount = 0;
+  // By attribute index. Every tag reuses them, so a repeated tag allocates nothing for its attributes.
+  private readonly attributeNameStarts: number[] = [];
+  private readonly attributeNameEnds: number[] = [];
+  private readonly valueStarts: number[] = [];
+  private readonly valueEnds: number[] = [];
 
   constructor(
     private readonly source: string,
@@ -61,9 +58,10 @@ export class HtmlReader implements TokenizerCallbacks {
   /** The decoded attributes of the start tag that is being handled. Of a repeated one, the first counts. */
   readAttributes(): Attributes {
     const attributes: Attributes = {};
-    for (const { nameStart, nameEnd, valueStart, valueEnd } of this.attributeRanges) {
-      const name = convertToLowerCase(this.source.slice(nameStart, nameEnd));
-      const value = this.source.slice(valueStart, valueEnd);
+    for (let index = 0; index < this.attributeCount; index++) {
+      const sourceName = this.source.slice(this.attributeNameStarts[index], this.attributeNameEnds[index]);
+      const name = convertToLowerCase(sourceName);
+      const value = this.source.slice(this.valueStarts[index], this.valueEnds[index]);
       attributes[name] ??= value.includes('&') ? decodeHTMLAttribute(value) : value;
     }
     return attributes;
@@ -72,18 +70,23 @@ export class HtmlReader implements TokenizerCallbacks {
   onopentagname(start: number, end: number): void {
     this.nameStart = start;
     this.nameEnd = end;
-    this.attributeRanges = [];
+    this.attributeCount = 0;
   }
 
-  onattribname(nameStart: number, nameEnd: number): void {
-    this.lastRange = { nameStart, nameEnd, valueStart: 0, valueEnd: 0 };
-    if (this.attributeRanges.length < MAX_ATTRIBUTE_COUNT) this.attributeRanges.push(this.lastRange);
+  onattribname(start: number, end: number): void {
+    this.attributeNameStarts[this.attributeCount] = start;
+    this.attributeNameEnds[this.attributeCount] = end;
+    // The tokenizer reports no data for an attribute without a value.
+    this.onattribdata(0, 0);
   }
 
   onattribdata(start: number, end: number): void {
-    if (this.lastRange === undefined) return;
-    this.lastRange.valueStart = start;
-    this.lastRange.valueEnd = end;
+    this.valueStarts[this.attributeCount] = start;
+    this.valueEnds[this.attributeCount] = end;
+  }
+
+  onattribend(): void {
+    if (this.attributeCount < MAX_ATTRIBUTE_COUNT) this.attributeCount++;
   }
 
   onopentagend(lastIndex: number, isSelfClosing = false): void {
@@ -108,7 +111,6 @@ export class HtmlReader implements TokenizerCallbacks {
   }
 
   // The tokenizer requires these. It reports no entities, and comments and declarations are discarded.
-  onattribend(): void {}
   onattribentity(): void {}
   ontextentity(): void {}
   oncdata(): void {}

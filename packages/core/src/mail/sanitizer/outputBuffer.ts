@@ -10,8 +10,8 @@ export class OutputBuffer {
   constructor(private readonly source: string) {}
 
   /** `sourceIndex` is where `source` may hold the same text. It affects only the speed. */
-  append(text: string, sourceIndex = this.sliceEnd): void {
-    if (this.source.slice(sourceIndex, sourceIndex + text.length) === text)
+  append(text: string, sourceIndex?: number): void {
+    if (sourceIndex !== undefined && this.source.startsWith(text, sourceIndex))
       return this.appendSource(sourceIndex, text.length);
     this.text = this.getText() + text;
     this.sliceStart = this.sliceEnd;

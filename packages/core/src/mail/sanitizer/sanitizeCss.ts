@@ -27,6 +27,19 @@ function removeComments(css: string): string {
 }
 
 /**
+ * Removes what would break the CSS that follows it: the `;` and the quotes inside a URL, and the `;` after a
+ * statement, which a browser reads as the start of the next selector.
+ */
+function removeUrlsAndStatements(css: string): string {
+  return css.replace(/url\([^)]*\)?/gi, 'url()').replace(/@(?:import|namespace)[^;{}]*;?/gi, ' ');
+}
+
+/** Turns the `media` attribute of a `style` element into a rule. */
+export function limitToMedia(css: string, mediaQuery: string): string {
+  return /^(all|screen|)$/i.test(mediaQuery.trim()) ? css : `@media ${mediaQuery}{${css}}`;
+}
+
+/**
  * Sanitizes a style sheet or a style attribute. The delimiters stay, so removing a declaration never
  * joins its neighbours into a new token.
  */
@@ -35,7 +48,7 @@ export function sanitizeCss(css: string, { isWidthFitted }: { isWidthFitted: boo
   // Most style attributes need no change, and one test of the whole text is faster than one per declaration.
   const hasWidthToFit = isWidthFitted && /width/i.test(uncommentedCss);
   if (!hasWidthToFit && !isForbidden(uncommentedCss)) return uncommentedCss;
-  return uncommentedCss.replace(/[^;{}]+/g, (declaration) => {
+  return removeUrlsAndStatements(uncommentedCss).replace(/[^;{}]+/g, (declaration) => {
     if (isForbidden(declaration)) return '';
     return isWidthFitted ? fitWidth(declaration) : declaration;
   });

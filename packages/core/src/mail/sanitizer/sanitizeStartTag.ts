@@ -5,7 +5,6 @@ import { getFlexibleWidthCss, MAX_FIXED_WIDTH_PX, sanitizeCss } from './sanitize
 import { isHiddenElement, isTrackingPixel, TRACKER_TAG, type StyleSheetVisibility } from './trackingPixels';
 
 export interface SanitizedTag {
-  type: ElementType;
   html: string;
   /** What to write instead inside a hidden element. */
   htmlIfHidden: string;
@@ -37,6 +36,11 @@ function adjustLayout(tagName: string, attributes: Attributes): void {
   attributes.width = undefined;
 }
 
+/** A browser ignores tabs and line breaks anywhere in a URL, so the checks must not see them either. */
+function normalizeUrl(url = ''): string {
+  return url.trim().replace(/[\t\n\r]/g, '');
+}
+
 function serializeAttribute(name: string, value: string): string {
   return ` ${name}="${escapeHtml(value)}"`;
 }
@@ -51,15 +55,15 @@ function serializeLayoutAttributes(tagName: string, attributes: Attributes): str
   return html;
 }
 
-function sanitizeImageTag(type: ElementType, attributes: Attributes, isHidden: boolean): SanitizedTag {
-  const url = attributes.src?.trim() ?? '';
+function sanitizeImageTag(attributes: Attributes, isHidden: boolean): SanitizedTag {
+  const url = normalizeUrl(attributes.src);
   const isRemote = REMOTE_URL.test(url);
   const source = isRemote || EMBEDDED_IMAGE_URL.test(url) ? serializeAttribute('src', url) : '';
   const html =
     isRemote && isTrackingPixel(url, attributes)
       ? TRACKER_TAG
       : `<img${source}${serializeLayoutAttributes('img', attributes)} />`;
-  return { type, html, htmlIfHidden: isRemote ? TRACKER_TAG : html, isHidden };
+  return { html, htmlIfHidden: isRemote ? TRACKER_TAG : html, isHidden };
 }
 
 /** Writes an allowed element's start tag with its allowed attributes. Mutates `attributes`. */
@@ -71,9 +75,9 @@ export function sanitizeStartTag(
   const { outputName: name, isVoid } = type;
   adjustLayout(name, attributes);
   const isHidden = isHiddenElement(attributes, visibility);
-  if (name === 'img') return sanitizeImageTag(type, attributes, isHidden);
-  const url = name === 'a' ? attributes.href?.trim() : undefined;
-  const target = url !== undefined && LINK_URL.test(url) ? serializeAttribute('href', url) : '';
+  if (name === 'img') return sanitizeImageTag(attributes, isHidden);
+  const url = name === 'a' ? normalizeUrl(attributes.href) : '';
+  const target = LINK_URL.test(url) ? serializeAttribute('href', url) : '';
   const html = `<${name}${target}${serializeLayoutAttributes(name, attributes)}${isVoid ? ' />' : '>'}`;
-  return { type, html, htmlIfHidden: html, isHidden };
+  return { html, htmlIfHidden: html, isHidden };
 }
