@@ -16,6 +16,7 @@ describe('a remote image is removed', () => {
   it.each([
     'width:0.5px',
     'height:1pt',
+    'width:.0104in',
     'max-height:0em',
     'opacity:0.0',
     'opacity:.01',
@@ -42,6 +43,10 @@ describe('a remote image is removed', () => {
     'https://a.example/e3t/Cto/abc',
     'https://a.example/tr/op/abc',
     'https://a.r.eu-west-1.awstrack.me/I0/abc',
+    'https://a.example/pub/as?_ri_=abc',
+    'https://a.example/servlet/servlet.ImageServer?oid=00D1&amp;esid=0181',
+    'https://a.example/ocimage/abc',
+    'https://a.example/tmid_a/abc',
   ])('at %s, whatever its size', (url) => {
     expect(isImageKept(`<img src="${url}" width="300">`)).toBe(false);
   });
@@ -50,6 +55,10 @@ describe('a remote image is removed', () => {
     'https://a.example/o/abc',
     'https://a.example/mail/opened?id=7',
     'https://a.example/track.png?id=7',
+    'https://a.example/optiext/optiextension.dll?ID=abc',
+    'https://a.example/gp/r.html?T=O',
+    'https://a.example/img/5e1a2b3c4d5e6f7a8b9c0d1eabcde.1f2/9a8b7c6d.gif',
+    'https://a.example/logo?email=maya%40alder.example',
   ])('at %s without a size or a description', (url) => {
     expect(isImageKept(`<img src="${url}" alt="">`)).toBe(false);
   });
@@ -67,6 +76,10 @@ describe('a remote image is kept', () => {
     [
       'as a picture file in a likely tracking directory',
       '<img src="https://a.example/o/logo.png?alt=media">',
+    ],
+    [
+      'as a Salesforce document',
+      '<img src="https://a.example/servlet/servlet.ImageServer?oid=00D1&amp;id=0151">',
     ],
     ['when it is translucent', buildStyledImage('opacity:0.5')],
     ['after a hidden element', `<div style="display:none">Preview</div>${IMAGE}`],

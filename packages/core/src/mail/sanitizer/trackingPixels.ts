@@ -26,6 +26,7 @@ const HIDING_STYLE = buildDeclarationPattern([
 const TINY_STYLE = buildDeclarationPattern([
   /(?:max-)?(?:width|height)\s*:\s*(?:[0-2]?\.\d+|[0-3])(?:px|pt)?/,
   /(?:max-)?(?:width|height)\s*:\s*0(?:r?em|%)/,
+  /(?:width|height)\s*:\s*0?\.0[0-3]\d*in/,
 ]);
 const CLIPPING_STYLE = /overflow\s*:\s*hidden/i;
 const SHOWING_STYLE = /display\s*:\s*(?!none)\w|visibility\s*:\s*visible|opacity\s*:\s*1/i;
@@ -37,6 +38,7 @@ const TRACKER_URL = new RegExp(
   [
     /\/(?:wf|track)\/open|\/e\/o\/|\/open\.(?:gif|aspx|php)|\/(?:pixel|beacon)(?:\.\w+)?(?:\?|$)/,
     /\/e[23]t\/c?t?o\/|\/(?:tr|mk)\/op\/|\/trace\/mail\/|\/e\/FooterImages\/|\/on\.jsp\?|\/trk\?/,
+    /\/pub\/as\?_ri_=|\/servlet\.ImageServer\?oid=\w+&(?:amp;)?esid=|\/ocimage\/|\/tmid_a\//,
     /\.(?:awstrack\.me\/C?I0|mjt\.lu\/oo|pstmrk\.it\/open|google-analytics\.com|emltrk\.com)\b/,
     /\/\/(?:t\.yesware\.com|r\.superhuman\.com|mailfoogae\.appspot\.com|track\.mixmax\.com)\//,
   ]
@@ -48,10 +50,14 @@ const TRACKER_URL = new RegExp(
 const LIKELY_TRACKER_FILE =
   /\/(?:o|open(?:ed)?|track(?:er|ing)?|px|1x1|spacer|blank|clear)(?:\.\w+)?(?:\?|$)/i;
 const LIKELY_TRACKER_DIRECTORY = /\/(?:oo?|open(?:ed|s)?|track(?:er|ing)?|trk|pixel|beacon)\//i;
+/** Scripts that also serve pictures, Sailthru's pixel, and an address as a parameter. */
+const LIKELY_TRACKER_ENDPOINT =
+  /\/optiextension\.dll\?|\/gp\/r\.html\?|\/img\/[\da-z]{24,}\.\w+\/\w+\.gif|[?&;]e?mail=[^&]*(?:@|%40)/i;
 const PICTURE_FILE = /\.(?:jpe?g|png|webp)(?:\?|$)/i;
 
 function isLikelyTrackerUrl(url: string): boolean {
-  return LIKELY_TRACKER_FILE.test(url) || (LIKELY_TRACKER_DIRECTORY.test(url) && !PICTURE_FILE.test(url));
+  if (LIKELY_TRACKER_FILE.test(url) || LIKELY_TRACKER_ENDPOINT.test(url)) return true;
+  return LIKELY_TRACKER_DIRECTORY.test(url) && !PICTURE_FILE.test(url);
 }
 
 function isHidingStyle(style: string): boolean {
