@@ -59,4 +59,16 @@ describe('useToast', () => {
 
     expect(screen.getByText('Second')).toBeOnTheScreen();
   });
+
+  it('keeps a replacing toast when the earlier timeout ends before it renders', () => {
+    const toast = renderToast();
+    act(() => toast.show({ message: 'First', durationMs: 1000 }));
+
+    act(() => {
+      toast.show('Second');
+      jest.advanceTimersByTime(1000);
+    });
+
+    expect(screen.getByText('Second')).toBeOnTheScreen();
+  });
 });

@@ -1,4 +1,13 @@
-import { createContext, use, useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useCallback,
+  useEffect,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
@@ -42,7 +51,7 @@ export function useToast(): ToastApi {
 
 interface ToastViewProps {
   toast: ToastOptions;
-  onHide: () => void;
+  onHide: (toast: ToastOptions) => void;
   onHeightChange: (height: number) => void;
 }
 
@@ -56,7 +65,7 @@ function ToastView({ toast, onHide, onHeightChange }: ToastViewProps): ReactElem
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(onHide, durationMs);
+    const timer = setTimeout(() => onHide(toast), durationMs);
     return () => clearTimeout(timer);
   }, [toast, durationMs, onHide]);
 
@@ -78,7 +87,7 @@ function ToastView({ toast, onHide, onHeightChange }: ToastViewProps): ReactElem
             <Touchable
               style={[styles.action, isLargeText && styles.stackedAction]}
               onPress={() => {
-                onHide();
+                onHide(toast);
                 action.onPress();
               }}
             >
@@ -103,12 +112,17 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
     }),
     [],
   );
+  // A toast's timer can fire after `show` has replaced it and before React has rendered the new one.
+  const hideIfCurrent = useCallback(
+    (hidden: ToastOptions) => setToast((current) => (current === hidden ? undefined : current)),
+    [],
+  );
   return (
     <ToastContext value={toastApi}>
       <ToastClearanceContext value={toast ? BOTTOM_OFFSET + toastHeight : 0}>
         {children}
       </ToastClearanceContext>
-      {toast && <ToastView toast={toast} onHide={toastApi.hide} onHeightChange={setToastHeight} />}
+      {toast && <ToastView toast={toast} onHide={hideIfCurrent} onHeightChange={setToastHeight} />}
     </ToastContext>
   );
 }
