@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { getDirectConversationId } from '@waxwing/core/chat/conversationId';
 import type { ChatMessage, MessageContent } from '@waxwing/core/chat/schema';
 import { createLocalFile, pressButton, pressControl } from '@waxwing/dev/testing/screens/steps';
@@ -183,6 +183,14 @@ describe('Conversation', () => {
     await pressControl('link', 'alder.com/launch');
 
     expect(app.device.openedUrls).toEqual(['https://alder.com/launch']);
+  });
+
+  it('opens the message actions on a long press of a link', async () => {
+    await openChat('dana', { text: 'https://alder.com/launch' });
+
+    await userEvent.longPress(await screen.findByRole('link'));
+
+    expect(await screen.findByRole('button', { name: 'Copy' })).toBeOnTheScreen();
   });
 
   it.each([

@@ -8,10 +8,17 @@ import { splitLinks } from './links.model';
 interface LinkedTextProps extends Omit<ComponentProps<typeof Text>, 'children'> {
   text: string;
   linkColor?: ColorName;
+  /** A link takes the touch from the control around it, so that control passes its own handler. */
+  onLinkLongPress?: () => void;
 }
 
 /** Plain text whose web and mail addresses are links. */
-export function LinkedText({ text, linkColor = 'accent', ...textProps }: LinkedTextProps): ReactElement {
+export function LinkedText({
+  text,
+  linkColor = 'accent',
+  onLinkLongPress,
+  ...textProps
+}: LinkedTextProps): ReactElement {
   const { links } = useServices();
   const runAction = useRunAction();
   const parts = useMemo(() => splitLinks(text), [text]);
@@ -27,6 +34,7 @@ export function LinkedText({ text, linkColor = 'accent', ...textProps }: LinkedT
             color={linkColor}
             style={styles.link}
             onPress={() => runAction(() => links.openUrl(url))}
+            onLongPress={onLinkLongPress}
           >
             {partText}
           </Text>

@@ -83,6 +83,7 @@ export function ChatMessageBody({
                 text={text}
                 color={isOwn ? 'textInverse' : 'textPrimary'}
                 linkColor={isOwn ? 'textInverse' : 'accent'}
+                onLinkLongPress={onShowMenu}
               />
             </Touchable>
           )}
