@@ -32,6 +32,7 @@ export function DateTimeField({
   const { formatWeekdayDate, formatTime } = useFormatters();
   const [openMode, setOpenMode] = useState<PickerMode | null>(null);
   const pickerModes: PickerMode[] = mode === 'datetime' ? ['date', 'time'] : [mode];
+  const captions = { date: label, time: mode === 'time' ? label : 'Time' };
   const texts = { date: formatWeekdayDate(value), time: formatTime(value) };
 
   function openPicker(pickerMode: PickerMode): void {
@@ -50,7 +51,7 @@ export function DateTimeField({
             style={[styles.field, index === 0 && styles.wide, Boolean(error) && styles.invalid]}
           >
             <Text variant="caption" weight="medium" color="textSecondary">
-              {index === 0 ? label : 'Time'}
+              {captions[pickerMode]}
             </Text>
             <Text>{texts[pickerMode]}</Text>
           </Touchable>
@@ -60,7 +61,7 @@ export function DateTimeField({
       {openMode && (
         <DateTimePicker
           mode={openMode}
-          title={`${label} ${openMode}`}
+          title={captions[openMode]}
           value={new Date(value)}
           minimumDate={minimum === undefined ? undefined : new Date(minimum)}
           maximumDate={maximum === undefined ? undefined : new Date(maximum)}
