@@ -6,8 +6,6 @@ import Link from 'lucide-react-native/icons/link';
 import List from 'lucide-react-native/icons/list';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
-import TextQuote from 'lucide-react-native/icons/text-quote';
-import Underline from 'lucide-react-native/icons/underline';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import type { EnrichedTextInputInstance } from 'react-native-enriched-html';
@@ -15,8 +13,7 @@ import { useStore } from 'zustand';
 import type { RichTextController } from './RichTextEditor';
 import { toLinkUrl } from './RichTextToolbar.model';
 
-type Format =
-  'h2' | 'bold' | 'italic' | 'underline' | 'unorderedList' | 'orderedList' | 'checkboxList' | 'blockQuote';
+type Format = 'h2' | 'bold' | 'italic' | 'unorderedList' | 'orderedList' | 'checkboxList';
 
 interface FormatButton {
   label: string;
@@ -28,27 +25,20 @@ const FORMAT_BUTTONS: Record<Format, FormatButton> = {
   h2: { label: 'Heading', icon: Heading, toggle: (input) => input.toggleH2() },
   bold: { label: 'Bold', icon: Bold, toggle: (input) => input.toggleBold() },
   italic: { label: 'Italic', icon: Italic, toggle: (input) => input.toggleItalic() },
-  underline: { label: 'Underline', icon: Underline, toggle: (input) => input.toggleUnderline() },
   unorderedList: { label: 'Bulleted list', icon: List, toggle: (input) => input.toggleUnorderedList() },
   orderedList: { label: 'Numbered list', icon: ListOrdered, toggle: (input) => input.toggleOrderedList() },
   checkboxList: { label: 'Checklist', icon: ListChecks, toggle: (input) => input.toggleCheckboxList(false) },
-  blockQuote: { label: 'Quote', icon: TextQuote, toggle: (input) => input.toggleBlockQuote() },
 };
-const DEFAULT_FORMATS: readonly Format[] = ['bold', 'italic', 'underline', 'unorderedList', 'orderedList'];
 
 interface RichTextToolbarProps {
   controller: RichTextController;
   /** The link button always follows them. */
-  formats?: readonly Format[];
+  formats: readonly Format[];
   /** The screen's own buttons, such as Attach. */
   leading?: ReactNode;
 }
 
-export function RichTextToolbar({
-  controller,
-  formats = DEFAULT_FORMATS,
-  leading,
-}: RichTextToolbarProps): ReactElement {
+export function RichTextToolbar({ controller, formats, leading }: RichTextToolbarProps): ReactElement {
   const styles = useStyles();
   const dialogs = useDialogs();
   const { inputRef, store } = controller;
