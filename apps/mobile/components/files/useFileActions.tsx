@@ -83,7 +83,9 @@ export function useFileActions(): FileActions {
       confirmLabel: 'Delete forever',
       isDestructive: true,
     });
-    if (isConfirmed) await files.deletePermanently(getIds(entries));
+    if (!isConfirmed) return;
+    await files.deletePermanently(getIds(entries));
+    toast.show(`${describeEntries(entries)} deleted`);
   }
 
   async function saveCopy({ id, thumbnail }: FileEntry): Promise<void> {

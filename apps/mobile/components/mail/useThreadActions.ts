@@ -82,6 +82,7 @@ export function useThreadActions(): GetThreadActions {
           if (!isConfirmed) return;
           await mail.deleteThreads(selection);
           onDone?.();
+          toast.show('Deleted forever');
         });
       }
 

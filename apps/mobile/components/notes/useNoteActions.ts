@@ -43,7 +43,9 @@ export function useNoteActions(): NoteActions {
           confirmLabel: 'Delete forever',
           isDestructive: true,
         });
-        if (isConfirmed) await notes.deletePermanently(deletedNotes);
+        if (!isConfirmed) return;
+        await notes.deletePermanently(deletedNotes);
+        toast.show(`${name} deleted`);
       });
     }
 

@@ -1,5 +1,5 @@
 import { FAILED_LIST_KEY } from '@waxwing/client/mail/threadIndex';
-import { Banner, spacing, useDialogs } from '@waxwing/ui';
+import { Banner, spacing, useDialogs, useToast } from '@waxwing/ui';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -18,6 +18,7 @@ export function FolderNotice({
 }): ReactElement | null {
   const { mail } = useSession();
   const dialogs = useDialogs();
+  const toast = useToast();
   const navigation = useAppNavigation();
   const runAction = useRunAction();
   const failedThreads = useGroup(mail.lists, FAILED_LIST_KEY);
@@ -48,15 +49,15 @@ export function FolderNotice({
   const label = `Empty ${FOLDERS[folder].label}`;
   const emptyFolder = async (): Promise<void> => {
     const message = `Every message in ${FOLDERS[folder].label} is deleted on all your devices. This cannot be undone.`;
-    if (
-      await dialogs.confirm({
-        title: `${label}?`,
-        message,
-        confirmLabel: 'Delete forever',
-        isDestructive: true,
-      })
-    )
-      await mail.emptyFolder(folder);
+    const isConfirmed = await dialogs.confirm({
+      title: `${label}?`,
+      message,
+      confirmLabel: 'Delete forever',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await mail.emptyFolder(folder);
+    toast.show(`${FOLDERS[folder].label} emptied`);
   };
   return (
     <Banner
