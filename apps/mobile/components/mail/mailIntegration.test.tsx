@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { Attachment } from '@waxwing/core/blobs/schema';
 import { encodeUtf8 } from '@waxwing/core/encoding';
 import { buildMailMessage } from '@waxwing/dev/testing/mailMessage';
-import { openThread, pressButton, receiveMail } from '@waxwing/dev/testing/screens/steps';
+import { openThread, pressButton, pressControl, receiveMail } from '@waxwing/dev/testing/screens/steps';
 import { createTestApp, type TestApp } from '@waxwing/dev/testing/screens/testApp';
 import { AppState, RefreshControl, type AppStateStatus } from 'react-native';
 
@@ -193,6 +193,42 @@ describe('Compose', () => {
     await pressButton('Send');
 
     expect(await screen.findByText('This message has already been sent.')).toBeOnTheScreen();
+  });
+});
+
+describe('a message that was refused', () => {
+  it('is sent to the corrected address', async () => {
+    const app = await createTestApp();
+    const failedRecipients = [{ address: 'amri@khan.example', isPermanent: true }];
+    await receiveMail(app, [
+      buildMailMessage({ status: 'failed', folder: 'sent', to: ['amri@khan.example'], failedRecipients }),
+    ]);
+    await openThread(app);
+
+    await pressButton('Edit address');
+    fireEvent.changeText(screen.getByLabelText('Address'), 'Amir@khan.example');
+    await pressButton('Send');
+
+    await screen.findByText('Queued');
+    expect(app.session.mail.messages.get('maya_message')?.to).toEqual(['amir@khan.example']);
+  });
+});
+
+describe('emptying Trash', () => {
+  it('withdraws the Undo of a move to Trash', async () => {
+    const app = await createTestApp();
+    await receiveMail(app, [buildMailMessage()]);
+    await app.renderScreen('Home', { screen: 'Mail' });
+    await pressButton(/Board pack/);
+    await pressButton('Delete');
+    await pressButton(/choose folder/);
+    await pressControl('radio', /Trash/);
+
+    await pressButton('Empty Trash');
+    await pressButton('Delete forever');
+
+    await screen.findByText('Trash emptied');
+    expect(screen.queryByRole('button', { name: 'Undo' })).not.toBeOnTheScreen();
   });
 });
 

@@ -4,6 +4,7 @@ import { encodeBase64 } from '@waxwing/core/encoding';
 import { AppError } from '@waxwing/core/errors';
 import { getTotalBytes, summarizeBody } from '@waxwing/core/mail/body';
 import { mailEnvelopeSchema, type MailEnvelope } from '@waxwing/core/mail/operations';
+import { getRetryAddresses } from '@waxwing/core/mail/retryAddresses';
 import {
   BODY_KIND,
   getMessagePath,
@@ -54,8 +55,8 @@ export interface Outbox {
   send(draft: Draft, options?: { sendAt?: number }): Promise<void>;
   /** Turns a queued message back into a draft. Throws `mail-already-sent`. */
   cancel(messageId: string): Promise<void>;
-  /** Sends a failed message to those who did not receive it. */
-  retry(messageId: string): Promise<void>;
+  /** Sends a failed message to those who did not receive it. `corrections` maps a refused address to its replacement. */
+  retry(messageId: string, corrections?: ReadonlyMap<string, string>): Promise<void>;
   /** Why a queued message has not reached the server. Follow it through `sync.replayer.store`. */
   getFailure(messageId: string): MutationFailure | undefined;
 }
@@ -142,6 +143,9 @@ export function createOutbox(
     const change = messages.buildUpdate(messageId, {
       status: 'queued',
       folder: 'sent',
+      to: envelope.to,
+      cc: envelope.cc,
+      bcc: envelope.bcc,
       fromAddr,
       fromName: recipients.getSenderName(fromAddr),
       sendAt,
@@ -197,17 +201,20 @@ export function createOutbox(
         await queueMessage(draft.id, envelope, [...envelope.to, ...envelope.cc, ...envelope.bcc], sendAt);
       }),
 
-    retry: (messageId) =>
+    retry: (messageId, corrections) =>
       runOnce(messageId, 'failed', async () => {
         const message = messages.get(messageId);
         if (!message) throw new AppError('not-found', `messageId ${messageId} is not on this device`);
-        const envelope = parseEnvelope({ ...message, references: (await bodies.read(messageId)).references });
-        await queueMessage(
-          messageId,
-          envelope,
-          message.failedRecipients.map(({ address }) => address),
-          null,
-        );
+        const correctAddresses = (addresses: readonly string[]): string[] =>
+          removeDuplicates(addresses.map((address) => corrections?.get(address) ?? address));
+        const envelope = parseEnvelope({
+          ...message,
+          to: correctAddresses(message.to),
+          cc: correctAddresses(message.cc),
+          bcc: correctAddresses(message.bcc),
+          references: (await bodies.read(messageId)).references,
+        });
+        await queueMessage(messageId, envelope, getRetryAddresses(message, envelope), null);
       }),
 
     getFailure(messageId) {

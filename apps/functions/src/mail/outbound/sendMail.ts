@@ -2,6 +2,7 @@ import { removeDuplicates } from '@waxwing/core/arrays';
 import { getAddressDomain } from '@waxwing/core/emailAddress';
 import { AppError } from '@waxwing/core/errors';
 import type { SendMailInput } from '@waxwing/core/mail/operations';
+import { getRetryAddresses } from '@waxwing/core/mail/retryAddresses';
 import { getMessagePath, mailDocumentSchema, type MailDocument } from '@waxwing/core/mail/schema';
 import {
   assertAttachmentBytes,
@@ -35,11 +36,9 @@ function isSendable({ status }: MailDocument): boolean {
 }
 
 function getAddresses(message: MailDocument, { envelope }: SendMailInput): string[] {
-  if (message.status === 'failed')
-    return removeDuplicates(message.failedRecipients.map(({ address }) => address));
   const addresses = removeDuplicates([...envelope.to, ...envelope.cc, ...envelope.bcc]);
   assertRecipientCount(addresses.length);
-  return addresses;
+  return message.status === 'failed' ? getRetryAddresses(message, envelope) : addresses;
 }
 
 /**

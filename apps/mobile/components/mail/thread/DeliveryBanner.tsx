@@ -1,15 +1,17 @@
+import { emailAddressSchema } from '@waxwing/core/emailAddress';
 import { getMessageForCode } from '@waxwing/core/errors';
 import type { MailMessage } from '@waxwing/core/mail/schema';
-import { Banner, type ButtonAction } from '@waxwing/ui';
+import { Banner, useDialogs, type ButtonAction } from '@waxwing/ui';
 import Clock from 'lucide-react-native/icons/clock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useIsOffline } from '../../../hooks/useIsOffline';
-import { usePendingAction } from '../../../hooks/useRunAction';
+import { usePendingAction, useRunAction } from '../../../hooks/useRunAction';
 import { useSession } from '../../../hooks/useSession';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { EMAIL_INPUT_PROPS } from '../../shared/inputProps';
 import { getScheduledTime, NOT_SENT_LABEL } from '../message.model';
 import { describeFailedRecipients } from './thread.model';
 
@@ -30,7 +32,8 @@ function QueuedBanner({ message }: { message: MailMessage }): ReactElement {
 
   async function editMessage(): Promise<void> {
     await mail.outbox.cancel(message.id);
-    navigation.navigate('Compose', { draftId: message.id });
+    // The message has left Sent, where this thread was opened.
+    navigation.replace('Compose', { draftId: message.id });
   }
 
   const actions: ButtonAction[] = [];
@@ -53,20 +56,53 @@ function QueuedBanner({ message }: { message: MailMessage }): ReactElement {
   );
 }
 
-export function DeliveryBanner({ message }: { message: MailMessage }): ReactElement | null {
+function FailedBanner({ message }: { message: MailMessage }): ReactElement {
   const { outbox } = useSession().mail;
-  const { runAction, isPending } = usePendingAction();
-  if (message.status === 'queued') return <QueuedBanner message={message} />;
-  if (message.status !== 'failed') return null;
+  const dialogs = useDialogs();
+  const runAction = useRunAction();
+  const retrying = usePendingAction();
+  const refusedRecipients = message.failedRecipients.filter(({ isPermanent }) => isPermanent);
+
+  async function correctAddresses(): Promise<void> {
+    const corrections = new Map<string, string>();
+    for (const { address } of refusedRecipients) {
+      const correctedAddress = await dialogs.promptText({
+        title: 'Correct the address',
+        message: `The message was refused for ${address}.`,
+        label: 'Address',
+        initialValue: address,
+        confirmLabel: corrections.size + 1 < refusedRecipients.length ? 'Next' : 'Send',
+        validate: (text) => emailAddressSchema.safeParse(text).error?.issues[0]?.message,
+        inputProps: EMAIL_INPUT_PROPS,
+      });
+      if (correctedAddress === undefined) return;
+      corrections.set(address, emailAddressSchema.parse(correctedAddress));
+    }
+    await outbox.retry(message.id, corrections);
+  }
+
+  const actions: ButtonAction[] = [
+    {
+      label: 'Retry',
+      isLoading: retrying.isPending,
+      onPress: () => retrying.runAction(() => outbox.retry(message.id)),
+    },
+  ];
+  // An outside address would end the protection that Compose named.
+  if (refusedRecipients.length > 0 && !message.isEndToEndEncrypted)
+    actions.push({ label: 'Edit address', onPress: () => runAction(correctAddresses) });
   return (
     <Banner
       tone="danger"
       icon={TriangleAlert}
       title={NOT_SENT_LABEL}
       message={describeFailedRecipients(message)}
-      actions={[
-        { label: 'Retry', isLoading: isPending, onPress: () => runAction(() => outbox.retry(message.id)) },
-      ]}
+      actions={actions}
     />
   );
+}
+
+export function DeliveryBanner({ message }: { message: MailMessage }): ReactElement | null {
+  if (message.status === 'queued') return <QueuedBanner message={message} />;
+  return message.status === 'failed' ? <FailedBanner message={message} /> : null;
 }
