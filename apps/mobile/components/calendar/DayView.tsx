@@ -4,6 +4,7 @@ import { Divider, Row, sizes, spacing, Stack, useFontScale, useIsLargeText } fro
 import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useHasMounted } from '../../hooks/useHasMounted';
 import { useServices } from '../../hooks/useServices';
 import { Agenda } from './Agenda';
 import { getPageRange, type DaySelection } from './CalendarTab.model';
@@ -58,6 +59,7 @@ function DayGrid({
   const { clock } = useServices();
   const { timeZone } = useFormatters().locale;
   const scrollRef = useRef<ScrollView>(null);
+  const hasMounted = useHasMounted();
   const pager = usePagerState(selectedDay, onSelectDay);
   const textScale = Math.max(1, useFontScale());
   const labelWidth = HOUR_LABEL_WIDTH * textScale;
@@ -70,7 +72,7 @@ function DayGrid({
     scrollRef.current?.scrollTo({ y: Math.max(0, minute * SCALE.minuteHeight), animated: false });
   }
   const handleTodayPress = useEffectEvent(scrollToRelevantTime);
-  useEffect(() => handleTodayPress(), [todayPressCount]);
+  useEffect(() => handleTodayPress(), [todayPressCount, hasMounted]);
 
   return (
     <>
@@ -81,21 +83,23 @@ function DayGrid({
         renderPage={(day) => <DayBars day={day} textScale={textScale} onShowAll={onShowAgenda} />}
       />
       <Divider />
-      <ScrollView
-        ref={scrollRef}
-        onContentSizeChange={scrollToRelevantTime}
-        contentContainerStyle={styles.content}
-      >
-        <View>
-          <HourLines hours={HOURS} scale={SCALE} labelWidth={labelWidth} />
-          <Pager
-            testID="time-grid"
-            state={pager}
-            style={{ marginStart: labelWidth }}
-            renderPage={(day) => <DayPage day={day} scale={SCALE} onShowAll={onShowAgenda} />}
-          />
-        </View>
-      </ScrollView>
+      {hasMounted && (
+        <ScrollView
+          ref={scrollRef}
+          onContentSizeChange={scrollToRelevantTime}
+          contentContainerStyle={styles.content}
+        >
+          <View>
+            <HourLines hours={HOURS} scale={SCALE} labelWidth={labelWidth} />
+            <Pager
+              testID="time-grid"
+              state={pager}
+              style={{ marginStart: labelWidth }}
+              renderPage={(day) => <DayPage day={day} scale={SCALE} onShowAll={onShowAgenda} />}
+            />
+          </View>
+        </ScrollView>
+      )}
     </>
   );
 }

@@ -19,6 +19,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useCopyText } from '../../hooks/useCopyText';
+import { useHasMounted } from '../../hooks/useHasMounted';
 import { useRunAction } from '../../hooks/useRunAction';
 import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
@@ -105,6 +106,7 @@ export function ContactProfile({ contact }: { contact: ContactFields }): ReactEl
   const { links } = useServices();
   const runAction = useRunAction();
   const memberId = useChatMemberId(emails);
+  const hasMounted = useHasMounted();
   const emailProps: ValuesProps = {
     values: emails,
     icon: Mail,
@@ -154,7 +156,7 @@ export function ContactProfile({ contact }: { contact: ContactFields }): ReactEl
           </Card>
         </Section>
       )}
-      <RecentMail addresses={emails} />
+      {hasMounted && <RecentMail addresses={emails} />}
     </>
   );
 }

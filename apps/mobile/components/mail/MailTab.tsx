@@ -1,3 +1,4 @@
+import type { ListRenderItemInfo } from '@shopify/flash-list';
 import type { MailThread } from '@waxwing/client/mail/threadIndex';
 import { FilterChips, FloatingButton, Screen, sizes, useTheme } from '@waxwing/ui';
 import SquarePen from 'lucide-react-native/icons/square-pen';
@@ -15,9 +16,13 @@ import { FILTER_OPTIONS } from './list/mailList.model';
 import { ThreadRow } from './list/ThreadRow';
 import { useMailList } from './list/useMailList';
 
-const getThreadKey = ({ id }: MailThread): string => id;
-/** A list that is scrolled to its top shows new mail instead of keeping the old first row in place. */
-const SCROLL_ANCHORING = { autoscrollToTopThreshold: 8 };
+/**
+ * The list keeps the key of its first visible row in place. With a fixed key for index 0, a list at its top
+ * stays there and shows new mail, instead of following the old first row down and scrolling back.
+ */
+function getThreadKey({ id }: MailThread, index: number): string {
+  return index === 0 ? 'first' : id;
+}
 
 export function MailTab(): ReactElement {
   const { mail } = useSession();
@@ -28,8 +33,10 @@ export function MailTab(): ReactElement {
   const { selectedIds, isSelecting, toggleId } = list.selection;
 
   const renderRow = useCallback(
-    ({ item }: { item: MailThread }) => (
+    ({ item, index }: ListRenderItemInfo<MailThread>) => (
       <ThreadRow
+        // Ends a swipe of the first row when another thread takes its cell.
+        key={index === 0 ? item.id : undefined}
         thread={item}
         today={today}
         isSelected={selectedIds.has(item.threadId)}
@@ -62,7 +69,6 @@ export function MailTab(): ReactElement {
           data={threads}
           keyExtractor={getThreadKey}
           renderItem={renderRow}
-          maintainVisibleContentPosition={SCROLL_ANCHORING}
           contentContainerStyle={styles.list}
           refreshControl={refreshControl}
         />

@@ -18,7 +18,7 @@ function renderList(rowCount: number, props?: Partial<ComponentProps<typeof List
 }
 
 function runSteps(stepCount: number): void {
-  for (let stepIndex = 0; stepIndex < stepCount; stepIndex++) act(() => jest.runOnlyPendingTimers());
+  for (let stepIndex = 0; stepIndex < stepCount; stepIndex++) act(() => void jest.runOnlyPendingTimers());
 }
 
 beforeEach(() => jest.useFakeTimers());

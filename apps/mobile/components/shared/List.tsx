@@ -3,12 +3,14 @@ import { useMemo, type ReactElement, type Ref } from 'react';
 import { useMountStep } from '../../hooks/useMountStep';
 
 const ROWS_PER_STEP = 4;
-/** By this step, the shortest rows fill a phone's screen and the draw distance. */
-const LAST_STEP = 6;
+/** After these steps, the shortest rows fill a phone's screen and the draw distance. */
+const STEP_COUNT = 6;
 /** FlashList's default on a phone. */
 const DRAW_DISTANCE = 250;
+/** FlashList measures the list after each batch of its first layout. */
+const FIRST_LAYOUT_PROPS = { initialDrawBatchSize: 8 };
 
-type ListProps<Item> = Omit<FlashListProps<Item>, 'drawDistance'> & {
+type ListProps<Item> = Omit<FlashListProps<Item>, 'drawDistance' | 'overrideProps'> & {
   data: readonly Item[];
   ref?: Ref<FlashListRef<Item>>;
 };
@@ -18,10 +20,12 @@ type ListProps<Item> = Omit<FlashListProps<Item>, 'drawDistance'> & {
  * and those within the draw distance in one task, which React cannot split.
  */
 export function List<Item>({ data, ...props }: ListProps<Item>): ReactElement {
-  const step = useMountStep(LAST_STEP);
   const startsAtTop =
     props.initialScrollIndex === undefined && !props.maintainVisibleContentPosition?.startRenderingFromBottom;
-  const rowLimit = startsAtTop && step < LAST_STEP ? (step + 1) * ROWS_PER_STEP : Infinity;
+  // Any other list mounts at once, since a row that is measured later above its start would move it.
+  const stepCount = startsAtTop ? STEP_COUNT : 0;
+  const step = useMountStep(stepCount);
+  const rowLimit = step < stepCount ? (step + 1) * ROWS_PER_STEP : Infinity;
   const isPartial = data.length > rowLimit;
   const mountedData = useMemo(
     () => (isPartial ? data.slice(0, rowLimit) : data),
@@ -32,7 +36,8 @@ export function List<Item>({ data, ...props }: ListProps<Item>): ReactElement {
       {...props}
       {...(isPartial && { ListFooterComponent: null, onEndReached: null })}
       data={mountedData}
-      drawDistance={(DRAW_DISTANCE * step) / LAST_STEP}
+      overrideProps={FIRST_LAYOUT_PROPS}
+      drawDistance={DRAW_DISTANCE}
     />
   );
 }

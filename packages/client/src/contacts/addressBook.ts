@@ -112,10 +112,13 @@ export function createAddressBook(
   function suggestAddresses(query: string, excludedEmails: readonly string[] = []): AddressSuggestion[] {
     const [firstTerm] = parseSearchTerms(query);
     if (firstTerm === undefined) return [];
+    const laterWordStart = ` ${firstTerm}`;
     const getRank = ({ searchText, kind }: AddressBookEntry): number =>
-      (` ${searchText}`.includes(` ${firstTerm}`) ? 0 : 2) + (kind === 'member' ? 0 : 1);
+      (searchText.startsWith(firstTerm) || searchText.includes(laterWordStart) ? 0 : 2) +
+      (kind === 'member' ? 0 : 1);
     const matches = searchEntries(entryIndex.getGroup(ALL_ENTRIES_KEY), query);
-    const rankedMatches = [0, 1, 2, 3].flatMap((rank) => matches.filter((entry) => getRank(entry) === rank));
+    const ranks = matches.map(getRank);
+    const rankedMatches = [0, 1, 2, 3].flatMap((rank) => matches.filter((_, index) => ranks[index] === rank));
 
     const seenEmails = new Set(excludedEmails.map((email) => email.toLowerCase()));
     const suggestions: AddressSuggestion[] = [];

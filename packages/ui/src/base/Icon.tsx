@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '../theme/ThemeProvider';
 import type { ColorName, TintName, Tone } from '../theme/tokens';
@@ -26,7 +26,8 @@ export function getToneColorName(tone: Tone, neutralColor: ColorName = 'textSeco
   return tone === 'neutral' ? neutralColor : tone;
 }
 
-export function Icon({
+// A glyph is several SVG components, and most icons stay the same when their row is recycled.
+export const Icon = memo(function Icon({
   icon: Glyph,
   size = 22,
   color = 'textPrimary',
@@ -49,4 +50,4 @@ export function Icon({
       />
     </View>
   );
-}
+});

@@ -1,7 +1,7 @@
 import { createStyles, EmptyState, IconButton, spacing, Text } from '@waxwing/ui';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Lock from 'lucide-react-native/icons/lock';
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { memo, useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSession } from '../../../hooks/useSession';
 import { List } from '../../shared/List';
@@ -20,6 +20,15 @@ import { useTimelineScroll } from './useTimelineScroll';
 
 const KEEP_POSITION = { startRenderingFromBottom: true };
 const FOLLOW_LATEST = { ...KEEP_POSITION, autoscrollToBottomThreshold: 0.2 };
+
+/**
+ * FlashList first renders a prepended page at the old scroll offset, and then restores the visible rows
+ * before either is drawn. A frozen cell keeps its content, which skips the first of these renders.
+ */
+const FreezableCell = memo(
+  ({ children }: { isFrozen: boolean; children: ReactNode }): ReactNode => children,
+  (_previous, next) => next.isFrozen,
+);
 
 interface ConversationBodyProps {
   conversation: ConversationState;
@@ -55,15 +64,17 @@ export function ConversationBody({ conversation, initialMessageId }: Conversatio
   function renderRow({ item: row }: { item: TimelineRow }): ReactElement {
     if (row.kind !== 'message') return <TimelineMarker row={row} />;
     return (
-      <MessageBubble
-        message={row.message}
-        isRunStart={row.isRunStart}
-        isRunEnd={row.isRunEnd}
-        isInGroup={isGroup}
-        isWritable={isWritable}
-        isHighlighted={row.key === scroll.highlightedMessageId}
-        handlers={handlers}
-      />
+      <FreezableCell isFrozen={(row.message.sentAt ?? Infinity) <= timeline.prependedUntil}>
+        <MessageBubble
+          message={row.message}
+          isRunStart={row.isRunStart}
+          isRunEnd={row.isRunEnd}
+          isInGroup={isGroup}
+          isWritable={isWritable}
+          isHighlighted={row.key === scroll.highlightedMessageId}
+          handlers={handlers}
+        />
+      </FreezableCell>
     );
   }
 

@@ -1,5 +1,6 @@
 import { findFirstIndexAfter } from '@waxwing/core/chat/message';
 import { useCallback, useMemo, useState } from 'react';
+import { useNextTaskValue } from '../../../hooks/useNextTaskValue';
 import { useGroup } from '../../../hooks/useRecords';
 import { useSession } from '../../../hooks/useSession';
 import {
@@ -15,6 +16,8 @@ export interface Timeline {
   rows: TimelineRow[];
   /** `rows` end before the latest message. */
   hasLaterMessages: boolean;
+  /** Rows of messages sent until this time have just been prepended, and are above the visible ones. */
+  prependedUntil: number;
   showEarlierMessages(): void;
   showLaterMessages(): void;
   /** Replaces `rows` with those around a message, or with the latest for undefined. */
@@ -61,6 +64,7 @@ export function useTimeline(
   return {
     rows,
     hasLaterMessages: end < Infinity,
+    prependedUntil: useNextTaskValue(start),
     showEarlierMessages: () =>
       setWindow((shown) => ({ ...shown, start: getWindowStart(messages, shown.start) })),
     showLaterMessages: () => setWindow((shown) => ({ ...shown, end: getWindowEnd(messages, shown.end) })),
