@@ -2,7 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import { limits, MB } from '@waxwing/core/limits';
 import type { OperationInput } from '@waxwing/core/operations';
-import { loadOutboxEntry, sendMail, waitForMail, writeDraft } from '@waxwing/dev/testing/mail';
+import {
+  loadOutboxEntry,
+  sendMail,
+  waitForMail,
+  waitForMailStatus,
+  writeDraft,
+} from '@waxwing/dev/testing/mail';
 import { startTestBackend } from '@waxwing/dev/testing/testBackend';
 import type { MemberDevice } from '@waxwing/dev/testing/testDevice';
 import { addDevice, addMember, createTestWorkspace } from '@waxwing/dev/testing/testWorkspace';
@@ -71,6 +77,30 @@ describe('drafts', () => {
     const uploading = dana.session.mail.drafts.uploadAttachments({ attachments: [] }, [file]);
 
     await expect(uploading).rejects.toMatchObject({ code: 'mail-attachments-too-large' });
+  });
+});
+
+describe('a retry with a corrected address', () => {
+  async function retryWithCorrection(subject: string, correctedAddress: string): Promise<string[][]> {
+    const refusedAddress = 'typo@northwind.example';
+    backend.smtpSink.refusedRecipients.add(refusedAddress);
+    const { id } = await sendMail(dana, { to: [AMIR], bcc: [refusedAddress], subject });
+    await dana.session.mail.outbox.retry(id, new Map([[refusedAddress, correctedAddress]]));
+    await waitForMailStatus(dana, id, 'sent');
+    return backend.smtpSink.messages
+      .filter(({ parsed }) => parsed.subject === subject)
+      .map(({ recipients }) => recipients);
+  }
+
+  it('goes to that address alone', async () => {
+    expect(await retryWithCorrection('Typo', 'lena@northwind.example')).toEqual([
+      [AMIR],
+      ['lena@northwind.example'],
+    ]);
+  });
+
+  it('sends nothing when that address already has the message', async () => {
+    expect(await retryWithCorrection('Named twice', AMIR)).toEqual([[AMIR]]);
   });
 });
 
