@@ -18,10 +18,10 @@ import { createNotificationRecorder, type NotificationRecorder } from '../fakes/
 import { createRecordingLogger, type RecordingLogger } from '../fakes/recordingLogger';
 import { createSwitchableNetwork } from '../fakes/switchableNetwork';
 import { createGrpcFramingGuard } from './grpcFramingGuard';
+import { createGrpcStreamCloser } from './grpcStreamCloser';
 import { startTcpProxy } from './tcpProxy';
 
-// When a connection closes while the emulator is still adding its listeners, the emulator keeps them
-// and fails a later write with CANCELLED.
+// Time for the emulator to reach the end of a dropped connection's streams; see `createGrpcStreamCloser`.
 const FIRESTORE_LINGER_MS = 10_000;
 
 // The SDK logs every dropped connection, and tests drop them on purpose.
@@ -61,6 +61,7 @@ export async function createDeviceEnvironment(
   const proxies = {
     auth: await startTcpProxy(address.ports.auth),
     firestore: await startTcpProxy(address.ports.firestore, {
+      createRequestFilter: createGrpcStreamCloser,
       createResponseFilter: createGrpcFramingGuard,
       lingerMs: FIRESTORE_LINGER_MS,
     }),

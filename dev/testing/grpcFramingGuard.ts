@@ -1,7 +1,7 @@
 import { Transform } from 'node:stream';
 
-const FRAME_HEADER_BYTES = 9;
-const DATA_FRAME_TYPE = 0;
+import { createFrameReader, FRAME_HEADER_BYTES, FRAME_TYPES, type Http2Frame } from './http2Frames';
+
 const MESSAGE_HEADER_BYTES = 5;
 const MAX_MESSAGE_BYTES = 2 * 1024 * 1024;
 const STALL_TIMEOUT_MS = 2_000;
@@ -37,22 +37,12 @@ function advancePosition(position: MessagePosition, payload: Buffer): void {
  */
 export function createGrpcFramingGuard(): Transform {
   const positionsByStreamId = new Map<number, MessagePosition>();
-  let bufferedBytes: Buffer = Buffer.alloc(0);
+  const readFrames = createFrameReader();
   let stallTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function takeFrame(): Buffer | undefined {
-    if (bufferedBytes.length < FRAME_HEADER_BYTES) return undefined;
-    const frameLength = FRAME_HEADER_BYTES + bufferedBytes.readUIntBE(0, 3);
-    if (bufferedBytes.length < frameLength) return undefined;
-    const frame = bufferedBytes.subarray(0, frameLength);
-    bufferedBytes = bufferedBytes.subarray(frameLength);
-    return frame;
-  }
-
-  function checkDataFrame(frame: Buffer): void {
-    const streamId = frame.readUInt32BE(5);
+  function checkDataFrame({ streamId, bytes }: Http2Frame): void {
     const position = positionsByStreamId.get(streamId) ?? { header: [], remainingByteCount: 0 };
-    advancePosition(position, frame.subarray(FRAME_HEADER_BYTES));
+    advancePosition(position, bytes.subarray(FRAME_HEADER_BYTES));
     if (position.remainingByteCount > 0 || position.header.length > 0)
       positionsByStreamId.set(streamId, position);
     else positionsByStreamId.delete(streamId);
@@ -61,13 +51,9 @@ export function createGrpcFramingGuard(): Transform {
   return new Transform({
     transform(chunk: Buffer, _encoding, callback) {
       clearTimeout(stallTimer);
-      bufferedBytes = Buffer.concat([bufferedBytes, chunk]);
-      const frames: Buffer[] = [];
+      const frames = readFrames(chunk);
       try {
-        for (let frame = takeFrame(); frame; frame = takeFrame()) {
-          if (frame[3] === DATA_FRAME_TYPE) checkDataFrame(frame);
-          frames.push(frame);
-        }
+        frames.filter(({ type }) => type === FRAME_TYPES.data).forEach(checkDataFrame);
       } catch (error) {
         callback(error as Error);
         return;
@@ -78,7 +64,7 @@ export function createGrpcFramingGuard(): Transform {
           STALL_TIMEOUT_MS,
         );
       }
-      callback(null, Buffer.concat(frames));
+      callback(null, Buffer.concat(frames.map(({ bytes }) => bytes)));
     },
     destroy(error, callback) {
       clearTimeout(stallTimer);

@@ -14,6 +14,8 @@ export interface TcpProxy {
 }
 
 interface TcpProxyOptions {
+  /** A connection's request filter is ended when the client's side closes, and can then append to the requests. */
+  createRequestFilter?: () => Transform;
   /** An error in a connection's response filter drops that connection. */
   createResponseFilter?: () => Transform;
   /** How long the target's side of a connection stays open after the client's has closed. */
@@ -22,7 +24,11 @@ interface TcpProxyOptions {
 
 export async function startTcpProxy(
   targetPort: number,
-  { createResponseFilter = () => new PassThrough(), lingerMs = 0 }: TcpProxyOptions = {},
+  {
+    createRequestFilter = () => new PassThrough(),
+    createResponseFilter = () => new PassThrough(),
+    lingerMs = 0,
+  }: TcpProxyOptions = {},
 ): Promise<TcpProxy> {
   const clientSockets = new Set<net.Socket>();
   let isAccepting = true;
@@ -51,14 +57,16 @@ export async function startTcpProxy(
     clientSockets.add(clientSocket);
     clientSocket.on('close', () => clientSockets.delete(clientSocket));
     const targetSocket = net.connect({ host: LOOPBACK_HOST, port: targetPort, noDelay: true });
+    const requestFilter = createRequestFilter();
     const responseFilter = createResponseFilter();
     // A socket's error also closes it, and either side's failure ends the client's connection.
     for (const socket of [clientSocket, targetSocket]) socket.on('error', () => clientSocket.destroy());
-    clientSocket.pipe(targetSocket, { end: false });
+    clientSocket.pipe(requestFilter, { end: false }).pipe(targetSocket, { end: false });
     targetSocket.pipe(responseFilter);
     pipeline(responseFilter, createLossFilter(), clientSocket, () => clientSocket.destroy());
 
     clientSocket.on('close', () => {
+      requestFilter.end();
       targetSocket.unpipe().resume().unref();
       void delay(lingerMs, undefined, { ref: false }).then(() => targetSocket.destroy());
     });
