@@ -3,7 +3,7 @@ import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { getChromiumPath } from '@waxwing/dev/support/prerequisites';
 
-import type { AppTestOptions } from './e2e/support/fixtures';
+import type { AppTestOptions, AppWorkerOptions } from './e2e/support/fixtures';
 
 const launchOptions = {
   executablePath: getChromiumPath(),
@@ -13,8 +13,10 @@ const launchOptions = {
 
 /** A flow's page is closed before optimizing SQLite's WebAssembly repays its cost. */
 const BASELINE_WASM_FLAGS = '--js-flags=--no-wasm-dynamic-tiering --no-wasm-tier-up';
+/** See e2e/support/contextPool.ts. */
+const PROCESS_REUSE_FLAG = '--process-per-site';
 
-export default defineConfig<AppTestOptions>({
+export default defineConfig<AppTestOptions, AppWorkerOptions>({
   testDir: 'e2e',
   globalSetup: './e2e/support/globalSetup.ts',
   forbidOnly: Boolean(process.env.CI),
@@ -40,7 +42,11 @@ export default defineConfig<AppTestOptions>({
       testMatch: '*.spec.ts',
       use: {
         isScryptReduced: true,
-        launchOptions: { ...launchOptions, args: [...launchOptions.args, BASELINE_WASM_FLAGS] },
+        reusesContexts: true,
+        launchOptions: {
+          ...launchOptions,
+          args: [...launchOptions.args, BASELINE_WASM_FLAGS, PROCESS_REUSE_FLAG],
+        },
       },
     },
     { name: 'timings', testDir: 'bench/screens', testMatch: '*.timings.ts', timeout: 600_000 },

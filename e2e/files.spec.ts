@@ -15,6 +15,7 @@ import {
   uploadFiles,
 } from './support/fileSteps';
 import { expect, test } from './support/fixtures';
+import { endUndoPeriod } from './support/mailSteps';
 
 test('uploads a photo into a new folder and shows it with a thumbnail and in the viewer', async ({
   backend,
@@ -85,6 +86,7 @@ test('attaches from Files to a mail, whose recipient saves the attachment to Fil
   await sender.page.getByRole('dialog').getByText('Offer.txt').click();
   await expect(sender.page.getByRole('button', { name: 'Remove Offer.txt' })).toBeVisible();
   await sender.page.getByRole('button', { name: 'Send', exact: true }).click();
+  await endUndoPeriod(backend);
 
   const { page } = await openApp(await addDevice(dana));
   await page.getByText('Our offer').click();

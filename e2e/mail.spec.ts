@@ -1,10 +1,9 @@
-import { UNDO_SEND_MS } from '@waxwing/core/mail/schema';
 import { startHttpServer } from '@waxwing/dev/support/httpServer';
 import { createTestWorkspace } from '@waxwing/dev/testing/testWorkspace';
 
 import { getRichTextEditor, pickFiles, swipeLeft } from './support/commonSteps';
 import { expect, test } from './support/fixtures';
-import { getMessageBody, getThreadRow, writeMessage } from './support/mailSteps';
+import { endUndoPeriod, getMessageBody, getThreadRow, writeMessage } from './support/mailSteps';
 
 const AMIR = 'Amir Khan <amir@khan.example>';
 const PNG = Buffer.from(
@@ -43,10 +42,9 @@ test('a reply to received mail arrives DKIM-signed', async ({ backend, openApp }
   await page.getByRole('button', { name: 'Reply' }).click();
   await getRichTextEditor(page).fill('Thursday works.');
   await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await endUndoPeriod(backend);
 
-  await expect
-    .poll(() => backend.smtpSink.getMessagesTo('amir@khan.example'), { timeout: 3 * UNDO_SEND_MS })
-    .toHaveLength(1);
+  await expect.poll(() => backend.smtpSink.getMessagesTo('amir@khan.example')).toHaveLength(1);
   expect(backend.smtpSink.getMessagesTo('amir@khan.example')[0]?.parsed).toMatchObject({
     inReplyTo: messageId,
     text: expect.stringMatching(/^Thursday works\.[^]*> Thursday\?/),

@@ -1,4 +1,4 @@
-import { test as baseTest, expect, type BrowserContext, type Page } from '@playwright/test';
+import { test as baseTest, expect, type Page, type WebError } from '@playwright/test';
 import { memoizedCrypto } from '@waxwing/dev/fakes/memoizedCrypto';
 import { createReducedScrypt } from '@waxwing/dev/fakes/reducedScrypt';
 import type { Backend } from '@waxwing/dev/testing/backend';
@@ -6,11 +6,22 @@ import { startTestBackend, type TestBackend } from '@waxwing/dev/testing/testBac
 import type { TestDevice } from '@waxwing/dev/testing/testDevice';
 import { nodeCrypto } from '@waxwing/functions/services/nodeCrypto';
 
+import {
+  createReusingContextPool,
+  createSingleUseContextPool,
+  type ContextPool,
+  type PooledContext,
+} from './contextPool';
 import { copyDeviceStorage, openPreview, type PreviewApp } from './previewApp';
 
 export interface AppTestOptions {
   /** Applies to the test's Node devices and browser devices alike. */
   isScryptReduced: boolean;
+}
+
+export interface AppWorkerOptions {
+  /** A test's browser contexts are reset and serve later tests. */
+  reusesContexts: boolean;
 }
 
 interface OpenAppOptions {
@@ -37,8 +48,19 @@ function closeNewDeviceAlerts(page: Page): Promise<void> {
   });
 }
 
-export const test = baseTest.extend<AppTestOptions & { backend: TestBackend; openApp: OpenApp }>({
+export const test = baseTest.extend<
+  AppTestOptions & { backend: TestBackend; openApp: OpenApp },
+  AppWorkerOptions & { contextPool: ContextPool }
+>({
   isScryptReduced: [false, { option: true }],
+
+  reusesContexts: [false, { option: true, scope: 'worker' }],
+
+  contextPool: [
+    ({ browser, reusesContexts }, provide) =>
+      provide(reusesContexts ? createReusingContextPool(browser) : createSingleUseContextPool(browser)),
+    { scope: 'worker' },
+  ],
 
   backend: async ({ isScryptReduced }, provide) => {
     const realCrypto = { ...memoizedCrypto };
@@ -49,13 +71,14 @@ export const test = baseTest.extend<AppTestOptions & { backend: TestBackend; ope
     await backend.stop();
   },
 
-  openApp: async ({ browser, backend, isScryptReduced }, provide) => {
-    const contexts: BrowserContext[] = [];
+  openApp: async ({ contextPool, backend, isScryptReduced }, provide) => {
+    const contexts: PooledContext[] = [];
     const uncaughtErrors: Error[] = [];
+    const recordError = (webError: WebError): void => void uncaughtErrors.push(webError.error());
     await provide(async (device, { fontScale, keepsNewDeviceAlert, ...contextOptions } = {}) => {
-      const context = await browser.newContext(contextOptions);
-      contexts.push(context);
-      context.on('weberror', (webError) => uncaughtErrors.push(webError.error()));
+      const pooledContext = await contextPool.acquireContext(contextOptions);
+      contexts.push(pooledContext);
+      const context = pooledContext.context.on('weberror', recordError);
       const { address }: Backend = device?.backend ?? backend;
       const initialStorage = device && (await copyDeviceStorage(device));
       const app = await openPreview(context, {
@@ -67,7 +90,10 @@ export const test = baseTest.extend<AppTestOptions & { backend: TestBackend; ope
       if (!keepsNewDeviceAlert) await closeNewDeviceAlerts(app.page);
       return app;
     });
-    await Promise.all(contexts.map((context) => context.close()));
+    for (const { context, release } of contexts) {
+      context.off('weberror', recordError);
+      await release();
+    }
     expect(uncaughtErrors, 'uncaught errors in the app').toEqual([]);
   },
 });

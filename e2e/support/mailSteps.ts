@@ -1,4 +1,7 @@
 import type { FrameLocator, Locator, Page } from '@playwright/test';
+import { UNDO_SEND_MS } from '@waxwing/core/mail/schema';
+import type { TestBackend } from '@waxwing/dev/testing/testBackend';
+import { waitUntil } from '@waxwing/dev/testing/waitUntil';
 
 import { getRichTextEditor } from './commonSteps';
 
@@ -29,4 +32,10 @@ export async function writeMessage(
   await page.getByRole('textbox', { name: 'To', exact: true }).fill(to);
   await page.getByRole('textbox', { name: 'Subject' }).fill(subject);
   await getRichTextEditor(page).fill(text);
+}
+
+/** Waits until the server holds a sent message, then moves its clock to the end of the undo period. */
+export async function endUndoPeriod(backend: TestBackend): Promise<void> {
+  await waitUntil(async () => !(await backend.firestore.collection('mailOutbox').get()).empty);
+  await backend.advanceTime(UNDO_SEND_MS);
 }

@@ -22,10 +22,10 @@ export async function copyDeviceStorage(device: TestDevice): Promise<PreviewConf
 }
 
 export async function openPreview(context: BrowserContext, config: PreviewConfig): Promise<PreviewApp> {
-  await context.addInitScript((previewConfig) => {
+  const page = await context.newPage();
+  await page.addInitScript((previewConfig) => {
     window.waxwingPreviewConfig = previewConfig;
   }, config);
-  const page = await context.newPage();
   await page.goto('/');
 
   return {
