@@ -1,1 +1,5 @@
-export { ensureTestEmulators as setup } from './testEmulators';
+import { ensureTestEmulators } from './testEmulators';
+
+export function setup(): Promise<() => Promise<void>> {
+  return ensureTestEmulators();
+}

@@ -75,7 +75,7 @@ export async function startEmulators(options: EmulatorOptions): Promise<Backgrou
     {
       cwd: workingDirectory,
       env: {
-        // The optimizing compiler costs more CPU time than it saves in a run of minutes.
+        // The optimizing compiler costs more CPU time than it saves in a short run.
         JAVA_TOOL_OPTIONS: '-Xmx3g -XX:TieredStopAtLevel=1',
         ...process.env,
         TMPDIR: temporaryDirectory,

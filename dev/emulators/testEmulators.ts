@@ -15,7 +15,9 @@ export function setEmulatorHosts(ports: Pick<EmulatorPorts, 'auth' | 'firestore'
  * Starts the Auth and Firestore emulators on free ports, unless the environment already names a
  * running pair, and publishes their addresses to child processes. Resolves to the teardown.
  */
-export async function ensureTestEmulators(): Promise<() => Promise<void>> {
+export async function ensureTestEmulators(
+  environment?: Record<string, string>,
+): Promise<() => Promise<void>> {
   process.env.METADATA_SERVER_DETECTION = 'none';
   if (process.env.FIRESTORE_EMULATOR_HOST && process.env.FIREBASE_AUTH_EMULATOR_HOST) {
     return () => Promise.resolve();
@@ -23,7 +25,7 @@ export async function ensureTestEmulators(): Promise<() => Promise<void>> {
 
   const workingDirectory = await mkdtemp(path.join(os.tmpdir(), 'waxwing-emulators-'));
   const ports = await findFreePorts(EMULATOR_PORT_NAMES);
-  const emulators = await startEmulators({ workingDirectory, ports });
+  const emulators = await startEmulators({ workingDirectory, ports, environment });
   setEmulatorHosts(ports);
 
   return async () => {

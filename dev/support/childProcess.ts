@@ -63,14 +63,17 @@ export async function startBackgroundProcess(
   };
 }
 
-/** Runs a command on this process's terminal. Rejects unless it exits with code 0. */
+/** Runs a command on this process's terminal, and ends it if this process exits. Rejects unless it exits with code 0. */
 export async function runCommand(
   command: string,
   commandArguments: string[],
   options: Pick<SpawnOptions, 'cwd' | 'env'> = {},
 ): Promise<void> {
   const child = spawn(command, commandArguments, { ...options, stdio: 'inherit' });
+  const terminateChild = (): void => void child.kill();
+  process.once('exit', terminateChild);
   await once(child, 'close');
+  process.off('exit', terminateChild);
   if (child.exitCode !== 0) {
     const status = child.signalCode ?? `code ${child.exitCode}`;
     throw new Error(`${[command, ...commandArguments].join(' ')} exited with ${status}`);

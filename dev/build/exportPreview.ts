@@ -2,14 +2,15 @@ import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { runCommand } from '@waxwing/dev/support/childProcess';
-import { expoCliPath, getExpoEnvironment } from '@waxwing/dev/support/expo';
-import { repositoryRoot } from '@waxwing/dev/support/paths';
 import { build } from 'esbuild';
+
+import { runCommand } from '../support/childProcess';
+import { expoCliPath, getExpoEnvironment } from '../support/expo';
+import { repositoryRoot } from '../support/paths';
 
 const SOURCE_DIRECTORIES = ['apps/mobile', 'packages', 'dev'];
 const UNBUNDLED_PATH_PATTERN =
-  /\/(node_modules|dist|ios|android|test|\.expo)$|\.test\.tsx?$|^dev\/(samples|seed|server|smtp|testing)$/;
+  /\/(node_modules|dist|ios|android|test|\.expo)$|\.test\.tsx?$|^dev\/(build|samples|seed|server|smtp|testing)$/;
 
 function listSourceFiles(directory: string): string[] {
   return readdirSync(path.join(repositoryRoot, directory), { withFileTypes: true }).flatMap((entry) => {
@@ -44,21 +45,28 @@ async function compactScripts(outputDirectory: string): Promise<void> {
   });
 }
 
-/** Exports the browser preview, unless its sources are unchanged. Resolves to the directory. */
-export async function exportPreview(): Promise<string> {
+/**
+ * Exports the browser preview, unless its sources are unchanged. Resolves to the directory. With
+ * `isBackground`, Metro gets only the processor time that other processes leave.
+ */
+export async function exportPreview({ isBackground = false } = {}): Promise<string> {
   const outputDirectory = path.join(repositoryRoot, 'dev/dist');
   const hashPath = path.join(outputDirectory, 'sources.sha256');
   const sourceHash = hashSources();
   if (existsSync(hashPath) && readFileSync(hashPath, 'utf8') === sourceHash) return outputDirectory;
 
-  await runCommand(
+  const exportCommand = [
     process.execPath,
-    [expoCliPath, 'export', '--platform=web', '--no-minify', '--max-workers=2'],
-    {
-      cwd: path.join(repositoryRoot, 'dev'),
-      env: getExpoEnvironment(),
-    },
-  );
+    expoCliPath,
+    'export',
+    '--platform=web',
+    '--no-minify',
+    '--max-workers=2',
+  ];
+  await runCommand('nice', ['-n', isBackground ? '19' : '0', ...exportCommand], {
+    cwd: path.join(repositoryRoot, 'dev'),
+    env: getExpoEnvironment(),
+  });
   await compactScripts(outputDirectory);
   writeFileSync(hashPath, sourceHash);
   return outputDirectory;
