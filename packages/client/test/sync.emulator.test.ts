@@ -1,6 +1,7 @@
 import { DAY_MS, HOUR_MS } from '@waxwing/core/limits';
 import { buildContactFields } from '@waxwing/dev/testing/contacts';
 import { getContacts, getFailures, getQueue, reconnectInOrder } from '@waxwing/dev/testing/syncState';
+import { receiveMail } from '@waxwing/dev/testing/mail';
 import { startTestBackend } from '@waxwing/dev/testing/testBackend';
 import type { MemberDevice } from '@waxwing/dev/testing/testDevice';
 import { addDevice, createTestWorkspace } from '@waxwing/dev/testing/testWorkspace';
@@ -152,6 +153,26 @@ describe('catching up', () => {
 
     await getContacts(tablet).waitUntilSynced();
     expect(getContacts(tablet).getAll()).toHaveLength(120);
+  });
+
+  it('stores the inbox first on a new device, although a page of archived mail is newer', async () => {
+    const phone = await startPhone();
+    const { id, receivedAt } = await receiveMail(backend, phone, {
+      from: 'amir@khan.example',
+      subject: 'Old',
+    });
+    const reference = backend.firestore.doc(`mailMessages/${id}`);
+    // With an early `syncedAt`, the new device's listener delivers none of them.
+    await reference.update({ syncedAt: new Date(0) });
+    const archived = { ...(await reference.get()).data(), folder: 'archive', receivedAt: receivedAt + 1 };
+    const batch = backend.firestore.batch();
+    for (let index = 0; index < 50; index++) batch.set(reference.parent.doc(`${id}-${index}`), archived);
+    await batch.commit();
+
+    const { messages } = (await addDevice(phone)).session.mail;
+
+    await messages.waitUntilSynced();
+    expect(messages.getAll()[0]?.id).toBe(id);
   });
 
   it('resyncs in full when tombstones may have been purged', async () => {

@@ -7,6 +7,7 @@ import {
   type MailDocument,
   type MailMessage,
 } from '@waxwing/core/mail/schema';
+import { collection, orderBy, query, where, type Query } from 'firebase/firestore';
 import { z } from 'zod';
 import type { Collection } from '../sync/collection';
 import type { RecordWrite, StoredDocument } from '../sync/collectionDefinition';
@@ -48,6 +49,7 @@ function resolveChange(change: Change, current: MailMessage | null): Change[] {
 }
 
 export function createMessageCollection({
+  services,
   sync,
   keyring,
   identity,
@@ -87,9 +89,20 @@ export function createMessageCollection({
     return { ...fields, ...item, authorId: identity.memberId };
   }
 
+  /** Thousands of sent or archived messages can be newer than the newest one in the inbox. */
+  function getInboxQuery(): Query {
+    return query(
+      collection(services.firestore, 'mailMessages'),
+      where('readerIds', 'array-contains', identity.memberId),
+      where('folder', '==', 'inbox'),
+      orderBy('receivedAt', 'desc'),
+    );
+  }
+
   const messages: Collection<MailMessage> = sync.addCollection<MailMessage>({
     name: 'mailMessages',
     backfillField: 'receivedAt',
+    getFirstScreenQuery: getInboxQuery,
     decode,
     encode,
     resolveChange,

@@ -6,7 +6,7 @@ import {
   type RecordFields,
   type SyncedRecord,
 } from '@waxwing/core/sync/document';
-import type { DocumentSnapshot, Timestamp } from 'firebase/firestore';
+import type { DocumentSnapshot, Query, Timestamp } from 'firebase/firestore';
 import type { Change } from './mutation';
 
 export type StoredDocument = DocumentMetadata & { id: string; syncedAt: Timestamp } & Record<string, unknown>;
@@ -27,6 +27,8 @@ export interface CollectionDefinition<Item extends SyncedRecord> {
   audience?: 'member' | 'workspace';
   /** The number field by which the first sync pages, highest first. The default is `updatedAt`. */
   backfillField?: string;
+  /** What the app opens on. The first sync stores a page of it before anything else of the collection. */
+  getFirstScreenQuery?(): Query;
   /** Fields that are valid only together, and so change as one. */
   fieldGroups?: (keyof RecordFields<Item>)[][];
   /** The later of an edit and a deletion wins. Otherwise a deletion is final. */

@@ -156,6 +156,23 @@ export function createCollectionSync<Item extends SyncedRecord>(
     signal.addEventListener('abort', unsubscribe);
   }
 
+  async function fetchPage(
+    documentQuery: Query,
+    pageSize: number,
+  ): Promise<{ documents: StoredDocument[]; isLastPage: boolean }> {
+    const page = await callFirebase(getDocsFromServer(query(documentQuery, limit(pageSize))));
+    const documents = page.docs
+      .filter((snapshot) => !snapshot.metadata.hasPendingWrites)
+      .flatMap((snapshot) => toStoredDocument(snapshot) ?? []);
+    return { documents, isLastPage: page.size < pageSize };
+  }
+
+  async function fetchFirstScreen(signal: AbortSignal): Promise<void> {
+    if (!definition.getFirstScreenQuery || progress?.backfillPosition !== 'start') return;
+    const { documents } = await fetchPage(definition.getFirstScreenQuery(), FIRST_PAGE_SIZE);
+    if (!signal.aborted) await runExclusively(confirmed.applyDocuments, documents);
+  }
+
   async function applyPage(documents: StoredDocument[], isLastPage: boolean): Promise<void> {
     await confirmed.applyDocuments(documents);
     const last = documents.at(-1);
@@ -174,11 +191,8 @@ export function createCollectionSync<Item extends SyncedRecord>(
         orderBy(documentId(), 'desc'),
       );
       const remaining = position === 'start' ? newestFirst : query(newestFirst, startAfter(...position));
-      const page = await callFirebase(getDocsFromServer(query(remaining, limit(pageSize))));
-      const documents = page.docs
-        .filter((snapshot) => !snapshot.metadata.hasPendingWrites)
-        .flatMap((snapshot) => toStoredDocument(snapshot) ?? []);
-      if (!signal.aborted) await runExclusively(applyPage, documents, page.size < pageSize);
+      const { documents, isLastPage } = await fetchPage(remaining, pageSize);
+      if (!signal.aborted) await runExclusively(applyPage, documents, isLastPage);
     }
   }
 
@@ -188,6 +202,7 @@ export function createCollectionSync<Item extends SyncedRecord>(
     // A cursor from a device clock that ran ahead would skip changes permanently.
     const now = connection.getConnectedAt();
     const cursor = await runExclusively(prepareCursor, now);
+    await fetchFirstScreen(signal);
     if (signal.aborted) return;
     listenForChanges(cursor, now, signal);
     await backfillDocuments(signal);
