@@ -3,13 +3,16 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { useSession } from '../../hooks/useSession';
 
 /** A smaller backlog is indexed before its progress could be read. */
 const MIN_SHOWN_PENDING_COUNT = 200;
 
 export function IndexProgress(): ReactElement | null {
-  const { search } = useSession();
+  const { search, mail } = useSession();
+  const isOffline = useIsOffline();
+  const isMailComplete = useStore(mail.messages.status, ({ isComplete }) => isComplete);
   const { formatNumber } = useFormatters();
   const { isLoading, pendingCount, indexedCount, hasFailed } = useStore(search.status);
   const totalCount = indexedCount + pendingCount;
@@ -26,7 +29,10 @@ export function IndexProgress(): ReactElement | null {
       </Stack>
     );
   }
-  if (isLoading) {
+  const hasBacklog = pendingCount >= MIN_SHOWN_PENDING_COUNT;
+  // On a new device the index can be current while the first sync is still downloading.
+  const isDownloading = !isMailComplete && !isOffline;
+  if (isLoading || (isDownloading && !hasBacklog)) {
     return (
       <Row gap="sm" paddingX="gutter" paddingY="sm">
         <Spinner label="Loading" />
@@ -36,7 +42,7 @@ export function IndexProgress(): ReactElement | null {
       </Row>
     );
   }
-  if (pendingCount < MIN_SHOWN_PENDING_COUNT) return null;
+  if (!hasBacklog) return null;
   return (
     <Stack gap="sm" paddingX="gutter" paddingY="sm">
       <Text variant="footnote" color="textSecondary" hasTabularNumbers>

@@ -100,6 +100,15 @@ describe('Search', () => {
     expect(await screen.findByText(/^Loading older items/)).toBeOnTheScreen();
   });
 
+  it('says that results may be missing during the first sync', async () => {
+    const app = await openSearch();
+    reportOnline(app);
+
+    act(() => app.session.mail.messages.status.setState({ isComplete: false }));
+
+    expect(await screen.findByText(/^Loading older items/)).toBeOnTheScreen();
+  });
+
   it('shows the progress of a large backlog', async () => {
     const app = await openSearch();
 
