@@ -12,6 +12,6 @@ export function getEventButton(page: Page, title: string): Locator {
 /** `time` is as in `14:30`. */
 export async function pickTime(page: Page, field: 'Start' | 'End', time: string): Promise<void> {
   await page.getByRole('button', { name: new RegExp(`^${field} time`) }).click();
-  await page.getByLabel('Time', { exact: true }).fill(time);
+  await page.getByRole('textbox', { name: 'Time', exact: true }).fill(time);
   await page.getByRole('button', { name: 'Done' }).click();
 }
