@@ -36,6 +36,14 @@ describe('hasFoldableQuote', () => {
     expect(hasFoldableQuote(convertTextToHtml('Yes\n\n> Lunch?'))).toBe(true);
   });
 
+  it('is true for a reply from desktop Outlook', () => {
+    const headerStyle = 'border:none;border-top:solid #E1E1E1 1.0pt;padding:3.0pt 0cm 0cm 0cm';
+
+    expect(hasFoldableQuote(`<p>Yes</p><div style="${headerStyle}">From: Maya</div><p>Lunch?</p>`)).toBe(
+      true,
+    );
+  });
+
   it('is false when folding would leave nothing', () => {
     expect(hasFoldableQuote('<blockquote type="cite">Lunch?</blockquote>')).toBe(false);
   });

@@ -10,6 +10,9 @@ const BLOCK_TAG = /<\/?(br|p|div|li|tr|td|th|h\d|blockquote|pre|hr)\b[^>]*>/g;
 const UNCOLLAPSED_WHITESPACE = /\s{2,}|[^\S ]/g;
 const WEB_URL = /\bhttps?:\/\/[^\s<>"]*[^\s<>".,;:!?)\]']/g;
 
+/** Desktop Outlook marks the quoted message only by the style of its header. */
+const OUTLOOK_HEADER = 'div[style^="border:none;border-top:solid"][style*="padding:3.0pt 0"]';
+
 /** How Apple Mail, Thunderbird, Gmail, Yahoo, Proton and Outlook mark the message that a reply quotes. */
 export const QUOTE_SELECTORS = [
   'blockquote[type="cite"]',
@@ -20,9 +23,13 @@ export const QUOTE_SELECTORS = [
   '#divRplyFwdMsg',
   '#divRplyFwdMsg ~ *',
   '#appendonsend ~ *',
+  OUTLOOK_HEADER,
+  `${OUTLOOK_HEADER} ~ *`,
+  // Without `:is`, a web view that lacks `:has` would drop the whole list.
+  `:is(div:has(> ${OUTLOOK_HEADER}:only-child) ~ *)`,
 ];
 const QUOTE_MARKER =
-  /type="cite"|class="[^"]*(moz-cite-prefix|gmail_quote|yahoo_quoted|protonmail_quote)|id="divRplyFwdMsg"/;
+  /type="cite"|class="[^"]*(moz-cite-prefix|gmail_quote|yahoo_quoted|protonmail_quote)|id="divRplyFwdMsg"|style="border:none;border-top:solid[^"]*padding:3\.0pt 0/;
 
 export function escapeHtml(text: string): string {
   // Most texts need no escape, and `test` is several times faster than a `replace` that finds nothing.
