@@ -18,7 +18,9 @@ describe('useNextTaskValue', () => {
     rerender('ab');
     rerender('abc');
 
-    act(() => void jest.runOnlyPendingTimers());
+    act(() => {
+      jest.runOnlyPendingTimers();
+    });
 
     expect(result.current).toBe('abc');
   });

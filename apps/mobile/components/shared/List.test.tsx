@@ -18,7 +18,10 @@ function renderList(rowCount: number, props?: Partial<ComponentProps<typeof List
 }
 
 function runSteps(stepCount: number): void {
-  for (let stepIndex = 0; stepIndex < stepCount; stepIndex++) act(() => void jest.runOnlyPendingTimers());
+  for (let stepIndex = 0; stepIndex < stepCount; stepIndex++)
+    act(() => {
+      jest.runOnlyPendingTimers();
+    });
 }
 
 beforeEach(() => jest.useFakeTimers());
