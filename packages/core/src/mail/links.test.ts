@@ -23,6 +23,8 @@ describe('checkWebLink', () => {
   it.each([
     ['an invisible character', 'bank.\u2060com'],
     ['a full-width full stop', 'bank\uff0ecom'],
+    ['hidden text', 'bank<span style="display:none"> x </span>.com'],
+    ['text without a size', 'bank.<b class="a" style="font-size:0px">@</b>com'],
     ['a nested anchor', '<table><tr><td><a></a>bank.com</td></tr></table>'],
   ])('reports a host that is disguised by %s', (_name, text) => {
     expect(checkLink('https://evil.example/a', text).claimedHost).toBe('bank.com');

@@ -1,5 +1,5 @@
 import { parse as parseHostname } from 'tldts';
-import { getLinks } from './mailHtml';
+import { getHtmlText, getLinks } from './mailHtml';
 
 export interface LinkCheck {
   /** The host that the link really opens; punycode stays encoded, so that it cannot imitate another. */
@@ -11,6 +11,10 @@ export interface LinkCheck {
 const HOST_IN_TEXT =
   /(https?:\/\/|www\.)[^\s/?#]+|(?<![@\p{L}\p{N}.-])[\p{L}\p{N}-]+(\.[\p{L}\p{N}-]+)+(?![@\p{L}\p{N}])/giu;
 const MAX_LINK_TEXT_LENGTH = 500;
+/** An element that holds only text, and the value of its `style`. */
+const STYLED_TEXT = /<\w+(?: \w+="[^"]*")*? style="([^"]*)"[^>]*>[^<]*<\/\w+>/g;
+const CONCEALING_STYLE =
+  /display\s*:\s*none|visibility\s*:\s*hidden|position\s*:\s*absolute|(?:font-size|opacity)\s*:\s*0(?!\.\d*[1-9])/i;
 
 function parseUrl(url: string): URL | null {
   try {
@@ -43,6 +47,14 @@ function getNamedHosts(text: string): string[] {
   });
 }
 
+/** With and without its concealed text, which could otherwise break up the host that the reader sees. */
+function getLinkTexts(html: string): string[] {
+  const shownHtml = html.replace(STYLED_TEXT, (element, style: string) =>
+    CONCEALING_STYLE.test(style) ? '' : element,
+  );
+  return [getHtmlText(shownHtml), getHtmlText(html)];
+}
+
 /** Checks a tapped web link against the text of the link in the message. */
 export function checkWebLink(html: string, url: string): LinkCheck {
   const host = getUrlHost(url);
@@ -52,7 +64,7 @@ export function checkWebLink(html: string, url: string): LinkCheck {
   // A web view can encode the URL, even its host, differently than the phone's URL class does.
   const candidates = [exactLinks, linksToHost].find(({ length }) => length > 0) ?? links;
   const claimedHost = candidates
-    .flatMap((link) => getNamedHosts(link.text))
+    .flatMap((link) => getLinkTexts(link.html).flatMap(getNamedHosts))
     .find((namedHost) => getRegistrableDomain(namedHost) !== getRegistrableDomain(host));
   return { host, claimedHost: claimedHost ?? null };
 }

@@ -120,7 +120,7 @@ export function getContentIds(html: string): Set<string> {
 }
 
 /** Anchors can nest, across a table cell even in a browser. Text belongs to the innermost one with a URL. */
-export function getLinks(html: string): { url: string; text: string }[] {
+export function getLinks(html: string): { url: string; html: string }[] {
   const links: { url: string; html: string }[] = [];
   const openLinks: ((typeof links)[number] | undefined)[] = [];
   for (const part of html.split(/(<a(?: [^>]*)?>|<\/a>)/)) {
@@ -131,7 +131,7 @@ export function getLinks(html: string): { url: string; text: string }[] {
     else if (part === '</a>') openLinks.pop();
     else if (openLink) openLink.html += part;
   }
-  return links.map((link) => ({ url: link.url, text: getHtmlText(link.html) }));
+  return links;
 }
 
 function linkUrls(text: string): string {
