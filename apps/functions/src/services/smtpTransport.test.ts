@@ -45,6 +45,18 @@ describe('the SMTP transport', () => {
     });
   });
 
+  it('reports a refused address as it was given, although SMTP quotes it', async () => {
+    expect((await sendTo(['550..typo@outside.example'])).refused).toEqual([
+      { address: '550..typo@outside.example', isPermanent: true },
+    ]);
+  });
+
+  it('reports an address that SMTP cannot express as permanently refused', async () => {
+    expect((await sendTo(['.typo@outside.example'])).refused).toEqual([
+      { address: '.typo@outside.example', isPermanent: true },
+    ]);
+  });
+
   it('reports a permanently refused message as refused for everyone', async () => {
     expect(await sendTo(['amir@outside.example'], '554')).toEqual({
       accepted: [],
