@@ -5,6 +5,7 @@ import { buildMailMessage } from '@waxwing/dev/testing/mailMessage';
 import { openThread, pressButton, pressControl, receiveMail } from '@waxwing/dev/testing/screens/steps';
 import { createTestApp, type TestApp } from '@waxwing/dev/testing/screens/testApp';
 import { AppState, RefreshControl, type AppStateStatus } from 'react-native';
+import { navigationRef } from '../../navigation/navigationRef';
 
 async function createAttachment({ session }: TestApp): Promise<Attachment> {
   return {
@@ -214,6 +215,45 @@ describe('a message that was refused', () => {
   });
 });
 
+describe('Cancel and edit', () => {
+  /** Resolves to a function that delivers the server's answer and waits for Compose. */
+  async function cancelQueuedMessage(app: TestApp): Promise<() => Promise<void>> {
+    let resolveCancel = (): void => undefined;
+    const cancellation = new Promise<void>((resolve) => (resolveCancel = resolve));
+    jest.spyOn(app.session.mail.outbox, 'cancel').mockReturnValue(cancellation);
+    const draft = { fromAddr: '', bodyHtml: '<p>Hi</p>', attachments: [], references: [], quote: null };
+    await receiveMail(app, [buildMailMessage({ status: 'queued', folder: 'sent', draft })]);
+    await openThread(app);
+    await pressButton('Cancel and edit');
+    return async () => {
+      await receiveMail(app, [buildMailMessage({ status: 'draft', folder: 'drafts', draft })]);
+      await act(async () => resolveCancel());
+      await screen.findByRole('button', { name: 'Send' });
+    };
+  }
+
+  function getRouteNames(): string[] {
+    return navigationRef.getRootState().routes.map(({ name }) => name);
+  }
+
+  it('replaces the thread with Compose', async () => {
+    const answerCancel = await cancelQueuedMessage(await createTestApp());
+
+    await answerCancel();
+
+    expect(getRouteNames()).toEqual(['Home', 'Compose']);
+  });
+
+  it('keeps Home when the thread is closed before the server answers', async () => {
+    const answerCancel = await cancelQueuedMessage(await createTestApp());
+    await pressButton('Back');
+
+    await answerCancel();
+
+    expect(getRouteNames()).toEqual(['Home', 'Compose']);
+  });
+});
+
 describe('emptying Trash', () => {
   it('withdraws the Undo of a move to Trash', async () => {
     const app = await createTestApp();
@@ -221,6 +261,7 @@ describe('emptying Trash', () => {
     await app.renderScreen('Home', { screen: 'Mail' });
     await pressButton(/Board pack/);
     await pressButton('Delete');
+    await screen.findByRole('button', { name: 'Undo' });
     await pressButton(/choose folder/);
     await pressControl('radio', /Trash/);
 

@@ -32,8 +32,9 @@ function QueuedBanner({ message }: { message: MailMessage }): ReactElement {
 
   async function editMessage(): Promise<void> {
     await mail.outbox.cancel(message.id);
-    // The message has left Sent, where this thread was opened.
-    navigation.replace('Compose', { draftId: message.id });
+    // The thread may have no message left. `replace` acts on the top screen, even after this one has closed.
+    if (navigation.isFocused()) navigation.replace('Compose', { draftId: message.id });
+    else navigation.navigate('Compose', { draftId: message.id });
   }
 
   const actions: ButtonAction[] = [];
