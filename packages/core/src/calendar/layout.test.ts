@@ -6,7 +6,7 @@ const DATE = '2030-01-07';
 
 type Times = [start: string, end: string];
 
-function layoutBlocks(...times: Times[]) {
+function layoutBlocks(...times: Times[]): TimedBlock<unknown>[] {
   const items = times.map(([start, end]) => ({
     startAt: parseLocalTime(`${DATE}T${start}`),
     endAt: parseLocalTime(`${DATE}T${end}`),
@@ -87,6 +87,17 @@ describe('limitColumns', () => {
     expect(limitColumns(allBlocks, 2).overflowBlocks).toMatchObject([
       { item: { length: 2 }, startMinute: 540, endMinute: 660, columnIndex: 1, columnCount: 2 },
     ]);
+  });
+
+  it('keeps an event that is alone in the last column', () => {
+    const allBlocks = layoutBlocks(
+      ['09:00', '13:00'],
+      ['09:00', '10:00'],
+      ['09:00', '10:00'],
+      ['11:00', '12:00'],
+    );
+
+    expect(limitColumns(allBlocks, 2).blocks.map(formatColumns)).toEqual(['0+1/2', '1+1/2']);
   });
 
   it('keeps a widened event out of the last column', () => {

@@ -98,7 +98,7 @@ export function layoutTimedBlocks<Item extends EventTimes>(
 
 /**
  * Fits the blocks into `maxColumnCount` columns. Where they need more, the last column holds
- * overflow blocks, each with the overlapping items that it replaces.
+ * overflow blocks, each with the two or more overlapping items that it replaces.
  */
 export function limitColumns<Item>(
   allBlocks: readonly TimedBlock<Item>[],
@@ -122,7 +122,13 @@ export function limitColumns<Item>(
       overflowBlocks.push({ ...block, ...position, item: [block.item] });
     }
   }
-  return { blocks, overflowBlocks };
+  const singleBlocks = overflowBlocks.flatMap((block) =>
+    block.item.length === 1 ? block.item.map((item) => ({ ...block, item })) : [],
+  );
+  return {
+    blocks: [...blocks, ...singleBlocks],
+    overflowBlocks: overflowBlocks.filter(({ item }) => item.length > 1),
+  };
 }
 
 /** Gives each bar the first row that is free on all of its days. */
