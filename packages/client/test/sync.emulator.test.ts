@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS } from '@waxwing/core/limits';
 import { buildContactFields } from '@waxwing/dev/testing/contacts';
-import { getContacts, getFailures, getQueue, reconnectInOrder } from '@waxwing/dev/testing/syncState';
 import { receiveMail } from '@waxwing/dev/testing/mail';
+import { getContacts, getFailures, getQueue, reconnectInOrder } from '@waxwing/dev/testing/syncState';
 import { startTestBackend } from '@waxwing/dev/testing/testBackend';
 import type { MemberDevice } from '@waxwing/dev/testing/testDevice';
 import { addDevice, createTestWorkspace } from '@waxwing/dev/testing/testWorkspace';
