@@ -1,4 +1,4 @@
-import type { ConversationFilter } from '@waxwing/client/chat/summaries';
+import type { ConversationFilter, ConversationSummary } from '@waxwing/client/chat/summaries';
 import { EmptyState, FilterChips, FloatingButton, ListRow, Screen, sizes } from '@waxwing/ui';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
@@ -13,6 +13,7 @@ import { HomeHeader } from '../shared/HomeHeader';
 import { List } from '../shared/List';
 import { ListState } from '../shared/ListState';
 import { MemberPicker } from '../shared/MemberPicker';
+import { useTabListRef } from '../shared/useTabListRef';
 import { ConversationAvatar } from './ConversationAvatar';
 import { ConversationRow } from './ConversationRow';
 
@@ -28,6 +29,7 @@ export function ChatTab(): ReactElement {
   const [filter, setFilter] = useState<ConversationFilter>('all');
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const summaries = useGroup(chat.summariesByFilter, filter);
+  const listRef = useTabListRef<ConversationSummary>();
 
   function openNewGroup(): void {
     setIsPickerVisible(false);
@@ -67,6 +69,7 @@ export function ChatTab(): ReactElement {
         emptyState={<EmptyState {...emptyStates[filter]} />}
       >
         <List
+          ref={listRef}
           data={summaries}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <ConversationRow summary={item} />}

@@ -7,6 +7,7 @@ import { useSession } from '../../hooks/useSession';
 import { List } from '../shared/List';
 import { ListState } from '../shared/ListState';
 import type { Selection } from '../shared/useSelection';
+import { useTabListRef } from '../shared/useTabListRef';
 import { FileRow } from './FileRow';
 import type { FileActions } from './useFileActions';
 
@@ -47,6 +48,7 @@ export function FileListScreen({
   } = selection;
 
   // Rows are memoized, so their handler keeps its identity while `actions` changes with every render.
+  const listRef = useTabListRef<FileEntry>();
   const actionsRef = useRef(actions);
   useLayoutEffect(() => {
     actionsRef.current = actions;
@@ -88,6 +90,7 @@ export function FileListScreen({
       {toolbar}
       <ListState collection={files.records} isEmpty={entries.length === 0} emptyState={emptyState}>
         <List
+          ref={listRef}
           key={listKey}
           data={entries}
           keyExtractor={({ id }) => id}

@@ -1,6 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { buildMailMessage } from '@waxwing/dev/testing/mailMessage';
 import { pressControl } from '@waxwing/dev/testing/screens/steps';
 import { createTestApp } from '@waxwing/dev/testing/screens/testApp';
+import { ScrollView } from 'react-native';
 
 describe('Home', () => {
   it('switches tabs', async () => {
@@ -10,6 +12,17 @@ describe('Home', () => {
     await pressControl('tab', 'More');
 
     expect(screen.getByRole('tab', { name: 'More' })).toBeSelected();
+  });
+
+  it('scrolls the list to its top when the active tab is pressed', async () => {
+    const app = await createTestApp();
+    await app.receiveRecords(app.session.mail.messages, [buildMailMessage({ read: true })]);
+    await app.renderScreen('Home');
+    const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo').mockClear();
+
+    await pressControl('tab', 'Mail');
+
+    await waitFor(() => expect(scrollTo).toHaveBeenCalledWith(expect.objectContaining({ y: 0 })));
   });
 
   it('shows the offline bar without a connection', async () => {

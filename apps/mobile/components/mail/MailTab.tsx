@@ -8,6 +8,7 @@ import { useSession } from '../../hooks/useSession';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { List } from '../shared/List';
 import { ListState } from '../shared/ListState';
+import { useTabListRef } from '../shared/useTabListRef';
 import { AutoReplyNotice } from './autoReply/AutoReplyNotice';
 import { EmptyFolder } from './list/EmptyFolder';
 import { FolderNotice } from './list/FolderNotice';
@@ -29,6 +30,7 @@ export function MailTab(): ReactElement {
   const { colors } = useTheme();
   const navigation = useAppNavigation();
   const list = useMailList();
+  const listRef = useTabListRef<MailThread>();
   const { filter, threads, today } = list;
   const { selectedIds, isSelecting, toggleId } = list.selection;
 
@@ -65,6 +67,7 @@ export function MailTab(): ReactElement {
         hasAvatars
       >
         <List
+          ref={listRef}
           key={list.listKey}
           data={threads}
           keyExtractor={getThreadKey}

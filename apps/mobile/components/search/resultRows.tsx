@@ -55,7 +55,7 @@ function MailRow({ record, ...match }: RecordRowProps<MailMessage>): ReactElemen
       {...match}
       title={getSubjectText(record)}
       description={record.snippet ? `${senderName}: ${record.snippet}` : senderName}
-      people={[`From ${fromAddr}`, ...[...to, ...cc, ...bcc].map((address) => `To ${address}`)]}
+      people={[fromAddr, ...to, ...cc, ...bcc]}
       meta={useFormatters().formatListTime(record.receivedAt)}
       leading={
         isDraft ? (
