@@ -4,8 +4,14 @@ import { runCommand } from '../support/childProcess';
 import { runScript } from '../support/runScript';
 
 const SIGINT_EXIT_CODE = 130;
-/** With the optimizing compiler, which repays its cost over the whole suite but not over one stage. */
-const JAVA_TOOL_OPTIONS = '-Xmx3g -Xmn512m -XX:+UseParallelGC';
+/**
+ * With the optimizing compiler, which repays its cost over the whole suite but not over one stage.
+ * Less inlining lowers that cost.
+ */
+const JAVA_TOOL_OPTIONS = [
+  '-Xmx3g -Xmn512m -XX:+UseParallelGC',
+  '-XX:MaxInlineLevel=2 -XX:MaxRecursiveInlineLevel=0 -XX:FreqInlineSize=50',
+].join(' ');
 
 /** The stages run one at a time, because tests have timeouts. They share one start of the emulators. */
 async function runStages(previewExport: Promise<unknown>): Promise<void> {

@@ -17,7 +17,7 @@ import { waitUntil } from '@waxwing/dev/testing/waitUntil';
 import { readBlob } from '@waxwing/functions/blobs/serverBlobs';
 import { transferUnreadableFilesJob } from '@waxwing/functions/files/removeMember';
 import { buildUpdate } from '@waxwing/functions/sync/documents';
-import { afterAll, afterEach, beforeAll, describe, expect, it } from 'vitest';
+import { afterAll, afterEach, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 
 import { createHttpBlobStore } from '../src/blobs/httpBlobStore';
 import { ROOT_LISTINGS } from '../src/files/fileTree';
@@ -37,6 +37,12 @@ const members = ['Maya Okafor', 'Dana Whitfield', 'Priya Raman'] as const;
 const [maya, dana, priya] = (await createTestWorkspace(backend, { members })).devices;
 afterAll(() => backend.stop());
 afterEach(() => void (backend.blobStore.mode = 'accept'));
+
+/** The emulator evaluates every running device's listeners on each write. */
+async function stopAddedDevices(): Promise<void> {
+  const sharedDevices = new Set<object>([maya, dana, priya]);
+  for (const device of backend.devices) if (!sharedDevices.has(device)) await device.stop();
+}
 
 async function loadStoredFile(fileId: string): Promise<StoredFile> {
   return (await backend.firestore.doc(`files/${fileId}`).get()).data() as StoredFile;
@@ -213,6 +219,7 @@ describe('unsharing', () => {
       tablet.goOnline();
       await tablet.waitUntilReplayed();
     });
+    afterAll(stopAddedDevices);
 
     it('has no key for the former reader', async () => {
       expect(Object.keys((await loadStoredFile(fileId)).wrappedKeys)).toEqual(getMemberIds(owner));
@@ -264,6 +271,7 @@ describe('unsharing', () => {
   });
 
   it('re-encrypts in a workspace whose storage is full', async () => {
+    onTestFinished(stopAddedDevices);
     const [owner, reader] = (await createTestWorkspace(backend, { members: ['Owen Lee', 'Rita Moss'] }))
       .devices;
     const { fileId, blob } = await shareFile(owner, reader);
@@ -285,6 +293,7 @@ describe('unsharing', () => {
   });
 
   it("ends access while a rename waits for the reader's changed key", async () => {
+    onTestFinished(stopAddedDevices);
     const reader = await addMember(maya, 'Yuki Sato');
     const { fileId } = await shareFile(maya, reader);
     await replaceKeyId(reader);
@@ -348,6 +357,7 @@ describe('removing a member', () => {
 });
 
 it('transfers a shared file to its reader after the owner resets their keys', async () => {
+  onTestFinished(stopAddedDevices);
   const owner = await addMember(maya, 'Noor Haddad');
   const { fileId } = await shareFile(owner, dana);
   await replaceKeyId(owner);
