@@ -78,7 +78,11 @@ export const DayPage = memo(function DayPage({ day, scale, onShowAll }: DayPageP
         <FreeSlots day={day} minuteHeight={minuteHeight} />
         {blocks.map((block) => (
           <View key={block.item.id} style={getPosition(block)}>
-            <ItemBlock {...block.item} height={getHeight(block)} />
+            <ItemBlock
+              {...block.item}
+              height={getHeight(block)}
+              isNarrow={block.columnSpan < block.columnCount / 2}
+            />
           </View>
         ))}
         {overflowBlocks.map((block) => (

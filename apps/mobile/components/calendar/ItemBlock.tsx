@@ -10,11 +10,18 @@ import { useOpenItem } from './useOpenItem';
 /** The gap between blocks, the border and the padding, above and below. */
 const VERTICAL_INSET = 8;
 
+type ItemBlockProps = CalendarItem & {
+  height: number;
+  /** Keeps the title on one line, since wrapping it would split its words. */
+  isNarrow?: boolean;
+};
+
 /** An item in the time grid or above it. It shows as many whole lines as its height allows. */
 export const ItemBlock = memo(function ItemBlock({
   height,
+  isNarrow,
   ...item
-}: CalendarItem & { height: number }): ReactElement {
+}: ItemBlockProps): ReactElement {
   const formatters = useFormatters();
   const openItem = useOpenItem();
   const theme = useTheme();
@@ -43,7 +50,7 @@ export const ItemBlock = memo(function ItemBlock({
             variant="footnote"
             weight="semibold"
             isStruckThrough={isInactive(item)}
-            numberOfLines={Math.max(1, lineCount - 1)}
+            numberOfLines={isNarrow ? 1 : Math.max(1, lineCount - 1)}
             style={{ color: text }}
           >
             {item.title}
