@@ -16,6 +16,7 @@ import {
 import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactElement } from 'react';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useRunAction } from '../../hooks/useRunAction';
 import type { ScreenProps } from '../../navigation/types';
 import { FooterButton } from '../shared/FooterButton';
 import { formatCount } from '../shared/text';
@@ -75,6 +76,7 @@ export function CalendarImportScreen({ navigation, route }: ScreenProps<'Calenda
   const { file } = route.params;
   const { preview, progress, isImporting, startImport } = useCalendarImport(file);
   const chooseImportFile = useImportFileChoice('CalendarImport');
+  const runAction = useRunAction();
   const header = <Header title="Import events" subtitle={file.name} onClose={navigation.goBack} />;
   const closeScreen = (): void => navigation.goBack();
 
@@ -86,7 +88,7 @@ export function CalendarImportScreen({ navigation, route }: ScreenProps<'Calenda
           tone="danger"
           title="This file cannot be imported"
           message={getErrorMessage(preview.error)}
-          action={{ label: 'Choose a file', onPress: chooseImportFile }}
+          action={{ label: 'Choose a file', onPress: () => runAction(chooseImportFile) }}
         />
       </Screen>
     );

@@ -29,7 +29,7 @@ export function useCalendarMenu(): { showMenu: () => void; isBusy: boolean } {
           label: 'Import events',
           description: 'From an .ics file',
           icon: Download,
-          onPress: chooseImportFile,
+          onPress: () => runAction(chooseImportFile),
         },
         {
           label: 'Export events',

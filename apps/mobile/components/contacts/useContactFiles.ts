@@ -15,8 +15,9 @@ export function useContactFiles(): ContactFiles {
   const { contacts } = useSession();
   const { shareFile } = useServices();
   const { runAction, isPending } = usePendingAction();
+  const chooseImportFile = useImportFileChoice('ContactImport');
   return {
-    chooseImportFile: useImportFileChoice('ContactImport'),
+    chooseImportFile: () => runAction(chooseImportFile),
     shareVCard: (contact) => runAction(async () => shareFile(await contacts.exportFile(contact))),
     isPending,
   };
