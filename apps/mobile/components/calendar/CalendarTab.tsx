@@ -18,7 +18,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useCollectionState } from '../../hooks/useCollectionState';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -77,6 +77,8 @@ export function CalendarTab(): ReactElement {
   const selectedDay = chosenDay ?? today;
   const title = getMonthTitle(selectedDay, today, formatters);
   const selection = { selectedDay, today, onSelectDay: setChosenDay };
+  // The day's page is memoized.
+  const showAgenda = useCallback(() => setView('month'), []);
 
   function showToday(): void {
     setChosenDay(null);
@@ -121,7 +123,7 @@ export function CalendarTab(): ReactElement {
         )}
       </Stack>
       {view === 'day' && hasMounted && (
-        <DayView {...selection} todayPressCount={todayPressCount} onShowAgenda={() => setView('month')} />
+        <DayView {...selection} todayPressCount={todayPressCount} onShowAgenda={showAgenda} />
       )}
       {view === 'week' && <WeekView {...selection} onOpenDay={openDay} />}
       {view === 'month' && <MonthView {...selection} />}
