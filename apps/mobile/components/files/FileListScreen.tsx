@@ -46,9 +46,9 @@ export function FileListScreen({
     selectIds,
     clearSelection,
   } = selection;
+  const listRef = useTabListRef<FileEntry>();
 
   // Rows are memoized, so their handler keeps its identity while `actions` changes with every render.
-  const listRef = useTabListRef<FileEntry>();
   const actionsRef = useRef(actions);
   useLayoutEffect(() => {
     actionsRef.current = actions;
