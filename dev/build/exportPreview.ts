@@ -45,25 +45,15 @@ async function compactScripts(outputDirectory: string): Promise<void> {
   });
 }
 
-/**
- * Exports the browser preview, unless its sources are unchanged. Resolves to the directory. With
- * `isBackground`, Metro gets only the processor time that other processes leave.
- */
-export async function exportPreview({ isBackground = false } = {}): Promise<string> {
+/** Exports the browser preview, unless its sources are unchanged. Resolves to the directory. */
+export async function exportPreview(): Promise<string> {
   const outputDirectory = path.join(repositoryRoot, 'dev/dist');
   const hashPath = path.join(outputDirectory, 'sources.sha256');
   const sourceHash = hashSources();
   if (existsSync(hashPath) && readFileSync(hashPath, 'utf8') === sourceHash) return outputDirectory;
 
-  const exportCommand = [
-    process.execPath,
-    expoCliPath,
-    'export',
-    '--platform=web',
-    '--no-minify',
-    '--max-workers=2',
-  ];
-  await runCommand('nice', ['-n', isBackground ? '19' : '0', ...exportCommand], {
+  const exportArguments = ['export', '--platform=web', '--no-minify', '--max-workers=2'];
+  await runCommand(process.execPath, [expoCliPath, ...exportArguments], {
     cwd: path.join(repositoryRoot, 'dev'),
     env: getExpoEnvironment(),
   });

@@ -1,3 +1,5 @@
+import { execFile } from 'node:child_process';
+
 import { exportPreview } from '../build/exportPreview';
 import { ensureTestEmulators } from '../emulators/testEmulators';
 import { runCommand } from '../support/childProcess';
@@ -13,12 +15,11 @@ const JAVA_TOOL_OPTIONS = [
   '-XX:MaxInlineLevel=2 -XX:MaxRecursiveInlineLevel=0 -XX:FreqInlineSize=50',
 ].join(' ');
 
-/** The stages run one at a time, because tests have timeouts. They share one start of the emulators. */
-async function runStages(previewExport: Promise<unknown>): Promise<void> {
+/** Vitest and Playwright share one start of the emulators. */
+async function runEmulatorStages(previewExport: Promise<unknown>): Promise<void> {
   const stopEmulators = await ensureTestEmulators({ JAVA_TOOL_OPTIONS });
   try {
     await runCommand('vitest', ['run', '--project=devStack', '--project=emulator', '--project=unit']);
-    await runCommand('npm', ['run', 'test:screens']);
     await previewExport;
     await runCommand('npm', ['run', 'test:e2e']);
   } finally {
@@ -26,9 +27,26 @@ async function runStages(previewExport: Promise<unknown>): Promise<void> {
   }
 }
 
+/** Collects the report, which would otherwise interleave with those of the other stages. */
+function runScreenTests(): Promise<{ hasPassed: boolean; report: string }> {
+  const npmArguments = ['run', 'test:screens', '--', '--maxWorkers=50%'];
+  return new Promise((resolve) => {
+    execFile('npm', npmArguments, { maxBuffer: Infinity }, (error, stdout, stderr) =>
+      resolve({ hasPassed: error === null, report: stdout + stderr }),
+    );
+  });
+}
+
 runScript(async () => {
   // The emulators are detached from the terminal, and stop on this process's exit event.
   process.once('SIGINT', () => process.exit(SIGINT_EXIT_CODE));
-  const previewExport = exportPreview({ isBackground: true });
-  await Promise.all([previewExport, runStages(previewExport)]);
+  // Tests that wait for the emulators leave a quarter of the processor time to the export and to Jest.
+  const previewExport = exportPreview();
+  const screenTests = Promise.allSettled([previewExport]).then(runScreenTests);
+  try {
+    await runEmulatorStages(previewExport);
+  } finally {
+    console.log((await screenTests).report);
+  }
+  if (!(await screenTests).hasPassed) throw new Error('npm run test:screens failed');
 });
