@@ -22,10 +22,10 @@ type ListProps<Item> = Omit<FlashListProps<Item>, 'drawDistance' | 'overrideProp
 export function List<Item>({ data, ...props }: ListProps<Item>): ReactElement {
   const startsAtTop =
     props.initialScrollIndex === undefined && !props.maintainVisibleContentPosition?.startRenderingFromBottom;
-  // Any other list mounts at once, since a row that is measured later above its start would move it.
-  const stepCount = startsAtTop ? STEP_COUNT : 0;
+  // Any other list needs all of its data to find its start, and postpones only the rows outside the screen.
+  const stepCount = startsAtTop ? STEP_COUNT : 1;
   const step = useMountStep(stepCount);
-  const rowLimit = step < stepCount ? (step + 1) * ROWS_PER_STEP : Infinity;
+  const rowLimit = startsAtTop && step < stepCount ? (step + 1) * ROWS_PER_STEP : Infinity;
   const isPartial = data.length > rowLimit;
   const mountedData = useMemo(
     () => (isPartial ? data.slice(0, rowLimit) : data),
@@ -37,7 +37,7 @@ export function List<Item>({ data, ...props }: ListProps<Item>): ReactElement {
       {...(isPartial && { ListFooterComponent: null, onEndReached: null })}
       data={mountedData}
       overrideProps={FIRST_LAYOUT_PROPS}
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={step === 0 ? 0 : DRAW_DISTANCE}
     />
   );
 }

@@ -1,8 +1,10 @@
 const MAX_LISTED_COUNT = 3;
+/** `toLocaleString` can construct a format for each call, and lists format a count per row. */
+const countFormat = new Intl.NumberFormat();
 
 /** `1 message` or `1,200 messages` */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString()} ${count === 1 ? singular : plural}`;
+  return `${countFormat.format(count)} ${count === 1 ? singular : plural}`;
 }
 
 /** `Ann, Bo, Cy and 2 more` */

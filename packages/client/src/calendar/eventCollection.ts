@@ -7,6 +7,7 @@ export const eventDefinition: CollectionDefinition<CalendarEvent> = {
   name: 'events',
   backfillField: 'startAt',
   fieldGroups: [SCHEDULE_FIELDS],
+  repeatedFields: ['timeZone'],
   decode(document) {
     const record = eventSchema.parse(document);
     // An older phone may lack a renamed zone. UTC can be an hour off, but the event still shows.

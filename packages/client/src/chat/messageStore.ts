@@ -94,6 +94,7 @@ export function createMessageStore(context: ChatContext, membership: Membership)
 
   const messages: Collection<ChatMessage> = sync.addCollection<ChatMessage>({
     name: 'chatMessages',
+    repeatedFields: ['conversationId', 'senderId', 'authorKeyId'],
     describe: () => 'Chat message',
     getDependencyKeys,
     async decode(document) {

@@ -29,7 +29,7 @@ export const DEFAULT_SORT_ORDER: FileSortOrder = { field: 'modifiedAt', isDescen
 
 export interface FileTree {
   entries: RecordSource<FileEntry>;
-  /** Entries by `listingKey`, folders first. Each order is indexed from its first use. */
+  /** Entries by `listingKey`, folders first. An order other than the default is indexed from its first use. */
   getListings(order?: FileSortOrder): GroupIndex<FileEntry>;
   /** Outermost first. */
   getAncestors(file: FileItem): FileItem[];
@@ -129,20 +129,19 @@ export function createFileTree(
   );
   pins.subscribe((changes) => refreshEntries(changes.map(({ id }) => id)));
 
-  return {
-    entries,
-    getAncestors,
-    getDescendantIds,
-    getListings(order = DEFAULT_SORT_ORDER) {
-      const orderKey = `${order.field}:${order.isDescending}`;
-      const listings =
-        listingsByOrder.get(orderKey) ??
-        createGroupIndex(entries, {
-          getKeys: getListingKeys,
-          compare: (first, second) => compareEntries(first, second, order),
-        });
-      listingsByOrder.set(orderKey, listings);
-      return listings;
-    },
-  };
+  function getListings(order = DEFAULT_SORT_ORDER): GroupIndex<FileEntry> {
+    const orderKey = `${order.field}:${order.isDescending}`;
+    const listings =
+      listingsByOrder.get(orderKey) ??
+      createGroupIndex(entries, {
+        getKeys: getListingKeys,
+        compare: (first, second) => compareEntries(first, second, order),
+      });
+    listingsByOrder.set(orderKey, listings);
+    return listings;
+  }
+
+  // Indexed while the records load, so that the first render of Files does not sort them all.
+  getListings();
+  return { entries, getAncestors, getDescendantIds, getListings };
 }

@@ -17,6 +17,22 @@ import type { MailContext } from './mailContext';
 const DRAFT_FIELD_NAMES = ['to', 'cc', 'bcc', 'subject', 'receivedAt'] as const;
 const CREATION_FIELD_NAMES = ['status', 'folder', 'threadId'] as const;
 const FLAG_NAMES = ['read', 'starred'] as const;
+const REPEATED_FIELD_NAMES: (keyof MailMessage)[] = [
+  'folder',
+  'status',
+  'threadId',
+  'fromAddr',
+  'fromName',
+  'to',
+  'cc',
+  'bcc',
+  'deliveredTo',
+  'authorId',
+  'authorKeyId',
+  'authVerdict',
+  'labelIds',
+  'failedRecipients',
+];
 
 /** A draft is encrypted under its own id, and may have no `itemId`. */
 const itemSchema = encryptedItemSchema.extend({
@@ -102,6 +118,7 @@ export function createMessageCollection({
   const messages: Collection<MailMessage> = sync.addCollection<MailMessage>({
     name: 'mailMessages',
     backfillField: 'receivedAt',
+    repeatedFields: REPEATED_FIELD_NAMES,
     getFirstScreenQuery: getInboxQuery,
     decode,
     encode,

@@ -31,6 +31,8 @@ export interface CollectionDefinition<Item extends SyncedRecord> {
   getFirstScreenQuery?(): Query;
   /** Fields that are valid only together, and so change as one. */
   fieldGroups?: (keyof RecordFields<Item>)[][];
+  /** Fields besides the owner and the readers whose values repeat, so that records share them in memory. */
+  repeatedFields?: (keyof Item)[];
   /** The later of an edit and a deletion wins. Otherwise a deletion is final. */
   isRestoredByLaterEdit?: boolean;
   /** The device keeps a record even when the server deletes it. */

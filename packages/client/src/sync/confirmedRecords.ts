@@ -11,6 +11,7 @@ import { shareEqualValues } from './shareEqualValues';
 const DECODE_BATCH_SIZE = 10;
 /** Each report of new records makes their list render, so a burst is reported a few times a second. */
 const REPORT_INTERVAL_MS = 250;
+/** The first report replaces the visible rows, so it is small, and reports double up to this size. */
 const MAX_REPORTED_COUNT = 150;
 
 export interface RecordVersion<Item> {
@@ -47,6 +48,7 @@ export function createConfirmedRecords<Item extends SyncedRecord>(
 ): ConfirmedRecords<Item> {
   const { definition, storage, logger, onChange } = options;
   const segments = createSegmentStore<Omit<RecordVersion<Item>, 'id'>>(storage, `records/${definition.name}`);
+  const repeatedFields: (keyof Item)[] = ['ownerId', 'readerIds', ...(definition.repeatedFields ?? [])];
   // Keeps a response that was already under way, or a segment that loads later, from restoring a removed record.
   const removedRevisions = new Map<string, number>();
 
@@ -73,7 +75,10 @@ export function createConfirmedRecords<Item extends SyncedRecord>(
 
   /** Returns the ids of the changed records. */
   function applyInMemory(versions: readonly RecordVersion<Item>[]): string[] {
-    shareEqualValues(versions.flatMap(({ record }) => record ?? []));
+    shareEqualValues(
+      versions.flatMap(({ record }) => record ?? []),
+      repeatedFields,
+    );
     return versions.filter(applyVersion).map(({ id }) => id);
   }
 
@@ -82,8 +87,12 @@ export function createConfirmedRecords<Item extends SyncedRecord>(
       const revision = removedRevisions.get(id);
       if (revision !== undefined) applyVersion({ id, revision, record: null });
     }
-    // With the ids in front, a record's own id becomes the string that the maps hold as its key.
-    shareEqualValues([ids, ...ids.flatMap((id) => segments.get(id)?.record ?? [])]);
+    const records = ids.flatMap((id) => {
+      const record = segments.get(id)?.record;
+      // The parsed record has its own copy of the string that the maps hold as its key.
+      return record ? Object.assign(record, { id }) : [];
+    });
+    shareEqualValues(records, repeatedFields);
     onChange(ids);
   }
 
@@ -105,11 +114,15 @@ export function createConfirmedRecords<Item extends SyncedRecord>(
     const newerDocuments = documents.filter(({ id, revision }) => isNewer({ id, revision }));
     const decoded: RecordVersion<Item>[] = [];
     let reportAt = Date.now() + REPORT_INTERVAL_MS;
-    for (const [batchIndex, batch] of splitIntoBatches(newerDocuments, DECODE_BATCH_SIZE).entries()) {
-      if (batchIndex > 0) await waitForMacrotask();
+    let reportSize = DECODE_BATCH_SIZE;
+    const batches = splitIntoBatches(newerDocuments, DECODE_BATCH_SIZE);
+    for (const batch of batches) {
+      // Also before the first batch, since the caller has just converted all of the documents.
+      if (batches.length > 1) await waitForMacrotask();
       decoded.push(...(await Promise.all(batch.map(decodeVersion))).flat());
-      if (Date.now() < reportAt && decoded.length < MAX_REPORTED_COUNT) continue;
+      if (Date.now() < reportAt && decoded.length < reportSize) continue;
       await waitForMacrotask();
+      reportSize = Math.min(2 * decoded.length, MAX_REPORTED_COUNT);
       onChange(applyInMemory(decoded.splice(0)));
       reportAt = Date.now() + REPORT_INTERVAL_MS;
     }

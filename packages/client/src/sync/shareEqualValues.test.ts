@@ -6,7 +6,7 @@ describe('shareEqualValues', () => {
     const first = { readerIds: ['maya', 'dana'] };
     const second = { readerIds: ['maya', 'dana'] };
 
-    shareEqualValues([first, second]);
+    shareEqualValues([first, second], ['readerIds']);
 
     expect(second.readerIds).toBe(first.readerIds);
   });
@@ -14,7 +14,7 @@ describe('shareEqualValues', () => {
   it('keeps arrays that share only their last item', () => {
     const records = [{ to: ['amir', 'dana'] }, { to: ['priya', 'dana'] }, { to: ['dana'] }];
 
-    shareEqualValues(records);
+    shareEqualValues(records, ['to']);
 
     expect(records).toEqual([{ to: ['amir', 'dana'] }, { to: ['priya', 'dana'] }, { to: ['dana'] }]);
   });

@@ -1,25 +1,24 @@
+function isEqual(first: unknown, second: unknown): boolean {
+  if (!Array.isArray(first) || !Array.isArray(second)) return first === second;
+  return first.length === second.length && first.every((item, index) => item === second[index]);
+}
+
 /**
- * Makes equal strings and equal string arrays in the fields of `records` one value in memory. Parsed
+ * Makes equal strings and equal string arrays in the fields `fieldNames` one value in memory. Parsed
  * records each have their own copy of their owner, readers and addresses, which is a third of their size.
+ * Name only fields whose values repeat: V8 interns a string that is looked up, and visits every interned
+ * string in the pause of a full garbage collection.
  */
-export function shareEqualValues(records: readonly object[]): void {
-  const strings = new Map<string, string>();
-  const arrays = new Map<unknown, unknown[]>();
-  for (const record of records as Record<string, unknown>[]) {
-    for (const name in record) {
+export function shareEqualValues<Item>(records: readonly Item[], fieldNames: readonly (keyof Item)[]): void {
+  for (const name of fieldNames) {
+    const sharedValues = new Map<unknown, Item[typeof name]>();
+    for (const record of records) {
       const value = record[name];
-      if (typeof value === 'string') {
-        const shared = strings.get(value);
-        if (shared === undefined) strings.set(value, value);
-        else record[name] = shared;
-      } else if (Array.isArray(value)) {
-        // The last item tells most arrays apart, and the comparison makes sharing safe.
-        const lastItem: unknown = value[value.length - 1];
-        const shared = arrays.get(lastItem);
-        if (shared?.length === value.length && shared.every((item, index) => item === value[index]))
-          record[name] = shared;
-        else arrays.set(lastItem, value);
-      }
+      // The last item tells most arrays apart, and the comparison makes sharing safe.
+      const key: unknown = Array.isArray(value) ? value[value.length - 1] : value;
+      const shared = sharedValues.get(key);
+      if (shared !== undefined && isEqual(shared, value)) record[name] = shared;
+      else sharedValues.set(key, value);
     }
   }
 }

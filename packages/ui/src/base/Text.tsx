@@ -1,6 +1,12 @@
 import { Children, createContext, use, type ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
-import { useTheme } from '../theme/ThemeProvider';
+import {
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
+import { mapValues } from '../theme/mapValues';
+import { createStyles } from '../theme/ThemeProvider';
 import type { ColorName, TintName } from '../theme/tokens';
 import {
   fontFamilies,
@@ -40,7 +46,8 @@ export function Text({
   children,
   ...textProps
 }: TextProps): ReactElement {
-  const { colors, tints } = useTheme();
+  const colorStyles = useColorStyles();
+  const tintStyles = useTintStyles();
   const parentText = use(ParentTextContext);
   const isNested = parentText !== null;
   const isSelectable = textProps.selectable ?? parentText === 'selectable';
@@ -53,14 +60,14 @@ export function Text({
         {...textProps}
         allowFontScaling={false}
         style={[
-          !isNested && { color: colors.textPrimary, flexShrink: 1 },
+          !isNested && styles.outermost,
           (!isNested || variant) && variantStyle,
-          weight && { fontFamily: fontFamilies[weight] },
-          color && { color: colors[color] },
-          tint && { color: tints[tint].text },
+          weight && weightStyles[weight],
+          color ? colorStyles[color] : !isNested && colorStyles.textPrimary,
+          tint && tintStyles[tint],
           align && { textAlign: align },
-          isStruckThrough && { textDecorationLine: 'line-through' },
-          hasTabularNumbers && { fontVariant: ['tabular-nums'] },
+          isStruckThrough && styles.struckThrough,
+          hasTabularNumbers && styles.tabularNumbers,
           style,
         ]}
       >
@@ -73,3 +80,13 @@ export function Text({
     </ParentTextContext>
   );
 }
+
+// A style that keeps its identity is not compared or converted again when a list recycles its row.
+const useColorStyles = createStyles(({ colors }) => mapValues(colors, (color) => ({ color })));
+const useTintStyles = createStyles(({ tints }) => mapValues(tints, ({ text }) => ({ color: text })));
+const weightStyles = StyleSheet.create(mapValues(fontFamilies, (fontFamily) => ({ fontFamily })));
+const styles = StyleSheet.create({
+  outermost: { flexShrink: 1 },
+  struckThrough: { textDecorationLine: 'line-through' },
+  tabularNumbers: { fontVariant: ['tabular-nums'] },
+});

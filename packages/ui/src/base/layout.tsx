@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { useTheme } from '../theme/ThemeProvider';
 import { spacing, type SpacingName } from '../theme/tokens';
 import { useIsLargeText } from '../theme/typography';
@@ -20,26 +20,33 @@ function resolveSpace(space: Space | undefined): number | undefined {
   return typeof space === 'string' ? spacing[space] : space;
 }
 
-export function Stack({
-  gap,
-  padding,
-  paddingX,
-  paddingY,
-  align,
-  justify,
-  flex,
-  style,
-  ...viewProps
-}: StackProps): ReactElement {
-  const layoutStyle: ViewStyle = {
+const layoutStyles = new Map<string, ViewStyle>();
+
+/** Equal layouts share a style, which is then not compared or converted again when a list recycles its row. */
+function getLayoutStyle(layout: ViewStyle): ViewStyle {
+  const key = Object.values(layout).join();
+  const style = layoutStyles.get(key) ?? StyleSheet.create({ layout }).layout;
+  layoutStyles.set(key, style);
+  return style;
+}
+
+function renderBox(
+  { gap, padding, paddingX, paddingY, align, justify, flex, style, ...viewProps }: StackProps,
+  directionStyle?: ViewStyle,
+): ReactElement {
+  const layoutStyle = getLayoutStyle({
     gap: resolveSpace(gap),
     paddingHorizontal: resolveSpace(paddingX ?? padding),
     paddingVertical: resolveSpace(paddingY ?? padding),
     alignItems: align,
     justifyContent: justify,
     flex,
-  };
-  return <View {...viewProps} style={[layoutStyle, style]} />;
+  });
+  return <View {...viewProps} style={[layoutStyle, directionStyle, style]} />;
+}
+
+export function Stack(props: StackProps): ReactElement {
+  return renderBox(props);
 }
 
 interface RowProps extends StackProps {
@@ -48,22 +55,10 @@ interface RowProps extends StackProps {
   stacksAtLargeText?: boolean;
 }
 
-export function Row({
-  wrap,
-  stacksAtLargeText,
-  align = 'center',
-  style,
-  ...stackProps
-}: RowProps): ReactElement {
+export function Row({ wrap, stacksAtLargeText, align = 'center', ...stackProps }: RowProps): ReactElement {
   const isLargeText = useIsLargeText();
-  if (stacksAtLargeText && isLargeText) return <Stack {...stackProps} style={style} />;
-  return (
-    <Stack
-      {...stackProps}
-      align={align}
-      style={[{ flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap' }, style]}
-    />
-  );
+  if (stacksAtLargeText && isLargeText) return renderBox(stackProps);
+  return renderBox({ ...stackProps, align }, wrap ? styles.wrappingRow : styles.row);
 }
 
 /** A fixed gap, or without `size` all the remaining space. */
@@ -76,3 +71,8 @@ export function Divider({ inset }: { inset?: Space }): ReactElement {
   const { colors } = useTheme();
   return <View style={{ height: 1, marginStart: resolveSpace(inset), backgroundColor: colors.border }} />;
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  wrappingRow: { flexDirection: 'row', flexWrap: 'wrap' },
+});

@@ -70,6 +70,15 @@ export function ListRow({
       {meta}
     </TextSlot>
   );
+  const subtitleText = (
+    <TextSlot
+      variant="secondary"
+      color={isEmphasized ? 'textSecondary' : 'textTertiary'}
+      numberOfLines={lineCount}
+    >
+      {subtitle}
+    </TextSlot>
+  );
   const isTrailingUnderMeta = Boolean(meta) && !isLargeText;
   return (
     <Row
@@ -98,20 +107,16 @@ export function ListRow({
             >
               {title}
             </TextSlot>
-            {!isLargeText && metaText}
+            {isTrailingUnderMeta && metaText}
           </Row>
-          <Row gap="sm" justify="space-between">
-            <Stack flex={1}>
-              <TextSlot
-                variant="secondary"
-                color={isEmphasized ? 'textSecondary' : 'textTertiary'}
-                numberOfLines={lineCount}
-              >
-                {subtitle}
-              </TextSlot>
-            </Stack>
-            {isTrailingUnderMeta && trailing}
-          </Row>
+          {isTrailingUnderMeta && trailing ? (
+            <Row gap="sm">
+              <Stack flex={1}>{subtitleText}</Stack>
+              {trailing}
+            </Row>
+          ) : (
+            subtitleText
+          )}
           {children ? (
             <Stack gap="xs" style={styles.extra}>
               {children}

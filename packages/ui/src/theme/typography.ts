@@ -1,4 +1,5 @@
-import type { TextStyle } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
+import { mapValues } from './mapValues';
 import { useWindowSize } from './windowSize';
 
 export const fontFamilies = {
@@ -56,14 +57,23 @@ export function useHasShortLines(): boolean {
 
 export type ScaledTextStyle = TextStyle & { fontFamily: string; fontSize: number; lineHeight: number };
 
-/** The scaled font of a variant. The text that uses it must set `allowFontScaling={false}`. */
-export function useTextStyle(variant: TextVariant, maxScale = MAX_FONT_SCALE): ScaledTextStyle {
-  const metrics = textMetrics[variant];
-  const scale = Math.min(useFontScale(), maxScale, metrics.maxScale ?? MAX_FONT_SCALE);
+function scaleMetrics(metrics: TextMetrics, scale: number): ScaledTextStyle {
   return {
     fontFamily: fontFamilies[metrics.weight],
     fontSize: metrics.fontSize * scale,
     lineHeight: Math.round(metrics.lineHeight * scale),
     letterSpacing: metrics.letterSpacing,
   };
+}
+
+const styleSheetsByScale = new Map<number, Record<TextVariant, ScaledTextStyle>>();
+
+/** The scaled font of a variant. The text that uses it must set `allowFontScaling={false}`. */
+export function useTextStyle(variant: TextVariant, maxScale = MAX_FONT_SCALE): ScaledTextStyle {
+  const scale = Math.min(useFontScale(), maxScale, textMetrics[variant].maxScale ?? MAX_FONT_SCALE);
+  const styleSheet =
+    styleSheetsByScale.get(scale) ??
+    StyleSheet.create(mapValues(textMetrics, (metrics) => scaleMetrics(metrics, scale)));
+  styleSheetsByScale.set(scale, styleSheet);
+  return styleSheet[variant];
 }
