@@ -4,11 +4,13 @@ const exclude = [...configDefaults.exclude, '**/dist/**', '.dev-data/**'];
 
 const DEV_STACK_TEST = 'dev/test/devStack.emulator.test.ts';
 
+/** The gRPC statuses with which the Firestore emulator fails a write when a listener has just disconnected. */
+const EMULATOR_RACE_PATTERN = /^(1 CANCELLED|2 UNKNOWN):/;
+
 const serverTestOptions = {
   exclude,
   globalSetup: 'dev/emulators/globalSetup.ts',
-  // The Firestore emulator can fail a write with CANCELLED when a listener has just disconnected.
-  retry: process.env.CI ? 2 : 0,
+  retry: process.env.CI ? 2 : { count: 2, condition: EMULATOR_RACE_PATTERN },
   testTimeout: 120_000,
   hookTimeout: 120_000,
   expect: { poll: { timeout: 20_000, interval: 50 } },

@@ -181,8 +181,8 @@ describe('catching up', () => {
       cursor: Date.now() - 91 * DAY_MS,
       backfillPosition: 'complete',
     });
-    await backend.firestore.doc(`contacts/${id}`).delete();
     await phone.restart();
+    await backend.firestore.doc(`contacts/${id}`).delete();
 
     phone.goOnline();
 
