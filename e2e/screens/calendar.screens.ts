@@ -4,7 +4,7 @@ import { buildCalendarText, buildEventForm } from '@waxwing/dev/testing/calendar
 import { waitForMail } from '@waxwing/dev/testing/mail';
 import { createTestWorkspace } from '@waxwing/dev/testing/testWorkspace';
 import { getEventButton, openCalendar } from '../support/calendarSteps';
-import { pickFiles, swipeLeft } from '../support/commonSteps';
+import { openRoute, pickFiles, swipeLeft } from '../support/commonSteps';
 import { defineScreens } from '../support/defineScreens';
 import type { PreviewApp } from '../support/previewApp';
 
@@ -61,6 +61,10 @@ defineScreens('calendar', [
   },
   { name: 'detail', open: (app) => openEvent(app, 'Forecast review') },
   { name: 'detail-invitation', open: (app) => openEvent(app, 'Supplier review') },
+  {
+    name: 'detail-missing',
+    open: (app) => openRoute(app, 'EventDetail', 'Event not found', { eventId: 'deleted' }),
+  },
   {
     name: 'editor',
     async open(app) {

@@ -79,6 +79,15 @@ defineScreens('mail', [
     },
   },
   {
+    name: 'correct-address',
+    account: createMemberWithFailedMail,
+    async open({ page }) {
+      await page.getByRole('button', { name: 'View' }).click();
+      await page.getByRole('button', { name: 'Edit address' }).click();
+      await page.getByText('Correct the address').waitFor();
+    },
+  },
+  {
     name: 'sent-queued',
     account: 'empty',
     async open({ page, goOffline }) {

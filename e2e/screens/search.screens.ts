@@ -1,3 +1,5 @@
+import { createTestWorkspace, TEST_PASSPHRASE } from '@waxwing/dev/testing/testWorkspace';
+import { enterPassphrase, signIn } from '../support/authSteps';
 import { defineScreens } from '../support/defineScreens';
 import type { PreviewApp } from '../support/previewApp';
 
@@ -26,6 +28,17 @@ defineScreens('search', [
       await app.page.route(/Firestore\/Listen/, () => undefined);
       await app.page.reload();
       await searchFor(app, 'harbor', 'Search mail on the server');
+    },
+  },
+  {
+    name: 'first-sync',
+    account: 'signedOut',
+    async open(app, { backend }) {
+      const [{ account }] = (await createTestWorkspace(backend)).devices;
+      await signIn(app.page, backend, account.loginEmail);
+      await app.page.route(/Firestore\/Listen/, () => undefined);
+      await enterPassphrase(app.page, TEST_PASSPHRASE);
+      await searchFor(app, 'harbor', 'Loading older items');
     },
   },
 ]);
