@@ -46,7 +46,9 @@ runScript(async () => {
   try {
     await runEmulatorStages(previewExport);
   } finally {
-    console.log((await screenTests).report);
+    const { report } = await screenTests;
+    // `process.exit` discards the output that a full pipe has not accepted yet.
+    await new Promise((resolve) => process.stdout.write(report, resolve));
   }
   if (!(await screenTests).hasPassed) throw new Error('npm run test:screens failed');
 });
