@@ -22,10 +22,9 @@ type ListProps<Item> = Omit<FlashListProps<Item>, 'drawDistance' | 'overrideProp
 export function List<Item>({ data, ...props }: ListProps<Item>): ReactElement {
   const startsAtTop =
     props.initialScrollIndex === undefined && !props.maintainVisibleContentPosition?.startRenderingFromBottom;
-  // Any other list needs all of its data to find its start, and postpones only the rows outside the screen.
-  const stepCount = startsAtTop ? STEP_COUNT : 1;
-  const step = useMountStep(stepCount);
-  const rowLimit = startsAtTop && step < stepCount ? (step + 1) * ROWS_PER_STEP : Infinity;
+  const step = useMountStep(STEP_COUNT);
+  // Any other list needs all of its data to find its start, so only its draw distance grows.
+  const rowLimit = startsAtTop && step < STEP_COUNT ? (step + 1) * ROWS_PER_STEP : Infinity;
   const isPartial = data.length > rowLimit;
   const mountedData = useMemo(
     () => (isPartial ? data.slice(0, rowLimit) : data),
@@ -37,7 +36,7 @@ export function List<Item>({ data, ...props }: ListProps<Item>): ReactElement {
       {...(isPartial && { ListFooterComponent: null, onEndReached: null })}
       data={mountedData}
       overrideProps={FIRST_LAYOUT_PROPS}
-      drawDistance={step === 0 ? 0 : DRAW_DISTANCE}
+      drawDistance={(DRAW_DISTANCE * step) / STEP_COUNT}
     />
   );
 }
