@@ -7,7 +7,7 @@ import { buildMatchExpression, type Completions, type NamedRecords } from './mat
 import { SEARCH_KINDS, type SearchDocument, type SearchKind } from './searchDocument';
 
 /** Increase it when the tables, the folding or the indexed fields change. The index then rebuilds. */
-export const INDEX_FORMAT_VERSION = 2;
+export const INDEX_FORMAT_VERSION = 3;
 
 // A rowid is the item's time in seconds followed by a sequence number, within JavaScript's 53 bits. FTS5
 // yields rows in rowid order, so the newest results need no sort and a date is a rowid range.

@@ -14,6 +14,7 @@ describe('highlightMatches', () => {
     ['Cafe\u0301 au lait', 'café', ['Café']],
     ['🎉 Party… at ﬁve', 'party five', ['Party', 'ﬁve']],
     ['明日の会議は東京です', '会議 東京', ['会議', '東京']],
+    ['ｶﾞｲﾄﾞとﾊﾟﾝの案内', 'ガイド パン 案内', ['ｶﾞｲﾄﾞ', 'ﾊﾟﾝ', '案内']],
     ['Write to amir@khan.example', 'amir@khan', ['amir@khan']],
     ['board packs, board pack', '"board pack"', ['board pack']],
   ])('marks in %s the matches of %s', (text, queryText, expected) => {

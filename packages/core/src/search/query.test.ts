@@ -25,6 +25,17 @@ describe('parseQuery', () => {
     });
   });
 
+  it.each(['from: dana', 'to:  "Amir Khan"', 'after: 2026-03', 'has: attachment'])(
+    'ignores the space after the operator in %s',
+    (text) => {
+      expect(parseQuery(text)).toEqual(parseQuery(text.replace(/: +/, ':')));
+    },
+  );
+
+  it('does not read an operator as the value of an empty one', () => {
+    expect(parseQuery('from: to:dana')).toEqual(parseQuery('to:dana'));
+  });
+
   it('reads a day, a month or a year as its local start', () => {
     expect(parseQuery('after:2026/3/9 before:2027')).toMatchObject({
       startAt: new Date(2026, 2, 9).getTime(),

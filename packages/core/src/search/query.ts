@@ -40,9 +40,12 @@ export interface SearchQuery extends MetadataQuery {
   invalidOperator: 'has' | 'before' | 'after' | null;
 }
 
+const OPERATOR_NAMES = 'from|to|label|has|before|after';
+/** Spaces can precede the value, unless another operator follows them. */
+const OPERATOR = `(${OPERATOR_NAMES}):(?: +(?! |(?:${OPERATOR_NAMES}):))?`;
 /** Phone keyboards type curly quotes. A quote that is not closed yet extends to the end. */
-const QUERY_PART =
-  /(?:(from|to|label|has|before|after):)?(?:["“”„]([^"“”„]*)(["“”„])?|([^\s"“”„]+)|(?<=:))/gi;
+const VALUE = /["“”„]([^"“”„]*)(["“”„])?|([^\s"“”„]+)/.source;
+const QUERY_PART = new RegExp(`(?:${OPERATOR})?(?:${VALUE}|(?<=:))`, 'gi');
 const DATE = /^(\d{4})(?:[-/](\d{1,2})(?:[-/](\d{1,2}))?)?$/;
 
 /** The start of a day, month or year in the device's time zone. */

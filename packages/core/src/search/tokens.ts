@@ -5,7 +5,8 @@ import { foldText } from '../contacts/matching';
 export const SEPARATOR_PATTERN = '[^a-z0-9\\u0080-\\uffff]';
 
 const SEPARATORS = new RegExp(`${SEPARATOR_PATTERN}+`);
-const NON_ASCII_CHARACTER = /[\ud800-\udbff][\udc00-\udfff]|[\u0080-\uffff]/g;
+/** A half-width katakana and its voicing mark are one character, which NFC does not compose. */
+const NON_ASCII_CHARACTER = /[\ud800-\udbff][\udc00-\udfff]|[\u0080-\uffff][\uff9e\uff9f]?/g;
 const NON_WORD_CHARACTER = /[^\p{L}\p{N}\p{M}]|\p{Variation_Selector}/gu;
 /** Thai, Lao, Myanmar, Khmer, kana, Han and Hangul, in which spaces do not delimit every word. */
 const UNSPACED_CHARACTER =
