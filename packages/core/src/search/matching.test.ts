@@ -32,6 +32,12 @@ describe('createExcerpt', () => {
     });
   });
 
+  it('does not start with the separator of two fields', () => {
+    const text = 'contracts@harborlegal.example · launch venue';
+
+    expect(createExcerpt(text, parseQuery('venue').phrases).text).toBe('…launch venue');
+  });
+
   it('finds a match at the end of a long text', () => {
     const text = `${'word '.repeat(2000)}venue`;
 

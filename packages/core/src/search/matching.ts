@@ -60,7 +60,8 @@ function alignToCharacter(text: string, offset: number): number {
 function findExcerptStart(text: string, matchStart: number): number {
   const earliestStart = matchStart - EXCERPT_LEAD_LENGTH;
   if (earliestStart <= 0) return 0;
-  const spaceIndex = text.slice(earliestStart - 1, matchStart).search(/\s/);
+  // A middle dot separates the fields of a record, and is no word to start with.
+  const spaceIndex = text.slice(earliestStart - 1, matchStart).search(/\s(?!·)/);
   // Text without spaces is in a script whose characters are twice as wide.
   return spaceIndex < 0
     ? alignToCharacter(text, matchStart - EXCERPT_LEAD_LENGTH / 2)
