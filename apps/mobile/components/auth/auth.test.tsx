@@ -171,7 +171,9 @@ describe('Create workspace', () => {
 
     await pressButton('Continue');
 
-    expect(screen.getByText('That subdomain is taken. Choose another.')).toBeOnTheScreen();
+    expect(
+      screen.getByText('That subdomain is taken. Choose another, or sign in if it is yours.'),
+    ).toBeOnTheScreen();
   });
 
   it('keeps the form after a failure', async () => {

@@ -5,7 +5,7 @@ export const authErrorMessages = {
   'code-limit-reached': 'Too many codes were sent to this address. Try again later.',
   'invitation-choice-required': 'Your invitations have changed. Continue to choose a workspace.',
   'mail-not-delivered': 'We could not send mail to this address. Check it and try again.',
-  'subdomain-taken': 'That subdomain is taken. Choose another.',
+  'subdomain-taken': 'That subdomain is taken. Choose another, or sign in if it is yours.',
   'login-address-hosted': 'Use an address outside Waxwing, so your codes reach you when you are signed out.',
   'login-address-in-use': 'This address already signs in to a Waxwing account.',
   'sign-in-expired': 'Your sign-in was not finished within a day. Sign in again with a new code.',
