@@ -5,7 +5,7 @@ import { systemClock } from '@waxwing/core/clock';
 import type { JobRequest } from '@waxwing/functions/services/serverServices';
 
 import { bundleFunctions } from '../build/bundleFunctions';
-import { loadFirestoreRules } from '../emulators/firestoreProject';
+import { deleteFirestoreData, loadFirestoreRules } from '../emulators/firestoreProject';
 import { DEMO_PROJECT_ID } from '../emulators/project';
 import { startEmulators } from '../emulators/startEmulators';
 import { setEmulatorHosts } from '../emulators/testEmulators';
@@ -85,14 +85,26 @@ async function createInitialState({ dataDirectory, ports, shouldSeed }: DevOptio
   // Seeded chat messages also fire the Functions emulator's trigger, which pushes through the console.
   const consoleApp = createConsoleApp({ ...backend, sharedServices: backend.services, defaultRecipient: '' });
   const consoleServer = await startHttpServer(consoleApp, ports.console);
-  const devices = shouldSeed ? (await seedCompany(backend)).devices : [];
-  await backend.stop();
-  await consoleServer.stop();
-  return {
-    dnsRecords: backend.dns.records,
-    pendingJobs: backend.jobs.getPendingJobs(),
-    testLogins: devices.map(({ account }) => account),
-  };
+  let testLogins: SavedState['testLogins'] = [];
+  try {
+    if (shouldSeed) testLogins = (await seedCompany(backend)).devices.map(({ account }) => account);
+  } finally {
+    await backend.stop();
+    await consoleServer.stop();
+  }
+  return { dnsRecords: backend.dns.records, pendingJobs: backend.jobs.getPendingJobs(), testLogins };
+}
+
+/** The Firestore emulator occasionally fails one of the seed's writes with an internal error. */
+async function createInitialStateWithRetry(options: DevOptions): Promise<SavedState> {
+  try {
+    return await createInitialState(options);
+  } catch (error) {
+    console.warn(`Creating the sample company failed, and starts again: ${String(error)}`);
+    await deleteFirestoreData(options.ports.firestore, DEMO_PROJECT_ID);
+    resetState(options.dataDirectory);
+    return createInitialState(options);
+  }
 }
 
 async function postJob(functionsUrl: string, request: JobRequest): Promise<void> {
@@ -117,7 +129,7 @@ export async function startDevBackend(
   const emulators = await startDevEmulators(options);
   addCleanup(emulators.stop);
   await loadFirestoreRules(ports.firestore, DEMO_PROJECT_ID);
-  const state = savedState ?? (await createInitialState(options));
+  const state = savedState ?? (await createInitialStateWithRetry(options));
 
   const functionsUrl = getFunctionsUrl(getBackendAddress(ports));
   const dns = createDnsZone(state.dnsRecords);
