@@ -79,7 +79,7 @@ export function ListRow({
       {subtitle}
     </TextSlot>
   );
-  const isTrailingUnderMeta = Boolean(meta) && !isLargeText;
+  const isMetaBesideTitle = Boolean(meta) && !isLargeText;
   return (
     <Row
       style={[
@@ -107,9 +107,9 @@ export function ListRow({
             >
               {title}
             </TextSlot>
-            {isTrailingUnderMeta && metaText}
+            {isMetaBesideTitle && metaText}
           </Row>
-          {isTrailingUnderMeta && trailing ? (
+          {isMetaBesideTitle && trailing ? (
             <Row gap="sm">
               <Stack flex={1}>{subtitleText}</Stack>
               {trailing}
@@ -129,7 +129,7 @@ export function ListRow({
             </Row>
           )}
         </Stack>
-        {!isLargeText && !isTrailingUnderMeta && trailing}
+        {!isLargeText && !isMetaBesideTitle && trailing}
         {indicator}
       </OptionalTouchable>
       {action && <Row style={styles.action}>{action}</Row>}
