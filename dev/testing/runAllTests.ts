@@ -42,6 +42,7 @@ runScript(async () => {
   process.once('SIGINT', () => process.exit(SIGINT_EXIT_CODE));
   // Tests that wait for the emulators leave a quarter of the processor time to the export and to Jest.
   const previewExport = exportPreview();
+  // A failed export is reported by the stage that needs it, and does not skip Jest.
   const screenTests = Promise.allSettled([previewExport]).then(runScreenTests);
   try {
     await runEmulatorStages(previewExport);
